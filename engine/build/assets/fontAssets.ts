@@ -1,0 +1,3 @@
+import type { EngineAsset } from './engineAsset';
+
+export const FONT_ASSETS: EngineAsset[] = [];

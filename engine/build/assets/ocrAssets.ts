@@ -1,0 +1,3 @@
+import type { EngineAsset } from './engineAsset';
+
+export const OCR_ASSETS: EngineAsset[] = [];

@@ -1,0 +1,6 @@
+import type { OcrApi } from '../../src/domain/engine/ocrApi';
+import type { EngineRuntime, Handlers } from '../runtime';
+
+export function createOcrHandlers(runtime: EngineRuntime): Handlers<OcrApi> {
+  return {};
+}

@@ -1,0 +1,29 @@
+import { AppError, toAppError, type ErrorCode, type ErrorValues } from '../errors';
+
+export interface SerializedError {
+  code: ErrorCode;
+  message: string;
+  values: ErrorValues;
+}
+
+export type MessageToEngine =
+  | { type: 'call'; id: number; method: string; parameters: unknown }
+  | { type: 'cancel'; id: number }
+  /** `bytes` is null if the asset could not be loaded. */
+  | { type: 'asset'; name: string; bytes: Uint8Array | null };
+
+export type MessageFromEngine =
+  | { type: 'ready' }
+  | { type: 'result'; id: number; result: unknown }
+  | { type: 'error'; id: number; error: SerializedError }
+  | { type: 'progress'; id: number; fraction: number }
+  | { type: 'loadAsset'; name: string };
+
+export function serializeError(error: unknown): SerializedError {
+  const { code, message, values } = toAppError(error);
+  return { code, message, values };
+}
+
+export function deserializeError({ code, message, values }: SerializedError): AppError {
+  return new AppError(code, message, values);
+}

@@ -1,0 +1,21 @@
+export type ExportFormat =
+  'pdf' | 'image-pdf' | 'docx' | 'xlsx' | 'pptx' | 'txt' | 'rtf' | 'html' | 'jpg' | 'png';
+
+export type ExportContent = 'original' | 'translated' | 'sideBySide' | 'interleaved';
+
+/** `kept` is a block with nothing to translate, or one that must stay in the source language. */
+export type BlockOutcome = 'fitted' | 'scaled' | 'overflowed' | 'untranslated' | 'kept';
+
+export interface BlockReport {
+  pageIndex: number;
+  anchor: string;
+  outcome: BlockOutcome;
+  /** The font scale of a `scaled` or `overflowed` block. */
+  scale?: number;
+}
+
+export interface WrittenFile {
+  bytes: Uint8Array;
+  /** One entry for each block that the writer was given. */
+  report: BlockReport[];
+}

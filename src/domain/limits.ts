@@ -1,0 +1,8 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_PAGE_COUNT = 2000;
+
+export const MAX_IMAGE_MEGAPIXELS = 110;
+
+/** Length at which formats without page breaks are split into pages, at a block boundary. */
+export const FLOW_PAGE_CHARACTER_COUNT = 3000;
