@@ -1,0 +1,11 @@
+import { BYTES_PER_MEGABYTE } from '../../../src/domain/limits';
+
+export const MAX_ENTRY_COUNT = 10_000;
+
+/** All XML parts together, and each picture alone. Other parts are copied without unpacking. */
+export const MAX_UNPACKED_BYTES = 100 * BYTES_PER_MEGABYTE;
+
+export const MAX_XML_DEPTH = 256;
+
+/** Cells that hold a value, in all sheets together. */
+export const MAX_CELL_COUNT = 500_000;
