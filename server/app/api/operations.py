@@ -1,0 +1,27 @@
+"""Endpoints for the load balancer and for monitoring. They are not part of the app's contract."""
+
+from fastapi import APIRouter, Response
+from prometheus_client import CONTENT_TYPE_LATEST, generate_latest
+from sqlmodel import select
+
+from app.api.dependencies import Session
+from app.models import Device
+
+router = APIRouter(include_in_schema=False)
+
+
+@router.get("/health")
+async def get_health() -> dict[str, str]:
+    return {"status": "ok"}
+
+
+@router.get("/ready")
+async def get_readiness(session: Session) -> dict[str, str]:
+    """Succeed only if the database answers and has the schema."""
+    await session.exec(select(Device.id).limit(1))
+    return {"status": "ok"}
+
+
+@router.get("/metrics")
+async def get_metrics() -> Response:
+    return Response(generate_latest(), media_type=CONTENT_TYPE_LATEST)

@@ -1,0 +1,8 @@
+from collections.abc import Callable
+from datetime import UTC, datetime
+
+Clock = Callable[[], datetime]
+
+
+def read_system_clock() -> datetime:
+    return datetime.now(UTC)

@@ -1,0 +1,46 @@
+import asyncpg
+from sqlalchemy import exc, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+_CONNECTION_ERRORS = (
+    OSError,
+    exc.TimeoutError,
+    exc.InterfaceError,
+    exc.OperationalError,
+    # SQLAlchemy wraps the errors of statements, but not those of connecting.
+    asyncpg.PostgresError,
+    asyncpg.InterfaceError,
+)
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """Create a pool for `database_url`, a libpq URL that may carry options such as sslmode."""
+    return create_async_engine(
+        make_url("postgresql+asyncpg://"),
+        connect_args={
+            "dsn": settings.database_url.get_secret_value(),
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+        },
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+def is_database_outage(error: Exception) -> bool:
+    """Whether `error` means that PostgreSQL is unreachable, as opposed to a faulty statement."""
+    if isinstance(error, exc.DBAPIError) and error.connection_invalidated:
+        return True
+    return isinstance(error, _CONNECTION_ERRORS)
