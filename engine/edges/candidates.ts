@@ -25,11 +25,14 @@ const MIN_VISIBLE_SIDE_SHARE = 0.4;
 const MAX_BORDER_SIDE_COUNT = 2;
 /** Weight of an edge whose brighter side is outside, as for a colored card on a white desk. */
 const DARK_EDGE_WEIGHT = 0.65;
-const BORDER_COVERAGE = 0.55;
+const BORDER_COVERAGE = 0.5;
+/** A side ends at a border only if its edge covers this share of the last pixels before it. */
+const BORDER_APPROACH = { pixels: 24, coverage: 0.45 };
 /** An edge that continues over this range of pixels past a corner belongs to the background. */
 const OVERSHOOT = { start: 4, end: 18, penalty: 0.5 };
 const MIN_SIDE_COVERAGE = 0.2;
-const MIN_SUPPORT = 0.4;
+const MIN_SUPPORT = 0.35;
+const AREA_EXPONENT = 0.2;
 const MAX_CANDIDATE_COUNT = 16;
 const DUPLICATE_DISTANCE_PIXELS = 6;
 
@@ -49,7 +52,7 @@ function getCosine(first: SupportedLine, second: SupportedLine): number {
   return Math.abs(first.normalX * second.normalX + first.normalY * second.normalY);
 }
 
-function countOvershoot(sums: Uint16Array, start: number, end: number): number {
+function countOvershoot(sums: Float32Array, start: number, end: number): number {
   return (
     countBetween(sums, start - OVERSHOOT.end, start - OVERSHOOT.start) +
     countBetween(sums, end + OVERSHOOT.start, end + OVERSHOOT.end)
@@ -115,14 +118,28 @@ function createCandidate(sides: SupportedLine[], corners: Quad, size: Size): Can
     support,
     brightSupport: brightSum / 4,
     borderSideCount,
-    score: support * areaShare ** 0.25,
+    score: support * areaShare ** AREA_EXPONENT,
   };
+}
+
+/** Returns true if the edge along `line` runs into the border at `corner`. */
+function reachesBorder(line: SupportedLine, corner: Point): boolean {
+  const position = getPosition(line, corner);
+  const [start, end] = [position - BORDER_APPROACH.pixels, position + BORDER_APPROACH.pixels];
+  const edgeCount = Math.max(
+    countBetween(line.rising, start, end),
+    countBetween(line.falling, start, end),
+  );
+  return edgeCount >= BORDER_APPROACH.coverage * countBetween(line.visible, start, end);
 }
 
 /** Returns where two lines meet, or null if that cannot be a corner of a page. */
 function findCorner(first: SupportedLine, second: SupportedLine, size: Size): Point | null {
   if (getCosine(first, second) > MAX_ADJACENT_COSINE) return null;
   const corner = intersectLines(first, second);
+  if (first.isBorder !== second.isBorder) {
+    if (!reachesBorder(first.isBorder ? second : first, corner)) return null;
+  }
   const limit = 0.5 + MAX_CORNER_OVERHANG;
   const isNear =
     Math.abs(corner[0]) < limit * size.width && Math.abs(corner[1]) < limit * size.height;

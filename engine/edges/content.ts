@@ -7,8 +7,8 @@ const MIN_INK_CONTRAST = 0.1;
 const MIN_INK_PIXEL_COUNT = 5;
 /** Once text is removed, paper varies within a cell by less than this fraction. */
 const MAX_PAPER_VARIATION = 0.22;
-/** Text counts only on a ground at least this bright, relative to the brightest cell. */
-const MIN_PAPER_LEVEL = 0.4;
+/** Marks outside a page are text only on a ground this bright, relative to the page. */
+const MIN_PAPER_LEVEL = 0.85;
 
 export interface Cell {
   center: Point;
@@ -52,8 +52,7 @@ export function describeCells(whiteness: Plane, paper: Plane): Cell[] {
       cells.push(describeCell(whiteness, paper, left, top));
     }
   }
-  const minLevel = MIN_PAPER_LEVEL * Math.max(...cells.map((cell) => cell.level));
-  for (const cell of cells) cell.hasText &&= cell.level >= minLevel;
+
   return cells;
 }
 
@@ -70,10 +69,14 @@ function isInsideQuad(quad: Quad, point: Point): boolean {
 export function measureContent(cells: Cell[], quad: Quad): Content {
   const inside = cells.filter((cell) => isInsideQuad(quad, cell.center));
   const textCellCount = inside.filter((cell) => cell.hasText).length;
-  const totalTextCellCount = cells.filter((cell) => cell.hasText).length;
+  const levels = Float32Array.from(inside, (cell) => cell.level).sort();
+  const minLevel = MIN_PAPER_LEVEL * levels[levels.length >> 1];
+  const excludedCount = cells.filter(
+    (cell) => cell.hasText && cell.level >= minLevel && !isInsideQuad(quad, cell.center),
+  ).length;
   return {
     smoothShare: inside.filter((cell) => cell.isSmooth).length / Math.max(1, inside.length),
     textCellCount,
-    excludedTextShare: (totalTextCellCount - textCellCount) / Math.max(1, totalTextCellCount),
+    excludedTextShare: excludedCount / Math.max(1, excludedCount + textCellCount),
   };
 }

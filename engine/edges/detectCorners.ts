@@ -16,12 +16,12 @@ const REFINEMENT_RADIUS_PIXELS = 3;
 /** Green level from which a uniform background is paper rather than a dark desk. */
 const MIN_FLAT_PAGE_LEVEL = 200;
 /** An outline this complete is a page even if it is blank. */
-const CLEAR_OUTLINE_SUPPORT = 0.72;
+const CLEAR_OUTLINE_SUPPORT = 0.65;
 const MIN_TEXT_CELL_COUNT = 12;
 const MIN_SMOOTH_SHARE = 0.5;
 /** A weaker outline that leaves out this share of the text is a picture or a shadow on the page. */
 const MAX_EXCLUDED_TEXT_SHARE = 0.5;
-const EXCLUDED_TEXT_PENALTY = 0.5;
+const EXCLUDED_TEXT_PENALTY = 0.3;
 
 function isFlatPage(image: RgbaImage): boolean {
   const background = findUniformBackground(image);
