@@ -1,0 +1,62 @@
+/** Finders of values in words. Such a value can match one in digits, but is never reported. */
+import { HAN_NUMERAL, parseCjkNumeral } from './cjkNumerals';
+import { isCertainMonthName } from './dateFinders';
+import type { Lexicon } from './lexicon';
+import { scaleDecimal } from './numberFinders';
+import {
+  getNumberKey,
+  getTimeKey,
+  WORD_END,
+  WORD_START,
+  type Finder,
+  type FinderContext,
+  type Reading,
+} from './value';
+
+const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10 };
+
+function createNumberReading(numbers: number[]): Reading {
+  const hourKeys = numbers.filter((value) => value < 24).map((hour) => getTimeKey(hour, 0));
+  return { type: 'number', keys: [...numbers.map(getNumberKey), ...hourKeys] };
+}
+
+function readMonthName(match: RegExpExecArray, context: FinderContext): Reading | null {
+  if (!isCertainMonthName(match[0], match.index, context)) return null;
+  const dates = context.lexicon.monthNames.getNumbers(match[0]).map((month) => ({ month }));
+  return { type: 'date', keys: dates.map(({ month }) => `month:${month}`), dates };
+}
+
+function readNumberWord([, word, scale]: RegExpExecArray, { lexicon }: FinderContext): Reading {
+  const numbers = lexicon.numberWords.getNumbers(word);
+  const exponents = scale ? lexicon.scaleWords.getNumbers(scale) : [];
+  const scaled = numbers.flatMap((value) => exponents.map((power) => scaleDecimal(value, power)));
+  return createNumberReading([...numbers, ...scaled]);
+}
+
+function readScaleWord([word]: RegExpExecArray, { lexicon }: FinderContext): Reading {
+  return createNumberReading(lexicon.scaleWords.getNumbers(word).map((power) => 10 ** power));
+}
+
+function readRomanNumeral(match: RegExpExecArray, context: FinderContext): Reading | null {
+  const isPronoun = match[0] === 'i' && context.lexicon.language === 'en';
+  if (isPronoun || !context.isUpperCaseAt(match.index)) return null;
+  const digits = [...match[0]].map((letter) => ROMAN_DIGITS[letter]);
+  const terms = digits.map((digit, index) => (digit < digits[index + 1] ? -digit : digit));
+  return createNumberReading([terms.reduce((sum, term) => sum + term)]);
+}
+
+export function createSpelledFinders(lexicon: Lexicon): Finder[] {
+  const { monthNames, numberWords, scaleWords } = lexicon;
+  const sources: [string, Finder['read']][] = [
+    [`${WORD_START}${monthNames.pattern}${WORD_END}`, readMonthName],
+    [
+      `${WORD_START}(${numberWords.pattern})(?: ?(${scaleWords.pattern}))?${WORD_END}`,
+      readNumberWord,
+    ],
+    [`${HAN_NUMERAL}{1,20}`, ([numeral]) => createNumberReading([parseCjkNumeral(numeral)])],
+    [`${WORD_START}${scaleWords.pattern}${WORD_END}`, readScaleWord],
+    [`${WORD_START}[ivx]{1,6}(?=e?${WORD_END})`, readRomanNumeral],
+    ['[²³]', ([power]) => createNumberReading([Number(power.normalize('NFKD'))])],
+  ];
+  return sources.map(([source, read]) => ({ pattern: new RegExp(source, 'g'), read }));
+}

@@ -1,0 +1,72 @@
+import type { Lexicon } from './lexicon';
+
+export interface DateFields {
+  year?: number;
+  month?: number;
+  day?: number;
+}
+
+/** What a piece of text can mean. */
+export interface Reading {
+  type: 'number' | 'date';
+  /** Two values are equal if they share a key. The first key is the most specific. */
+  keys: string[];
+  /** The fields of a date, in each order that its language allows. */
+  dates?: DateFields[];
+  /** For a date such as 12/03/2024, whose day and month could be swapped: both, as written. */
+  ambiguousFields?: string;
+  /** Keys of the plain numbers that the text holds if it is not one value after all. */
+  partKeys?: string[];
+}
+
+/** Offsets are into the folded text. */
+export interface Value extends Reading {
+  start: number;
+  end: number;
+}
+
+export interface Finder {
+  /** Has the `g` flag, and is applied to folded text. */
+  pattern: RegExp;
+  /** Returns null if the match is not a value. */
+  read(match: RegExpExecArray, context: FinderContext): Reading | null;
+}
+
+export interface FinderContext {
+  lexicon: Lexicon;
+  isUpperCaseAt(offset: number): boolean;
+}
+
+/**
+ * The letters of the scripts that put spaces between words. Hebrew is left out, since its
+ * prepositions attach to the next word.
+ */
+const SPACED_LETTER = '[a-zßà-ɏͰ-ԯؠ-ٟٮ-ۓऀ-ॣ]';
+
+export const WORD_START = `(?<!${SPACED_LETTER})`;
+export const WORD_END = `(?!${SPACED_LETTER})`;
+
+/** Asserts that the next digit does not continue a number. */
+export const NUMBER_START = '(?<!\\d[.,:٫٬]?)';
+export const NUMBER_END = '(?![.,:٫٬]?\\d)';
+
+export function getNumberKey(value: number | string): string {
+  return `number:${value}`;
+}
+
+export function getLiteralKey(text: string): string {
+  return `literal:${text.replaceAll('٫', '.').replaceAll('٬', ',')}`;
+}
+
+export function getTimeKey(hour: number, minute: number, second: number = 0): string {
+  return `time:${hour % 24}:${minute}:${second}`;
+}
+
+/** Leading zeros mark an identifier and are kept, except for the padding of one digit. */
+export function getIntegerKey(digits: string): string {
+  return getNumberKey(digits.replace(/^0(?=\d$)/, ''));
+}
+
+export function listPartKeys(text: string): string[] {
+  return (text.match(/\d+/g) ?? []).map(getIntegerKey);
+}
