@@ -32,3 +32,14 @@ export function getTranslationDirection(text: string, targetLanguage: LanguageCo
   const isUniform = firstDirection !== null && classifyDirection(text) !== 'mixed';
   return isUniform ? firstDirection : getLanguageDirection(targetLanguage);
 }
+
+/** Returns the direction that most of the characters of `texts` start in, or null without letters. */
+export function getDominantDirection(texts: string[]): Direction | null {
+  const lengths = { ltr: 0, rtl: 0 };
+  for (const text of texts) {
+    const direction = getFirstStrongDirection(text);
+    if (direction) lengths[direction] += text.length;
+  }
+  if (lengths.ltr + lengths.rtl === 0) return null;
+  return lengths.rtl > lengths.ltr ? 'rtl' : 'ltr';
+}

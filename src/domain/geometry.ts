@@ -16,6 +16,9 @@ export interface Size {
 
 const A4_LONG_SIDE_POINTS = 842;
 
+/** In points. */
+export const A4_PAGE_SIZE: Size = { width: 595, height: A4_LONG_SIDE_POINTS };
+
 export function getBoxWidth(box: Box): number {
   return box[2] - box[0];
 }

@@ -6,3 +6,6 @@ export const MAX_IMAGE_MEGAPIXELS = 110;
 
 /** Length at which formats without page breaks are split into pages, at a block boundary. */
 export const FLOW_PAGE_CHARACTER_COUNT = 3000;
+
+/** Depth of HTML elements and of RTF groups. */
+export const MAX_MARKUP_NESTING_DEPTH = 256;

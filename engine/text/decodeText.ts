@@ -1,0 +1,46 @@
+import { analyse } from 'chardet';
+
+import { AppError } from '../../src/domain/errors';
+
+/** chardet's rating of valid UTF-8 with few non-ASCII letters. Latin-1 can outscore it. */
+const VALID_UTF8_CONFIDENCE = 80;
+
+/** The share of control characters above which data is not text. */
+const MAX_CONTROL_CHARACTER_RATIO = 0.02;
+
+/** Control characters other than tab, the line and page breaks, and the DOS end-of-file mark. */
+const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\n\v\f\r\cZ]/gu;
+
+/** Decodes `bytes`, dropping a byte order mark. Throws if `encoding` is not a known label. */
+export function decodeBytes(bytes: Uint8Array, encoding: string): string {
+  const decoder = new TextDecoder(encoding);
+  // Without `stream`, Node 20 reads windows-1252 as Latin-1, which loses quotation marks and €.
+  return decoder.decode(bytes, { stream: true }) + decoder.decode();
+}
+
+function detectEncoding(bytes: Uint8Array): string {
+  const matches = analyse(bytes);
+  const utf8Match = matches.find(
+    ({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE,
+  );
+  return (utf8Match ?? matches[0])?.name ?? 'UTF-8';
+}
+
+function isBinaryData(text: string): boolean {
+  const controlCharacterCount = text.length - text.replace(CONTROL_CHARACTER_PATTERN, '').length;
+  return controlCharacterCount > text.length * MAX_CONTROL_CHARACTER_RATIO;
+}
+
+export function decodeText(bytes: Uint8Array): string {
+  const encoding = detectEncoding(bytes);
+  let text: string;
+  try {
+    text = decodeBytes(bytes, encoding);
+  } catch {
+    throw new AppError('unknown_text_encoding', `TextDecoder cannot decode encoding=${encoding}`);
+  }
+  if (isBinaryData(text)) {
+    throw new AppError('unsupported_type', 'The file holds binary data with no known signature');
+  }
+  return text.replace(CONTROL_CHARACTER_PATTERN, ' ');
+}

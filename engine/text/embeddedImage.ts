@@ -1,0 +1,21 @@
+import { hasErrorCode } from '../../src/domain/errors';
+import { detectFileSignature } from '../../src/domain/fileSignature';
+import type { EncodedImage } from '../../src/domain/images';
+import type { EngineRuntime } from '../runtime';
+
+/** Returns `bytes` as a JPEG or PNG image, or null if the codec cannot decode them. */
+export async function readEmbeddedImage(
+  { imageCodec }: EngineRuntime,
+  bytes: Uint8Array,
+): Promise<EncodedImage | null> {
+  try {
+    const pixels = await imageCodec.decodeImage(bytes);
+    const size = { width: pixels.width, height: pixels.height };
+    const signature = detectFileSignature(bytes);
+    if (signature === 'jpeg' || signature === 'png') return { ...size, bytes, format: signature };
+    return { ...size, bytes: await imageCodec.encodeImage(pixels, 'png'), format: 'png' };
+  } catch (error) {
+    if (hasErrorCode(error, 'damaged_file')) return null;
+    throw error;
+  }
+}

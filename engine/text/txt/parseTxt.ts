@@ -1,0 +1,71 @@
+import { getTranslationDirection } from '../../../src/domain/direction';
+import type { FlowContent, FlowTranslation } from '../flowDocument';
+import { encodePlainText, markLineDirection } from './plainText';
+import { readTxtBlocks, type TxtBlock } from './readTxtBlocks';
+
+/** Groups the blocks that start on one line: the cells of a row, or the parts of a long line. */
+function groupByLine(txtBlocks: TxtBlock[]): TxtBlock[][] {
+  const groups: TxtBlock[][] = [];
+  for (const txtBlock of txtBlocks) {
+    const group = groups.at(-1);
+    if (group?.[0].lineStart === txtBlock.lineStart) group.push(txtBlock);
+    else groups.push([txtBlock]);
+  }
+  return groups;
+}
+
+function replaceBlocks(
+  text: string,
+  group: TxtBlock[],
+  getText: (txtBlock: TxtBlock) => string,
+): string {
+  let line = '';
+  let offset = group[0].lineStart;
+  for (const txtBlock of group) {
+    line += text.slice(offset, txtBlock.start) + getText(txtBlock);
+    offset = txtBlock.end;
+  }
+  return line;
+}
+
+function writeTxtTranslation(
+  text: string,
+  txtBlocks: TxtBlock[],
+  { pairsByAnchor, content, targetLanguage }: FlowTranslation,
+): Uint8Array {
+  const newline = /\r\n|\r|\n/.exec(text)?.[0] ?? '\n';
+  let output = '';
+  let offset = 0;
+  for (const group of groupByLine(txtBlocks)) {
+    if (!group.some(({ block }) => pairsByAnchor.has(block.anchor))) continue;
+    const { lineStart } = group[0];
+    const { end } = group[group.length - 1];
+    const translatedLine = replaceBlocks(text, group, ({ block }) => {
+      const translatedText = pairsByAnchor.get(block.anchor)?.translation.text ?? block.text;
+      return translatedText.replaceAll('\n', content === 'sideBySide' ? ' ' : newline);
+    });
+    output += text.slice(offset, lineStart);
+    if (content === 'interleaved') output += text.slice(lineStart, end) + newline;
+    if (content === 'sideBySide')
+      output += `${replaceBlocks(text, group, ({ block }) => block.text)}\t`;
+    output += markLineDirection(
+      translatedLine,
+      getTranslationDirection(translatedLine, targetLanguage),
+    );
+    offset = end;
+  }
+  return encodePlainText(output + text.slice(offset));
+}
+
+export function parseTxt(text: string): FlowContent {
+  const txtBlocks = readTxtBlocks(text);
+  return {
+    format: 'txt',
+    blocks: txtBlocks.map(({ block }) => block),
+    pageBreakIndexes: new Set(
+      txtBlocks.flatMap(({ followsPageBreak }, index) => (followsPageBreak ? [index] : [])),
+    ),
+    images: [],
+    writeTranslation: (translation) => writeTxtTranslation(text, txtBlocks, translation),
+  };
+}
