@@ -15,6 +15,8 @@ export interface InputWord {
   confidence: number | null;
   /** True for a number that OCR may have misread. */
   isUncertain?: boolean;
+  /** Set for PDF fonts that suggest code or a formula. */
+  fontClass?: 'monospace' | 'math';
 }
 
 /** Words on one baseline. A line may cross table cells or columns; the analysis splits it. */

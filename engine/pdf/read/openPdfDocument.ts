@@ -1,10 +1,70 @@
+import { markPageContinuation } from '../../../src/domain/continuation';
+import type { PageInfo, ReadPage } from '../../../src/domain/engine/documentApi';
 import type { OpenedDocument } from '../../document/openedDocument';
 import type { EngineRuntime } from '../../runtime';
+import {
+  getPageSize,
+  isEncrypted,
+  openPdfiumDocument,
+  saveDecryptedCopy,
+  type PdfiumDocument,
+} from './pdfiumDocument';
+import { readPage } from './readPage';
+import { renderPage } from './renderPage';
+
+function listPages(document: PdfiumDocument): PageInfo[] {
+  return Array.from({ length: document.pageCount }, (_, pageIndex) => ({
+    ...getPageSize(document, pageIndex),
+    label: null,
+  }));
+}
+
+/** A page's first paragraph may continue the page before, which is kept so it is read only once. */
+function createPageReader(document: PdfiumDocument): (pageIndex: number) => ReadPage {
+  let lastPage: ReadPage | null = null;
+  return (pageIndex) => {
+    if (pageIndex > 0 && lastPage?.pageIndex !== pageIndex - 1) {
+      lastPage = readPage(document, pageIndex - 1);
+    }
+    const previousBlocks = pageIndex > 0 && lastPage ? lastPage.blocks : [];
+    lastPage = readPage(document, pageIndex);
+    return { ...lastPage, blocks: markPageContinuation(previousBlocks, lastPage.blocks) };
+  };
+}
+
+function wrapDocument(document: PdfiumDocument, bytes: Uint8Array): OpenedDocument {
+  const wasEncrypted = isEncrypted(document);
+  const readNextPage = createPageReader(document);
+  return {
+    info: { format: 'pdf', fileExtension: 'pdf', pages: listPages(document), wasEncrypted },
+    bytes: wasEncrypted ? saveDecryptedCopy(document) : bytes,
+    async readPages(pageIndexes, context) {
+      const pages: ReadPage[] = [];
+      for (const pageIndex of pageIndexes) {
+        pages.push(readNextPage(pageIndex));
+        await context.reportProgress(pages.length / pageIndexes.length);
+      }
+      return pages;
+    },
+    async renderPage({ pageIndex, pixelWidth, format }) {
+      const image = await renderPage(document, pageIndex, pixelWidth);
+      const encoded = await document.runtime.imageCodec.encodeImage(image, format);
+      return { bytes: encoded, format, width: image.width, height: image.height };
+    },
+    close: document.close,
+  };
+}
 
 export async function openPdfDocument(
   runtime: EngineRuntime,
   bytes: Uint8Array,
   password?: string,
 ): Promise<OpenedDocument> {
-  throw new Error('openPdfDocument is not implemented');
+  const document = await openPdfiumDocument(runtime, bytes, password);
+  try {
+    return wrapDocument(document, bytes);
+  } catch (error) {
+    document.close();
+    throw error;
+  }
 }

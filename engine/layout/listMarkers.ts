@@ -1,0 +1,58 @@
+import { getBounds, getOverlapX } from './boxes';
+import type { Segment, Word } from './segment';
+
+const BULLET_PATTERN = /^[•◦▪▫■□●○◆◇►▶▸➢➤✓✔☐☑☒‣⁃∙·・※]$/u;
+/** These also occur in running text. OCR reads bullets as some of them. */
+const DASH_PATTERN = /^[-–—*+»°o]$/u;
+const NUMBER_PATTERN = /^(?:[(（]?\p{Nd}{1,3}[.)）、]|\p{Nd}{1,2}(?:\.\p{Nd}{1,2})+\.?|[①-⑳])$/u;
+const LETTER_PATTERN = /^\(?(?:[a-zа-яα-ωא-תء-ي가-하]|[ivx]{2,5})[.)]$/iu;
+const TAB_GAP_EM = 0.55;
+
+export type MarkerType = 'bullet' | 'dash' | 'number' | 'letter';
+
+export interface ListMarker {
+  type: MarkerType;
+  text: string;
+  words: Word[];
+  /** True if a gap wider than a space follows it. */
+  isTabbed: boolean;
+}
+
+export function classifyMarker(text: string): MarkerType | null {
+  if (BULLET_PATTERN.test(text)) return 'bullet';
+  if (DASH_PATTERN.test(text)) return 'dash';
+  if (NUMBER_PATTERN.test(text)) return 'number';
+  return LETTER_PATTERN.test(text) ? 'letter' : null;
+}
+
+/** Returns the first word of `segment` if it has the form of a marker and text follows it. */
+function findMarkerCandidate({ words, fontSize }: Segment): ListMarker | null {
+  const wordCount = BULLET_PATTERN.test(words[0].text)
+    ? 1
+    : words.findIndex((word) => word.hasSpaceAfter) + 1;
+  if (wordCount === 0 || wordCount === words.length) return null;
+  const markerWords = words.slice(0, wordCount);
+  const text = markerWords.map((word) => word.text).join('');
+  const type = classifyMarker(text);
+  if (!type) return null;
+  const gap = -getOverlapX(getBounds(markerWords), getBounds(words.slice(wordCount)));
+  return { type, text, words: markerWords, isTabbed: gap >= TAB_GAP_EM * fontSize };
+}
+
+/**
+ * Finds the markers of the lines of one column. A marker that could be a word, as in
+ * "3. Oktober" or "A. Smith", counts only if a tab follows it or another line has its type.
+ */
+export function findListMarkers(lines: Segment[]): Map<Segment, ListMarker> {
+  const candidates = lines.flatMap((line) => {
+    const marker = findMarkerCandidate(line);
+    return marker ? [{ line, marker }] : [];
+  });
+  const types = candidates.map(({ marker }) => marker.type);
+  const confirmed = candidates.filter(({ marker: { type, text, isTabbed } }) => {
+    if (type === 'bullet' || isTabbed) return true;
+    const isWordOrDecimal = /[\p{L}\p{Nd}]$/u.test(text);
+    return !isWordOrDecimal && types.indexOf(type) !== types.lastIndexOf(type);
+  });
+  return new Map(confirmed.map(({ line, marker }) => [line, marker]));
+}

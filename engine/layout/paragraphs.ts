@@ -1,0 +1,189 @@
+/** Groups the lines of one flow into paragraphs. */
+import { endsSentence, startsWithLowercase } from '../../src/domain/continuation';
+import { hasLetters } from '../../src/domain/direction';
+import { getBoxCenter, getBoxWidth, type Box } from '../../src/domain/geometry';
+import type { Direction } from '../../src/domain/languages';
+import { isSpaceless } from './blockText';
+import { getBounds, getOverlapX } from './boxes';
+import { getLast, splitBefore } from './collections';
+import { findListMarkers, type ListMarker } from './listMarkers';
+import { getEdgeTolerance, isSameFontSize, type PageContext } from './pageContext';
+import { avoidObstacles } from './panels';
+import type { Flow } from './regions';
+import { findRules } from './rules';
+import { getBaseDirection, getWords, type Segment } from './segment';
+import { getMedian } from './statistics';
+import { isCode, isFormula, isMonospace } from './verbatim';
+
+/** Distances from baseline to baseline. */
+const MIN_PITCH_EM = 0.6;
+const SINGLE_PITCH_EM = 1.3;
+const MAX_PITCH_EM = 2.6;
+const PITCH_TOLERANCE = 1.18;
+const OCR_PITCH_TOLERANCE = 1.3;
+const MIN_INDENT_EM = 0.7;
+/** Lines this long are running text, so the longest of them shows where they wrap. */
+const MIN_PROSE_WIDTH_EM = 22;
+const WRAP_SLACK_EM = 1.2;
+const SPACELESS_WORD_EM = 2.5;
+const MIN_SENTENCE_WORD_COUNT = 3;
+const ADDRESS_PATTERN = /^\S*(?:@|www\.|:\/\/)/;
+
+export interface Paragraph {
+  lines: Segment[];
+  marker: ListMarker | null;
+  direction: Direction;
+  isVerbatim: boolean;
+}
+
+/** Consecutive lines of the same style, without extra space between them. */
+interface Stack {
+  context: PageContext;
+  direction: Direction;
+  markers: Map<Segment, ListMarker>;
+  text: Box;
+  container: Box;
+}
+
+function getPitchEm(line: Segment, previous: Segment): number {
+  return (line.baseline - previous.baseline) / Math.max(line.fontSize, previous.fontSize);
+}
+
+/** Returns the largest pitch, in em, that the flow's line spacing explains. */
+function getMaxPitchEm(context: PageContext, lines: Segment[]): number {
+  const pitches = lines
+    .slice(1)
+    .map((line, index) => getPitchEm(line, lines[index]))
+    .filter((pitch) => pitch >= MIN_PITCH_EM && pitch <= MAX_PITCH_EM);
+  const tolerance = context.isOcr ? OCR_PITCH_TOLERANCE : PITCH_TOLERANCE;
+  return Math.max(SINGLE_PITCH_EM, getMedian(pitches)) * tolerance;
+}
+
+function isDividedByRule({ rules }: PageContext, line: Segment, previous: Segment): boolean {
+  const range: [number, number] = [previous.box[3], line.box[1]];
+  return findRules(rules.horizontal, range, getBoxCenter(line.box)[0]).some(
+    ({ start, end }) => end - start > getBoxWidth(previous.box) + previous.fontSize,
+  );
+}
+
+function hasStyleChange(line: Segment, previous: Segment): boolean {
+  const [first, last] = [line.words[0].style, getLast(previous.words).style];
+  const isUniform = (segment: Segment): boolean =>
+    segment.words.every(({ style }) => style.bold === segment.words[0].style.bold);
+  const changesWeight = Boolean(first.bold) !== Boolean(last.bold) && isUniform(previous);
+  const changesColor =
+    first.color !== last.color && isUniform(line) && !first.linkUrl && !last.linkUrl;
+  const changesFont = isMonospace(line.words) !== isMonospace(previous.words);
+  return changesFont || ((changesWeight || changesColor) && !continuesSentence(line, previous));
+}
+
+function startsStack(
+  context: PageContext,
+  line: Segment,
+  previous: Segment,
+  maxPitchEm: number,
+): boolean {
+  const pitchEm = getPitchEm(line, previous);
+  const pitchLimitEm = continuesSentence(line, previous) ? MAX_PITCH_EM : maxPitchEm;
+  return (
+    pitchEm < MIN_PITCH_EM ||
+    pitchEm > pitchLimitEm ||
+    getOverlapX(line.box, previous.box) < -previous.fontSize * MIN_INDENT_EM * 4 ||
+    !isSameFontSize(context, line.fontSize, previous.fontSize) ||
+    isDividedByRule(context, line, previous) ||
+    hasStyleChange(line, previous) ||
+    (!isMonospace(line.words) && isFormula(line.words) !== isFormula(previous.words))
+  );
+}
+
+function continuesSentence(line: Segment, previous: Segment): boolean {
+  if (!startsWithLowercase(line.text) || ADDRESS_PATTERN.test(line.text)) return false;
+  if (/\p{L}[-\u00ad]$/u.test(previous.text)) return true;
+  return !endsSentence(previous.text) && previous.words.length >= MIN_SENTENCE_WORD_COUNT;
+}
+
+/** Returns the coordinate at which `box` starts, growing in the reading direction. */
+export function getStart(box: Box, direction: Direction): number {
+  return direction === 'rtl' ? -box[2] : box[0];
+}
+
+function getFirstWordWidth({ words, fontSize, text }: Segment): number {
+  if (isSpaceless(text[0])) return SPACELESS_WORD_EM * fontSize;
+  const wordCount = words.findIndex((word) => word.hasSpaceAfter) + 1 || words.length;
+  return getBoxWidth(getBounds(words.slice(0, wordCount)));
+}
+
+function isCenteredOn(stack: Stack, line: Segment, previous: Segment): boolean {
+  const offset = getBoxCenter(line.box)[0] - getBoxCenter(previous.box)[0];
+  return Math.abs(offset) <= getEdgeTolerance(stack.context, line.fontSize);
+}
+
+/** Returns true if the first word of `line` had room after `previous` within `limits`. */
+function hadRoom(stack: Stack, line: Segment, previous: Segment, limits: Box): boolean {
+  const free = avoidObstacles(stack.context, previous.box, limits);
+  const startRoom = getStart(previous.box, stack.direction) - getStart(free, stack.direction);
+  const totalRoom = getBoxWidth(free) - getBoxWidth(previous.box);
+  const room = isCenteredOn(stack, line, previous) ? totalRoom : totalRoom - startRoom;
+  return room > getFirstWordWidth(line) + WRAP_SLACK_EM * line.fontSize;
+}
+
+function isForcedBreak(stack: Stack, line: Segment, previous: Segment): boolean {
+  if (!hasLetters(line.text) && !hasLetters(previous.text)) return true;
+  const isProse = getBoxWidth(stack.text) >= MIN_PROSE_WIDTH_EM * line.fontSize;
+  const isComplete = endsSentence(previous.text) || ADDRESS_PATTERN.test(line.text);
+  return hadRoom(stack, line, previous, isProse && !isComplete ? stack.text : stack.container);
+}
+
+function changesIndent(stack: Stack, line: Segment, paragraph: Segment[]): boolean {
+  const previous = getLast(paragraph);
+  const shift = getStart(line.box, stack.direction) - getStart(previous.box, stack.direction);
+  if (Math.abs(shift) < MIN_INDENT_EM * line.fontSize) return false;
+  if (isCenteredOn(stack, line, previous)) return false;
+  if (paragraph.length > 1) return true;
+  const isHangingIndent = stack.markers.has(previous) || !endsSentence(previous.text);
+  return shift > 0 && !isHangingIndent;
+}
+
+function startsListItem(stack: Stack, line: Segment, paragraph: Segment[]): boolean {
+  const marker = stack.markers.get(line);
+  if (!marker) return false;
+  return (
+    marker.type === 'bullet' ||
+    marker.isTabbed ||
+    stack.markers.has(paragraph[0]) ||
+    endsSentence(getLast(paragraph).text)
+  );
+}
+
+function startsParagraph(stack: Stack, line: Segment, paragraph: Segment[]): boolean {
+  const previous = getLast(paragraph);
+  if (startsListItem(stack, line, paragraph)) return true;
+  if (previous.words.some((word) => word.isLeader)) return true;
+  if (continuesSentence(line, previous)) return false;
+  return changesIndent(stack, line, paragraph) || isForcedBreak(stack, line, previous);
+}
+
+export function splitIntoParagraphs(context: PageContext, { lines, container }: Flow): Paragraph[] {
+  const markers = findListMarkers(lines);
+  const maxPitchEm = getMaxPitchEm(context, lines);
+  const stacks = splitBefore(lines, (line, previous) =>
+    startsStack(context, line, previous, maxPitchEm),
+  );
+  return stacks.flatMap((stackLines): Paragraph[] => {
+    const words = getWords(stackLines);
+    const direction = getBaseDirection(words, context.direction);
+    const text = stackLines.map((line) => line.text).join('\n');
+    if (isCode(words, text) || isFormula(words)) {
+      return [{ lines: stackLines, marker: null, direction, isVerbatim: true }];
+    }
+    const stack = { context, direction, markers, container, text: getBounds(stackLines) };
+    return splitBefore(stackLines, (line, _, paragraph) =>
+      startsParagraph(stack, line, paragraph),
+    ).map((paragraph) => ({
+      lines: paragraph,
+      marker: markers.get(paragraph[0]) ?? null,
+      direction: getBaseDirection(getWords(paragraph), direction),
+      isVerbatim: false,
+    }));
+  });
+}
