@@ -39,8 +39,10 @@ async def get_job(job_id: JobId, session: Session, caller: CurrentCaller) -> Job
 @router.get(
     "/v1/jobs/{jobId}/pdf",
     response_class=Response,
-    responses={200: PDF_RESPONSE}
-    | describe_errors(ErrorCode.JOB_NOT_FOUND, ErrorCode.RESULT_NOT_FOUND),
+    responses={
+        200: PDF_RESPONSE,
+        **describe_errors(ErrorCode.JOB_NOT_FOUND, ErrorCode.RESULT_NOT_FOUND),
+    },
 )
 async def get_job_pdf(job_id: JobId, session: Session, caller: CurrentCaller) -> Response:
     """Download the result of a conversion, which delivers it."""

@@ -20,7 +20,7 @@ def define_enum(enum_type: type[StrEnum], *, nullable: bool = False) -> Any:
         length=32,
         values_callable=lambda members: [member.value for member in members],
     )
-    column = Column(column_type, nullable=nullable)
+    column: Column[StrEnum] = Column(column_type, nullable=nullable)
     return Field(default=None, sa_column=column) if nullable else Field(sa_column=column)
 
 

@@ -52,8 +52,7 @@ def apply_store_answers(
             if entitlement.state != EntitlementState.EXPIRED:
                 entitlement.state = EntitlementState.REVOKED
             continue
-        if purchase.purchased_at > entitlement.expires_at:
-            # The same token was subscribed again after a lapse.
+        if _is_resubscribed(entitlement, purchase):
             subscription.anchor_at = purchase.purchased_at
             entitlement.purchased_at = entitlement.starts_at = purchase.purchased_at
         elif entitlement.starts_at > now:
@@ -62,6 +61,13 @@ def apply_store_answers(
             earliest_start = max(period_start, get_paid_until(entitlements[:index]) or period_start)
             entitlement.starts_at = min(entitlement.starts_at, earliest_start)
         _apply_purchase(subscription.anchor_at, entitlement, purchase, now)
+
+
+def _is_resubscribed(entitlement: Entitlement, purchase: StorePurchase) -> bool:
+    """Whether the store reuses the token for a new subscription, after a lapse or a refund."""
+    was_revoked = entitlement.state == EntitlementState.REVOKED
+    ended_at = entitlement.purchased_at if was_revoked else entitlement.expires_at
+    return purchase.purchased_at > ended_at
 
 
 def _apply_purchase(
