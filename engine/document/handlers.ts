@@ -22,10 +22,10 @@ export function createDocumentHandlers(
   runtime: EngineRuntime,
   store: DocumentStore,
 ): Handlers<DocumentApi> {
-  function getDocumentWith<Method extends OptionalMethod>(
+  function getDocumentWith(
     handle: DocumentHandle,
-    method: Method,
-  ): Required<Pick<OpenedDocument, Method>> {
+    method: OptionalMethod,
+  ): Required<OpenedDocument> {
     const document = store.getDocument(handle);
     if (!document[method])
       throw new Error(`format=${document.info.format} does not support ${method}`);

@@ -6,18 +6,24 @@ export interface SerializedError {
   values: ErrorValues;
 }
 
+/** Routes an asset back to the call of `loadAsset` that waits for it. */
+interface AssetRequest {
+  workerName: string;
+  requestId: number;
+}
+
 export type MessageToEngine =
   | { type: 'call'; id: number; method: string; parameters: unknown }
   | { type: 'cancel'; id: number }
   /** `bytes` is null if the asset could not be loaded. */
-  | { type: 'asset'; name: string; bytes: Uint8Array | null };
+  | ({ type: 'asset'; bytes: Uint8Array | null } & AssetRequest);
 
 export type MessageFromEngine =
   | { type: 'ready' }
   | { type: 'result'; id: number; result: unknown }
   | { type: 'error'; id: number; error: SerializedError }
   | { type: 'progress'; id: number; fraction: number }
-  | { type: 'loadAsset'; name: string };
+  | ({ type: 'loadAsset'; name: string } & AssetRequest);
 
 export function serializeError(error: unknown): SerializedError {
   const { code, message, values } = toAppError(error);

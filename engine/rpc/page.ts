@@ -1,0 +1,44 @@
+/** The script of the engine's HTML page. It only routes messages between the app and the workers. */
+import { encodeFrames, FrameDecoder } from '../../src/domain/engine/frames';
+import type { MessageFromEngine, MessageToEngine } from '../../src/domain/engine/messages';
+import { WorkerHost } from './workerHost';
+
+/** The bundled script of each worker, by name. Defined by `buildEngine`. */
+declare const WORKER_SOURCES: Record<string, string>;
+/** Injected by react-native-webview. */
+declare const ReactNativeWebView: { postMessage(frame: string): void };
+
+function sendToApp(message: MessageFromEngine): void {
+  for (const frame of encodeFrames(message)) ReactNativeWebView.postMessage(frame);
+}
+
+const workers = new Map(
+  Object.entries(WORKER_SOURCES).map(([name, source]) => [
+    name,
+    new WorkerHost(name, source, sendToApp),
+  ]),
+);
+const decoder = new FrameDecoder<MessageToEngine>();
+
+function routeMessage(message: MessageToEngine): void {
+  if (message.type === 'call') {
+    const [methodPrefix] = message.method.split('.');
+    (workers.get(methodPrefix) ?? workers.get('document'))?.sendMessage(message);
+  } else if (message.type === 'asset') {
+    workers.get(message.workerName)?.sendMessage(message);
+  } else {
+    for (const worker of workers.values()) worker.sendMessage(message);
+  }
+}
+
+// Android dispatches on `document` without bubbling and iOS on `window`. Capturing receives both.
+window.addEventListener(
+  'message',
+  ({ data: frame }: MessageEvent<string>) => {
+    const message = decoder.decodeFrame(frame);
+    if (message) routeMessage(message);
+  },
+  { capture: true },
+);
+
+sendToApp({ type: 'ready' });

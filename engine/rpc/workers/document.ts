@@ -1,0 +1,4 @@
+import { createDocumentWorkerHandlers } from '../../documentWorkerHandlers';
+import { serveHandlers } from '../serveHandlers';
+
+serveHandlers(createDocumentWorkerHandlers);

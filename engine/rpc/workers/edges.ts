@@ -1,0 +1,4 @@
+import { createEdgesHandlers } from '../../edges/handlers';
+import { serveHandlers } from '../serveHandlers';
+
+serveHandlers(createEdgesHandlers);

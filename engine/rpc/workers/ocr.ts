@@ -1,0 +1,4 @@
+import { createOcrHandlers } from '../../ocr/handlers';
+import { serveHandlers } from '../serveHandlers';
+
+serveHandlers(createOcrHandlers);
