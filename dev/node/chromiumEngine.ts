@@ -1,0 +1,99 @@
+/** Runs the shipped engine page in offline Chromium, from a file:// address, as the phone does. */
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { chromium, type Browser } from '@playwright/test';
+
+import { bundleEnginePage } from '../../engine/build/bundleEnginePage';
+import type { EngineClient } from '../../src/domain/engine/engineApi';
+import { EngineConnection } from '../../src/services/engineConnection';
+import { getChromiumOptions } from './chromium';
+import { nodeRuntime } from './nodeRuntime';
+
+/** Adds up the time between the last frame of a call and the first frame of its result. */
+const BRIDGE_SCRIPT = `
+  window.engineMilliseconds = 0;
+  let lastEventTime = null;
+  window.deliverFrame = (frame) => {
+    if (frame.startsWith('e')) lastEventTime = performance.now();
+    document.dispatchEvent(new MessageEvent('message', { data: frame }));
+  };
+  window.ReactNativeWebView = { postMessage(frame) {
+    const now = performance.now();
+    if (lastEventTime !== null) window.engineMilliseconds += now - lastEventTime;
+    lastEventTime = frame.startsWith('e{"type":"progress"') ? now : null;
+    window.receiveFrame(frame);
+  } };`;
+
+export interface Measurement<Result> {
+  result: Result;
+  /** Time inside the engine. Valid for calls made one after another. */
+  engineMs: number;
+  /** The rest: base64 frames over the DevTools protocol, and the caller's own work. */
+  transferMs: number;
+}
+
+export interface ChromiumEngine {
+  engine: EngineClient;
+  measure<Result>(run: () => Promise<Result>): Promise<Measurement<Result>>;
+  /** The resident memory of the engine's process. Linux only. */
+  getMemoryMegabytes(): Promise<{ current: number; peak: number }>;
+  close(): Promise<void>;
+}
+
+async function readRendererMemory(browser: Browser): Promise<{ current: number; peak: number }> {
+  const session = await browser.newBrowserCDPSession();
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  const [busiestRenderer] = processInfo
+    .filter(({ type }) => type === 'renderer')
+    .sort((first, second) => second.cpuTime - first.cpuTime);
+  const status = await readFile(`/proc/${busiestRenderer.id}/status`, 'utf8');
+  const readMegabytes = (field: string): number =>
+    Math.round(Number(new RegExp(`${field}:\\s+(\\d+)`).exec(status)?.[1]) / 1024);
+  return { current: readMegabytes('VmRSS'), peak: readMegabytes('VmHWM') };
+}
+
+export async function startChromiumEngine(): Promise<ChromiumEngine> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'twinleaf-engine-'));
+  const pagePath = path.join(directory, 'engine.html');
+  await writeFile(pagePath, await bundleEnginePage());
+
+  const browser = await chromium.launch(getChromiumOptions());
+  const page = await browser.newPage({ offline: true });
+  const connection = new EngineConnection(nodeRuntime.loadAsset);
+  page.on('pageerror', console.error);
+  await page.exposeFunction('receiveFrame', (frame: string) => connection.receiveFrame(frame));
+  await page.addInitScript(BRIDGE_SCRIPT);
+
+  let sendQueue: Promise<unknown> = page.goto(pathToFileURL(pagePath).href);
+  function enqueue(action: () => Promise<unknown>): void {
+    sendQueue = sendQueue
+      .then(action)
+      .catch((error: unknown) => page.isClosed() || console.error(error));
+  }
+  connection.attachPort({
+    sendFrame: (frame) => enqueue(() => page.evaluate(`deliverFrame(${JSON.stringify(frame)})`)),
+    reloadPage: () => enqueue(() => page.reload()),
+  });
+  await sendQueue;
+
+  return {
+    engine: connection,
+    async measure(run) {
+      await page.evaluate('engineMilliseconds = 0');
+      const startTime = performance.now();
+      const result = await run();
+      const totalMs = performance.now() - startTime;
+      const engineMs = await page.evaluate<number>('engineMilliseconds');
+      return { result, engineMs, transferMs: totalMs - engineMs };
+    },
+    getMemoryMegabytes: () => readRendererMemory(browser),
+    async close() {
+      connection.restartEngine();
+      await browser.close();
+      await rm(directory, { recursive: true });
+    },
+  };
+}

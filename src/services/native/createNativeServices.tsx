@@ -1,0 +1,47 @@
+import { Skia } from '@shopify/react-native-skia';
+import { randomUUID } from 'expo-crypto';
+
+import { createImaging } from '../../imaging/imaging';
+import { EngineConnection } from '../engineConnection';
+import type { Services } from '../services';
+import { nativeCamera } from './nativeCamera';
+import { EngineWebView, loadBundledAsset } from './nativeEngine';
+import { nativeFilePicker } from './nativeFilePicker';
+import { nativeFileStore } from './nativeFileStore';
+import { nativeHeicDecoder } from './nativeHeicDecoder';
+import { nativeIncomingFiles } from './nativeIncomingFiles';
+import { NativePdfViewer } from './NativePdfViewer';
+import { nativeSharing } from './nativeSharing';
+import {
+  createNativeNetworkMonitor,
+  excludeDocumentsFromBackup,
+  nativeLayoutDirection,
+  nativeSecureStore,
+  nativeSystemSettings,
+} from './nativeSystem';
+import { openSqliteConnection } from './sqliteConnection';
+
+export function createNativeServices(): Services {
+  const engine = new EngineConnection(loadBundledAsset);
+  return {
+    async openSqlConnection() {
+      await excludeDocumentsFromBackup();
+      return openSqliteConnection();
+    },
+    files: nativeFileStore,
+    engine,
+    imaging: createImaging(Skia),
+    heicDecoder: nativeHeicDecoder,
+    secureStore: nativeSecureStore,
+    network: createNativeNetworkMonitor(),
+    createId: randomUUID,
+    camera: nativeCamera,
+    filePicker: nativeFilePicker,
+    incomingFiles: nativeIncomingFiles,
+    sharing: nativeSharing,
+    systemSettings: nativeSystemSettings,
+    layoutDirection: nativeLayoutDirection,
+    EngineHost: () => <EngineWebView connection={engine} />,
+    PdfViewer: NativePdfViewer,
+  };
+}

@@ -1,0 +1,56 @@
+import { Asset, useAssets } from 'expo-asset';
+import { File } from 'expo-file-system';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+import { ENGINE_PAGE_MODULE } from '../../../assets/generated/enginePage';
+import { ASSET_MODULES } from '../../../assets/generated/phoneAssets';
+import type { EngineConnection } from '../engineConnection';
+
+export async function loadBundledAsset(name: string): Promise<Uint8Array> {
+  const { localUri } = await Asset.fromModule(ASSET_MODULES[name]).downloadAsync();
+  if (!localUri) throw new Error(`The asset name=${name} has no local file`);
+  return new File(localUri).bytes();
+}
+
+/** The engine's WebView. iOS suspends a view that is hidden, so it is 1 by 1 and transparent. */
+export function EngineWebView({
+  connection,
+}: {
+  connection: EngineConnection;
+}): ReactElement | null {
+  const [assets] = useAssets(ENGINE_PAGE_MODULE);
+  const webView = useRef<WebView>(null);
+  const [restartCount, setRestartCount] = useState(0);
+
+  useEffect(() => {
+    connection.attachPort({
+      sendFrame: (frame) => webView.current?.postMessage(frame),
+      reloadPage: () => setRestartCount((count) => count + 1),
+    });
+  }, [connection]);
+
+  const uri = assets?.[0].localUri;
+  if (!uri) return null;
+  return (
+    <View style={styles.container} aria-hidden>
+      <WebView
+        key={restartCount}
+        ref={webView}
+        testID="engine-web-view"
+        source={{ uri }}
+        originWhitelist={['file://*']}
+        allowFileAccess
+        allowingReadAccessToURL={uri}
+        onMessage={({ nativeEvent }) => connection.receiveFrame(nativeEvent.data)}
+        onContentProcessDidTerminate={() => connection.restartEngine()}
+        onRenderProcessGone={() => connection.restartEngine()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', width: 1, height: 1, opacity: 0.01, pointerEvents: 'none' },
+});

@@ -1,0 +1,68 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { AppError } from '../../domain/errors';
+import { BYTES_PER_MEGABYTE } from '../../domain/limits';
+import { TEMPORARY_DIRECTORY, type FileStore, type StoredFile } from '../../storage/fileStore';
+
+/** Android counts reserved blocks as free, and the database needs room for its journal. */
+const FREE_SPACE_MARGIN_BYTES = 50 * BYTES_PER_MEGABYTE;
+
+export function getStoredFile(path: string): File {
+  return new File(Paths.document, ...path.split('/'));
+}
+
+function getStoredDirectory(path: string): Directory {
+  return new Directory(Paths.document, ...path.split('/'));
+}
+
+function checkFreeSpace(byteCount: number): void {
+  const freeBytes = Paths.availableDiskSpace;
+  if (freeBytes >= byteCount + FREE_SPACE_MARGIN_BYTES) return;
+  throw new AppError(
+    'storage_full',
+    `Cannot write byteCount=${byteCount} with freeBytes=${freeBytes}`,
+  );
+}
+
+function listDirectory(directory: Directory, path: string): StoredFile[] {
+  return directory.list().flatMap((entry) => {
+    const entryPath = `${path}/${entry.name}`;
+    if (entry instanceof Directory) return listDirectory(entry, entryPath);
+    return [{ path: entryPath, sizeBytes: entry.size, modifiedAt: entry.lastModified ?? 0 }];
+  });
+}
+
+export const nativeFileStore: FileStore = {
+  async readFile(path) {
+    const file = getStoredFile(path);
+    if (!file.exists) throw new AppError('not_found', `No file has path=${path}`);
+    return file.bytes();
+  },
+  async writeFile(path, bytes) {
+    checkFreeSpace(bytes.length);
+    const temporaryFile = getStoredFile(`${TEMPORARY_DIRECTORY}/${randomUUID()}`);
+    const file = getStoredFile(path);
+    try {
+      temporaryFile.create({ intermediates: true });
+      temporaryFile.write(bytes);
+      file.parentDirectory.create({ intermediates: true, idempotent: true });
+      await temporaryFile.move(file, { overwrite: true });
+    } catch (error) {
+      if (temporaryFile.exists) temporaryFile.delete();
+      checkFreeSpace(bytes.length);
+      throw error;
+    }
+  },
+  hasFile: async (path) => getStoredFile(path).exists,
+  async deletePath(path) {
+    // `exists` is false for a path of the other kind.
+    const entry = [getStoredFile(path), getStoredDirectory(path)].find(({ exists }) => exists);
+    entry?.delete();
+  },
+  async listFiles(path) {
+    const directory = getStoredDirectory(path);
+    return directory.exists ? listDirectory(directory, path) : [];
+  },
+  getUri: async (path) => getStoredFile(path).uri,
+};

@@ -1,0 +1,87 @@
+/** Pictures of pages for the screens. Each is rendered once and then read from the cache. */
+import { Mutex } from 'async-mutex';
+
+import { throwIfCancelled } from '../domain/errors';
+import type { EncodedImage } from '../domain/images';
+import { getDocument } from '../storage/documentRepository';
+import { getDocumentCacheDirectory } from '../storage/fileStore';
+import type { DocumentRecord, PageRecord } from '../storage/schema/documents';
+import { getTranslatedPage } from '../storage/translatedPageRepository';
+import type { WorkflowContext } from './context';
+import { withPageHandle } from './documentPdf';
+
+export type PageImageSize = 'thumbnail' | 'full';
+
+export const PAGE_PIXEL_WIDTHS: Record<PageImageSize, number> = { thumbnail: 280, full: 1600 };
+
+/** More blocks than a thumbnail can show. */
+const MAX_FLOW_PAGE_BLOCK_COUNT = 150;
+
+/** Typesets a page of an Office or text file, which has no picture of its own. */
+async function renderFlowPage(
+  context: WorkflowContext,
+  document: DocumentRecord,
+  page: PageRecord,
+  pixelWidth: number,
+): Promise<EncodedImage> {
+  const content = await context.database.read((session) => getTranslatedPage(session, page, null));
+  const { bytes } = await withPageHandle(context, document, page, (handle) =>
+    context.engine.call('rebuild.write', {
+      handle,
+      format: 'pdf',
+      title: document.title,
+      pages: [{ ...content, pairs: content.pairs.slice(0, MAX_FLOW_PAGE_BLOCK_COUNT) }],
+      content: 'original',
+      sourceLanguage: document.language,
+      targetLanguage: null,
+    }),
+  );
+  return context.engineDocuments.withPdfBytes(bytes, (handle) =>
+    context.engine.call('document.renderPage', {
+      handle,
+      pageIndex: 0,
+      pixelWidth,
+      format: 'jpeg',
+    }),
+  );
+}
+
+async function renderPage(
+  context: WorkflowContext,
+  page: PageRecord,
+  pixelWidth: number,
+): Promise<EncodedImage> {
+  if (page.imagePath)
+    return context.imaging.createThumbnail(
+      await context.files.readFile(page.imagePath),
+      pixelWidth,
+    );
+  const document = await context.database.read((session) => getDocument(session, page.documentId));
+  if (document.sourceKind !== 'pdf') return renderFlowPage(context, document, page, pixelWidth);
+  return withPageHandle(context, document, page, (handle, pageIndex) =>
+    context.engine.call('document.renderPage', { handle, pageIndex, pixelWidth, format: 'jpeg' }),
+  );
+}
+
+/** One rendering at a time, so that those of pages that were scrolled past can still be cancelled. */
+const renderMutex = new Mutex();
+const RENDER_PRIORITIES: Record<PageImageSize, number> = { thumbnail: 0, full: 1 };
+
+/** Returns the path of a picture of the untranslated `page`. */
+export async function getPageImagePath(
+  context: WorkflowContext,
+  page: PageRecord,
+  size: PageImageSize,
+  signal?: AbortSignal,
+): Promise<string> {
+  if (page.imagePath && size === 'full') return page.imagePath;
+  const imageKey = page.imagePath?.split('/').pop() ?? page.id;
+  const path = `${getDocumentCacheDirectory(page.documentId)}/${imageKey}-${size}.jpg`;
+  if (await context.files.hasFile(path)) return path;
+  await renderMutex.runExclusive(async () => {
+    throwIfCancelled(signal);
+    const image = await renderPage(context, page, PAGE_PIXEL_WIDTHS[size]);
+    await context.files.writeFile(path, image.bytes);
+  }, RENDER_PRIORITIES[size]);
+  return path;
+}

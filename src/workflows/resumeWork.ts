@@ -1,0 +1,9 @@
+import type { WorkflowContext } from './context';
+
+/** Each task continues whatever the database shows as unfinished, and does nothing if it is running. */
+const RESUMABLE_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [];
+
+/** Runs after launch, on return to the foreground and when the connection comes back. */
+export function resumeWork(context: WorkflowContext): void {
+  for (const resumeTask of RESUMABLE_TASKS) resumeTask(context).catch(console.error);
+}
