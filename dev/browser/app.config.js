@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Twinleaf',
+  slug: 'twinleaf',
+  version: require('../../app.json').expo.version,
+  platforms: ['web'],
+};

@@ -1,0 +1,43 @@
+import { Skia } from '@shopify/react-native-skia';
+import { randomUUID } from 'expo-crypto';
+
+import { browserImageCodec } from '../../engine/rpc/browserImageCodec';
+import { createImaging } from '../../src/imaging/imaging';
+import { EngineConnection } from '../../src/services/engineConnection';
+import { openSqliteConnection } from '../../src/services/native/sqliteConnection';
+import type { Services } from '../../src/services/services';
+import { sampleIncomingFiles } from '../frame/sampleFiles';
+import { createWasmHeicDecoder } from '../memory/wasmHeicDecoder';
+import { EngineFrame, loadPreviewAsset } from './browserEngine';
+import { browserFilePicker, browserSharing } from './browserFiles';
+import { browserFileStore } from './browserFileStore';
+import { BrowserPdfViewer } from './BrowserPdfViewer';
+import {
+  browserLayoutDirection,
+  browserNetworkMonitor,
+  browserSecureStore,
+  browserSystemSettings,
+} from './browserSystem';
+import { createSampleCamera } from './sampleCamera';
+
+export function createBrowserServices(): Services {
+  const engine = new EngineConnection(loadPreviewAsset);
+  return {
+    openSqlConnection: openSqliteConnection,
+    files: browserFileStore,
+    engine,
+    imaging: createImaging(Skia),
+    heicDecoder: createWasmHeicDecoder(browserImageCodec),
+    secureStore: browserSecureStore,
+    network: browserNetworkMonitor,
+    createId: randomUUID,
+    camera: createSampleCamera(),
+    filePicker: browserFilePicker,
+    incomingFiles: sampleIncomingFiles,
+    sharing: browserSharing,
+    systemSettings: browserSystemSettings,
+    layoutDirection: browserLayoutDirection,
+    EngineHost: () => <EngineFrame connection={engine} />,
+    PdfViewer: BrowserPdfViewer,
+  };
+}

@@ -1,0 +1,84 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import {
+  I18nManager,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import type { Direction } from '../domain/languages';
+import type { Colors, Tone } from './colors';
+import { useTheme } from './theme';
+import { getFontStyle, type FontWeight, type TextVariant } from './typography';
+
+type TextColor = 'primary' | 'secondary' | 'tertiary' | 'onAccent' | Tone;
+type TextAlignment = 'start' | 'center' | 'end';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: TextColor;
+  /** Relative to `direction`. */
+  align?: TextAlignment;
+  /** For a document's text. The default is the direction of the interface. */
+  direction?: Direction;
+  /** Selects the font when `children` are nested elements instead of strings. */
+  plainText?: string;
+}
+
+const MAX_FONT_SCALE = 2;
+
+function getTextColor(colors: Colors, color: TextColor): string {
+  switch (color) {
+    case 'primary':
+      return colors.text;
+    case 'secondary':
+      return colors.secondaryText;
+    case 'tertiary':
+      return colors.tertiaryText;
+    case 'onAccent':
+      return colors.onAccent;
+    default:
+      return colors[color].text;
+  }
+}
+
+/** React Native swaps `left` and `right` in a mirrored interface, and has no `start` for text. */
+function getTextAlign(align: TextAlignment, direction: Direction): TextStyle['textAlign'] {
+  if (align === 'center') return 'center';
+  const isOnRight = (align === 'start') === (direction === 'rtl');
+  return isOnRight === Boolean(I18nManager.isRTL) ? 'left' : 'right';
+}
+
+function joinStrings(children: ReactNode): string {
+  return Children.toArray(children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'primary',
+  align = 'start',
+  direction,
+  plainText,
+  style,
+  children,
+  ...props
+}: TextProps): ReactElement {
+  const theme = useTheme();
+  const writingDirection = direction ?? theme.direction;
+  const baseStyle: TextStyle = {
+    ...getFontStyle(variant, plainText ?? joinStrings(children), weight),
+    color: getTextColor(theme.colors, color),
+    textAlign: getTextAlign(align, writingDirection),
+    writingDirection,
+    includeFontPadding: false,
+  };
+  return (
+    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[baseStyle, style]} {...props}>
+      {children}
+    </NativeText>
+  );
+}
