@@ -1,0 +1,59 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { setUpI18n } from '../../src/i18n/setup';
+import { launchApp } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+
+const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'output/screenshots';
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+const VARIANTS = [
+  { name: 'light', language: 'en', colorScheme: 'light' },
+  { name: 'dark', language: 'en', colorScheme: 'dark' },
+  { name: 'arabic', language: 'ar', colorScheme: 'light' },
+] as const;
+/** Time for sheets, images and the layout after a resize to settle. */
+const SETTLE_DELAY_MS = 500;
+
+type Capture = (screenName: string) => Promise<void>;
+
+async function checkAccessibility(page: Page, screenName: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).exclude('iframe').setLegacyMode().analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 240)}`);
+  expect.soft(seriousViolations, screenName).toEqual([]);
+}
+
+/**
+ * Runs `visitScreens` in light, dark and Arabic. It finds controls through i18next's `t`, and calls
+ * `capture` to save the screen at each phone size and to check it with axe.
+ */
+export function captureScreens(
+  title: string,
+  visitScreens: (page: Page, capture: Capture) => Promise<void>,
+): void {
+  for (const { name, language, colorScheme } of VARIANTS) {
+    test.describe(name, () => {
+      test.use({ locale: language, colorScheme, deviceScaleFactor: 2 });
+      test(title, async ({ page }) => {
+        setUpI18n(language);
+        await page.addInitScript(() => localStorage.setItem('isDevToolbarHidden', 'true'));
+        await launchApp(page);
+        await visitScreens(page, async (screenName) => {
+          for (const viewport of VIEWPORTS) {
+            await page.setViewportSize(viewport);
+            await page.waitForTimeout(SETTLE_DELAY_MS);
+            await page.screenshot({
+              path: `${OUTPUT_DIRECTORY}/${name}-${viewport.width}/${screenName}.png`,
+            });
+          }
+          await checkAccessibility(page, screenName);
+        });
+      });
+    });
+  }
+}
