@@ -63,6 +63,10 @@ export function addRotations(first: Rotation, second: Rotation): Rotation {
   return ((first + second) % 360) as Rotation;
 }
 
+export function invertRotation(rotation: Rotation): Rotation {
+  return ((360 - rotation) % 360) as Rotation;
+}
+
 export function rotateSize(size: Size, rotation: Rotation): Size {
   return rotation % 180 === 0
     ? { width: size.width, height: size.height }

@@ -1,0 +1,39 @@
+import type { OcrApi, RecognizedPage } from '../../src/domain/engine/ocrApi';
+import { rotateBox, scaleBox } from '../../src/domain/geometry';
+import type { CallContext, EngineRuntime } from '../runtime';
+import { buildPageContent, loadPageSource } from './pageSource';
+import type { ReadLine } from './reading/lineWord';
+import { checkPlatformLine, getUnreadShare } from './reading/platformLines';
+import { loadLineReader } from './tesseract/tesseract';
+
+const MAX_UNREAD_SHARE = 0.5;
+
+export async function analyzePlatformLines(
+  runtime: EngineRuntime,
+  parameters: Parameters<OcrApi['ocr.analyzePlatformLines']>[0],
+  { reportProgress }: CallContext,
+): Promise<RecognizedPage> {
+  const { language, rotation } = parameters;
+  const source = await loadPageSource(runtime, parameters.imageBytes);
+  const lineReader = await loadLineReader(runtime);
+  const page = source.segmenter.segmentPage(rotation);
+  const platformLines = parameters.lines.filter(({ words }) => words.length > 0);
+
+  const lines: ReadLine[] = [];
+  for (const [index, line] of platformLines.entries()) {
+    await reportProgress(index / platformLines.length);
+    const words = line.words.map(({ text, bbox }) => ({
+      text,
+      bbox: rotateBox(scaleBox(bbox, source.scale), source.pixels, rotation),
+    }));
+    lines.push(await checkPlatformLine(lineReader, page, { ...line, words }));
+  }
+
+  return {
+    ...buildPageContent(source, parameters, rotation, { ...page, lines, hasConfidence: false }),
+    language: lines.length > 0 ? language : null,
+    rotation,
+    confidence: null,
+    isUnreadable: getUnreadShare(page, lines) > MAX_UNREAD_SHARE,
+  };
+}

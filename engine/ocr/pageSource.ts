@@ -1,0 +1,50 @@
+import type { PageContent } from '../../src/domain/blocks';
+import type { PageImage } from '../../src/domain/engine/ocrApi';
+import { invertRotation, rotateSize, type Rotation } from '../../src/domain/geometry';
+import type { RgbaImage } from '../../src/domain/images';
+import { analyzeLayout } from '../layout/analyzeLayout';
+import type { EngineRuntime } from '../runtime';
+import { estimateLineStyles } from './lineStyle';
+import { createPageSegmenter, type PageSegmenter } from './segmentation/pageSegmenter';
+import { createPageTransform, toLayoutInput, type ReadPage } from './toLayoutInput';
+
+/** A4 at 300 dpi has 8.7 megapixels. More costs time and memory, and reads no better. */
+const MAX_PIXEL_COUNT = 9_000_000;
+
+export interface PageSource {
+  /** The image as it was passed, at no more than `MAX_PIXEL_COUNT`. */
+  pixels: RgbaImage;
+  /** The size of `pixels` over that of the encoded image. */
+  scale: number;
+  segmenter: PageSegmenter;
+}
+
+export async function loadPageSource(
+  { imageCodec }: EngineRuntime,
+  imageBytes: Uint8Array,
+): Promise<PageSource> {
+  const decoded = await imageCodec.decodeImage(imageBytes);
+  const scale = Math.min(1, Math.sqrt(MAX_PIXEL_COUNT / (decoded.width * decoded.height)));
+  const size = {
+    width: Math.max(1, Math.round(decoded.width * scale)),
+    height: Math.max(1, Math.round(decoded.height * scale)),
+  };
+  const pixels = scale < 1 ? await imageCodec.resizeImage(decoded, size) : decoded;
+  return { pixels, scale, segmenter: createPageSegmenter(pixels) };
+}
+
+/** Turns lines that were read on the image rotated by `rotation` into blocks. */
+export function buildPageContent(
+  { pixels }: PageSource,
+  { pageSize, keepsOrientation }: PageImage,
+  rotation: Rotation,
+  page: Omit<ReadPage, 'styles'>,
+): PageContent {
+  const transform = createPageTransform(
+    rotateSize(pixels, rotation),
+    rotateSize(pageSize, keepsOrientation ? 0 : rotation),
+    keepsOrientation ? invertRotation(rotation) : 0,
+  );
+  const styles = estimateLineStyles(page.lines, pixels, rotation);
+  return analyzeLayout(toLayoutInput({ ...page, styles }, transform));
+}

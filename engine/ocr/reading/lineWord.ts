@@ -1,0 +1,34 @@
+import { getSum } from '../../layout/statistics';
+import type { TextLine } from '../segmentation/textLine';
+
+export interface LineWord {
+  /** In logical order. */
+  text: string;
+  /** Page columns, in pixels. */
+  left: number;
+  right: number;
+  /** From 0 to 100. */
+  confidence: number;
+  hasSpaceAfter: boolean;
+  /** Set where a second reading confirmed or contradicted a number. */
+  isUncertain?: boolean;
+}
+
+export interface ReadLine {
+  line: TextLine;
+  /** In logical order. */
+  words: LineWord[];
+}
+
+const DIGIT_PATTERN = /\p{Nd}/u;
+
+export function hasDigits(text: string): boolean {
+  return DIGIT_PATTERN.test(text);
+}
+
+/** Each word counts by its width. Returns 0 without words. */
+export function getMeanConfidence(words: LineWord[]): number {
+  const totalWidth = getSum(words.map(({ left, right }) => right - left));
+  const total = getSum(words.map(({ left, right, confidence }) => (right - left) * confidence));
+  return totalWidth > 0 ? total / totalWidth : 0;
+}

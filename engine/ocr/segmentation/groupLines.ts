@@ -1,0 +1,209 @@
+/**
+ * Groups components into lines. Letters are chained from left to right; dots, accents and
+ * punctuation then join the nearest chain. A line ends at a wide gap or a vertical rule, so each
+ * table cell is read on its own.
+ */
+import { getBoxHeight, getBoxWidth, mergeBoxes, type Box } from '../../../src/domain/geometry';
+import { getSum } from '../../layout/statistics';
+import { estimateTextHeight, type Component } from './components';
+import { getOverlap } from './statistics';
+
+/** These lengths are multiples of the text height. */
+const MIN_LETTER_HEIGHT = 0.6;
+const MAX_LETTER_GAP = 1.8;
+const MAX_MARK_DISTANCE = 0.9;
+const MAX_MARK_GAP = 1.2;
+
+const MIN_BAND_OVERLAP_SHARE = 0.45;
+const MAX_HEIGHT_RATIO = 3;
+const BAND_LETTER_COUNT = 6;
+
+/** A chain of up to this share of a neighbor's ink may be a row of its accents. */
+const MAX_ACCENT_INK_SHARE = 0.3;
+const MAX_ACCENT_COUNT = 5;
+const MAX_ACCENT_DISTANCE = 0.7;
+
+const MIN_SMALL_PRINT_HEIGHT_PIXELS = 7;
+const MIN_SMALL_PRINT_LETTER_COUNT = 4;
+
+/** A component with its box in the deskewed page. */
+interface Glyph {
+  component: Component;
+  box: Box;
+}
+
+interface Chain {
+  /** Ordered by their left edge. */
+  letters: Glyph[];
+  marks: Glyph[];
+  box: Box;
+}
+
+interface Band {
+  top: number;
+  bottom: number;
+}
+
+function createGlyph(component: Component, slope: number): Glyph {
+  const [left, top, right, bottom] = component.bbox;
+  const shift = (slope * (left + right)) / 2;
+  return { component, box: [left, top - shift, right, bottom - shift] };
+}
+
+/** The mean extent of `letters`. It follows a curved line, and one tall letter cannot derail it. */
+function getBand(letters: Glyph[]): Band {
+  const totalArea = getSum(letters.map(({ component }) => component.area));
+  const getMean = (side: number): number =>
+    getSum(letters.map(({ box, component }) => box[side] * component.area)) / totalArea;
+  return { top: getMean(1), bottom: getMean(3) };
+}
+
+function getBandNear({ letters }: Chain, x: number): Band {
+  const nextIndex = letters.findIndex(({ box }) => box[0] >= x);
+  const centerIndex = nextIndex < 0 ? letters.length : nextIndex;
+  const start = Math.max(0, centerIndex - BAND_LETTER_COUNT / 2);
+  return getBand(letters.slice(start, start + BAND_LETTER_COUNT));
+}
+
+function isSeparatedByRule(first: Box, second: Box, rules: Box[]): boolean {
+  const gapStart = Math.min(first[2], second[2]);
+  const gapEnd = Math.max(first[0], second[0]);
+  const y = (second[1] + second[3]) / 2;
+  return rules.some(
+    (rule) => rule[2] > gapStart && rule[0] < gapEnd && rule[1] <= y && rule[3] >= y,
+  );
+}
+
+/** Returns how well `box` continues `chain`, from 0 (not at all) to 1. */
+function scoreContinuation(chain: Chain, box: Box, textHeight: number): number {
+  if (getOverlap(chain.box[1], chain.box[3], box[1], box[3]) <= 0) return 0;
+  const { top, bottom } = getBand(chain.letters.slice(-BAND_LETTER_COUNT));
+  const smallerHeight = Math.min(bottom - top, getBoxHeight(box));
+  const largerHeight = Math.max(bottom - top, getBoxHeight(box));
+  const overlap = getOverlap(top, bottom, box[1], box[3]);
+  const isContinuation =
+    box[0] - chain.box[2] <= MAX_LETTER_GAP * Math.max(textHeight, bottom - top) &&
+    largerHeight <= MAX_HEIGHT_RATIO * smallerHeight &&
+    overlap >= MIN_BAND_OVERLAP_SHARE * smallerHeight;
+  return isContinuation ? overlap / largerHeight : 0;
+}
+
+function chainLetters(letters: Glyph[], textHeight: number, rules: Box[]): Chain[] {
+  const chains: Chain[] = [];
+  for (const letter of [...letters].sort((first, second) => first.box[0] - second.box[0])) {
+    let bestChain: Chain | null = null;
+    let bestScore = 0;
+    for (const chain of chains) {
+      const score = scoreContinuation(chain, letter.box, textHeight);
+      if (score > bestScore && !isSeparatedByRule(chain.box, letter.box, rules)) {
+        [bestChain, bestScore] = [chain, score];
+      }
+    }
+    if (bestChain) {
+      bestChain.letters.push(letter);
+      bestChain.box = mergeBoxes([bestChain.box, letter.box]);
+    } else {
+      chains.push({ letters: [letter], marks: [], box: [...letter.box] });
+    }
+  }
+  return chains;
+}
+
+/** Returns the chain whose band is nearest to the center of `box`, within `maxDistance` bands. */
+function findHost(chains: Chain[], box: Box, maxDistance: number, rules: Box[]): Chain | null {
+  const y = (box[1] + box[3]) / 2;
+  let host: Chain | null = null;
+  let hostDistance = Infinity;
+  for (const chain of chains) {
+    const reach = getBoxHeight(chain.box);
+    if (y < chain.box[1] - reach || y > chain.box[3] + reach) continue;
+    const { top, bottom } = getBandNear(chain, box[0]);
+    const gap = -getOverlap(chain.box[0], chain.box[2], box[0], box[2]);
+    const distance = Math.max(top - y, y - bottom);
+    const isNear =
+      gap <= MAX_MARK_GAP * (bottom - top) &&
+      distance <= maxDistance * (bottom - top) &&
+      getBoxHeight(box) <= MAX_HEIGHT_RATIO * (bottom - top);
+    if (isNear && distance < hostDistance && !isSeparatedByRule(chain.box, box, rules)) {
+      [host, hostDistance] = [chain, distance];
+    }
+  }
+  return host;
+}
+
+function getInkArea({ letters }: Chain): number {
+  return getSum(letters.map(({ component }) => component.area));
+}
+
+function isAccentRow(chain: Chain, host: Chain): boolean {
+  return (
+    chain.letters.length <= MAX_ACCENT_COUNT &&
+    getInkArea(chain) <= MAX_ACCENT_INK_SHARE * getInkArea(host)
+  );
+}
+
+function absorbChain(host: Chain, chain: Chain): void {
+  host.letters = [...host.letters, ...chain.letters].sort((a, b) => a.box[0] - b.box[0]);
+  host.marks.push(...chain.marks);
+  host.box = mergeBoxes([host.box, chain.box]);
+}
+
+/** Joins pieces of one line, and chains that are really tall accents or parts of CJK letters. */
+function mergeChains(chains: Chain[], rules: Box[]): Chain[] {
+  const merged: Chain[] = [];
+  for (const chain of [...chains].sort((a, b) => getBoxWidth(b.box) - getBoxWidth(a.box))) {
+    const collinearHost = findHost(merged, chain.box, 0, rules);
+    const accentHost = collinearHost ?? findHost(merged, chain.box, MAX_ACCENT_DISTANCE, rules);
+    if (collinearHost) {
+      absorbChain(collinearHost, chain);
+    } else if (accentHost && isAccentRow(chain, accentHost)) {
+      accentHost.marks.push(...chain.letters);
+    } else {
+      merged.push(chain);
+    }
+  }
+  return merged.length < chains.length ? mergeChains(merged, rules) : merged;
+}
+
+function buildChains(
+  glyphs: Glyph[],
+  textHeight: number,
+  rules: Box[],
+): { chains: Chain[]; remaining: Glyph[] } {
+  const isLetter = ({ box }: Glyph): boolean => getBoxHeight(box) >= MIN_LETTER_HEIGHT * textHeight;
+  const letterChains = mergeChains(chainLetters(glyphs.filter(isLetter), textHeight, rules), rules);
+  const remaining: Glyph[] = [];
+  for (const mark of glyphs.filter((glyph) => !isLetter(glyph))) {
+    const host = findHost(letterChains, mark.box, MAX_MARK_DISTANCE, rules);
+    if (host) {
+      host.marks.push(mark);
+      // Marks such as the Arabic zero, a dot, bridge the gap between two pieces of a line.
+      host.box[0] = Math.min(host.box[0], mark.box[0]);
+      host.box[2] = Math.max(host.box[2], mark.box[2]);
+    } else {
+      remaining.push(mark);
+    }
+  }
+  return { chains: mergeChains(letterChains, rules), remaining };
+}
+
+function buildSmallPrintChains(glyphs: Glyph[], rules: Box[]): Chain[] {
+  const textHeight = estimateTextHeight(glyphs.map(({ component }) => component));
+  if (textHeight < MIN_SMALL_PRINT_HEIGHT_PIXELS) return [];
+  return buildChains(glyphs, textHeight, rules).chains.filter(
+    ({ letters }) => letters.length >= MIN_SMALL_PRINT_LETTER_COUNT,
+  );
+}
+
+/** Returns the components of each line. Specks that belong to no line are left out. */
+export function groupLines(
+  components: Component[],
+  { textHeight, slope, rules }: { textHeight: number; slope: number; rules: Box[] },
+): Component[][] {
+  const glyphs = components.map((component) => createGlyph(component, slope));
+  const verticalRules = rules.filter((rule) => getBoxHeight(rule) > getBoxWidth(rule));
+  const { chains, remaining } = buildChains(glyphs, textHeight, verticalRules);
+  return [...chains, ...buildSmallPrintChains(remaining, verticalRules)].map(({ letters, marks }) =>
+    [...letters, ...marks].map(({ component }) => component),
+  );
+}

@@ -1,0 +1,29 @@
+import type { Rotation } from '../../../src/domain/geometry';
+import type { RgbaImage } from '../../../src/domain/images';
+import { findInkThreshold, whitenBackground } from './binarize';
+import { findComponents, type Component } from './components';
+import { convertToGray, rotateGrayImage } from './grayImage';
+import { segmentPage, type SegmentedPage } from './segmentPage';
+
+/** Segments one image in any orientation, and keeps the last result. */
+export interface PageSegmenter {
+  /** The components of the unrotated image. */
+  findComponents(): Component[];
+  segmentPage(rotation: Rotation): SegmentedPage;
+}
+
+export function createPageSegmenter(source: RgbaImage): PageSegmenter {
+  const image = convertToGray(source);
+  whitenBackground(image);
+  const threshold = findInkThreshold(image);
+  let last: { rotation: Rotation; page: SegmentedPage } | null = null;
+  return {
+    findComponents: () => findComponents(image, threshold),
+    segmentPage(rotation) {
+      if (last?.rotation !== rotation) {
+        last = { rotation, page: segmentPage(rotateGrayImage(image, rotation), threshold) };
+      }
+      return last.page;
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import { getBoxHeight, getBoxWidth, mergeBoxes, type Box } from '../../../src/domain/geometry';
+import type { Component } from './components';
+import { createGrayImage, WHITE, type GrayImage } from './grayImage';
+import { findSlope, getRowProfile } from './slope';
+
+export interface TextLine {
+  components: Component[];
+  bbox: Box;
+  /** Rise of the baseline a pixel. Row `y` at column `x` is the level row `y - slope * x`. */
+  slope: number;
+  /** Level rows. */
+  top: number;
+  baseline: number;
+  bottom: number;
+}
+
+/** A level image of one line, without the ink of its neighbors. */
+export interface LineImage extends GrayImage {
+  /** The page column of the image's first column. */
+  pageLeft: number;
+  /** The image without its padding. */
+  inkBox: Box;
+}
+
+/** Shorter lines are too short to measure, and take the slope of the page. */
+const MIN_ELONGATION_FOR_OWN_SLOPE = 8;
+const SLOPE_STEP = 0.002;
+const SLOPE_STEP_COUNT = 8;
+
+/** Shares of the line's height. */
+const VERTICAL_PADDING = 0.12;
+const HORIZONTAL_PADDING = 0.06;
+const HALO = 0.06;
+
+/** The baseline is where the amount of ink drops most, in the lower half of the line. */
+function findBaselineIndex(counts: Float64Array): number {
+  const span = Math.max(1, Math.round(counts.length / 16));
+  let baselineIndex = counts.length;
+  let largestDrop = 0;
+  for (let index = Math.ceil(counts.length / 2); index <= counts.length; index++) {
+    const drop = counts[index - span] - (counts[index + span - 1] ?? 0);
+    if (drop > largestDrop) [baselineIndex, largestDrop] = [index, drop];
+  }
+  return baselineIndex;
+}
+
+export function createTextLine(components: Component[], pageSlope: number): TextLine {
+  const bbox = mergeBoxes(components.map((component) => component.bbox));
+  const runs = components.flatMap((component) => component.runs);
+  const isLong = getBoxWidth(bbox) >= MIN_ELONGATION_FOR_OWN_SLOPE * getBoxHeight(bbox);
+  const slope = isLong ? findSlope(runs, pageSlope, SLOPE_STEP, SLOPE_STEP_COUNT) : pageSlope;
+  const { top, counts } = getRowProfile(runs, slope);
+  const baseline = top + findBaselineIndex(counts);
+  return { components, bbox, slope, top, baseline, bottom: top + counts.length };
+}
+
+/** Copies the line's ink, with the gray halo around it that thresholding left out. */
+export function renderLine(page: GrayImage, line: TextLine): LineImage {
+  const height = line.bottom - line.top;
+  const paddingX = Math.ceil(height * HORIZONTAL_PADDING);
+  const paddingY = Math.ceil(height * VERTICAL_PADDING);
+  const halo = Math.min(paddingX, paddingY, Math.max(2, Math.round(height * HALO)));
+  const size = { width: getBoxWidth(line.bbox) + 2 * paddingX, height: height + 2 * paddingY };
+  const inkBox: Box = [paddingX, paddingY, size.width - paddingX, size.height - paddingY];
+  const image = { ...createGrayImage(size, WHITE), pageLeft: line.bbox[0] - paddingX, inkBox };
+
+  for (const run of line.components.flatMap((component) => component.runs)) {
+    const endX = Math.min(page.width, run.right + halo);
+    const endY = Math.min(page.height, run.y + halo + 1);
+    for (let x = Math.max(0, run.left - halo); x < endX; x++) {
+      const rowShift = paddingY - line.top - Math.round(line.slope * x);
+      for (let y = Math.max(0, run.y - halo); y < endY; y++) {
+        // A typed array ignores the rare write above or below the image.
+        image.data[(y + rowShift) * size.width + x - image.pageLeft] =
+          page.data[y * page.width + x];
+      }
+    }
+  }
+  return image;
+}
+
+/** Returns the part of `line` whose components have their center in page columns `left..right`. */
+export function sliceLine(line: TextLine, left: number, right: number): TextLine | null {
+  const components = line.components.filter(({ bbox }) => {
+    const center = (bbox[0] + bbox[2]) / 2;
+    return center >= left && center < right;
+  });
+  if (components.length === 0) return null;
+  const runs = components.flatMap((component) => component.runs);
+  const { top, counts } = getRowProfile(runs, line.slope);
+  const bbox = mergeBoxes(components.map((component) => component.bbox));
+  return { ...line, components, bbox, top, bottom: top + counts.length };
+}
