@@ -20,11 +20,12 @@ const MAX_ADJACENT_COSINE = 0.6;
 const MIN_SIDE_PIXELS = 36;
 const MIN_AREA_SHARE = 0.05;
 /** How far a corner may lie outside the image, as a fraction of its size. */
-const MAX_CORNER_OVERHANG = 0.15;
-const MIN_VISIBLE_SIDE_SHARE = 0.4;
+const MAX_CORNER_OVERHANG = 0.25;
+const MIN_VISIBLE_SIDE_SHARE = 0.25;
 const MAX_BORDER_SIDE_COUNT = 2;
 /** Weight of an edge whose brighter side is outside, as for a colored card on a white desk. */
 const DARK_EDGE_WEIGHT = 0.65;
+const BUSY_MARGIN_PENALTY = 0.55;
 const BORDER_COVERAGE = 0.5;
 /** A side ends at a border only if its edge covers this share of the last pixels before it. */
 const BORDER_APPROACH = { pixels: 24, coverage: 0.45 };
@@ -33,7 +34,7 @@ const OVERSHOOT = { start: 4, end: 18, penalty: 0.5 };
 const MIN_SIDE_COVERAGE = 0.2;
 const MIN_SUPPORT = 0.35;
 const AREA_EXPONENT = 0.2;
-const MAX_CANDIDATE_COUNT = 16;
+const MAX_CANDIDATE_COUNT = 24;
 const DUPLICATE_DISTANCE_PIXELS = 6;
 
 interface SideSupport {
@@ -77,7 +78,9 @@ function measureSide(
   const dark = isNormalInward ? line.falling : line.rising;
   const brightCoverage = countBetween(bright, start, end) / visibleCount;
   const darkCoverage = countBetween(dark, start, end) / visibleCount;
-  const coverage = brightCoverage + DARK_EDGE_WEIGHT * darkCoverage;
+  const busyCount = countBetween(isNormalInward ? line.busyAhead : line.busyBehind, start, end);
+  const marginFactor = 1 - (BUSY_MARGIN_PENALTY * busyCount) / (end - start);
+  const coverage = (brightCoverage + DARK_EDGE_WEIGHT * darkCoverage) * marginFactor;
   if (coverage < MIN_SIDE_COVERAGE) return null;
   const overshootCount = countOvershoot(bright, start, end) + countOvershoot(dark, start, end);
   const continuation = overshootCount / (2 * (OVERSHOOT.end - OVERSHOOT.start));

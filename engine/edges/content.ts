@@ -3,62 +3,82 @@ import type { Plane } from './planes';
 
 const CELL_PIXELS = 8;
 /** A pixel this much darker than the paper around it is ink. */
-const MIN_INK_CONTRAST = 0.1;
+const MIN_INK_CONTRAST = 0.18;
 const MIN_INK_PIXEL_COUNT = 5;
 /** Once text is removed, paper varies within a cell by less than this fraction. */
-const MAX_PAPER_VARIATION = 0.22;
+const MAX_PAPER_VARIATION = 0.2;
+/** Cells of one sheet differ in saturation by less than this. */
+const MAX_SATURATION_DIFFERENCE = 0.12;
 /** Marks outside a page are text only on a ground this bright, relative to the page. */
-const MIN_PAPER_LEVEL = 0.85;
+const MIN_PAPER_LEVEL = 0.7;
+/** With marks in more of its cells than this, the surround is a speckled desk and not text. */
+const MAX_SURROUND_TEXT_SHARE = 0.5;
 
 export interface Cell {
   center: Point;
   level: number;
+  saturation: number;
   /** Paper, with or without text, as opposed to a pattern or an outline. */
   isSmooth: boolean;
-  hasText: boolean;
+  hasInk: boolean;
 }
 
 export interface Content {
-  smoothShare: number;
+  /** Median saturation, from 0 to 1. */
+  saturation: number;
+  /** The share of the quadrilateral that looks like one sheet of paper. */
+  paperShare: number;
   textCellCount: number;
-  /** The share of all text in the image that the quadrilateral leaves out. */
+  /** The share of the text on such paper that the quadrilateral leaves out. */
   excludedTextShare: number;
 }
 
-function describeCell(whiteness: Plane, paper: Plane, left: number, top: number): Cell {
-  let [darkest, brightest, inkPixelCount] = [Infinity, 0, 0];
+export interface CellPlanes {
+  channels: Plane[];
+  whiteness: Plane;
+  /** `whiteness` with its text removed. */
+  paper: Plane;
+}
+
+function describeCell({ channels, whiteness, paper }: CellPlanes, left: number, top: number): Cell {
+  let darkest = paper.values[top * paper.width + left];
+  let brightest = darkest;
+  let inkPixelCount = 0;
   for (let y = top; y < top + CELL_PIXELS; y++) {
-    for (let x = left; x < left + CELL_PIXELS; x++) {
-      const level = paper.values[y * paper.width + x];
+    const start = y * paper.width + left;
+    for (let index = start; index < start + CELL_PIXELS; index++) {
+      const level = paper.values[index];
       darkest = Math.min(darkest, level);
       brightest = Math.max(brightest, level);
-      if (whiteness.values[y * paper.width + x] < level * (1 - MIN_INK_CONTRAST)) inkPixelCount++;
+      if (whiteness.values[index] < level * (1 - MIN_INK_CONTRAST)) inkPixelCount++;
     }
   }
-  const isSmooth = darkest > brightest * (1 - MAX_PAPER_VARIATION);
+  const center: Point = [left + CELL_PIXELS / 2, top + CELL_PIXELS / 2];
+  const centerIndex = center[1] * paper.width + center[0];
+  const strongestChannel = Math.max(1, ...channels.map(({ values }) => values[centerIndex]));
   return {
-    center: [left + CELL_PIXELS / 2, top + CELL_PIXELS / 2],
+    center,
     level: darkest,
-    isSmooth,
-    hasText: isSmooth && inkPixelCount >= MIN_INK_PIXEL_COUNT,
+    saturation: 1 - whiteness.values[centerIndex] / strongestChannel,
+    isSmooth: darkest > brightest * (1 - MAX_PAPER_VARIATION),
+    hasInk: inkPixelCount >= MIN_INK_PIXEL_COUNT,
   };
 }
 
-/** `paper` is `whiteness` with its text removed. */
-export function describeCells(whiteness: Plane, paper: Plane): Cell[] {
+export function describeCells(planes: CellPlanes): Cell[] {
   const cells: Cell[] = [];
-  for (let top = 0; top + CELL_PIXELS <= paper.height; top += CELL_PIXELS) {
-    for (let left = 0; left + CELL_PIXELS <= paper.width; left += CELL_PIXELS) {
-      cells.push(describeCell(whiteness, paper, left, top));
+  for (let top = 0; top + CELL_PIXELS <= planes.paper.height; top += CELL_PIXELS) {
+    for (let left = 0; left + CELL_PIXELS <= planes.paper.width; left += CELL_PIXELS) {
+      cells.push(describeCell(planes, left, top));
     }
   }
-
   return cells;
 }
 
 function isInsideQuad(quad: Quad, point: Point): boolean {
   for (let index = 0; index < 4; index++) {
-    const [from, to] = [quad[index], quad[(index + 1) % 4]];
+    const from = quad[index];
+    const to = quad[(index + 1) % 4];
     if ((to[0] - from[0]) * (point[1] - from[1]) < (to[1] - from[1]) * (point[0] - from[0])) {
       return false;
     }
@@ -66,16 +86,33 @@ function isInsideQuad(quad: Quad, point: Point): boolean {
   return true;
 }
 
+/** Estimates the median from every seventh cell. */
+function getMedian(cells: Cell[], property: 'level' | 'saturation'): number {
+  const samples = cells.filter((_, index) => index % 7 === 0).map((cell) => cell[property]);
+  return new Float32Array(samples).sort()[samples.length >> 1];
+}
+
+function countInkCells(cells: Cell[]): number {
+  return cells.reduce((count, cell) => count + Number(cell.hasInk), 0);
+}
+
 export function measureContent(cells: Cell[], quad: Quad): Content {
-  const inside = cells.filter((cell) => isInsideQuad(quad, cell.center));
-  const textCellCount = inside.filter((cell) => cell.hasText).length;
-  const levels = Float32Array.from(inside, (cell) => cell.level).sort();
-  const minLevel = MIN_PAPER_LEVEL * levels[levels.length >> 1];
-  const excludedCount = cells.filter(
-    (cell) => cell.hasText && cell.level >= minLevel && !isInsideQuad(quad, cell.center),
-  ).length;
+  const inside: Cell[] = [];
+  const outside: Cell[] = [];
+  for (const cell of cells) (isInsideQuad(quad, cell.center) ? inside : outside).push(cell);
+
+  const saturation = getMedian(inside, 'saturation');
+  const minLevel = MIN_PAPER_LEVEL * getMedian(inside, 'level');
+  const isPaper = (cell: Cell): boolean =>
+    cell.isSmooth && Math.abs(cell.saturation - saturation) < MAX_SATURATION_DIFFERENCE;
+  const paperInside = inside.filter(isPaper);
+  const paperOutside = outside.filter((cell) => isPaper(cell) && cell.level >= minLevel);
+  const textCellCount = countInkCells(paperInside);
+  const isSpeckled = countInkCells(outside) > MAX_SURROUND_TEXT_SHARE * outside.length;
+  const excludedCount = isSpeckled ? 0 : countInkCells(paperOutside);
   return {
-    smoothShare: inside.filter((cell) => cell.isSmooth).length / Math.max(1, inside.length),
+    saturation,
+    paperShare: paperInside.length / Math.max(1, inside.length),
     textCellCount,
     excludedTextShare: excludedCount / Math.max(1, excludedCount + textCellCount),
   };

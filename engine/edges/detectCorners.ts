@@ -3,25 +3,41 @@ import type { RgbaImage } from '../../src/domain/images';
 import { findUniformBackground } from '../../src/domain/pixelStatistics';
 import { mapQuad } from '../../src/domain/quads';
 import { findCandidates, type Candidate } from './candidates';
-import { describeCells, measureContent, type Content } from './content';
+import { describeCells, measureContent, type Cell, type Content } from './content';
 import { findLines } from './lines';
-import { listBorderLines, measureSupport } from './lineSupport';
-import { computeGradients, computeWhiteness, removeText } from './planes';
+import {
+  listBorderLines,
+  measureQuietLength,
+  measureSupport,
+  type SupportedLine,
+} from './lineSupport';
+import {
+  computeGradients,
+  computeWhiteness,
+  removeText,
+  splitChannels,
+  type Gradients,
+  type Plane,
+} from './planes';
 import { refineCorners } from './refineCorners';
+import { computeTint } from './tint';
 
 /** Lines are searched in an image whose long side is about this many pixels. */
 const WORKING_SIDE_PIXELS = 400;
 const MIN_IMAGE_SIDE_PIXELS = 64;
+const MAX_SIDE_LINE_COUNT = 28;
 const REFINEMENT_RADIUS_PIXELS = 3;
 /** Green level from which a uniform background is paper rather than a dark desk. */
 const MIN_FLAT_PAGE_LEVEL = 200;
 /** An outline this complete is a page even if it is blank. */
 const CLEAR_OUTLINE_SUPPORT = 0.65;
+/** A colored area that runs out of view is more often a part of the desk than a page. */
+const MAX_CUT_OFF_SATURATION = 0.3;
 const MIN_TEXT_CELL_COUNT = 12;
-const MIN_SMOOTH_SHARE = 0.5;
+const MIN_PAPER_SHARE = { clearOutline: 0.45, weakOutline: 0.6 };
 /** A weaker outline that leaves out this share of the text is a picture or a shadow on the page. */
-const MAX_EXCLUDED_TEXT_SHARE = 0.5;
-const EXCLUDED_TEXT_PENALTY = 0.3;
+const MAX_EXCLUDED_TEXT_SHARE = 0.2;
+const EXCLUDED_TEXT_PENALTY = 0.8;
 
 function isFlatPage(image: RgbaImage): boolean {
   const background = findUniformBackground(image);
@@ -32,18 +48,50 @@ function isFlatPage(image: RgbaImage): boolean {
   return cornerPixels.filter((pixel) => data[pixel * 4 + 1] >= MIN_FLAT_PAGE_LEVEL).length >= 2;
 }
 
-function isPage(candidate: Candidate, content: Content): boolean {
-  if (content.smoothShare < MIN_SMOOTH_SHARE) return false;
-  if (Math.min(candidate.support, candidate.brightSupport) >= CLEAR_OUTLINE_SUPPORT) return true;
+function isPage(candidate: Candidate, content: Content, needsText: boolean): boolean {
+  const { support, brightSupport, borderSideCount } = candidate;
+  if (
+    !needsText &&
+    borderSideCount === 0 &&
+    Math.min(support, brightSupport) >= CLEAR_OUTLINE_SUPPORT
+  ) {
+    return content.paperShare >= MIN_PAPER_SHARE.clearOutline;
+  }
+  if (borderSideCount > 0 && content.saturation > MAX_CUT_OFF_SATURATION) return false;
   return (
+    content.paperShare >= MIN_PAPER_SHARE.weakOutline &&
     content.textCellCount >= MIN_TEXT_CELL_COUNT &&
     content.excludedTextShare < MAX_EXCLUDED_TEXT_SHARE
   );
 }
 
-function scorePage(candidate: Candidate, content: Content): number {
-  const textFactor = 1 - EXCLUDED_TEXT_PENALTY * content.excludedTextShare;
-  return candidate.score * content.smoothShare * textFactor;
+/** A patterned cloth has longer edges than the page, but none with a plain margin beside it. */
+function findSideLines(gradients: Gradients): SupportedLine[] {
+  return findLines(gradients)
+    .map((line) => measureSupport(gradients, line, false))
+    .map((line) => ({ line, length: measureQuietLength(line) }))
+    .sort((first, second) => second.length - first.length)
+    .slice(0, MAX_SIDE_LINE_COUNT)
+    .map(({ line }) => line);
+}
+
+/** Returns the outlines in `plane` that may be a page, with scores that include their content. */
+function findPages(plane: Plane, cells: Cell[], needsText: boolean): Candidate[] {
+  const gradients = computeGradients(plane);
+  const lines = [
+    ...findSideLines(gradients),
+    ...listBorderLines(gradients).map((line) => measureSupport(gradients, line, true)),
+  ];
+  return findCandidates(lines, gradients).flatMap((candidate) => {
+    const content = measureContent(cells, candidate.corners);
+    if (!isPage(candidate, content, needsText)) return [];
+    const textFactor = 1 - EXCLUDED_TEXT_PENALTY * content.excludedTextShare;
+    return [{ ...candidate, score: candidate.score * content.paperShare * textFactor }];
+  });
+}
+
+function selectBest(candidates: Candidate[]): Candidate | undefined {
+  return [...candidates].sort((first, second) => second.score - first.score)[0];
 }
 
 /**
@@ -54,22 +102,16 @@ function scorePage(candidate: Candidate, content: Content): number {
 export function detectCorners(image: RgbaImage): Quad | null {
   if (Math.min(image.width, image.height) < MIN_IMAGE_SIDE_PIXELS || isFlatPage(image)) return null;
   const factor = Math.max(1, Math.round(Math.max(image.width, image.height) / WORKING_SIDE_PIXELS));
-  const whiteness = computeWhiteness(image, factor);
+  const channels = splitChannels(image, factor);
+  const whiteness = computeWhiteness(channels);
   const paper = removeText(whiteness);
-  const gradients = computeGradients(paper);
-  const lines = [
-    ...findLines(gradients).map((line) => measureSupport(gradients, line, false)),
-    ...listBorderLines(gradients).map((line) => measureSupport(gradients, line, true)),
-  ];
-  const cells = describeCells(whiteness, paper);
-  const [best] = findCandidates(lines, gradients)
-    .map((candidate) => ({ candidate, content: measureContent(cells, candidate.corners) }))
-    .filter(({ candidate, content }) => isPage(candidate, content))
-    .sort((a, b) => scorePage(b.candidate, b.content) - scorePage(a.candidate, a.content));
+  const cells = describeCells({ channels, whiteness, paper });
+  const pages = findPages(paper, cells, false);
+  if ((selectBest(pages)?.support ?? 0) < CLEAR_OUTLINE_SUPPORT) {
+    pages.push(...findPages(computeTint(channels), cells, true));
+  }
+  const best = selectBest(pages);
   if (!best) return null;
-  const corners = mapQuad(best.candidate.corners, ([x, y]) => [
-    (x + 0.5) * factor,
-    (y + 0.5) * factor,
-  ]);
+  const corners = mapQuad(best.corners, ([x, y]) => [(x + 0.5) * factor, (y + 0.5) * factor]);
   return refineCorners(image, corners, REFINEMENT_RADIUS_PIXELS * factor);
 }

@@ -8,6 +8,8 @@ const MIN_ALIGNMENT = 0.94;
 const MARGIN_PIXELS = 4;
 /** The grain of a desk lines up with any line by chance, but only for a few pixels. */
 const MIN_RUN_PIXELS = 12;
+/** Where a margin is looked for, the gradient that breaks it, and how far along that counts. */
+const PAGE_MARGIN = { depthPixels: 6, maxGradient: 0.022, reachPixels: 16 };
 const MAX_GAP_PIXELS = 2;
 const WEAK_EDGE_WEIGHT = 0.6;
 const WEIGHT_PER_GRADIENT = 10;
@@ -20,6 +22,9 @@ export interface SupportedLine extends Line {
   /** The side that the normal points to is the brighter one. */
   rising: Float32Array;
   falling: Float32Array;
+  /** Other edges lie beside the line, on the side that the normal points to. A page has a margin. */
+  busyAhead: Float32Array;
+  busyBehind: Float32Array;
 }
 
 /** Returns the index into the prefix sums of `line` for `point`, measured from the image center. */
@@ -32,17 +37,31 @@ export function countBetween(sums: Float32Array, start: number, end: number): nu
   return sums[Math.max(0, Math.min(end, last))] - sums[Math.max(0, Math.min(start, last))];
 }
 
-/** Returns the strongest gradient along the normal within a pixel of the point, or 0. */
+function getIndex({ width }: Size, line: Line, x: number, y: number, shift: number): number {
+  return ((y + shift * line.normalY + 0.5) | 0) * width + ((x + shift * line.normalX + 0.5) | 0);
+}
+
+/**
+ * Returns the strongest gradient along the normal within a pixel of the point, or 0. The gradient
+ * on both sides is subtracted, which cancels the soft edge of a shadow.
+ */
 function measureEdge(gradients: Gradients, line: Line, x: number, y: number): number {
+  const before = getIndex(gradients, line, x, y, -MARGIN_PIXELS);
+  const after = getIndex(gradients, line, x, y, MARGIN_PIXELS);
+  const ambientX = (gradients.x[before] + gradients.x[after]) / 2;
+  const ambientY = (gradients.y[before] + gradients.y[after]) / 2;
   let strongest = 0;
   for (let shift = -1; shift <= 1; shift++) {
-    const row = Math.round(y + shift * line.normalY);
-    const index = row * gradients.width + Math.round(x + shift * line.normalX);
-    const gradientX = gradients.x[index];
-    const gradientY = gradients.y[index];
+    const index = getIndex(gradients, line, x, y, shift);
+    const raw = gradients.x[index] * line.normalX + gradients.y[index] * line.normalY;
+    const gradientX = gradients.x[index] - ambientX;
+    const gradientY = gradients.y[index] - ambientY;
     const across = gradientX * line.normalX + gradientY * line.normalY;
-    const isAligned = across ** 2 > MIN_ALIGNMENT ** 2 * (gradientX ** 2 + gradientY ** 2);
-    if (isAligned && Math.abs(across) > Math.abs(strongest)) strongest = across;
+    const energy = gradientX * gradientX + gradientY * gradientY;
+    // A line beside a strong edge has a high ambient gradient and none of its own.
+    const isEdge = raw * across > 0 && Math.abs(raw) > Math.abs(across) / 3;
+    const isAligned = across * across > MIN_ALIGNMENT * MIN_ALIGNMENT * energy;
+    if (isEdge && isAligned && Math.abs(across) > Math.abs(strongest)) strongest = across;
   }
   return strongest;
 }
@@ -67,6 +86,47 @@ function sumRuns(edges: Float32Array, sign: 1 | -1): Float32Array {
   return weights;
 }
 
+function sumBusyPixels(
+  gradients: Gradients,
+  line: Line,
+  radius: number,
+  shift: number,
+): Float32Array {
+  const { width, height } = gradients;
+  const sums = new Float32Array(2 * radius + 1);
+  let lastBusyPosition = -Infinity;
+  for (let position = 0; position < 2 * radius; position++) {
+    const x = width / 2 + line.normalX * (line.offset + shift) - line.normalY * (position - radius);
+    const y =
+      height / 2 + line.normalY * (line.offset + shift) + line.normalX * (position - radius);
+    if (x >= 0 && y >= 0 && x < width && y < height) {
+      const index = (y | 0) * width + (x | 0);
+      const gradient = Math.abs(gradients.x[index]) + Math.abs(gradients.y[index]);
+      if (gradient > PAGE_MARGIN.maxGradient) lastBusyPosition = position;
+    }
+    const isBusy = position - lastBusyPosition < PAGE_MARGIN.reachPixels;
+    sums[position + 1] = sums[position] + Number(isBusy);
+  }
+  return sums;
+}
+
+/** Returns the length of edge along `line` that has a margin on its quieter side. */
+export function measureQuietLength({
+  rising,
+  falling,
+  busyAhead,
+  busyBehind,
+}: SupportedLine): number {
+  let [ahead, behind] = [0, 0];
+  for (let position = 1; position < rising.length; position++) {
+    const edge =
+      rising[position] - rising[position - 1] + falling[position] - falling[position - 1];
+    if (busyAhead[position] === busyAhead[position - 1]) ahead += edge;
+    if (busyBehind[position] === busyBehind[position - 1]) behind += edge;
+  }
+  return Math.max(ahead, behind);
+}
+
 export function measureSupport(gradients: Gradients, line: Line, isBorder: boolean): SupportedLine {
   const { width, height } = gradients;
   const { normalX, normalY, offset } = line;
@@ -81,7 +141,9 @@ export function measureSupport(gradients: Gradients, line: Line, isBorder: boole
     if (isVisible) edges[position] = measureEdge(gradients, line, x, y);
   }
   const [rising, falling] = [sumRuns(edges, 1), sumRuns(edges, -1)];
-  return { normalX, normalY, offset, isBorder, visible, rising, falling };
+  const busyAhead = sumBusyPixels(gradients, line, radius, PAGE_MARGIN.depthPixels);
+  const busyBehind = sumBusyPixels(gradients, line, radius, -PAGE_MARGIN.depthPixels);
+  return { normalX, normalY, offset, isBorder, visible, rising, falling, busyAhead, busyBehind };
 }
 
 /** Pixel centers are at whole coordinates, so the borders lie half a pixel outside them. */

@@ -9,14 +9,14 @@ export interface Line {
 }
 
 /** Weakest edge, as a change of the logarithm of whiteness for each pixel. */
-export const MIN_GRADIENT = 0.004;
+export const MIN_GRADIENT = 0.003;
 
 const ANGLE_COUNT = 180;
 const ANGLE_STEP = Math.PI / ANGLE_COUNT;
 /** An edge pixel votes for this many angles on each side of its gradient's. */
 const VOTE_ANGLE_RADIUS = 6;
 const MIN_VOTE_COUNT = 16;
-const MAX_LINE_COUNT = 44;
+const MAX_LINE_COUNT = 90;
 /** A peak this close to a stronger one, in angle steps and in pixels, is the same line. */
 const SUPPRESSION = { angleRadius: 4, offsetRadius: 5 };
 
