@@ -1,3 +1,16 @@
+CREATE TABLE `credit_cache` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `ledger_entries` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`delta` integer NOT NULL,
+	`reason` text NOT NULL,
+	`jobId` text,
+	`at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
@@ -67,6 +80,29 @@ CREATE TABLE `glossaries` (
 	`entries` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `jobs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`documentId` text NOT NULL,
+	`translationId` text,
+	`phase` text DEFAULT 'submitting' NOT NULL,
+	`attempt` integer DEFAULT 1 NOT NULL,
+	`maxOpsCharged` integer NOT NULL,
+	`opsCharged` integer DEFAULT 0 NOT NULL,
+	`itemCount` integer NOT NULL,
+	`missingItemIds` text NOT NULL,
+	`chunkStatuses` text DEFAULT '[]' NOT NULL,
+	`failureCode` text,
+	`refusal` text,
+	`stallCode` text,
+	`createdAt` text NOT NULL,
+	`request` text NOT NULL,
+	FOREIGN KEY (`documentId`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`translationId`) REFERENCES `translations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `jobs_document` ON `jobs` (`documentId`);--> statement-breakpoint
+CREATE INDEX `jobs_translation` ON `jobs` (`translationId`);--> statement-breakpoint
 CREATE TABLE `preferences` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
@@ -94,6 +130,17 @@ CREATE TABLE `translated_blocks` (
 );
 --> statement-breakpoint
 CREATE INDEX `translated_blocks_block` ON `translated_blocks` (`blockId`);--> statement-breakpoint
+CREATE TABLE `translation_memory` (
+	`translationId` text NOT NULL,
+	`sourceMarkup` text NOT NULL,
+	`targetMarkup` text NOT NULL,
+	`isEdited` integer NOT NULL,
+	`updatedAt` text NOT NULL,
+	PRIMARY KEY(`sourceMarkup`, `translationId`),
+	FOREIGN KEY (`translationId`) REFERENCES `translations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `translation_memory_translation` ON `translation_memory` (`translationId`);--> statement-breakpoint
 CREATE TABLE `translations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`documentId` text NOT NULL,
@@ -102,6 +149,8 @@ CREATE TABLE `translations` (
 	`mode` text NOT NULL,
 	`customInstructions` text,
 	`glossaryId` text,
+	`settingsKey` text DEFAULT '' NOT NULL,
+	`usesExactLayout` integer DEFAULT false NOT NULL,
 	`status` text NOT NULL,
 	`progressPercent` integer DEFAULT 0 NOT NULL,
 	`opsCharged` integer DEFAULT 0 NOT NULL,

@@ -18,6 +18,10 @@ export const translations = sqliteTable(
     mode: text().$type<TranslationMode>().notNull(),
     customInstructions: text(),
     glossaryId: text().references(() => glossaries.id, { onDelete: 'set null' }),
+    /** Identifies the languages, mode, instructions and glossary entries. */
+    settingsKey: text().notNull().default(''),
+    /** True if the user asked for an exact-layout PDF of an Office file, which Export preselects. */
+    usesExactLayout: integer({ mode: 'boolean' }).notNull().default(false),
     status: text().$type<TranslationStatus>().notNull(),
     /** From 0 to 100, for the running request. */
     progressPercent: integer().notNull().default(0),
@@ -47,6 +51,24 @@ export const translatedBlocks = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.translationId, table.blockId] }),
     index('translated_blocks_block').on(table.blockId),
+  ],
+);
+
+/** An entry belongs to a translation, so that deleting a document deletes its text here too. */
+export const translationMemory = sqliteTable(
+  'translation_memory',
+  {
+    translationId: text()
+      .notNull()
+      .references(() => translations.id, { onDelete: 'cascade' }),
+    sourceMarkup: text().notNull(),
+    targetMarkup: text().notNull(),
+    isEdited: integer({ mode: 'boolean' }).notNull(),
+    updatedAt: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.sourceMarkup, table.translationId] }),
+    index('translation_memory_translation').on(table.translationId),
   ],
 );
 
