@@ -1,4 +1,5 @@
 import type { Block, BlockKind, BlockStyle } from '../../../src/domain/blocks';
+import { TWIPS_PER_POINT } from '../../office/word/wordSchema';
 import { createFlowBlock, type FlowContent, type FlowImage } from '../flowDocument';
 import { readRtfBody } from './readRtfBody';
 import { readRtfHeader, type RtfHeader } from './rtfHeader';
@@ -13,8 +14,6 @@ import {
   type RtfGroup,
 } from './rtfTree';
 import { planRtfReplacements } from './writeRtfTranslation';
-
-export const TWIPS_PER_POINT = 20;
 
 const DEFAULT_FONT_SIZE_HALF_POINTS = 24;
 /** Outline levels count from 0, and this one is body text. */

@@ -61,14 +61,11 @@ function formatDirectionWords(paragraph: RtfParagraph, direction: Direction): st
   const wasRtl = paragraph.properties.direction?.name === 'rtlpar';
   if (getSourceDirection(paragraph) === direction)
     return wasRtl === (direction === 'rtl') ? '' : `\\${direction}par`;
-  // `\ql`, `\qr`, `\li` and `\ri` name sides of the page; `\lin` and `\rin` follow the direction.
+  // `\ql` and `\qr` name sides of the page, while indents follow the direction.
   const side = alignment?.name ?? (wasRtl ? 'qr' : 'ql');
   const mirroredSide = { ql: 'qr', qr: 'ql' }[side] ?? side;
-  const [startIndent, endIndent] = (wasRtl ? [lin ?? ri, rin ?? li] : [li, ri]).map(
-    (indent) => indent?.parameter ?? 0,
-  );
-  const [left, right] = direction === 'rtl' ? [endIndent, startIndent] : [startIndent, endIndent];
-  return `\\${direction}par\\${mirroredSide}\\li${left}\\ri${right}\\lin${startIndent}\\rin${endIndent}`;
+  const [start, end] = [lin ?? li, rin ?? ri].map((indent) => indent?.parameter ?? 0);
+  return `\\${direction}par\\${mirroredSide}\\li${start}\\ri${end}\\lin${start}\\rin${end}`;
 }
 
 function replaceContent(

@@ -1,0 +1,108 @@
+import type { BlockKind, TranslatedPage } from '../../../src/domain/blocks';
+import { getDominantDirection } from '../../../src/domain/direction';
+import type { RebuildRequest } from '../../../src/domain/engine/rebuildApi';
+import { detectLanguage } from '../../../src/domain/languageDetection';
+import { getLanguageDirection } from '../../../src/domain/languages';
+import { groupBy } from '../../layout/collections';
+import { buildElements, createParagraphs, type ElementContext } from './buildElements';
+import { cleanText } from './createParagraph';
+import { joinContinuations } from './joinContinuations';
+import type { Outline, OutlineImage, OutlineParagraph, OutlineSection } from './outline';
+import type { PageBlock } from './paragraphVersions';
+import type { PageImage } from './readImages';
+
+export interface OutlineSource extends RebuildRequest {
+  imagesByPageIndex: Map<number, PageImage[]>;
+}
+
+export interface OutlineOptions {
+  maxColumnCount: number;
+  /** True for a format that puts each block where it stood. */
+  keepsPositions?: boolean;
+}
+
+function hasPositions(pages: TranslatedPage[]): boolean {
+  return pages.some(({ pairs, layout }) => layout || pairs.some(({ source }) => source.bbox));
+}
+
+function listItems(page: TranslatedPage, images: PageImage[]): (PageBlock | OutlineImage)[] {
+  const imagesByBlockIndex = groupBy(images, ({ blockIndex }) =>
+    Math.min(blockIndex, page.pairs.length),
+  );
+  const items = page.pairs.flatMap((pair, index) => [
+    ...(imagesByBlockIndex.get(index) ?? []),
+    { ...pair, pageIndex: page.pageIndex },
+  ]);
+  return [...items, ...(imagesByBlockIndex.get(page.pairs.length) ?? [])];
+}
+
+function buildSection(
+  pages: TranslatedPage[],
+  source: OutlineSource,
+  context: ElementContext,
+  options: OutlineOptions,
+): OutlineSection {
+  const [{ width, height, label, layout }] = pages;
+  const items = pages.flatMap((page) =>
+    listItems(page, source.imagesByPageIndex.get(page.pageIndex) ?? []),
+  );
+  const blocks = items.filter((item) => 'source' in item);
+
+  /** A Word file has the same header once for each section, and for odd and even pages. */
+  function createMarginParagraphs(kind: BlockKind): OutlineParagraph[] {
+    const blocksByText = groupBy(
+      blocks.filter((block) => block.source.kind === kind),
+      (block) => block.source.text,
+    );
+    return [...blocksByText.values()].flatMap(([block]) => createParagraphs(block, context));
+  }
+
+  const bodyItems = items.filter(
+    (item) => 'image' in item || !['header', 'footer'].includes(item.source.kind),
+  );
+  return {
+    width,
+    height,
+    label: label && cleanText(label),
+    headers: createMarginParagraphs('header'),
+    footers: createMarginParagraphs('footer'),
+    elements: buildElements(options.keepsPositions ? bodyItems : joinContinuations(bodyItems), {
+      ...context,
+      tableLayouts: layout?.tables ?? [],
+    }),
+  };
+}
+
+/** Pages that only split a long text into equal parts form one section again, as do those of a sheet. */
+function groupPages(pages: TranslatedPage[]): TranslatedPage[][] {
+  if (hasPositions(pages)) return pages.map((page) => [page]);
+  return [...groupBy(pages, (page) => page.label).values()];
+}
+
+export function buildOutline(source: OutlineSource, options: OutlineOptions): Outline {
+  const { pages, content, targetLanguage } = source;
+  const sourceTexts = pages.flatMap(({ pairs }) => pairs.map((pair) => pair.source.text));
+  const sourceLanguage = source.sourceLanguage ?? detectLanguage(sourceTexts.join('\n'));
+  const sourceDirection = getDominantDirection(sourceTexts) ?? 'ltr';
+  const targetDirection = targetLanguage ? getLanguageDirection(targetLanguage) : sourceDirection;
+  const context = {
+    content,
+    sourceLanguage,
+    targetLanguage,
+    sourceDirection,
+    targetDirection,
+    maxColumnCount: options.maxColumnCount,
+    tableLayouts: [],
+  };
+  const isTranslated = content === 'translated';
+  return {
+    title: cleanText(source.title),
+    direction: isTranslated ? targetDirection : sourceDirection,
+    language: isTranslated ? targetLanguage : sourceLanguage,
+    sourceLanguage,
+    isMirrored: isTranslated && targetDirection !== sourceDirection,
+    sections: groupPages(pages).map((sectionPages) =>
+      buildSection(sectionPages, source, context, options),
+    ),
+  };
+}

@@ -1,0 +1,108 @@
+import type { Block } from '../../../src/domain/blocks';
+import { mergeBoxes } from '../../../src/domain/geometry';
+import type { Direction, LanguageCode } from '../../../src/domain/languages';
+import { splitIntoRuns, type InlineStyle, type RichText } from '../../../src/domain/richText';
+import { splitRunsByDirection } from '../../text/directionalRuns';
+import { COLORS, getColorChannels } from '../pageStyle';
+import type { OutlineParagraph } from './outline';
+
+export interface ParagraphOptions {
+  pageIndex: number;
+  direction: Direction;
+  language: LanguageCode | null;
+  isTranslation: boolean;
+  /** True for a translation that stands below its source. */
+  isBelowSource: boolean;
+}
+
+const MAX_HEADING_LEVEL = 6;
+const MAX_LIST_LEVEL = 8;
+/** Lighter text stood on a dark background, which a rebuilt document does not have. */
+const MAX_TEXT_BRIGHTNESS = 150;
+const LUMA_WEIGHTS = [0.299, 0.587, 0.114];
+/** Other schemes can run code or read local files, and relative links lead nowhere. */
+const SAFE_LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)[^\s"<>\\]+$/i;
+const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u2028\u2029]/g;
+const UNWRITABLE_CHARACTER_PATTERN = /[^\P{Cc}\t\n]|[\p{Cs}\ufffe\uffff]/gu;
+
+export function cleanText(text: string): string {
+  return text.replace(LINE_BREAK_PATTERN, '\n').replace(UNWRITABLE_CHARACTER_PATTERN, '');
+}
+
+function getReadableColor(color: string | undefined): string | undefined {
+  if (!color || !/^#[\da-f]{6}$/i.test(color)) return undefined;
+  const brightness = getColorChannels(color).reduce(
+    (sum, value, channel) => sum + value * LUMA_WEIGHTS[channel],
+    0,
+  );
+  return brightness <= MAX_TEXT_BRIGHTNESS ? color : undefined;
+}
+
+function resolveStyle(style: InlineStyle, isBelowSource: boolean): InlineStyle {
+  const { bold, italic, underline, superscript, linkUrl } = style;
+  if (linkUrl && SAFE_LINK_PATTERN.test(linkUrl)) {
+    return {
+      bold,
+      italic,
+      superscript,
+      underline: true,
+      color: COLORS.link,
+      linkUrl: cleanText(linkUrl),
+    };
+  }
+  const color = isBelowSource ? COLORS.translation : getReadableColor(style.color);
+  return { bold, italic, underline, superscript, color };
+}
+
+/** Returns a paragraph that shows `richText` in the role and style of `block`. */
+export function createParagraph(
+  block: Block,
+  richText: RichText,
+  options: ParagraphOptions,
+): OutlineParagraph {
+  const { pageIndex, direction, language, isTranslation, isBelowSource } = options;
+  const {
+    bold,
+    italic,
+    color,
+    fontSize = null,
+    headingLevel = 1,
+    listMarker = '•',
+    listLevel = 0,
+  } = block.style;
+  const runs = splitIntoRuns(richText)
+    .map(({ text, span, placeholder }) => ({
+      ...resolveStyle(
+        { bold, italic, color, ...span?.style, ...placeholder?.style },
+        isBelowSource,
+      ),
+      text: cleanText(placeholder?.displayText ?? text),
+    }))
+    .filter((run) => run.text);
+  const isListItem = block.kind === 'list_item' || block.style.listMarker !== undefined;
+  const list = {
+    marker: isBelowSource ? '' : cleanText(listMarker),
+    level: Math.min(listLevel, MAX_LIST_LEVEL),
+  };
+  return {
+    type: 'paragraph',
+    runs: splitRunsByDirection(runs, direction),
+    direction,
+    language,
+    alignment: block.style.alignment ?? 'start',
+    headingLevel:
+      block.kind === 'heading' ? Math.min(Math.max(headingLevel, 1), MAX_HEADING_LEVEL) : null,
+    list: isListItem ? list : null,
+    isTranslation,
+    origin: {
+      pageIndex,
+      anchor: block.anchor,
+      container: block.geometry?.container ?? null,
+      fontSize,
+    },
+    bbox:
+      block.bbox && block.geometry?.markerBox
+        ? mergeBoxes([block.bbox, block.geometry.markerBox])
+        : block.bbox,
+  };
+}

@@ -1,0 +1,206 @@
+/** One slide for each page, with every block where it stood. */
+import type { BlockReport } from '../../../src/domain/exports';
+import {
+  getBoxHeight,
+  getBoxWidth,
+  scaleBox,
+  type Box,
+  type Size,
+} from '../../../src/domain/geometry';
+import { getMedian } from '../../layout/statistics';
+import type { CallContext } from '../../runtime';
+import type { Typesetter } from '../../typesetting/typesetter';
+import {
+  listParagraphs,
+  type Outline,
+  type OutlineParagraph,
+  type OutlineSection,
+  type OutlineTable,
+} from '../outline/outline';
+import { fitSize } from '../pageStyle';
+import {
+  findFittingScale,
+  measureRows,
+  measureText,
+  sumLengths,
+  type Deck,
+  type SlideShape,
+} from './slides';
+
+/** The largest slide that PowerPoint opens is 56 inches wide, and two pages may share one. */
+const MAX_PAGE_SIZE: Size = { width: 2016, height: 4032 };
+const MIN_SLIDE_SIDE = 72;
+const DEFAULT_FONT_SIZE = 11;
+const MIN_FONT_SCALE = 0.6;
+const PAGE_EDGE_MARGIN = 18;
+const NEIGHBOR_GAP = 3;
+/** How far a box may grow into free space below it, as a multiple of its height. */
+const MAX_HEIGHT_GROWTH = 2;
+
+/** Returns `paragraph.bbox`, grown into the free space beside and below it. */
+function growTextBox(
+  paragraph: OutlineParagraph,
+  neighbors: Box[],
+  page: Size,
+  isSourceRtl: boolean,
+): Box {
+  const [left, top, right, bottom] = paragraph.bbox!;
+  const container = paragraph.origin.container ?? [left, top, right, bottom];
+  const middle = (top + bottom) / 2;
+  const beside = neighbors.filter((box) => box[1] < bottom && box[3] > top);
+  const leftLimit = Math.max(
+    Math.max(container[0], PAGE_EDGE_MARGIN),
+    ...beside.filter((box) => box[2] <= left).map((box) => box[2] + NEIGHBOR_GAP),
+  );
+  const rightLimit = Math.min(
+    Math.min(container[2], page.width - PAGE_EDGE_MARGIN),
+    ...beside.filter((box) => box[0] >= right).map((box) => box[0] - NEIGHBOR_GAP),
+  );
+  let [leftRoom, rightRoom] = [Math.max(left - leftLimit, 0), Math.max(rightLimit - right, 0)];
+  if (paragraph.alignment === 'center') leftRoom = rightRoom = Math.min(leftRoom, rightRoom);
+  else if ((paragraph.alignment === 'end') !== isSourceRtl) rightRoom = 0;
+  else leftRoom = 0;
+  const below = neighbors.filter(
+    (box) => box[1] > middle && box[0] < right + rightRoom && box[2] > left - leftRoom,
+  );
+  const bottomLimit = Math.min(
+    page.height,
+    top + (bottom - top) * MAX_HEIGHT_GROWTH,
+    ...below.map((box) => box[1]),
+  );
+  return [left - leftRoom, top, right + rightRoom, Math.max(bottom, bottomLimit)];
+}
+
+function reportFit(
+  { origin }: OutlineParagraph,
+  { scale, fits }: { scale: number; fits: boolean },
+): BlockReport[] {
+  if (fits && scale === 1) return [];
+  return [
+    {
+      pageIndex: origin.pageIndex,
+      anchor: origin.anchor,
+      outcome: fits ? 'scaled' : 'overflowed',
+      scale,
+    },
+  ];
+}
+
+async function placeSection(
+  typesetter: Typesetter,
+  outline: Outline,
+  section: OutlineSection,
+  deck: Deck,
+): Promise<SlideShape[]> {
+  const pageScale = Math.min(deck.width / section.width, deck.height / section.height);
+  const elements = [...section.headers, ...section.elements, ...section.footers].filter(
+    (element) => element.bbox,
+  );
+  const boxes = elements.map((element) => element.bbox!);
+  const isSourceRtl = (outline.direction === 'rtl') !== outline.isMirrored;
+
+  function placeBox([left, top, right, bottom]: Box): Box {
+    const box: Box = outline.isMirrored
+      ? [section.width - right, top, section.width - left, bottom]
+      : [left, top, right, bottom];
+    return scaleBox(box, pageScale);
+  }
+
+  async function placeParagraph(paragraph: OutlineParagraph): Promise<SlideShape> {
+    const neighbors = boxes.filter((box) => box !== paragraph.bbox);
+    const box = placeBox(growTextBox(paragraph, neighbors, section, isSourceRtl));
+    const fontSize = (paragraph.origin.fontSize ?? DEFAULT_FONT_SIZE) * pageScale;
+    // The box already stands at the item's level.
+    const paragraphs = [{ ...paragraph, list: paragraph.list && { ...paragraph.list, level: 0 } }];
+    const fit = await findFittingScale(
+      (scale) => measureText(typesetter, paragraphs, getBoxWidth(box), fontSize * scale),
+      getBoxHeight(box) + fontSize / 3,
+      MIN_FONT_SCALE,
+    );
+    deck.exceptions.push(...reportFit(paragraph, fit));
+    return {
+      type: 'text',
+      box,
+      paragraphs,
+      fontSize: fontSize * fit.scale,
+      spacing: 0,
+      isTitle: false,
+    };
+  }
+
+  async function placeTable(table: OutlineTable): Promise<SlideShape> {
+    const box = placeBox(table.bbox!);
+    const paragraphs = listParagraphs([table]);
+    const fontSize =
+      getMedian(paragraphs.map(({ origin }) => origin.fontSize ?? DEFAULT_FONT_SIZE)) * pageScale;
+    const measure = (scale: number): Promise<number[]> =>
+      measureRows(typesetter, table, getBoxWidth(box), fontSize * scale);
+    const fit = await findFittingScale(
+      async (scale) => sumLengths(await measure(scale)),
+      getBoxHeight(box),
+      MIN_FONT_SCALE,
+    );
+    deck.exceptions.push(...reportFit(paragraphs[0], fit));
+    const heights = await measure(fit.scale);
+    const slack = Math.max(getBoxHeight(box) - sumLengths(heights), 0) / heights.length;
+    return {
+      type: 'table',
+      box,
+      table,
+      fontSize: fontSize * fit.scale,
+      rowHeights: heights.map((height) => height + slack),
+    };
+  }
+
+  const shapes: SlideShape[] = [];
+  for (const element of elements) {
+    if (element.type === 'image')
+      shapes.unshift({ type: 'image', box: placeBox(element.bbox!), element });
+    else
+      shapes.push(await (element.type === 'table' ? placeTable(element) : placeParagraph(element)));
+  }
+  return shapes;
+}
+
+export async function layOutPositionedSlides(
+  typesetter: Typesetter,
+  outline: Outline,
+  context: CallContext,
+): Promise<Deck> {
+  const { width, height } = fitSize(outline.sections[0], MAX_PAGE_SIZE);
+  const deck: Deck = {
+    width: Math.max(width, MIN_SLIDE_SIDE),
+    height: Math.max(height, MIN_SLIDE_SIDE),
+    slides: [],
+    exceptions: [],
+  };
+  for (const section of outline.sections) {
+    deck.slides.push(await placeSection(typesetter, outline, section, deck));
+    await context.reportProgress(deck.slides.length / outline.sections.length);
+  }
+  return deck;
+}
+
+/** Shows each source slide beside its translation, or before it. */
+export function combineDecks(
+  source: Deck,
+  translation: Deck,
+  content: 'sideBySide' | 'interleaved',
+): Deck {
+  const { width, exceptions } = translation;
+  if (content === 'interleaved') {
+    return {
+      ...translation,
+      slides: source.slides.flatMap((shapes, index) => [shapes, translation.slides[index]]),
+    };
+  }
+  const moveRight = (shape: SlideShape): SlideShape => {
+    const [left, top, right, bottom] = shape.box;
+    return { ...shape, box: [left + width, top, right + width, bottom] };
+  };
+  const slides = source.slides.map((shapes, index) => [
+    ...shapes,
+    ...translation.slides[index].map(moveRight),
+  ]);
+  return { width: 2 * width, height: source.height, slides, exceptions };
+}
