@@ -94,7 +94,8 @@ def test_concurrent_calls_in_a_new_period_make_one_grant(start_server, clock, st
 def test_database_rejects_a_second_grant_for_a_period(pro_device, database):
     with pytest.raises(asyncpg.UniqueViolationError):
         database.fetch_rows(
-            """INSERT INTO ledger_entry (device_id, subscription_id, period_start, delta, reason, at)
+            """INSERT INTO ledger_entry
+                (device_id, subscription_id, period_start, delta, reason, at)
             SELECT device_id, subscription_id, period_start, delta, reason, at FROM ledger_entry
             WHERE device_id = $1 AND reason = 'grant_monthly'""",
             pro_device.id,

@@ -12,7 +12,7 @@ from tests.support.fakes import FAIL, STALL
 def test_retry_runs_and_charges_only_the_missing_blocks(pro_device, model):
     body = build_sized_job("text", FAIL, FAIL)
     pro_device.run_job(body)
-    model.has_recovered = True
+    model.end_faults()
     job = pro_device.run_job(body, attempt=2)
     assert (job["status"], job["opsCharged"]) == ("done", 3)
     assert list(get_translations(job)) == ["b1", "b2"]
@@ -22,7 +22,7 @@ def test_retry_runs_and_charges_only_the_missing_blocks(pro_device, model):
 def test_same_attempt_does_not_restart_a_partial_job(pro_device, model):
     body = build_sized_job("text", FAIL)
     pro_device.run_job(body)
-    model.has_recovered = True
+    model.end_faults()
     assert read_json(pro_device.submit_job(body))["status"] == "partial"
 
 
@@ -31,7 +31,7 @@ def test_retry_inside_a_paid_operation_works_with_an_empty_balance(device, model
         device.spend_operations(1)
     body = build_job(build_text(length=1_500), FAIL)
     device.run_job(body)
-    model.has_recovered = True
+    model.end_faults()
     assert device.run_job(body, attempt=2)["status"] == "done"
     assert device.list_deltas("charge") == [-1] * 5
 
@@ -40,7 +40,7 @@ def test_cap_does_not_apply_to_a_retry_after_a_lapse(pro_device, clock, model):
     body = build_sized_job("text", FAIL, FAIL)
     pro_device.run_job(body)
     clock.set_time("2027-02-16")
-    model.has_recovered = True
+    model.end_faults()
     assert pro_device.run_job(body, attempt=2)["status"] == "done"
     assert pro_device.get_plan_and_balance() == ("free", 3)
 
@@ -81,7 +81,7 @@ def test_late_acknowledgement_does_not_cancel_the_retry(device):
 def test_superseded_worker_does_not_write_into_the_retry(pro_device, model):
     body = pro_device.start_stalled_job(f"{STALL} one", f"{STALL} two", stalled_count=2)
     pro_device.submit_job(body, attempt=2, missingBlockIds=["b1"])
-    model.has_recovered = True
+    model.end_faults()
     pro_device.wait_for_job(body)
     job = pro_device.poll_job(body)
     assert (list(get_translations(job)), job["opsCharged"]) == (["b1"], 1)

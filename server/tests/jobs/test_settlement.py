@@ -72,7 +72,7 @@ def test_worker_cannot_write_after_its_lease_was_settled(server, device, clock, 
     body = device.start_stalled_job(STALL)
     clock.advance_time(seconds=LEASE_SECONDS)
     device.sync_credits()
-    model.has_recovered = True
+    model.end_faults()
     wait_until(lambda: "twinleaf_running_jobs 0.0" in server.http.get("/metrics").text)
     assert get_translations(device.poll_job(body)) == {}
 
@@ -127,7 +127,7 @@ def test_job_survives_a_database_outage(pro_device, database, model):
     body = pro_device.start_stalled_job("text", STALL)
     wait_until(lambda: model.active_request_count == 1)
     with database.simulate_outage():
-        model.has_recovered = True
+        model.end_faults()
         wait_until(lambda: model.active_request_count == 0)
         response = pro_device.send_request("GET", f"/v1/jobs/{body['jobId']}")
         assert get_error(response) == (503, "service_unavailable")

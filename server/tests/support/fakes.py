@@ -1,5 +1,6 @@
 import asyncio
 import json
+from concurrent.futures import Future
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
@@ -14,7 +15,7 @@ from app.services.translation.markup import CODE_PATTERN
 START_TIME = datetime(2027, 1, 15, 10, tzinfo=UTC)
 MONTH_COUNTS = {"pro_monthly": 1, "pro_yearly": 12}
 
-# A request whose segments contain one of these stalls or fails, until the model recovers.
+# A request whose segments contain one of these stalls or fails, until end_faults is called.
 STALL = "stall"
 FAIL = "fail"
 
@@ -86,8 +87,13 @@ class FakeModel:
     def __init__(self):
         self.requests = []
         self.scripted_replies = []
-        self.has_recovered = False
+        self._recovery = Future()
+        # A running future cannot be cancelled by one of the requests that wait for it.
+        self._recovery.set_running_or_notify_cancel()
         self.active_request_count = 0
+
+    def end_faults(self):
+        self._recovery.set_result(None)
 
     @property
     def messages(self):
@@ -109,7 +115,7 @@ class FakeModel:
         text = " ".join(segment["text"] for segment in segments)
         if STALL in text:
             await self._wait_for_recovery()
-        if FAIL in text and not self.has_recovered:
+        if FAIL in text and not self._recovery.done():
             return httpx.Response(500, json={"error": {"message": text}})
         translations = translate_segments(segments)
         return build_completion({"segments": script(translations) if script else translations})
@@ -117,8 +123,6 @@ class FakeModel:
     async def _wait_for_recovery(self):
         self.active_request_count += 1
         try:
-            # The test sets the flag from another thread, which an asyncio.Event does not allow.
-            while not self.has_recovered:
-                await asyncio.sleep(0.005)
+            await asyncio.wrap_future(self._recovery)
         finally:
             self.active_request_count -= 1
