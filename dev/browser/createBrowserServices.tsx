@@ -6,6 +6,7 @@ import { createImaging } from '../../src/imaging/imaging';
 import { EngineConnection } from '../../src/services/engineConnection';
 import { openSqliteConnection } from '../../src/services/native/sqliteConnection';
 import type { Services } from '../../src/services/services';
+import { createDevApiServices, getDevApiUrl } from '../frame/devApiServices';
 import { sampleIncomingFiles } from '../frame/sampleFiles';
 import { createWasmHeicDecoder } from '../memory/wasmHeicDecoder';
 import { EngineFrame, loadPreviewAsset } from './browserEngine';
@@ -22,15 +23,24 @@ import { createSampleCamera } from './sampleCamera';
 
 export function createBrowserServices(): Services {
   const engine = new EngineConnection(loadPreviewAsset);
+  const device = {
+    secureStore: browserSecureStore,
+    network: browserNetworkMonitor,
+    createId: randomUUID,
+  };
+  const apiUrl = localStorage.getItem('apiBaseUrl') ?? getDevApiUrl(location.hostname);
+  const { api, billing } = createDevApiServices(apiUrl, device);
+  // Lets the console and the browser tests set the store's next outcome.
+  Object.assign(globalThis, { fakeBilling: billing });
   return {
+    ...device,
+    api,
+    billing,
     openSqlConnection: openSqliteConnection,
     files: browserFileStore,
     engine,
     imaging: createImaging(Skia),
     heicDecoder: createWasmHeicDecoder(browserImageCodec),
-    secureStore: browserSecureStore,
-    network: browserNetworkMonitor,
-    createId: randomUUID,
     camera: createSampleCamera(),
     filePicker: browserFilePicker,
     incomingFiles: sampleIncomingFiles,

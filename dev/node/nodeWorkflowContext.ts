@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { WorkflowServices } from '../../src/services/services';
 import { createWorkflowContext, type WorkflowContext } from '../../src/workflows/context';
+import { InMemoryServer } from '../in-memory-server/inMemoryServer';
 import { MemoryFileStore } from '../memory/memoryFileStore';
 import { createMemorySecureStore, MemoryNetworkMonitor } from '../memory/memoryServices';
 import { createWasmHeicDecoder } from '../memory/wasmHeicDecoder';
@@ -20,6 +21,7 @@ export async function createNodeWorkflowContext(
   const connection = await openSqlJsConnection();
   return createWorkflowContext({
     openSqlConnection: async () => connection,
+    api: new InMemoryServer('unlimited'),
     files: new MemoryFileStore(),
     engine: createNodeEngine(),
     imaging: overrides.imaging ?? (await createNodeImaging()),

@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 
+import type { ApiClient } from '../api/apiClient';
 import type { EngineClient } from '../domain/engine/engineApi';
 import type { Imaging } from '../imaging/imaging';
 import type { SqlConnection } from '../storage/database';
 import type { FileStore } from '../storage/fileStore';
+import type { BillingService } from './billing';
 import type { CameraService } from './camera';
 import type {
   FilePicker,
@@ -20,6 +22,7 @@ import type {
 /** What workflows need from their host: the phone, the browser preview or Node. */
 export interface WorkflowServices {
   openSqlConnection(): Promise<SqlConnection>;
+  api: ApiClient;
   files: FileStore;
   engine: EngineClient;
   imaging: Imaging;
@@ -32,6 +35,7 @@ export interface WorkflowServices {
 
 /** Everything that an entry point hands to the app. */
 export interface Services extends WorkflowServices {
+  billing: BillingService;
   camera: CameraService;
   filePicker: FilePicker;
   incomingFiles: IncomingFiles;

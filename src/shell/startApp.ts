@@ -6,10 +6,13 @@ import { getLanguageDirection } from '../domain/languages';
 import { DEFAULT_PREFERENCES, getInterfaceLanguage } from '../domain/preferences';
 import { setUpI18n } from '../i18n/setup';
 import type { Services } from '../services/services';
+import { CREDITS_QUERY_KEY } from '../shared/useCreditState';
 import { refreshQueriesOnCommit } from '../shared/useDatabaseQuery';
 import { PREFERENCES_QUERY_KEY } from '../shared/usePreferences';
+import { getCreditState } from '../storage/creditRepository';
 import { getPreferences } from '../storage/preferenceRepository';
 import { createWorkflowContext, type WorkflowContext } from '../workflows/context';
+import { watchPurchases } from '../workflows/credits/purchases';
 import { removeUnusedFiles } from '../workflows/library/removeUnusedFiles';
 
 export interface StartedApp {
@@ -44,6 +47,8 @@ export async function startApp(services: Services): Promise<StartedApp> {
 
   const queryClient = createQueryClient();
   queryClient.setQueryData(PREFERENCES_QUERY_KEY, preferences);
+  queryClient.setQueryData(CREDITS_QUERY_KEY, await context.database.read(getCreditState));
+  watchPurchases(context, services.billing);
   refreshQueriesOnCommit(context.database, queryClient);
   removeUnusedFiles(context, launchTime).catch(console.error);
   return { context, queryClient };

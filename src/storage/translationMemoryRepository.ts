@@ -43,7 +43,7 @@ export async function replaceMemoryEntry(
   translationId: string,
   entry: MemoryEntry,
 ): Promise<void> {
-  const target = [translationMemory.translationId, translationMemory.sourceMarkup];
+  const target = [translationMemory.sourceMarkup, translationMemory.translationId];
   await session
     .insert(translationMemory)
     .values({ ...entry, translationId })

@@ -1,7 +1,16 @@
 import type { WorkflowContext } from './context';
+import { resumeCredits } from './credits/purchases';
+import { resumeConversions } from './jobs/conversionJob';
+import { resumeRetranslations } from './translate/retranslateSelection';
+import { resumeTranslations } from './translate/translateDocument';
 
 /** Each task continues whatever the database shows as unfinished, and does nothing if it is running. */
-const RESUMABLE_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [];
+const RESUMABLE_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [
+  resumeCredits,
+  resumeTranslations,
+  resumeRetranslations,
+  resumeConversions,
+];
 
 /** Runs after launch, on return to the foreground and when the connection comes back. */
 export function resumeWork(context: WorkflowContext): void {

@@ -1,17 +1,23 @@
 /** A paragraph that a column or page break splits is translated whole, then split again. */
-import type { Block } from '../blocks';
+import type { LanguageCode } from '../languages';
 import type { InlineCode, RichText } from '../richText';
 import { findSensitiveRanges } from './masking';
+import type { SourceBlock } from './segments';
 import {
   concatenateRichTexts,
   createPlainText,
   getMaxCodeId,
   sliceRichText,
 } from './sliceRichText';
-import { isInsideRange, isUnspacedCharacter, isWordBoundary } from './textBoundaries';
+import {
+  getWordSeparator,
+  isInsideRange,
+  isUnspacedCharacter,
+  isWordBoundary,
+} from './textBoundaries';
 
 /** Groups each block with the blocks that continue it. Headers and footers between are skipped. */
-export function groupContinuedBlocks<B extends Block>(blocks: B[]): B[][] {
+export function groupContinuedBlocks<B extends SourceBlock>(blocks: B[]): B[][] {
   const groups: B[][] = [];
   let bodyGroup: B[] | null = null;
   for (const block of blocks) {
@@ -108,4 +114,23 @@ export function splitTranslation(blocks: RichText[], translation: RichText): Ric
     end = isLast ? text.length : findNearestBoundary(text, proportionalEnd, start);
     return restoreCodeIds(sliceRichText(translation, start, end), block, idOffsets[index]);
   });
+}
+
+/** The inverse of `splitTranslation`. A span that has no source in its block is dropped. */
+export function joinTranslations(
+  blocks: RichText[],
+  translations: RichText[],
+  targetLanguage: LanguageCode,
+): RichText {
+  const idOffsets = listIdOffsets(blocks);
+  const parts = translations.flatMap(({ text, codes }, index) => {
+    const maxId = getMaxCodeId(blocks[index].codes);
+    const ownCodes = codes.filter((code) => code.id <= maxId);
+    const part = {
+      text,
+      codes: ownCodes.map((code) => ({ ...code, id: code.id + idOffsets[index] })),
+    };
+    return index === 0 ? [part] : [createPlainText(getWordSeparator(targetLanguage)), part];
+  });
+  return concatenateRichTexts(parts);
 }

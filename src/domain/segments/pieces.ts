@@ -33,7 +33,7 @@ function findPieceEnd(text: string, start: number, sensitiveRanges: TextRange[])
   return sensitiveRanges.find(([, end]) => end >= maxEnd)?.[1] ?? maxEnd;
 }
 
-function createPiece(source: RichText, sensitiveRanges: TextRange[]): Piece {
+export function createPiece(source: RichText, sensitiveRanges: TextRange[]): Piece {
   const masked = maskText(source, sensitiveRanges);
   const characterCount = hasLetters(masked.plainText) ? countCharacters(masked.plainText) : 0;
   return { ...masked, characterCount };

@@ -1,15 +1,23 @@
-import type { Block, BlockKind } from '../blocks';
+import type { BlockKind } from '../blocks';
 import type { LanguagePair } from '../values/checkValues';
 import { estimateTranslation, type Estimate } from './estimate';
 import type { Piece } from './pieces';
-import { listUntranslatedPieces, type Segment, type TranslationMemory } from './segments';
+import {
+  listUntranslatedPieces,
+  type Segment,
+  type SourceBlock,
+  type TranslationMemory,
+} from './segments';
 
-export type PagedSegment = Segment<Block & { pageIndex: number }>;
+export type PagedSegment = Segment<SourceBlock & { pageIndex: number }>;
 
 /** Both page indexes are included. */
-export interface TranslationRange {
+export interface PageRange {
   firstPageIndex: number;
   lastPageIndex: number;
+}
+
+export interface TranslationRange extends PageRange {
   /** Sends only this many of the untranslated paragraphs, when a whole page is too long. */
   paragraphCount?: number;
 }
@@ -27,7 +35,7 @@ export interface RequestPlan extends Estimate {
   reusedParagraphCount: number;
 }
 
-export function isSegmentInRange({ blocks }: PagedSegment, range: TranslationRange): boolean {
+export function isSegmentInRange({ blocks }: PagedSegment, range: PageRange): boolean {
   return blocks.some(
     ({ pageIndex }) => pageIndex >= range.firstPageIndex && pageIndex <= range.lastPageIndex,
   );

@@ -2,15 +2,19 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 
-import type { Block } from '../blocks';
 import type { LanguageCode } from '../languages';
 import { parseMarkup } from '../markup';
 import type { LanguagePair } from '../values/checkValues';
 import { countCharacters, estimateTranslation } from './estimate';
 import { findFittingRange, planRequest, type TranslationRange } from './requestPlan';
-import { assembleTranslation, checkSegmentValues, createSegments } from './segments';
+import {
+  assembleTranslation,
+  checkSegmentValues,
+  createSegments,
+  type SourceBlock,
+} from './segments';
 
-type PagedBlock = Block & { pageIndex: number };
+type PagedBlock = SourceBlock & { pageIndex: number };
 
 interface EstimateVector {
   name: string;
@@ -30,15 +34,7 @@ function createBlock(text: string, overrides: Partial<PagedBlock> = {}): PagedBl
     text,
     codes: [],
     pageIndex: 0,
-    anchor: '',
     kind: 'paragraph',
-    bbox: null,
-    geometry: null,
-    tableRef: null,
-    direction: 'ltr',
-    style: {},
-    ocrSource: 'native',
-    confidence: null,
     isTranslatable: true,
     continuesPrevious: false,
     ...overrides,

@@ -10,8 +10,13 @@ import { unmaskTranslation } from './masking';
 import { joinPieceTranslations, splitIntoPieces, type Piece } from './pieces';
 import { getWordSeparator } from './textBoundaries';
 
+export type SourceBlock = Pick<
+  Block,
+  'text' | 'codes' | 'kind' | 'isTranslatable' | 'continuesPrevious'
+>;
+
 /** A paragraph to translate. It has several blocks if it runs across a column or page break. */
-export interface Segment<B extends Block = Block> {
+export interface Segment<B extends SourceBlock = SourceBlock> {
   blocks: B[];
   source: RichText;
   /** The markup of `source`, unmasked. An edited translation is remembered under it. */
@@ -23,7 +28,7 @@ export interface Segment<B extends Block = Block> {
 export type TranslationMemory = ReadonlyMap<string, string>;
 
 /** Returns the segments of `blocks`, which are in reading order, that have words to translate. */
-export function createSegments<B extends Block>(blocks: B[]): Segment<B>[] {
+export function createSegments<B extends SourceBlock>(blocks: B[]): Segment<B>[] {
   return groupContinuedBlocks(blocks).flatMap((group) => {
     const source = joinBlocks(group);
     if (!group[0].isTranslatable || !hasLetters(source.text)) return [];

@@ -1,7 +1,9 @@
 import { Skia } from '@shopify/react-native-skia';
 import { randomUUID } from 'expo-crypto';
 
+import { createHttpApiClient } from '../../api/httpApiClient';
 import { createImaging } from '../../imaging/imaging';
+import { unavailableBilling } from '../billing';
 import { EngineConnection } from '../engineConnection';
 import type { Services } from '../services';
 import { nativeCamera } from './nativeCamera';
@@ -23,7 +25,15 @@ import { openSqliteConnection } from './sqliteConnection';
 
 export function createNativeServices(): Services {
   const engine = new EngineConnection(loadBundledAsset);
+  const device = {
+    secureStore: nativeSecureStore,
+    network: createNativeNetworkMonitor(),
+    createId: randomUUID,
+  };
   return {
+    ...device,
+    api: createHttpApiClient({ ...device, baseUrl: process.env.EXPO_PUBLIC_API_URL ?? '' }),
+    billing: unavailableBilling,
     async openSqlConnection() {
       await excludeDocumentsFromBackup();
       return openSqliteConnection();
@@ -32,9 +42,6 @@ export function createNativeServices(): Services {
     engine,
     imaging: createImaging(Skia),
     heicDecoder: nativeHeicDecoder,
-    secureStore: nativeSecureStore,
-    network: createNativeNetworkMonitor(),
-    createId: randomUUID,
     camera: nativeCamera,
     filePicker: nativeFilePicker,
     incomingFiles: nativeIncomingFiles,

@@ -1,1 +1,4 @@
-export const planMessages = {};
+export const planMessages = {
+  freeBalance: '{{balance, number}} free',
+  proBalance: '{{balance, number}} left',
+};

@@ -1,0 +1,159 @@
+import { and, between, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
+
+import { AppError } from '../domain/errors';
+import type { RichText } from '../domain/richText';
+import { normalizeForSearch } from '../domain/search';
+import type { PageRange } from '../domain/segments/requestPlan';
+import type { SourceBlock } from '../domain/segments/segments';
+import type { ValueWarning } from '../domain/translations';
+import { splitIntoBatches } from './batches';
+import type { Session } from './database';
+import { pages, textBlocks } from './schema/documents';
+import {
+  translatedBlocks,
+  translations,
+  type TranslatedBlockRecord,
+  type TranslationRecord,
+} from './schema/translations';
+
+type NewTranslation = typeof translations.$inferInsert;
+
+export interface StoredSourceBlock extends SourceBlock {
+  id: string;
+  pageIndex: number;
+}
+
+/** Returns the newest first. */
+export function listTranslations(
+  session: Session,
+  documentId: string,
+): Promise<TranslationRecord[]> {
+  return session
+    .select()
+    .from(translations)
+    .where(eq(translations.documentId, documentId))
+    .orderBy(desc(translations.createdAt));
+}
+
+export async function getTranslation(
+  session: Session,
+  translationId: string,
+): Promise<TranslationRecord> {
+  const [translation] = await session
+    .select()
+    .from(translations)
+    .where(eq(translations.id, translationId));
+  if (!translation) throw new AppError('not_found', `No translation has id=${translationId}`);
+  return translation;
+}
+
+export async function insertTranslation(
+  session: Session,
+  translation: NewTranslation,
+): Promise<void> {
+  await session.insert(translations).values(translation);
+}
+
+export async function updateTranslation(
+  session: Session,
+  translationId: string,
+  changes: Partial<NewTranslation>,
+): Promise<void> {
+  await session.update(translations).set(changes).where(eq(translations.id, translationId));
+}
+
+export async function deleteTranslation(session: Session, translationId: string): Promise<void> {
+  await session.delete(translations).where(eq(translations.id, translationId));
+}
+
+/** Returns blocks in reading order, without the large columns that translation does not need. */
+export function listSourceBlocks(
+  session: Session,
+  documentId: string,
+  range?: PageRange,
+): Promise<StoredSourceBlock[]> {
+  const { id, text, codes, kind, isTranslatable, continuesPrevious } = textBlocks;
+  const isInRange = range && between(pages.index, range.firstPageIndex, range.lastPageIndex);
+  return session
+    .select({ id, text, codes, kind, isTranslatable, continuesPrevious, pageIndex: pages.index })
+    .from(textBlocks)
+    .innerJoin(pages, eq(pages.id, textBlocks.pageId))
+    .where(and(eq(pages.documentId, documentId), isInRange))
+    .orderBy(pages.index, textBlocks.index);
+}
+
+export async function getBlockPageIndex(session: Session, blockId: string): Promise<number> {
+  const [row] = await session
+    .select({ pageIndex: pages.index })
+    .from(textBlocks)
+    .innerJoin(pages, eq(pages.id, textBlocks.pageId))
+    .where(eq(textBlocks.id, blockId));
+  if (!row) throw new AppError('not_found', `No block has id=${blockId}`);
+  return row.pageIndex;
+}
+
+export async function listTranslatedBlockIds(
+  session: Session,
+  translationId: string,
+): Promise<Set<string>> {
+  const rows = await session
+    .select({ blockId: translatedBlocks.blockId })
+    .from(translatedBlocks)
+    .where(eq(translatedBlocks.translationId, translationId));
+  return new Set(rows.map((row) => row.blockId));
+}
+
+export async function hasTranslatedBlocks(
+  session: Session,
+  translationId: string,
+): Promise<boolean> {
+  const rows = await session
+    .select({ blockId: translatedBlocks.blockId })
+    .from(translatedBlocks)
+    .where(eq(translatedBlocks.translationId, translationId))
+    .limit(1);
+  return rows.length > 0;
+}
+
+export function findTranslatedBlocks(
+  session: Session,
+  translationId: string,
+  blockIds: string[],
+): Promise<TranslatedBlockRecord[]> {
+  return session
+    .select(getTableColumns(translatedBlocks))
+    .from(translatedBlocks)
+    .where(
+      and(
+        eq(translatedBlocks.translationId, translationId),
+        inArray(translatedBlocks.blockId, blockIds),
+      ),
+    );
+}
+
+export function createTranslatedBlockRecord(
+  identity: { translationId: string; blockId: string },
+  { text, codes }: RichText,
+  warnings: ValueWarning[],
+  edited: boolean,
+): TranslatedBlockRecord {
+  return { ...identity, text, codes, searchText: normalizeForSearch(text), warnings, edited };
+}
+
+/** Keeps the rows that exist, so that a retry never overwrites an edit. */
+export async function addTranslatedBlocks(
+  session: Session,
+  blocks: TranslatedBlockRecord[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(blocks)) {
+    await session.insert(translatedBlocks).values(batch).onConflictDoNothing();
+  }
+}
+
+export async function replaceTranslatedBlock(
+  session: Session,
+  block: TranslatedBlockRecord,
+): Promise<void> {
+  const target = [translatedBlocks.translationId, translatedBlocks.blockId];
+  await session.insert(translatedBlocks).values(block).onConflictDoUpdate({ target, set: block });
+}

@@ -1,0 +1,92 @@
+import type { Schemas } from '../../api/apiClient';
+import { CONVERSION_OPERATION_COUNT } from '../../domain/segments/estimate';
+import { getDocumentCacheDirectory } from '../../storage/fileStore';
+import { findLatestJob, insertJob } from '../../storage/jobRepository';
+import type { WorkflowContext } from '../context';
+import { getSubmissionFields, type JobHandler } from './jobHandler';
+import { assertJobDone, resumeJobs, runJob } from './jobRunner';
+
+export interface OfficeFile {
+  documentId: string;
+  format: Schemas['OfficeFormat'];
+  bytes: Uint8Array;
+}
+
+interface ConversionRequest {
+  format: Schemas['OfficeFormat'];
+  inputPath: string;
+  outputPath: string;
+}
+
+const ITEM_ID = 'pdf';
+
+/** A ZIP file ends with its directory, which holds a checksum of every entry. */
+const HASHED_BYTE_COUNT = 256 * 1024;
+const FNV_OFFSET_BASIS = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+
+function getConversionRequest({ documentId, format, bytes }: OfficeFile): ConversionRequest {
+  const hash = bytes
+    .subarray(-HASHED_BYTE_COUNT)
+    .reduce((value, byte) => Math.imul(value ^ byte, FNV_PRIME), FNV_OFFSET_BASIS);
+  const basePath = `${getDocumentCacheDirectory(documentId)}/conversion-${bytes.length}-${hash >>> 0}`;
+  return { format, inputPath: `${basePath}.${format}`, outputPath: `${basePath}.pdf` };
+}
+
+const conversionHandler: JobHandler<ConversionRequest> = {
+  kind: 'conversion',
+  async submit(context, job) {
+    const query = { ...getSubmissionFields(job), format: job.request.format };
+    return context.api.submitConversion(query, await context.files.readFile(job.request.inputPath));
+  },
+  async storeResults(context, job, response) {
+    if (!response.chunks.some((chunk) => chunk.status === 'done')) return [];
+    await context.files.writeFile(job.request.outputPath, await context.api.getJobPdf(job.id));
+    await context.files.deletePath(job.request.inputPath);
+    return [ITEM_ID];
+  },
+};
+
+/** Returns the id of the unsettled job that converts the same file, or of a new one. */
+function createConversionJob(
+  context: WorkflowContext,
+  documentId: string,
+  request: ConversionRequest,
+): Promise<string> {
+  return context.database.write(async (session) => {
+    const latestJob = await findLatestJob(session, 'conversion', documentId);
+    const latestRequest = latestJob?.request as ConversionRequest | undefined;
+    const isSameFile = latestRequest?.outputPath === request.outputPath;
+    if (latestJob && isSameFile && latestJob.phase !== 'settled') return latestJob.id;
+    const id = context.createId();
+    await insertJob(session, {
+      id,
+      kind: 'conversion',
+      documentId,
+      request,
+      maxOpsCharged: CONVERSION_OPERATION_COUNT,
+      itemCount: 1,
+      missingItemIds: [ITEM_ID],
+      createdAt: new Date().toISOString(),
+    });
+    return id;
+  });
+}
+
+/** Uploads `file` and returns its exact-layout PDF. The same content is charged only once. */
+export async function convertOfficeFile(
+  context: WorkflowContext,
+  file: OfficeFile,
+): Promise<Uint8Array> {
+  const request = getConversionRequest(file);
+  if (!(await context.files.hasFile(request.outputPath))) {
+    await context.files.writeFile(request.inputPath, file.bytes);
+    const jobId = await createConversionJob(context, file.documentId, request);
+    assertJobDone(await runJob(context, conversionHandler, jobId));
+  }
+  return context.files.readFile(request.outputPath);
+}
+
+export function resumeConversions(context: WorkflowContext): Promise<void> {
+  return resumeJobs(context, conversionHandler);
+}

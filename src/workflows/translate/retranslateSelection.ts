@@ -1,0 +1,135 @@
+import { eq } from 'drizzle-orm';
+
+import { AppError } from '../../domain/errors';
+import type { RichText } from '../../domain/richText';
+import { estimateTranslation } from '../../domain/segments/estimate';
+import { unmaskTranslation } from '../../domain/segments/masking';
+import {
+  getSelectionContext,
+  maskSelection,
+  replaceSelection,
+  type TextSelection,
+} from '../../domain/segments/selection';
+import type { TranslationMode } from '../../domain/translations';
+import { insertJob, sumTranslationCharges } from '../../storage/jobRepository';
+import { glossaries } from '../../storage/schema/glossaries';
+import type { TranslationRecord } from '../../storage/schema/translations';
+import { updateTranslation } from '../../storage/translationRepository';
+import type { WorkflowContext } from '../context';
+import { getSubmissionFields, selectMissingResults, type JobHandler } from '../jobs/jobHandler';
+import { assertJobDone, resumeJobs, runJob } from '../jobs/jobRunner';
+import { loadParagraph, storeTranslationEdit, type TranslatedBlockId } from './editTranslation';
+import { getLanguagePair, getSettingsFields, type TranslationContent } from './translationSettings';
+
+export interface RetranslationOrder extends TranslatedBlockId {
+  /** Offsets into the stored translation of the block. */
+  selection: TextSelection;
+  /** The custom mode uses the translation's instructions and glossary. */
+  mode: TranslationMode;
+}
+
+interface RetranslationRequest extends TranslatedBlockId {
+  selection: TextSelection;
+  previousText: RichText;
+  content: TranslationContent;
+}
+
+const ITEM_ID = 'selection';
+
+/** Returns the cost in operations: 0 for a selection without letters, which cannot be sent. */
+export function estimateRetranslation(
+  translation: TranslationRecord,
+  translatedText: RichText,
+  selection: TextSelection,
+): number {
+  const { sourceLanguage, targetLanguage } = getLanguagePair(translation);
+  const { piece } = maskSelection(translatedText, selection);
+  return estimateTranslation([piece], sourceLanguage, targetLanguage).operationCount;
+}
+
+const retranslationHandler: JobHandler<RetranslationRequest> = {
+  kind: 'retranslation',
+  submit: (context, job) =>
+    context.api.submitTranslation({ ...job.request.content, ...getSubmissionFields(job) }),
+  async storeResults(context, job, response) {
+    const [result] = selectMissingResults(
+      job,
+      response.chunks.flatMap((chunk) => chunk.blocks),
+    );
+    if (!result) return [];
+    const { translationId, blockId, previousText } = job.request;
+    const { piece, selection } = maskSelection(previousText, job.request.selection);
+    await context.database.write(async (session) => {
+      const { records, blockIndex } = await loadParagraph(session, job.request);
+      const current = records[blockIndex];
+      // An edit made during the job wins.
+      if (current?.text !== previousText.text) return;
+      const text = replaceSelection(current, selection, unmaskTranslation(piece, result.text));
+      await storeTranslationEdit(session, { translationId, blockId }, text);
+    });
+    return [ITEM_ID];
+  },
+  async onChange(session, { request: { translationId } }) {
+    const opsCharged = await sumTranslationCharges(session, translationId);
+    await updateTranslation(session, translationId, { opsCharged });
+  },
+};
+
+function createRetranslationJob(
+  context: WorkflowContext,
+  order: RetranslationOrder,
+): Promise<string> {
+  const { translationId, blockId, selection, mode } = order;
+  return context.database.write(async (session) => {
+    const { translation, sources, records, blockIndex } = await loadParagraph(session, order);
+    const record = records[blockIndex];
+    if (!record) throw new AppError('not_found', `blockId=${blockId} has no translation`);
+    const previousText = { text: record.text, codes: record.codes };
+    const sourceText = sources.map((source) => source.text).join(' ');
+    const [glossary] = await session
+      .select()
+      .from(glossaries)
+      .where(eq(glossaries.id, translation.glossaryId ?? ''));
+    const { customInstructions } = translation;
+    const settings = { ...getLanguagePair(translation), mode, customInstructions, glossary };
+    const { markup } = maskSelection(previousText, selection).piece;
+    const content: TranslationContent = {
+      ...getSettingsFields(settings, sourceText),
+      blocks: [{ id: ITEM_ID, kind: sources[blockIndex].kind, text: markup }],
+      context: getSelectionContext(sourceText, record.text, selection),
+    };
+    const request: RetranslationRequest = {
+      translationId,
+      blockId,
+      selection,
+      previousText,
+      content,
+    };
+    const id = context.createId();
+    await insertJob(session, {
+      id,
+      kind: 'retranslation',
+      documentId: translation.documentId,
+      translationId,
+      request,
+      maxOpsCharged: estimateRetranslation(translation, previousText, selection),
+      itemCount: 1,
+      missingItemIds: [ITEM_ID],
+      createdAt: new Date().toISOString(),
+    });
+    return id;
+  });
+}
+
+/** Replaces the selection with a new translation of it, and resolves once that is stored. */
+export async function retranslateSelection(
+  context: WorkflowContext,
+  order: RetranslationOrder,
+): Promise<void> {
+  const jobId = await createRetranslationJob(context, order);
+  assertJobDone(await runJob(context, retranslationHandler, jobId));
+}
+
+export function resumeRetranslations(context: WorkflowContext): Promise<void> {
+  return resumeJobs(context, retranslationHandler);
+}

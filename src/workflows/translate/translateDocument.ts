@@ -1,0 +1,241 @@
+import { AppError } from '../../domain/errors';
+import { detectLanguage } from '../../domain/languageDetection';
+import type { LanguageCode } from '../../domain/languages';
+import { MAX_PAGE_COUNT } from '../../domain/limits';
+import {
+  isSegmentInRange,
+  planRequest,
+  type RequestPlan,
+  type TranslationRange,
+} from '../../domain/segments/requestPlan';
+import { createSegments, type TranslationMemory } from '../../domain/segments/segments';
+import type { Session } from '../../storage/database';
+import { getDocument } from '../../storage/documentRepository';
+import { findLatestJob, insertJob } from '../../storage/jobRepository';
+import type { JobRecord } from '../../storage/schema/jobs';
+import type { TranslationRecord } from '../../storage/schema/translations';
+import {
+  getTranslation,
+  insertTranslation,
+  listSourceBlocks,
+  listTranslations,
+  updateTranslation,
+} from '../../storage/translationRepository';
+import type { WorkflowContext } from '../context';
+import { assertJobDone, resumeJobs, retryJob, runJob } from '../jobs/jobRunner';
+import {
+  translationHandler,
+  updateDocumentStatus,
+  type TranslationJobRequest,
+} from './translationJob';
+import {
+  applyMemory,
+  loadMemory,
+  selectUntranslatedSegments,
+  type AppliedRange,
+  type StoredSegment,
+} from './translationMemory';
+import {
+  getCustomInstructions,
+  getGlossary,
+  getSettingsFields,
+  getSettingsKey,
+  type TranslationContent,
+  type TranslationSettings,
+} from './translationSettings';
+
+export interface TranslationSource {
+  segments: StoredSegment[];
+  detectedLanguage: LanguageCode | null;
+}
+
+/** What remains to be translated with some settings. */
+export interface RemainingWork {
+  /** The translation that a request with these settings extends. */
+  translation: TranslationRecord | null;
+  segments: StoredSegment[];
+  memory: TranslationMemory;
+}
+
+export interface TranslationOrder {
+  documentId: string;
+  settings: TranslationSettings;
+  range: TranslationRange;
+  /** The estimate that the user saw. A higher cost rejects with `cost_changed`. */
+  maxOperationCount: number;
+  /** Preselects the exact-layout PDF in Export. */
+  usesExactLayout?: boolean;
+}
+
+export interface StartedTranslation {
+  translationId: string;
+  /** Null if the memory held everything. */
+  jobId: string | null;
+}
+
+export async function loadTranslationSource(
+  session: Session,
+  documentId: string,
+): Promise<TranslationSource> {
+  const { language } = await getDocument(session, documentId);
+  const segments = createSegments(await listSourceBlocks(session, documentId));
+  const text = segments.map((segment) => segment.source.text).join('\n');
+  return { segments, detectedLanguage: language ?? detectLanguage(text) };
+}
+
+export async function findRemainingWork(
+  session: Session,
+  documentId: string,
+  allSegments: StoredSegment[],
+  settings: TranslationSettings,
+): Promise<RemainingWork> {
+  const settingsKey = getSettingsKey(settings);
+  const translations = await listTranslations(session, documentId);
+  const translation = translations.find((other) => other.settingsKey === settingsKey) ?? null;
+  const segments = translation
+    ? await selectUntranslatedSegments(session, translation.id, allSegments)
+    : allSegments;
+  return { translation, segments, memory: await loadMemory(session, settingsKey, segments) };
+}
+
+/** Returns exactly what the request for `plan` sends. */
+export function createRequestContent(
+  plan: RequestPlan,
+  settings: TranslationSettings,
+): TranslationContent {
+  const sourceText = plan.pieces.map((piece) => piece.plainText).join('\n');
+  return {
+    ...getSettingsFields(settings, sourceText),
+    blocks: plan.pieces.map(({ kind, markup }, index) => ({
+      id: String(index),
+      kind,
+      text: markup,
+    })),
+  };
+}
+
+function getAppliedRange(segments: StoredSegment[], range: TranslationRange): AppliedRange {
+  const coveringRange = {
+    firstPageIndex: range.firstPageIndex,
+    lastPageIndex: range.lastPageIndex,
+  };
+  for (const segment of segments.filter((candidate) => isSegmentInRange(candidate, range))) {
+    for (const { pageIndex } of segment.blocks) {
+      coveringRange.firstPageIndex = Math.min(coveringRange.firstPageIndex, pageIndex);
+      coveringRange.lastPageIndex = Math.max(coveringRange.lastPageIndex, pageIndex);
+    }
+  }
+  return { range, coveringRange };
+}
+
+async function createTranslation(
+  session: Session,
+  id: string,
+  { documentId, settings }: TranslationOrder,
+): Promise<TranslationRecord> {
+  await insertTranslation(session, {
+    id,
+    documentId,
+    sourceLang: settings.sourceLanguage ?? 'auto',
+    targetLang: settings.targetLanguage,
+    mode: settings.mode,
+    customInstructions: getCustomInstructions(settings),
+    glossaryId: getGlossary(settings)?.id,
+    settingsKey: getSettingsKey(settings),
+    status: 'queued',
+    createdAt: new Date().toISOString(),
+  });
+  return getTranslation(session, id);
+}
+
+/**
+ * Applies the translation memory and stores a job for the rest, for `runJob`. If the translation
+ * already has an unsettled job, returns that one, so that nothing is charged twice.
+ */
+export function startTranslation(
+  context: WorkflowContext,
+  order: TranslationOrder,
+): Promise<StartedTranslation> {
+  const { documentId, settings, range, usesExactLayout = false } = order;
+  return context.database.write(async (session) => {
+    const allSegments = createSegments(await listSourceBlocks(session, documentId));
+    const work = await findRemainingWork(session, documentId, allSegments, settings);
+    const translation =
+      work.translation ?? (await createTranslation(session, context.createId(), order));
+    const translationId = translation.id;
+    const latestJob = await findLatestJob(session, 'translation', documentId, translationId);
+    if (latestJob && latestJob.phase !== 'settled') return { translationId, jobId: latestJob.id };
+
+    const plan = planRequest(work.segments, work.memory, range, settings);
+    if (plan.operationCount > order.maxOperationCount) {
+      const message = `operationCount=${plan.operationCount} exceeds maxOperationCount=${order.maxOperationCount}`;
+      throw new AppError('cost_changed', message);
+    }
+    const appliedRange = getAppliedRange(work.segments, range);
+    await applyMemory(session, translation, appliedRange);
+
+    const jobId = plan.pieces.length > 0 ? context.createId() : null;
+    if (jobId) {
+      const content = createRequestContent(plan, settings);
+      const request: TranslationJobRequest = { translationId, content, ...appliedRange };
+      await insertJob(session, {
+        id: jobId,
+        kind: 'translation',
+        documentId,
+        translationId,
+        request,
+        maxOpsCharged: plan.operationCount,
+        itemCount: content.blocks.length,
+        missingItemIds: content.blocks.map((block) => block.id),
+        createdAt: new Date().toISOString(),
+      });
+    }
+    const status = jobId ? 'queued' : 'done';
+    await updateTranslation(session, translationId, {
+      status,
+      progressPercent: 0,
+      usesExactLayout,
+    });
+    await updateDocumentStatus(session, documentId);
+    return { translationId, jobId };
+  });
+}
+
+/** Translates every page in one request, and returns the translation's id once all is stored. */
+export async function translateDocument(
+  context: WorkflowContext,
+  documentId: string,
+  options: Pick<TranslationSettings, 'targetLanguage'> & Partial<TranslationSettings>,
+): Promise<string> {
+  const source = await context.database.read((session) =>
+    loadTranslationSource(session, documentId),
+  );
+  const { translationId, jobId } = await startTranslation(context, {
+    documentId,
+    settings: {
+      mode: 'standard',
+      ...options,
+      sourceLanguage: options.sourceLanguage ?? source.detectedLanguage,
+    },
+    range: { firstPageIndex: 0, lastPageIndex: MAX_PAGE_COUNT },
+    maxOperationCount: Infinity,
+  });
+  if (jobId) assertJobDone(await runJob(context, translationHandler, jobId));
+  return translationId;
+}
+
+/** Runs the blocks that the translation's latest request misses. */
+export async function retryTranslation(
+  context: WorkflowContext,
+  translationId: string,
+): Promise<JobRecord | null> {
+  const job = await context.database.read(async (session) => {
+    const { documentId } = await getTranslation(session, translationId);
+    return findLatestJob(session, 'translation', documentId, translationId);
+  });
+  return job && retryJob(context, translationHandler, job.id);
+}
+
+export function resumeTranslations(context: WorkflowContext): Promise<void> {
+  return resumeJobs(context, translationHandler);
+}
