@@ -1,0 +1,149 @@
+import { PDFDict, PDFName, type PDFPage } from 'pdf-lib';
+
+import type { Block } from '../../../src/domain/blocks';
+import {
+  containsPoint,
+  getBoxCenter,
+  intersectsBox,
+  padBox,
+  type Box,
+} from '../../../src/domain/geometry';
+import {
+  deleteEntries,
+  listElements,
+  listNumbers,
+  lookUp,
+  lookUpName,
+} from '../objects/dictionaries';
+import { multiplyMatrices, transformBox, transformPoint, type Matrix } from '../read/matrix';
+import { getRunBounds, type DrawnRun } from './drawBlock';
+import type { PageMirror } from './pageMirror';
+import type { SourcePage } from './sourcePage';
+import { IDENTITY } from './transforms';
+
+export interface Annotation {
+  dictionary: PDFDict;
+  subtype: string | undefined;
+  /** In display space. */
+  box: Box;
+}
+
+const POINT_LIST_KEYS = ['QuadPoints', 'Vertices', 'L', 'CL'];
+/** These point at words, so they follow the words' translation. */
+const TEXT_SUBTYPES = new Set(['Link', 'Highlight', 'Underline', 'Squiggly', 'StrikeOut']);
+
+export function listAnnotations({ pdfPage, userToDisplay }: SourcePage): Annotation[] {
+  return listElements(lookUp(pdfPage.node, 'Annots')).flatMap((dictionary) => {
+    if (!(dictionary instanceof PDFDict)) return [];
+    const rectangle = listNumbers(lookUp(dictionary, 'Rect'));
+    if (rectangle.length !== 4) return [];
+    return {
+      dictionary,
+      subtype: lookUpName(dictionary, 'Subtype'),
+      box: transformBox(userToDisplay, rectangle as Box),
+    };
+  });
+}
+
+export function isObstacle({ subtype = '' }: Annotation): boolean {
+  return !TEXT_SUBTYPES.has(subtype) && subtype !== 'Popup';
+}
+
+function transformPoints(coordinates: number[], matrix: Matrix): number[] {
+  return coordinates.flatMap((x, index) =>
+    index % 2 === 0 ? transformPoint(matrix, [x, coordinates[index + 1] ?? 0]) : [],
+  );
+}
+
+/** `transform` is a translation of display space. */
+export function moveAnnotation(
+  page: SourcePage,
+  { dictionary, box }: Annotation,
+  transform: Matrix,
+): void {
+  if (transform === IDENTITY) return;
+  const { context } = dictionary;
+  const displayToMoved = multiplyMatrices(transform, page.displayToUser);
+  const userToMoved = multiplyMatrices(page.userToDisplay, displayToMoved);
+  dictionary.set(PDFName.of('Rect'), context.obj(transformBox(displayToMoved, box)));
+  for (const key of POINT_LIST_KEYS) {
+    const coordinates = listNumbers(lookUp(dictionary, key));
+    if (coordinates.length > 0)
+      dictionary.set(PDFName.of(key), context.obj(transformPoints(coordinates, userToMoved)));
+  }
+  const strokes = listElements(lookUp(dictionary, 'InkList')).map((stroke) =>
+    transformPoints(listNumbers(stroke), userToMoved),
+  );
+  if (strokes.length > 0) dictionary.set(PDFName.of('InkList'), context.obj(strokes));
+}
+
+function coverRuns(page: SourcePage, { dictionary }: Annotation, runs: DrawnRun[]): void {
+  const { context } = dictionary;
+  const corners = runs.flatMap(({ box: [left, top, right, bottom] }) => [
+    left,
+    top,
+    right,
+    top,
+    left,
+    bottom,
+    right,
+    bottom,
+  ]);
+  dictionary.set(
+    PDFName.of('Rect'),
+    context.obj(transformBox(page.displayToUser, getRunBounds(runs))),
+  );
+  dictionary.set(
+    PDFName.of('QuadPoints'),
+    context.obj(transformPoints(corners, page.displayToUser)),
+  );
+  // Viewers redraw the appearance from the new points.
+  deleteEntries(dictionary, ['AP']);
+}
+
+function findCoveredOffset({ geometry }: Block, box: Box): number | undefined {
+  const words = geometry?.lines
+    .filter((line) => intersectsBox(line.bbox, box))
+    .flatMap((line) => line.words);
+  return words?.find((word) => containsPoint(padBox(box, 1), getBoxCenter(word.bbox)))?.start;
+}
+
+/** Returns the translation of the inline span under the annotation, or else of its whole block. */
+function findTranslatedRuns({ box }: Annotation, drawnRuns: Map<Block, DrawnRun[]>): DrawnRun[] {
+  for (const [block, runs] of drawnRuns) {
+    const offset = findCoveredOffset(block, box);
+    if (offset === undefined) continue;
+    const span = block.codes.find(({ start, end }) => start <= offset && offset < end);
+    const spanRuns = runs.filter(({ face }) => face.spanId === span?.id);
+    return spanRuns.length > 0 ? spanRuns : runs;
+  }
+  return [];
+}
+
+export function updateAnnotations(
+  page: SourcePage,
+  annotations: Annotation[],
+  drawnRuns: Map<Block, DrawnRun[]>,
+  mirror: PageMirror,
+): void {
+  for (const annotation of annotations) {
+    const runs = TEXT_SUBTYPES.has(annotation.subtype ?? '')
+      ? findTranslatedRuns(annotation, drawnRuns)
+      : [];
+    if (runs.length > 0) coverRuns(page, annotation, runs);
+    else moveAnnotation(page, annotation, mirror.placeRigid(annotation.box));
+  }
+}
+
+/** Adds a link at `box`, in display space, to the height `targetY` in the user space of `target`. */
+export function addPageLink(page: SourcePage, box: Box, target: PDFPage, targetY: number): void {
+  const { context } = target.node;
+  const link = context.obj({
+    Type: 'Annot',
+    Subtype: 'Link',
+    Rect: transformBox(page.displayToUser, box),
+    Border: [0, 0, 0],
+    Dest: [target.ref, 'XYZ', null, targetY, null],
+  });
+  page.pdfPage.node.addAnnot(context.register(link));
+}

@@ -1,0 +1,75 @@
+import type { Block } from '../../../../src/domain/blocks';
+import { getBoxHeight, getBoxWidth, type Box, type Point } from '../../../../src/domain/geometry';
+import { getAngleDifference } from '../transforms';
+import type { Glyph, TextItem } from './contentItems';
+
+interface Target {
+  block: Block;
+  box: Box;
+  angle: number;
+  /** The height of the line, across its reading direction. */
+  thickness: number;
+}
+
+const ROW_HEIGHT_POINTS = 16;
+const MAX_ROW_INDEX = 1000;
+/** Takes in trailing spaces, and marks that lie beside their letter. */
+const REACH_PER_THICKNESS = 0.4;
+const MAX_ANGLE_DIFFERENCE_DEGREES = 8;
+/** A larger glyph belongs to something drawn across the line, such as a watermark. */
+const MAX_FONT_SIZE_PER_THICKNESS = 2.2;
+
+function getRowIndex(y: number): number {
+  return Math.max(0, Math.min(MAX_ROW_INDEX, Math.floor(y / ROW_HEIGHT_POINTS)));
+}
+
+function listTargets(block: Block): Target[] {
+  if (!block.geometry) return [];
+  const { lines, markerBox, angle } = block.geometry;
+  const boxes = [...lines.map((line) => line.bbox), ...(markerBox ? [markerBox] : [])];
+  const isSideways = getAngleDifference(angle % 180, 90) < 45;
+  return boxes.map((box) => {
+    const extent = isSideways ? getBoxWidth(box) : getBoxHeight(box);
+    return { block, box, angle, thickness: Math.max(extent, block.style.fontSize ?? 0) };
+  });
+}
+
+function getDistance(box: Box, [x, y]: Point): number {
+  return Math.max(box[0] - x, x - box[2], box[1] - y, y - box[3]);
+}
+
+function canContain(target: Target, item: TextItem): boolean {
+  const hasSameAngle =
+    item.isVertical || getAngleDifference(target.angle, item.angle) <= MAX_ANGLE_DIFFERENCE_DEGREES;
+  return hasSameAngle && item.fontSize <= target.thickness * MAX_FONT_SIZE_PER_THICKNESS;
+}
+
+/** Returns the block that each glyph belongs to. Glyphs outside all blocks have no entry. */
+export function findGlyphOwners(textItems: TextItem[], blocks: Block[]): Map<Glyph, Block> {
+  const rows: Target[][] = [];
+  for (const target of blocks.flatMap(listTargets)) {
+    const reach = target.thickness * REACH_PER_THICKNESS;
+    for (
+      let row = getRowIndex(target.box[1] - reach);
+      row <= getRowIndex(target.box[3] + reach);
+      row++
+    ) {
+      (rows[row] ??= []).push(target);
+    }
+  }
+  const owners = new Map<Glyph, Block>();
+  for (const item of textItems) {
+    for (const glyph of item.glyphs) {
+      let nearestDistance = Infinity;
+      for (const target of rows[getRowIndex(glyph.center[1])] ?? []) {
+        const distance = getDistance(target.box, glyph.center);
+        const isNearest =
+          distance < nearestDistance && distance <= target.thickness * REACH_PER_THICKNESS;
+        if (!isNearest || !canContain(target, item)) continue;
+        nearestDistance = distance;
+        owners.set(glyph, target.block);
+      }
+    }
+  }
+  return owners;
+}

@@ -1,0 +1,116 @@
+/** Fits translations by using free space first, then tighter spacing, then a smaller font. */
+import { groupBy } from '../../../layout/collections';
+import { isQuarterTurn } from '../../../layout/frames';
+import { transformBox } from '../../read/matrix';
+import { getBoxWithMarker } from '../textFrame';
+import { arrangeStack, breakSlotLines, layOutSlot, type SlotLayout } from './stackLayout';
+import { createStacks, type Slot, type Stack, type Surroundings } from './stacks';
+import type { TextFlow } from './textFlow';
+
+export interface FittedBlock extends SlotLayout {
+  /** True if `lines` hold only the start of the translation. */
+  hasOverflow: boolean;
+}
+
+const SCALE_STEPS = [1, 0.95, 0.9, 0.85, 0.8, 0.75, 0.7];
+const MIN_FONT_SIZE_POINTS = 6;
+const TIGHTNESS_STEPS = [0, 0.25, 0.5, 0.75, 1];
+
+function getStyleKey({ frame: { block, fontSize } }: TextFlow): string {
+  const { bold, italic, color } = block.style;
+  const role = block.kind === 'list_item' ? 'paragraph' : block.kind;
+  return [role, block.tableRef?.table, Math.round(fontSize * 2), bold, italic, color].join();
+}
+
+/** The scale of each text style on a page. */
+class StyleScales {
+  private readonly steps = new Map<string, number>();
+
+  getScale(flow: TextFlow): number {
+    const floor = Math.min(1, MIN_FONT_SIZE_POINTS / flow.frame.fontSize);
+    return Math.max(floor, SCALE_STEPS[this.steps.get(getStyleKey(flow)) ?? 0]);
+  }
+
+  /** Returns false if all of `flows` have reached their smallest size. */
+  reduceScales(flows: TextFlow[]): boolean {
+    const keys = [...new Set(flows.map(getStyleKey))];
+    const getStep = (key: string): number => this.steps.get(key) ?? 0;
+    const largestStep = Math.min(...keys.map(getStep));
+    if (largestStep === SCALE_STEPS.length - 1) return false;
+    for (const key of keys) this.steps.set(key, Math.max(getStep(key), largestStep + 1));
+    return true;
+  }
+}
+
+function layOutStack(
+  slots: Slot[],
+  scales: StyleScales,
+  tightnessSteps: number[],
+): SlotLayout[] | null {
+  const slotLines = slots.map((slot) => breakSlotLines(slot, scales.getScale(slot.flow)));
+  for (const tightness of tightnessSteps) {
+    const layouts = slots.map((slot, index) =>
+      layOutSlot(slot, slotLines[index], scales.getScale(slot.flow), tightness),
+    );
+    if (arrangeStack(layouts, tightness)) return layouts;
+  }
+  return null;
+}
+
+function listCrampedFlows({ slots }: Stack, scales: StyleScales): TextFlow[] {
+  const layouts = layOutStack(slots, scales, [1]);
+  const crampedSlots = layouts
+    ?.filter(({ lines }) => lines.some((line) => line.hasBrokenWord))
+    .map(({ slot }) => slot);
+  return (crampedSlots ?? slots).map((slot) => slot.flow);
+}
+
+/** Keeps as many lines as the slot holds, and always the first. */
+function truncateSlot(slot: Slot, scale: number): FittedBlock {
+  const allLines = breakSlotLines(slot, scale);
+  let layout = layOutSlot(slot, allLines.slice(0, 1), scale, 1);
+  if (!arrangeStack([layout], 1)) {
+    const [{ ascent, descent }] = allLines;
+    layout.firstBaseline = (slot.top + slot.bottom + ascent - descent) / 2;
+  }
+  for (let lineCount = 2; lineCount <= allLines.length; lineCount++) {
+    const longer = layOutSlot(slot, allLines.slice(0, lineCount), scale, 1);
+    if (!arrangeStack([longer], 1)) break;
+    layout = longer;
+  }
+  return { ...layout, hasOverflow: layout.lines.length < allLines.length };
+}
+
+function fitStack(stack: Stack, scales: StyleScales): FittedBlock[] {
+  const layouts = layOutStack(stack.slots, scales, TIGHTNESS_STEPS);
+  if (layouts) return layouts.map((layout) => ({ ...layout, hasOverflow: false }));
+  return stack.getSeparateSlots().map((slot) => truncateSlot(slot, scales.getScale(slot.flow)));
+}
+
+/** `surroundings` are in display space. Text of another orientation counts as fixed. */
+function createPageStacks(flows: TextFlow[], surroundings: Surroundings): Stack[] {
+  return [...groupBy(flows, (flow) => flow.frame.angle)].flatMap(([angle, group]) => {
+    const { displayToFrame } = group[0].frame;
+    const otherBoxes = flows
+      .filter(({ frame }) => frame.angle !== angle && isQuarterTurn(frame.angle))
+      .map(({ frame }) => transformBox(frame.frameToDisplay, getBoxWithMarker(frame)));
+    const fixedBoxes = isQuarterTurn(angle) ? [...surroundings.fixedBoxes, ...otherBoxes] : [];
+    return createStacks(group, {
+      fixedBoxes: fixedBoxes.map((box) => transformBox(displayToFrame, box)),
+      bounds: transformBox(displayToFrame, surroundings.bounds),
+      columns: surroundings.columns.map((box) => transformBox(displayToFrame, box)),
+    });
+  });
+}
+
+export function fitBlocks(flows: TextFlow[], surroundings: Surroundings): FittedBlock[] {
+  const stacks = createPageStacks(flows, surroundings);
+  const scales = new StyleScales();
+  for (const stack of stacks) {
+    let crampedFlows = listCrampedFlows(stack, scales);
+    while (crampedFlows.length > 0 && scales.reduceScales(crampedFlows)) {
+      crampedFlows = listCrampedFlows(stack, scales);
+    }
+  }
+  return stacks.flatMap((stack) => fitStack(stack, scales));
+}

@@ -1,0 +1,109 @@
+/** Finds how far each translation may extend sideways. All boxes are in frame space. */
+import {
+  getBoxCenter,
+  getBoxWidth,
+  intersectsBox,
+  padBox,
+  type Box,
+} from '../../../../src/domain/geometry';
+import { getOverlapY } from '../../../layout/boxes';
+import { getBoxWithMarker } from '../textFrame';
+import type { TextFlow } from './textFlow';
+
+export interface Obstacle {
+  box: Box;
+  /** Null for anything that keeps its size: rules, pictures and untranslated text. */
+  flow: TextFlow | null;
+}
+
+const CLEARANCE_EM = 0.3;
+const MIN_SHARED_HEIGHT_EM = 0.15;
+const MIN_WIDTH_SHARE_BESIDE_PICTURE = 0.4;
+
+function getExcessWidth({ naturalWidth, frame }: TextFlow): number {
+  return Math.max(0, naturalWidth - getBoxWidth(frame.box));
+}
+
+/** Two texts that grow toward each other share the gap in proportion to their needs. */
+function getUsableGap(
+  flow: TextFlow,
+  neighbor: TextFlow | null,
+  gap: number,
+  neighborSide: 'left' | 'right',
+): number {
+  const usableGap = Math.max(0, gap - CLEARANCE_EM * flow.frame.fontSize);
+  const isApproaching = neighbor && neighbor.side !== (neighborSide === 'left' ? 'right' : 'left');
+  if (!isApproaching) return usableGap;
+  const totalExcess = getExcessWidth(flow) + getExcessWidth(neighbor);
+  return totalExcess > 0 ? (usableGap * getExcessWidth(flow)) / totalExcess : 0;
+}
+
+function findSideLimits(flow: TextFlow, obstacles: Obstacle[]): [left: number, right: number] {
+  const { box, container, fontSize } = flow.frame;
+  const [center] = getBoxCenter(box);
+  let left = Math.min(container[0], box[0]);
+  let right = Math.max(container[2], box[2]);
+  for (const obstacle of obstacles) {
+    if (obstacle.flow === flow || getOverlapY(obstacle.box, box) < MIN_SHARED_HEIGHT_EM * fontSize)
+      continue;
+    if (obstacle.box[0] >= Math.max(center, box[2] - fontSize)) {
+      right = Math.min(
+        right,
+        box[2] + getUsableGap(flow, obstacle.flow, obstacle.box[0] - box[2], 'right'),
+      );
+    } else if (obstacle.box[2] <= Math.min(center, box[0] + fontSize)) {
+      left = Math.max(
+        left,
+        box[0] - getUsableGap(flow, obstacle.flow, box[0] - obstacle.box[2], 'left'),
+      );
+    }
+  }
+  return [left, right];
+}
+
+/** Text that was wrapped around a picture is set in the column beside it. */
+function avoidWrappedPictures(flow: TextFlow, area: Box, obstacles: Obstacle[]): Box {
+  const { lines, fontSize } = flow.frame;
+  const lineBoxes = lines.map(({ left, right, baseline }): Box => [
+    left,
+    baseline - fontSize / 2,
+    right,
+    baseline,
+  ]);
+  let narrowed = area;
+  for (const { box, flow: owner } of obstacles) {
+    if (owner === flow || getOverlapY(box, area) < fontSize || !intersectsBox(box, narrowed))
+      continue;
+    if (lineBoxes.some((lineBox) => intersectsBox(lineBox, padBox(box, -1)))) continue;
+    const [left, top, right, bottom] = narrowed;
+    const [boxLeft, , boxRight] = padBox(box, CLEARANCE_EM * fontSize);
+    const beside: Box =
+      boxLeft - left > right - boxRight
+        ? [left, top, boxLeft, bottom]
+        : [boxRight, top, right, bottom];
+    if (getBoxWidth(beside) >= MIN_WIDTH_SHARE_BESIDE_PICTURE * getBoxWidth(area))
+      narrowed = beside;
+  }
+  return narrowed;
+}
+
+export function createFlowObstacle(flow: TextFlow): Obstacle {
+  return { box: getBoxWithMarker(flow.frame), flow };
+}
+
+/** Returns the source's box, widened from its anchored side as far as needed and possible. */
+export function widenFrame(flow: TextFlow, obstacles: Obstacle[]): Box {
+  const [left, top, right, bottom] = flow.frame.box;
+  const [leftLimit, rightLimit] = findSideLimits(flow, obstacles);
+  const excess = getExcessWidth(flow);
+  const leftRoom = left - leftLimit;
+  const rightRoom = rightLimit - right;
+  const centeredGrowth = Math.min(excess / 2, leftRoom, rightRoom);
+  const [leftGrowth, rightGrowth] = {
+    left: [0, Math.min(excess, rightRoom)],
+    right: [Math.min(excess, leftRoom), 0],
+    center: [centeredGrowth, centeredGrowth],
+  }[flow.side];
+  const area: Box = [left - leftGrowth, top, right + rightGrowth, bottom];
+  return flow.frame.lines.length > 1 ? avoidWrappedPictures(flow, area, obstacles) : area;
+}

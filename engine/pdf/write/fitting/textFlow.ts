@@ -1,0 +1,65 @@
+import type { BlockStyle } from '../../../../src/domain/blocks';
+import { getTranslationDirection } from '../../../../src/domain/direction';
+import type { LanguageCode } from '../../../../src/domain/languages';
+import type { RichText } from '../../../../src/domain/richText';
+import { getSum } from '../../../layout/statistics';
+import type { ShapedParagraph, Typesetter } from '../../../typesetting/typesetter';
+import type { TextFrame } from '../textFrame';
+
+export type Side = 'left' | 'center' | 'right';
+
+/** A translation, shaped, with the frame of the text that it replaces. */
+export interface TextFlow {
+  frame: TextFrame;
+  paragraph: ShapedParagraph;
+  marker: ShapedParagraph | null;
+  /** The edge that the source text is anchored to. */
+  side: Side;
+  alignment: NonNullable<BlockStyle['alignment']>;
+  firstLineIndent: number;
+  /** The width on a single line at the source's font size, in points. */
+  naturalWidth: number;
+}
+
+const MIN_INDENT_EM = 0.5;
+
+function getAnchoredSide({ block, direction }: TextFrame): Side {
+  const { alignment } = block.style;
+  if (alignment === 'center') return 'center';
+  return (alignment === 'end') === (direction === 'ltr') ? 'right' : 'left';
+}
+
+/** A hanging indent is not kept: its first line would start outside the other lines' edge. */
+function getFirstLineIndent({ lines, box, fontSize, direction, block }: TextFrame): number {
+  const { alignment } = block.style;
+  if (alignment === 'center' || alignment === 'end') return 0;
+  const indent = direction === 'ltr' ? lines[0].left - box[0] : box[2] - lines[0].right;
+  return indent >= MIN_INDENT_EM * fontSize ? indent : 0;
+}
+
+export function getParagraphWidth(paragraph: ShapedParagraph, fontSize: number): number {
+  return getSum(paragraph.clusters.map((cluster) => cluster.advance)) * fontSize;
+}
+
+export async function createTextFlow(
+  typesetter: Typesetter,
+  frame: TextFrame,
+  translation: RichText,
+  { language, color }: { language: LanguageCode; color: string | undefined },
+): Promise<TextFlow> {
+  const { bold, italic, listMarker, alignment = 'start' } = frame.block.style;
+  const direction = getTranslationDirection(translation.text, language);
+  const options = { language, direction, bold, italic, color };
+  const paragraph = await typesetter.shapeParagraph(translation, options);
+  const markerText = frame.markerBox && listMarker ? { text: listMarker, codes: [] } : null;
+  const firstLineIndent = getFirstLineIndent(frame);
+  return {
+    frame,
+    paragraph,
+    marker: markerText && (await typesetter.shapeParagraph(markerText, options)),
+    side: getAnchoredSide(frame),
+    alignment,
+    firstLineIndent,
+    naturalWidth: getParagraphWidth(paragraph, frame.fontSize) + firstLineIndent,
+  };
+}

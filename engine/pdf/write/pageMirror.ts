@@ -1,0 +1,77 @@
+/**
+ * When the reading direction changes, the whole page is reflected: columns, tables with their
+ * rules and fills, headers and form fields. Pictures, drawings and remaining text are rigid: they
+ * move to their reflected position without being flipped.
+ */
+import type { Block } from '../../../src/domain/blocks';
+import { getFirstStrongDirection, hasLetters } from '../../../src/domain/direction';
+import { getBoxCenter, padBox, type Box } from '../../../src/domain/geometry';
+import type { Direction } from '../../../src/domain/languages';
+import { containsBox } from '../../layout/boxes';
+import { getWeightedMode } from '../../layout/statistics';
+import { transformPoint, type Matrix } from '../read/matrix';
+import { clusterBoxes } from './clusterBoxes';
+import { createTranslation, IDENTITY } from './transforms';
+
+const REGION_TOLERANCE_POINTS = 2;
+const REGION_OVERLAP_POINTS = -0.5;
+
+export class PageMirror {
+  readonly rigidRegions: Box[];
+  private readonly regionTransforms: Matrix[];
+
+  /** With the identity as `reflection`, nothing moves. */
+  constructor(
+    readonly reflection: Matrix,
+    rigidBoxes: Box[],
+  ) {
+    this.rigidRegions = clusterBoxes(rigidBoxes, () => REGION_OVERLAP_POINTS);
+    this.regionTransforms = this.rigidRegions.map((region) => this.createMove(region));
+  }
+
+  /** For rules, fills and translations, which are reflected unless they are part of a picture. */
+  placeShape(box: Box): Matrix {
+    return this.findRegionTransform(box) ?? this.reflection;
+  }
+
+  /** For anything that must not be flipped. */
+  placeRigid(box: Box): Matrix {
+    return this.findRegionTransform(box) ?? this.createMove(box);
+  }
+
+  private findRegionTransform(box: Box): Matrix | undefined {
+    const inner = padBox(box, -REGION_TOLERANCE_POINTS);
+    return this.regionTransforms[
+      this.rigidRegions.findIndex((region) => containsBox(region, inner))
+    ];
+  }
+
+  private createMove(box: Box): Matrix {
+    if (this.reflection === IDENTITY) return IDENTITY;
+    const center = getBoxCenter(box);
+    const [x, y] = transformPoint(this.reflection, center);
+    return createTranslation(x - center[0], y - center[1]);
+  }
+}
+
+function getTextLength(block: Block): number {
+  return block.text.length;
+}
+
+/** Returns the direction of most of the text, or null if `blocks` have no letters. */
+export function getSourceDirection(blocks: Block[]): Direction | null {
+  const textBlocks = blocks.filter((block) => hasLetters(block.text));
+  if (textBlocks.length === 0) return null;
+  return getWeightedMode(textBlocks, (block) => getFirstStrongDirection(block.text), getTextLength);
+}
+
+/** Returns the reflection of `area` along the reading direction, or the identity if that stays. */
+export function chooseReflection(blocks: Block[], targetDirection: Direction, area: Box): Matrix {
+  if ((getSourceDirection(blocks) ?? targetDirection) === targetDirection) return IDENTITY;
+  const isSideways = getWeightedMode(
+    blocks,
+    (block) => (block.geometry?.angle ?? 0) % 180 === 90,
+    getTextLength,
+  );
+  return isSideways ? [1, 0, 0, -1, 0, area[1] + area[3]] : [-1, 0, 0, 1, area[0] + area[2], 0];
+}

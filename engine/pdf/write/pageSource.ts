@@ -1,0 +1,55 @@
+import type { PDFPage } from 'pdf-lib';
+
+import type { BlockPair, TranslatedPage } from '../../../src/domain/blocks';
+import { getBoxArea } from '../../layout/boxes';
+import {
+  flattenItems,
+  isInvisibleText,
+  isText,
+  type ContentItem,
+  type TextItem,
+} from './content/contentItems';
+import { findGlyphOwners } from './content/glyphOwners';
+import type { PageSource } from './pageBackground';
+import { describePage, readPage } from './sourcePage';
+
+const MIN_SCAN_AREA_SHARE = 0.5;
+/** With fewer visible glyphs for each recognized character, the text is part of a picture. */
+const MIN_VISIBLE_GLYPH_SHARE = 0.5;
+
+export function readPageSource(
+  pdfPage: PDFPage,
+  { pageIndex, layout, pairs }: TranslatedPage,
+  replacedPairs: BlockPair[],
+): PageSource {
+  const page = describePage(pdfPage);
+  const content = readPage(page);
+  const items = flattenItems(content);
+  const blocks = pairs.map((pair) => pair.source);
+  const replacedBlocks = new Set(replacedPairs.map((pair) => pair.source));
+  const glyphOwners = findGlyphOwners(items.filter(isText), blocks);
+  return { page, pageIndex, content, items, layout, blocks, replacedBlocks, glyphOwners };
+}
+
+/** Leaves out an OCR layer, whether it is invisible or lies under the scanned image. */
+export function findVisibleText({ items, page }: PageSource): Set<TextItem> {
+  const isScanImage = (item: ContentItem): boolean =>
+    item.kind === 'image' && getBoxArea(item.box) >= MIN_SCAN_AREA_SHARE * getBoxArea(page.box);
+  const uncoveredItems = items.slice(items.map(isScanImage).lastIndexOf(true) + 1);
+  return new Set(uncoveredItems.filter(isText).filter((item) => !isInvisibleText(item)));
+}
+
+/** False for born-digital text, also where it had to be read by OCR because it is undecodable. */
+export function isScanned(source: PageSource): boolean {
+  const { blocks, glyphOwners } = source;
+  if (blocks.every((block) => block.ocrSource === 'native')) return false;
+  const glyphs = [...findVisibleText(source)].flatMap((item) => item.glyphs);
+  const characterCount = blocks.reduce(
+    (count, block) => count + block.text.replace(/\s/g, '').length,
+    0,
+  );
+  return (
+    glyphs.filter((glyph) => glyphOwners.has(glyph)).length <
+    MIN_VISIBLE_GLYPH_SHARE * characterCount
+  );
+}

@@ -1,0 +1,147 @@
+/** The background of a scanned page: one image, from which the translated text is erased. */
+import { mergeIntoTypedArray, PDFName } from 'pdf-lib';
+
+import type { Block } from '../../../../src/domain/blocks';
+import {
+  getBoxHeight,
+  getBoxWidth,
+  padBox,
+  scaleBox,
+  type Box,
+} from '../../../../src/domain/geometry';
+import type { RgbaImage } from '../../../../src/domain/images';
+import { lookUpDictionary } from '../../objects/dictionaries';
+import { multiplyMatrices } from '../../read/matrix';
+import { formatNumbers } from '../content/formatOperators';
+import { rewriteContent } from '../content/rewriteContent';
+import { embedJpeg, PAGE_JPEG_QUALITY } from '../imagePages';
+import { getBlockBox, type PageBackground, type PageSource } from '../pageBackground';
+import type { PageMirror } from '../pageMirror';
+import { findVisibleText } from '../pageSource';
+import { replaceContent } from '../sourcePage';
+import { createTextFrame } from '../textFrame';
+import { IDENTITY } from '../transforms';
+import { createUnderlineTest } from '../underlines';
+import type { WriterSession } from '../writerSession';
+import { eraseInk, type Rgb } from './eraseInk';
+import { findMarks } from './findMarks';
+import { flipPixels } from './flipPixels';
+import { createBoxMask } from './pixelRegion';
+import { renderScan } from './renderScan';
+
+/** OCR's boxes can miss accents and punctuation at their edges. */
+const ERASE_PADDING_EM = 0.3;
+const KEPT_TEXT_PADDING_POINTS = 1.2;
+const RULE_PADDING_POINTS = 0.4;
+/** Darker ink is black print, as a camera sees it. */
+const MAX_BLACK_CHANNEL = 110;
+const SCAN_RESOURCE_NAME = 'TwinleafScan';
+
+function formatInkColor(color: Rgb): string {
+  const channels = Math.max(...color) <= MAX_BLACK_CHANNEL ? [0, 0, 0] : color;
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
+/** Returns the color of the block's ink. */
+function eraseBlock(
+  image: RgbaImage,
+  block: Block,
+  pixelsPerPoint: number,
+  protectedMask: Uint8Array,
+): string | null {
+  const { lines, markerBox } = block.geometry!;
+  const padding = ERASE_PADDING_EM * createTextFrame(block)!.fontSize;
+  const isMulticolored = block.codes.some((code) => code.style?.color);
+  const colors = [...lines.map((line) => line.bbox), ...(markerBox ? [markerBox] : [])].map((box) =>
+    eraseInk(image, scaleBox(padBox(box, padding), pixelsPerPoint), protectedMask, isMulticolored),
+  );
+  return colors[0] ? formatInkColor(colors[0]) : null;
+}
+
+function mirrorScan(
+  image: RgbaImage,
+  mirror: PageMirror,
+  rules: Box[],
+  pixelsPerPoint: number,
+): void {
+  const axis = mirror.reflection[0] < 0 ? 'x' : 'y';
+  const crossingRules = rules.filter(
+    (rule) => getBoxHeight(rule) > getBoxWidth(rule) === (axis === 'x'),
+  );
+  const ruleMask = createBoxMask(
+    crossingRules.map((rule) => scaleBox(rule, pixelsPerPoint)),
+    image,
+  );
+  // A rigid region is flipped twice, once on its own and once with the page.
+  for (const region of mirror.rigidRegions)
+    flipPixels(image, scaleBox(region, pixelsPerPoint), axis, ruleMask);
+  flipPixels(image, [0, 0, image.width, image.height], axis);
+}
+
+/** Text that was added on top of the scan, such as a watermark, stays text. */
+async function writeScan(
+  { runtime, document }: WriterSession,
+  source: PageSource,
+  image: RgbaImage,
+): Promise<void> {
+  const { page, glyphOwners } = source;
+  const visibleText = findVisibleText(source);
+  const { bytes, resources } = rewriteContent(source.content, {
+    pageTransform: IDENTITY,
+    placeGlyph(glyph, item) {
+      const owner = glyphOwners.get(glyph);
+      return visibleText.has(item) && !(owner && source.replacedBlocks.has(owner))
+        ? IDENTITY
+        : null;
+    },
+    placePaint: () => null,
+    placeArea: () => IDENTITY,
+  });
+  const jpeg = await embedJpeg(
+    document,
+    await runtime.imageCodec.encodeImage(image, 'jpeg', PAGE_JPEG_QUALITY),
+  );
+  lookUpDictionary(resources, 'XObject')?.set(PDFName.of(SCAN_RESOURCE_NAME), jpeg.ref);
+  const matrix = multiplyMatrices(
+    [page.width, 0, 0, -page.height, 0, page.height],
+    page.displayToUser,
+  );
+  const drawing = `q ${formatNumbers(matrix)} cm /${SCAN_RESOURCE_NAME} Do Q\n`;
+  replaceContent(page.pdfPage, { bytes: mergeIntoTypedArray(drawing, bytes), resources });
+}
+
+export async function createScanBackground(
+  session: WriterSession,
+  source: PageSource,
+): Promise<PageBackground> {
+  const { page, blocks, replacedBlocks, layout } = source;
+  const image = renderScan(await session.openRenderer(), source);
+  const pixelsPerPoint = image.width / page.width;
+  const isUnderline = createUnderlineTest(replacedBlocks);
+  const rules = (layout?.rules ?? [])
+    .filter((rule) => !isUnderline(rule))
+    .map((rule) => padBox(rule, RULE_PADDING_POINTS));
+  const keptBoxes = blocks
+    .filter((block) => !replacedBlocks.has(block))
+    .map((block) => padBox(getBlockBox(block), KEPT_TEXT_PADDING_POINTS));
+  const graphics = layout?.graphics ?? [];
+  const protectedMask = createBoxMask(
+    [...rules, ...keptBoxes].map((box) => scaleBox(box, pixelsPerPoint)),
+    image,
+  );
+  const inkColors = new Map<Block, string>();
+  for (const block of replacedBlocks) {
+    const color = eraseBlock(image, block, pixelsPerPoint, protectedMask);
+    if (color) inkColors.set(block, color);
+  }
+  const { straightEdges, marks } = findMarks(image, page, keptBoxes);
+  return {
+    obstacles: [...rules, ...graphics, ...straightEdges, ...marks],
+    rigidBoxes: [...graphics, ...marks, ...keptBoxes],
+    inkColors,
+    write(mirror) {
+      if (mirror.reflection !== IDENTITY) mirrorScan(image, mirror, rules, pixelsPerPoint);
+      return writeScan(session, source, image);
+    },
+  };
+}

@@ -1,0 +1,178 @@
+import type { PDFPage } from 'pdf-lib';
+
+import type { Block, BlockPair, TranslatedPage } from '../../../src/domain/blocks';
+import { hasLetters } from '../../../src/domain/direction';
+import type { BlockReport } from '../../../src/domain/exports';
+import { mergeBoxes, padBox, type Box } from '../../../src/domain/geometry';
+import { getLanguageDirection, type LanguageCode } from '../../../src/domain/languages';
+import { isQuarterTurn } from '../../layout/frames';
+import { transformBox } from '../read/matrix';
+import { isObstacle, listAnnotations, updateAnnotations, type Annotation } from './annotations';
+import { drawLines, getRunBounds, positionLines, type DrawnRun } from './drawBlock';
+import { fitBlocks, type FittedBlock } from './fitting/fitBlocks';
+import type { Surroundings } from './fitting/stacks';
+import { createTextFlow, type TextFlow } from './fitting/textFlow';
+import { drawInvisibleText } from './invisibleLayer';
+import { splitOverflow, type Overflow } from './overflow';
+import { getBlockBox, type PageBackground, type PageSource } from './pageBackground';
+import { chooseReflection, PageMirror } from './pageMirror';
+import { isScanned, readPageSource } from './pageSource';
+import { createScanBackground } from './scan/scanBackground';
+import { makeSearchable } from './searchablePage';
+import { createTextFrame } from './textFrame';
+import { createVectorBackground } from './vectorBackground';
+import type { WriterSession } from './writerSession';
+
+export interface PageTranslation {
+  report: BlockReport[];
+  /** Where each block stands on the written page, by anchor. */
+  blockBoxes: Record<string, Box>;
+}
+
+/** `overflows` is shared by the pages of a document; each page appends its own. */
+export interface TranslationTarget {
+  language: LanguageCode;
+  overflows: Overflow[];
+}
+
+const PAGE_MARGIN_SHARE = 0.05;
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{C}]/u;
+
+function isReplaceable({ source, translation }: BlockPair): boolean {
+  const hasPosition = (source.geometry?.lines.length ?? 0) > 0;
+  return (
+    source.isTranslatable && hasPosition && VISIBLE_CHARACTER_PATTERN.test(translation?.text ?? '')
+  );
+}
+
+function reportBlock(
+  pageIndex: number,
+  block: Block,
+  fitted: FittedBlock | undefined,
+): BlockReport {
+  const { anchor, isTranslatable, text } = block;
+  if (!fitted)
+    return {
+      pageIndex,
+      anchor,
+      outcome: isTranslatable && hasLetters(text) ? 'untranslated' : 'kept',
+    };
+  const { hasOverflow, scale } = fitted;
+  if (!hasOverflow && scale === 1) return { pageIndex, anchor, outcome: 'fitted' };
+  return { pageIndex, anchor, outcome: hasOverflow ? 'overflowed' : 'scaled', scale };
+}
+
+function describeSurroundings(
+  source: PageSource,
+  background: PageBackground,
+  annotations: Annotation[],
+): Surroundings {
+  const { page, blocks, replacedBlocks, layout } = source;
+  const keptBoxes = blocks
+    .filter((block) => !replacedBlocks.has(block))
+    .flatMap((block) => createTextFrame(block) ?? [])
+    .filter((frame) => isQuarterTurn(frame.angle))
+    .map((frame) => transformBox(frame.frameToDisplay, frame.box));
+  const margin = PAGE_MARGIN_SHARE * Math.min(page.width, page.height);
+  return {
+    fixedBoxes: [
+      ...background.obstacles,
+      ...keptBoxes,
+      ...annotations.filter(isObstacle).map(({ box }) => box),
+    ],
+    bounds: mergeBoxes([padBox(page.box, -margin), ...blocks.map(getBlockBox)]),
+    columns: layout?.columnGroups.flat() ?? [],
+  };
+}
+
+async function createFlows(
+  session: WriterSession,
+  pairs: BlockPair[],
+  background: PageBackground,
+  language: LanguageCode,
+): Promise<TextFlow[]> {
+  const flows: TextFlow[] = [];
+  for (const { source, translation } of pairs) {
+    const color = source.style.color ?? background.inkColors.get(source);
+    flows.push(
+      await createTextFlow(session.typesetter, createTextFrame(source)!, translation!, {
+        language,
+        color,
+      }),
+    );
+  }
+  return flows;
+}
+
+async function drawBlock(
+  session: WriterSession,
+  { page }: PageSource,
+  fitted: FittedBlock,
+  mirror: PageMirror,
+  { language, overflows }: TranslationTarget,
+): Promise<DrawnRun[]> {
+  const { frame } = fitted.slot.flow;
+  const number = overflows.length + 1;
+  const split = fitted.hasOverflow ? await splitOverflow(session, fitted, number, language) : null;
+  const lines = positionLines(split?.block ?? fitted, mirror.placeShape(getBlockBox(frame.block)));
+  const runs = drawLines(session.painter, page, frame.frameToDisplay, lines);
+  if (split) overflows.push({ number, page, box: getRunBounds(runs), remainder: split.remainder });
+  return runs;
+}
+
+/** Replaces the text of `pdfPage` with its translation. */
+export async function translatePage(
+  session: WriterSession,
+  pdfPage: PDFPage,
+  translatedPage: TranslatedPage,
+  target: TranslationTarget,
+): Promise<PageTranslation> {
+  const { pageIndex, pairs } = translatedPage;
+  const replacedPairs = pairs.filter(isReplaceable);
+  if (replacedPairs.length === 0) {
+    await makeSearchable(session, pdfPage, translatedPage);
+    return {
+      report: pairs.map(({ source }) => reportBlock(pageIndex, source, undefined)),
+      blockBoxes: Object.fromEntries(
+        pairs.map(({ source }) => [source.anchor, getBlockBox(source)]),
+      ),
+    };
+  }
+  const source = readPageSource(pdfPage, translatedPage, replacedPairs);
+  const { page, blocks } = source;
+  const hasScan = isScanned(source);
+  const background = hasScan
+    ? await createScanBackground(session, source)
+    : createVectorBackground(source);
+  const annotations = listAnnotations(page);
+  const flows = await createFlows(session, replacedPairs, background, target.language);
+  const fittedBlocks = new Map(
+    fitBlocks(flows, describeSurroundings(source, background, annotations)).map((fitted) => [
+      fitted.slot.flow.frame.block,
+      fitted,
+    ]),
+  );
+  const reflection = chooseReflection(blocks, getLanguageDirection(target.language), page.box);
+  const mirror = new PageMirror(reflection, background.rigidBoxes);
+  await background.write(mirror);
+
+  const drawnRuns = new Map<Block, DrawnRun[]>();
+  const blockBoxes: Record<string, Box> = {};
+  for (const block of blocks) {
+    const fitted = fittedBlocks.get(block);
+    if (fitted) {
+      const runs = await drawBlock(session, source, fitted, mirror, target);
+      drawnRuns.set(block, runs);
+      blockBoxes[block.anchor] = getRunBounds(runs);
+    } else {
+      const transform = mirror.placeRigid(getBlockBox(block));
+      if (hasScan) await drawInvisibleText(session, page, block, transform);
+      blockBoxes[block.anchor] = transformBox(transform, getBlockBox(block));
+    }
+  }
+  updateAnnotations(page, annotations, drawnRuns, mirror);
+  return {
+    report: blocks.map((block) => reportBlock(pageIndex, block, fittedBlocks.get(block))),
+    blockBoxes,
+  };
+}

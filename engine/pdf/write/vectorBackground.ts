@@ -1,0 +1,158 @@
+/** The background of a born-digital page: its own content, without the translated glyphs. */
+import type { Block } from '../../../src/domain/blocks';
+import {
+  containsPoint,
+  getBoxCenter,
+  getBoxHeight,
+  getBoxWidth,
+  padBox,
+  type Box,
+} from '../../../src/domain/geometry';
+import { containsBox } from '../../layout/boxes';
+import { getSum } from '../../layout/statistics';
+import type { Matrix } from '../read/matrix';
+import { clusterBoxes } from './clusterBoxes';
+import {
+  isPaint,
+  isText,
+  type Glyph,
+  type PaintItem,
+  type PathItem,
+  type TextItem,
+} from './content/contentItems';
+import { rewriteContent } from './content/rewriteContent';
+import { getBlockBox, type PageBackground, type PageSource } from './pageBackground';
+import type { PageMirror } from './pageMirror';
+import { replaceContent } from './sourcePage';
+import { IDENTITY } from './transforms';
+import { createUnderlineTest } from './underlines';
+
+const MAX_RULE_THICKNESS_POINTS = 3;
+const MIN_DRAWING_COMPLEXITY = 3;
+const DRAWING_REACH_PER_HEIGHT = 0.6;
+const MAX_DRAWING_REACH_POINTS = 6;
+const FORMULA_REACH_POINTS = 4;
+const GLYPH_RADIUS_EM = 0.4;
+
+function isThin(box: Box): boolean {
+  return Math.min(getBoxWidth(box), getBoxHeight(box)) <= MAX_RULE_THICKNESS_POINTS;
+}
+
+function listEdges([left, top, right, bottom]: Box): Box[] {
+  return [
+    [left, top, right, top],
+    [left, bottom, right, bottom],
+    [left, top, left, bottom],
+    [right, top, right, bottom],
+  ];
+}
+
+function getGlyphBox({ center: [x, y] }: Glyph, item: TextItem): Box {
+  return padBox([x, y, x, y], GLYPH_RADIUS_EM * item.fontSize);
+}
+
+/** Groups the glyphs outside all blocks, so that a word among them moves as a whole. */
+function clusterStrayGlyphs({ items, glyphOwners }: PageSource): Box[] {
+  const boxes = items
+    .filter(isText)
+    .flatMap((item) =>
+      item.glyphs
+        .filter((glyph) => !glyphOwners.has(glyph))
+        .map((glyph) => getGlyphBox(glyph, item)),
+    );
+  return clusterBoxes(boxes, (box) => getBoxHeight(box) / 2);
+}
+
+/** Logos, icons, signatures and outlined text. A shape that holds text is a panel instead. */
+function findDrawings(paths: PathItem[], holdsText: (box: Box) => boolean): Box[] {
+  const shapes = paths.filter(({ box, complexity }) => complexity > 0 && !holdsText(box));
+  const getReach = (box: Box): number =>
+    Math.min(MAX_DRAWING_REACH_POINTS, getBoxHeight(box) * DRAWING_REACH_PER_HEIGHT);
+  return clusterBoxes(
+    shapes.filter(({ box }) => !isThin(box)).map(({ box }) => box),
+    getReach,
+  ).filter((cluster) => {
+    const parts = shapes.filter(({ box }) => containsBox(cluster, box));
+    return getSum(parts.map((part) => part.complexity)) >= MIN_DRAWING_COMPLEXITY;
+  });
+}
+
+function listObstacles(paints: PaintItem[], holdsText: (box: Box) => boolean): Box[] {
+  const tintedBoxes: Box[] = [];
+  return paints.flatMap((item) => {
+    const isWhite = item.kind === 'path' && item.paint === 'whiteFill';
+    if (isWhite && !tintedBoxes.some((tinted) => containsBox(tinted, item.box))) return [];
+    if (isThin(item.box)) return [item.box];
+    if (!isWhite && item.kind !== 'image') tintedBoxes.push(item.box);
+    return holdsText(item.box) ? listEdges(item.box) : [item.box];
+  });
+}
+
+function writeVectorBackground(
+  source: PageSource,
+  removedPaths: Set<PaintItem>,
+  mirror: PageMirror,
+): void {
+  const { glyphOwners, replacedBlocks } = source;
+  const strayClusters = mirror.reflection === IDENTITY ? [] : clusterStrayGlyphs(source);
+  const strayTransforms = strayClusters.map((cluster) => mirror.placeRigid(cluster));
+  const blockTransforms = new Map<Block, Matrix | null>(
+    source.blocks.map((block) => [
+      block,
+      replacedBlocks.has(block) ? null : mirror.placeRigid(getBlockBox(block)),
+    ]),
+  );
+  const rewritten = rewriteContent(source.content, {
+    pageTransform: mirror.reflection,
+    placeGlyph(glyph) {
+      const owner = glyphOwners.get(glyph);
+      if (owner) return blockTransforms.get(owner) ?? null;
+      return (
+        strayTransforms[
+          strayClusters.findIndex((cluster) => containsPoint(cluster, glyph.center))
+        ] ?? IDENTITY
+      );
+    },
+    placePaint(item) {
+      if (removedPaths.has(item)) return null;
+      return item.kind === 'image' ? mirror.placeRigid(item.box) : mirror.placeShape(item.box);
+    },
+    placeArea: (box) => mirror.placeShape(box),
+  });
+  replaceContent(source.page.pdfPage, rewritten);
+}
+
+export function createVectorBackground(source: PageSource): PageBackground {
+  const { blocks, items, layout, replacedBlocks } = source;
+  const textCenters = blocks.map((block) =>
+    getBoxCenter(block.geometry?.lines[0]?.bbox ?? getBlockBox(block)),
+  );
+  const holdsText = (box: Box): boolean => textCenters.some((center) => containsPoint(box, center));
+  const isUnderline = createUnderlineTest(replacedBlocks);
+  const allPaints = items.filter(isPaint).filter(({ box }) => box[0] <= box[2] && box[1] <= box[3]);
+  const removedPaths = new Set(
+    allPaints.filter((item) => item.kind === 'path' && isUnderline(item.box)),
+  );
+  const paints = allPaints.filter((item) => !removedPaths.has(item));
+  const images = paints
+    .filter(({ kind, box }) => kind === 'image' && !isThin(box))
+    .map(({ box }) => box);
+  const formulas = blocks
+    .filter((block) => !block.isTranslatable && !block.tableRef)
+    .map(getBlockBox);
+  const graphics = layout?.graphics ?? [];
+  return {
+    obstacles: [...graphics, ...listObstacles(paints, holdsText)],
+    rigidBoxes: [
+      ...graphics,
+      ...images,
+      ...findDrawings(
+        paints.filter((item) => item.kind === 'path'),
+        holdsText,
+      ),
+      ...clusterBoxes(formulas, () => FORMULA_REACH_POINTS),
+    ],
+    inkColors: new Map(),
+    write: async (mirror) => writeVectorBackground(source, removedPaths, mirror),
+  };
+}

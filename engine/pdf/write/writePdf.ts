@@ -1,0 +1,106 @@
+import { ReadingDirection, type PDFDocument, type PDFPage } from 'pdf-lib';
+
+import type { TranslatedPage } from '../../../src/domain/blocks';
+import { reportUnpositionedBlocks } from '../../../src/domain/blockReports';
+import { AppError } from '../../../src/domain/errors';
+import type { BlockReport, ExportContent, WrittenFile } from '../../../src/domain/exports';
+import { getLanguageDirection, type LanguageCode } from '../../../src/domain/languages';
+import { sortBy } from '../../layout/collections';
+import type { CallContext, EngineRuntime } from '../../runtime';
+import { deleteEntries, lookUpDictionary } from '../objects/dictionaries';
+import { savePdf } from '../objects/pdfFile';
+import { copyPage, joinSideBySide } from './bilingualPages';
+import { appendContinuationPages } from './overflow';
+import { getSourceDirection } from './pageMirror';
+import { makeSearchable } from './searchablePage';
+import { translatePage, type TranslationTarget } from './translatePage';
+import { withWriterSession, type WriterSession } from './writerSession';
+
+export interface PdfWriteOptions {
+  pages: TranslatedPage[];
+  content: ExportContent;
+  targetLanguage: LanguageCode | null;
+}
+
+export function getPdfPage(pdfPages: PDFPage[], pageIndex: number): PDFPage {
+  const pdfPage = pdfPages[pageIndex];
+  if (!pdfPage)
+    throw new AppError('damaged_file', `The page tree has no page at pageIndex=${pageIndex}`);
+  return pdfPage;
+}
+
+function updateCatalog(document: PDFDocument, language: LanguageCode): void {
+  const { catalog } = document;
+  const isRtl = getLanguageDirection(language) === 'rtl';
+  document.setLanguage(language);
+  if (!lookUpDictionary(catalog, 'ViewerPreferences'))
+    deleteEntries(catalog, ['ViewerPreferences']);
+  catalog
+    .getOrCreateViewerPreferences()
+    .setReadingDirection(isRtl ? ReadingDirection.R2L : ReadingDirection.L2R);
+  // Tags and XFA describe the source text. Without them, screen readers and viewers use the page.
+  deleteEntries(catalog, ['StructTreeRoot', 'MarkInfo', 'Perms', 'NeedsRendering']);
+  deleteEntries(lookUpDictionary(catalog, 'AcroForm'), ['XFA']);
+}
+
+/** Each language stands on the side that it is read from; otherwise the original comes first. */
+function getOriginalSide({ pairs }: TranslatedPage): 'left' | 'right' {
+  return getSourceDirection(pairs.map((pair) => pair.source)) === 'rtl' ? 'right' : 'left';
+}
+
+async function writeTranslation(
+  session: WriterSession,
+  { pages, content }: PdfWriteOptions,
+  language: LanguageCode,
+  context: CallContext,
+): Promise<BlockReport[]> {
+  const { document } = session;
+  const pdfPages = [...document.getPages()];
+  const target: TranslationTarget = { language, overflows: [] };
+  const report: BlockReport[] = [];
+  for (const [index, page] of sortBy(pages, ({ pageIndex }) => pageIndex).entries()) {
+    const pdfPage = getPdfPage(pdfPages, page.pageIndex);
+    const original = content === 'translated' ? null : copyPage(pdfPage);
+    if (original) await makeSearchable(session, original, page);
+    report.push(...(await translatePage(session, pdfPage, page, target)).report);
+    deleteEntries(pdfPage.node, ['Thumb', 'PieceInfo']);
+    if (original && content === 'interleaved')
+      document.insertPage(page.pageIndex + index, original);
+    if (original && content === 'sideBySide')
+      joinSideBySide(pdfPage, original, getOriginalSide(page));
+    await context.reportProgress((index + 1) / pages.length);
+  }
+  await appendContinuationPages(session, target.overflows, language);
+  updateCatalog(document, language);
+  return report;
+}
+
+async function writeOriginal(
+  session: WriterSession,
+  pages: TranslatedPage[],
+  context: CallContext,
+): Promise<BlockReport[]> {
+  const pdfPages = session.document.getPages();
+  for (const [index, page] of pages.entries()) {
+    await makeSearchable(session, getPdfPage(pdfPages, page.pageIndex), page);
+    await context.reportProgress((index + 1) / pages.length);
+  }
+  return reportUnpositionedBlocks(pages, 'original');
+}
+
+export function writePdf(
+  runtime: EngineRuntime,
+  bytes: Uint8Array,
+  options: PdfWriteOptions,
+  context: CallContext,
+): Promise<WrittenFile> {
+  const { pages, content, targetLanguage } = options;
+  return withWriterSession(runtime, bytes, async (session) => {
+    const report =
+      content === 'original' || targetLanguage === null
+        ? await writeOriginal(session, pages, context)
+        : await writeTranslation(session, options, targetLanguage, context);
+    session.painter.embedFonts();
+    return { bytes: await savePdf(session.document), report };
+  });
+}
