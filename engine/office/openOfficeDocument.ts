@@ -1,12 +1,132 @@
+import type { Block } from '../../src/domain/blocks';
+import { classifyDirection } from '../../src/domain/direction';
+import type { DocumentFormat, ReadPage } from '../../src/domain/engine/documentApi';
+import { AppError } from '../../src/domain/errors';
 import type { OpenedDocument } from '../document/openedDocument';
 import type { EngineRuntime } from '../runtime';
+import { readPicture } from './drawing/pictures';
+import { readWorkbook } from './excel/workbook';
+import type { OfficeContent, OfficePage, TextUnit } from './officeContent';
+import { OfficePackage } from './package/officePackage';
+import { getContentType, readPart, readRelationships, type Part } from './package/relationships';
+import { readPresentation } from './powerpoint/presentation';
+import { readWordDocument } from './word/wordDocument';
+import { writeTranslation } from './writeTranslation';
+
+export { rejectCompoundFile } from './compoundFile';
+
+interface OfficeFormat {
+  format: DocumentFormat;
+  /** Extensions for templates, slideshows and files with macros start like the format's. */
+  extensionStems: { document: string; template: string };
+  readContent(mainPart: Part): OfficeContent;
+}
+
+/** By the root element of the main part. */
+const OFFICE_FORMATS = new Map<string, OfficeFormat>([
+  [
+    'w:document',
+    {
+      format: 'docx',
+      extensionStems: { document: 'doc', template: 'dot' },
+      readContent: readWordDocument,
+    },
+  ],
+  [
+    'x:workbook',
+    {
+      format: 'xlsx',
+      extensionStems: { document: 'xls', template: 'xlt' },
+      readContent: readWorkbook,
+    },
+  ],
+  [
+    'p:presentation',
+    {
+      format: 'pptx',
+      extensionStems: { document: 'ppt', template: 'pot' },
+      readContent: readPresentation,
+    },
+  ],
+]);
+
+function findMainPartName(officePackage: OfficePackage): string {
+  const relationships = readRelationships(officePackage, '');
+  const partName = relationships.find(({ type }) => type === 'officeDocument')?.target;
+  if (relationships.length === 0 || (partName && !officePackage.hasPart(partName))) {
+    throw new AppError('damaged_file', `The main part partName=${partName} does not exist`);
+  }
+  if (!partName || !officePackage.isXmlPart(partName)) {
+    throw new AppError('unsupported_type', 'The package has no main XML part');
+  }
+  return partName;
+}
+
+function getFileExtension({ extensionStems }: OfficeFormat, mainPart: Part): string {
+  const contentType = getContentType(mainPart.officePackage, mainPart.name) ?? '';
+  const suffix = /macroEnabled/i.test(contentType) ? 'm' : 'x';
+  if (/slideshow/i.test(contentType)) return `pps${suffix}`;
+  return extensionStems[/template/i.test(contentType) ? 'template' : 'document'] + suffix;
+}
+
+function toBlock(unit: TextUnit, index: number): Block {
+  const { text, codes } = unit.richText;
+  return {
+    anchor: String(index),
+    text,
+    codes,
+    kind: unit.kind,
+    bbox: unit.bbox ?? null,
+    geometry: null,
+    tableRef: unit.tableRef ?? null,
+    direction: classifyDirection(text),
+    style: unit.style,
+    ocrSource: 'native',
+    confidence: null,
+    isTranslatable: unit.writeTranslation !== undefined,
+    continuesPrevious: false,
+  };
+}
+
+function readPage(pages: OfficePage[], pageIndex: number): ReadPage {
+  const page = pages[pageIndex];
+  if (!page) {
+    throw new AppError('invalid_page_range', `pageIndex=${pageIndex} is not below ${pages.length}`);
+  }
+  const blocks = page.units.map(toBlock);
+  return { pageIndex, blocks, figures: page.figures, layout: null, needsOcr: false };
+}
 
 export async function openOfficeDocument(
   runtime: EngineRuntime,
   bytes: Uint8Array,
 ): Promise<OpenedDocument> {
-  throw new Error('openOfficeDocument is not implemented');
-}
-export function rejectCompoundFile(bytes: Uint8Array): never {
-  throw new Error('rejectCompoundFile is not implemented');
+  const officePackage = await OfficePackage.open(bytes);
+  const mainPart = readPart(officePackage, findMainPartName(officePackage));
+  const officeFormat = OFFICE_FORMATS.get(mainPart.root.name);
+  if (!officeFormat) {
+    throw new AppError('unsupported_type', `The main part has root=${mainPart.root.name}`);
+  }
+  const { pages, hasTrackedChanges } = officeFormat.readContent(mainPart);
+  return {
+    info: {
+      format: officeFormat.format,
+      fileExtension: getFileExtension(officeFormat, mainPart),
+      pages: pages.map(({ width, height, label }) => ({ width, height, label })),
+      hasTrackedChanges,
+    },
+    bytes,
+    readPages: async (pageIndexes) => pageIndexes.map((pageIndex) => readPage(pages, pageIndex)),
+    readFigure: (anchor) => readPicture(runtime, officePackage, anchor),
+    writeTranslation(translation, context) {
+      const workingPart = readPart(officePackage.createWorkingCopy(), mainPart.name);
+      const officeContent = officeFormat.readContent(workingPart);
+      return writeTranslation(
+        runtime,
+        { mainPart: workingPart, officeContent },
+        translation,
+        context,
+      );
+    },
+  };
 }

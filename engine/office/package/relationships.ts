@@ -91,3 +91,10 @@ export function getContentType(officePackage: OfficePackage, partName: string): 
     entries.find(({ attributes }) => path.endsWith(`.${attributes.Extension?.toLowerCase()}`));
   return entry?.attributes.ContentType;
 }
+
+/** Strict OOXML has namespaces of its own, and other spellings for a few values. */
+export function isStrictPart({ root }: Part): boolean {
+  return Object.entries(root.attributes).some(
+    ([name, uri]) => name.startsWith('xmlns') && uri?.startsWith('http://purl.oclc.org/ooxml/'),
+  );
+}

@@ -8,6 +8,7 @@ const CANONICAL_PREFIXES: Record<string, RegExp> = {
   a: /drawingml\/(2006\/)?main$/,
   c: /drawingml\/(2006\/)?chart$/,
   dgm: /drawingml\/(2006\/)?diagram$/,
+  xdr: /drawingml\/(2006\/)?spreadsheetDrawing$/,
   wp: /drawingml\/(2006\/)?wordprocessingDrawing$/,
   m: /officeDocument\/(2006\/)?math$/,
   r: /officeDocument\/(2006\/)?relationships$/,

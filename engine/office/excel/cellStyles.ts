@@ -1,0 +1,137 @@
+import { format as formatNumber, isDateFormat, isValidFormat } from 'numfmt';
+
+import type { BlockStyle } from '../../../src/domain/blocks';
+import type { Part } from '../package/relationships';
+import {
+  cloneElement,
+  ensureChild,
+  findChild,
+  getChildren,
+  getNumber,
+  type XmlElement,
+} from '../xml/xmlElement';
+import { hasFontSwitch } from './cellText';
+
+const GENERAL_FORMAT = 'General';
+
+/** Formats that a file names only by id. Dates that follow the system locale are shown as ISO. */
+const BUILT_IN_FORMATS: Record<string, string | undefined> = {
+  1: '0',
+  2: '0.00',
+  3: '#,##0',
+  4: '#,##0.00',
+  9: '0%',
+  10: '0.00%',
+  11: '0.00E+00',
+  12: '# ?/?',
+  13: '# ??/??',
+  14: 'yyyy-mm-dd',
+  15: 'd-mmm-yy',
+  16: 'd-mmm',
+  17: 'mmm-yy',
+  18: 'h:mm AM/PM',
+  19: 'h:mm:ss AM/PM',
+  20: 'h:mm',
+  21: 'h:mm:ss',
+  22: 'yyyy-mm-dd h:mm',
+  37: '#,##0 ;(#,##0)',
+  38: '#,##0 ;(#,##0)',
+  39: '#,##0.00;(#,##0.00)',
+  40: '#,##0.00;(#,##0.00)',
+  45: 'mm:ss',
+  46: '[h]:mm:ss',
+  47: 'mm:ss.0',
+  48: '##0.0E+0',
+};
+
+/** Ids 27 to 31, 36 and 50 to 58 are the dates of East Asian locales. */
+const REGIONAL_DATE_ID_PATTERN = /^(2[7-9]|3[016]|5[0-8])$/;
+
+/** Days between the epochs of the 1900 and the 1904 date system. */
+const EPOCH_1904_OFFSET_DAYS = 1462;
+
+const ALIGNMENTS: Record<string, BlockStyle['alignment']> = {
+  center: 'center',
+  centerContinuous: 'center',
+  justify: 'justify',
+};
+
+const OPPOSITE_ALIGNMENTS: Record<string, string | undefined> = { left: 'right', right: 'left' };
+
+export class CellStyles {
+  private readonly formatList: XmlElement | undefined;
+  private readonly formats: XmlElement[];
+  private readonly fonts: XmlElement[];
+  private readonly numberFormats: Map<string | undefined, string | undefined>;
+  private readonly blockStyles = new Map<string, BlockStyle>();
+  private readonly mirroredIndexes = new Map<number, number>();
+
+  constructor(
+    readonly part: Part | undefined,
+    private readonly uses1904Epoch: boolean,
+  ) {
+    this.formatList = findChild(part?.root, 'x:cellXfs');
+    this.formats = getChildren(this.formatList);
+    this.fonts = getChildren(findChild(part?.root, 'x:fonts'));
+    this.numberFormats = new Map(
+      getChildren(findChild(part?.root, 'x:numFmts')).map(({ attributes }) => [
+        attributes.numFmtId,
+        attributes.formatCode,
+      ]),
+    );
+  }
+
+  /** Returns `value` as a cell of style `styleIndex` shows it. */
+  formatValue(value: number, styleIndex: number): string {
+    const id = this.formats[styleIndex]?.attributes.numFmtId ?? '0';
+    const builtInFormat = BUILT_IN_FORMATS[REGIONAL_DATE_ID_PATTERN.test(id) ? '14' : id];
+    const pattern = this.numberFormats.get(id) ?? builtInFormat ?? GENERAL_FORMAT;
+    if (!isValidFormat(pattern)) return formatNumber(GENERAL_FORMAT, value);
+    const isShifted = this.uses1904Epoch && value >= 1 && isDateFormat(pattern);
+    return formatNumber(pattern, isShifted ? value + EPOCH_1904_OFFSET_DAYS : value).trim();
+  }
+
+  /** Cells of one style share the returned object. */
+  getBlockStyle(styleIndex: number, isNumber: boolean, isRtlSheet: boolean): BlockStyle {
+    const key = `${styleIndex} ${isNumber} ${isRtlSheet}`;
+    const cached = this.blockStyles.get(key);
+    if (cached) return cached;
+    const format = this.formats[styleIndex];
+    const font = this.fonts[getNumber(format, 'fontId') ?? 0];
+    const horizontal = findChild(format, 'x:alignment')?.attributes.horizontal ?? 'general';
+    const isAtEnd =
+      horizontal === 'general' ? isNumber : horizontal === (isRtlSheet ? 'left' : 'right');
+    const alignment = isAtEnd ? 'end' : ALIGNMENTS[horizontal];
+    const style: BlockStyle = {
+      ...(hasFontSwitch(font, 'x:b') && { bold: true }),
+      ...(hasFontSwitch(font, 'x:i') && { italic: true }),
+      ...(alignment && { alignment }),
+    };
+    this.blockStyles.set(key, style);
+    return style;
+  }
+
+  /** Returns the index of a style like `styleIndex` for a sheet of the opposite direction. */
+  getMirroredIndex(styleIndex: number): number {
+    const index = this.mirroredIndexes.get(styleIndex) ?? this.addMirroredFormat(styleIndex);
+    this.mirroredIndexes.set(styleIndex, index);
+    return index;
+  }
+
+  private addMirroredFormat(styleIndex: number): number {
+    const { formatList, formats, part } = this;
+    const { horizontal = '', readingOrder = '0' } =
+      findChild(formats[styleIndex], 'x:alignment')?.attributes ?? {};
+    if (!part || !formatList || (!OPPOSITE_ALIGNMENTS[horizontal] && readingOrder === '0')) {
+      return styleIndex;
+    }
+    const format = cloneElement(formats[styleIndex]);
+    const { attributes } = ensureChild(format, 'x:alignment');
+    attributes.horizontal = OPPOSITE_ALIGNMENTS[horizontal] ?? attributes.horizontal;
+    attributes.readingOrder = undefined;
+    part.officePackage.editRoot(part.name);
+    formatList.children.push(format);
+    formatList.attributes.count = String(formats.push(format));
+    return formats.length - 1;
+  }
+}

@@ -1,0 +1,65 @@
+import { AppError } from '../../../src/domain/errors';
+import type { Size } from '../../../src/domain/geometry';
+import { EMU_PER_POINT } from '../drawing/drawingParagraph';
+import type { OfficeContent, WriteResult } from '../officeContent';
+import { readPartById, readPartsByType, type Part } from '../package/relationships';
+import { reportSharedUnits } from '../text/bilingualUnits';
+import { mergeDuplicates } from '../text/textUnits';
+import { findChild, getChildren, getNumber } from '../xml/xmlElement';
+import { pairSlides } from './pairSlides';
+import { finishSlide, readSlide, readTemplateShapes, type SlidePage } from './slide';
+
+/** 4:3, in points. */
+const DEFAULT_SLIDE_SIZE: Size = { width: 720, height: 540 };
+
+function readSlideSize({ root }: Part): Size {
+  const [width, height] = ['cx', 'cy'].map(
+    (name) => (getNumber(findChild(root, 'p:sldSz'), name) ?? 0) / EMU_PER_POINT,
+  );
+  return width > 0 && height > 0 ? { width, height } : DEFAULT_SLIDE_SIZE;
+}
+
+/** The text of unused layouts shows once the user adds a slide. It goes with the last slide. */
+function addUnusedTemplates(
+  slide: SlidePage,
+  presentation: Part,
+  readTemplateNames: Set<string>,
+): void {
+  const masters = readPartsByType(presentation, 'slideMaster');
+  const shapes = [
+    ...masters,
+    ...masters.flatMap((master) => readPartsByType(master, 'slideLayout')),
+  ]
+    .filter(({ name }) => !readTemplateNames.has(name))
+    .flatMap((template) => readTemplateShapes(template, presentation));
+  slide.templateShapes.push(...shapes);
+  for (const unit of mergeDuplicates(shapes.flatMap(({ units }) => units))) {
+    slide.units.push(Object.assign(unit, { bbox: undefined }));
+  }
+}
+
+export function readPresentation(presentation: Part): OfficeContent {
+  const size = readSlideSize(presentation);
+  const readTemplateNames = new Set<string>();
+  const pages = getChildren(findChild(presentation.root, 'p:sldIdLst')).map(({ attributes }) => {
+    const part = readPartById(presentation, attributes['r:id']);
+    if (!part)
+      throw new AppError('damaged_file', `The slide with id=${attributes.id} does not exist`);
+    return readSlide(part, presentation, size, readTemplateNames);
+  });
+  const lastSlide = pages.at(-1);
+  if (lastSlide) addUnusedTemplates(lastSlide, presentation, readTemplateNames);
+
+  async function finishTranslation(result: WriteResult): Promise<void> {
+    const translatedSlides = pages.filter((page) => result.translatedPages.has(page));
+    for (const slide of translatedSlides) {
+      presentation.officePackage.editRoot(slide.part.name);
+      await finishSlide(slide, result);
+    }
+    if (result.content === 'translated') return;
+    const partNames = translatedSlides.map(({ part }) => part.name);
+    reportSharedUnits(await pairSlides(presentation, partNames), result);
+  }
+
+  return { pages, finishTranslation };
+}

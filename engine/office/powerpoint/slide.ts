@@ -1,0 +1,153 @@
+import type { Figure } from '../../../src/domain/blocks';
+import { hasLetters } from '../../../src/domain/direction';
+import type { Size } from '../../../src/domain/geometry';
+import { getLanguageDirection, type Direction } from '../../../src/domain/languages';
+import type { TextBody } from '../drawing/drawingUnits';
+import { readTextBodies } from '../drawing/graphicParts';
+import { createFigureAnchor } from '../drawing/pictures';
+import { fitTextFrame } from '../drawing/textFit';
+import { setDrawingDirection } from '../drawing/writeDrawingParagraph';
+import type { OfficePage, TextUnit, WriteResult } from '../officeContent';
+import { readPartByType, readPartsByType, type Part } from '../package/relationships';
+import { isDirectionNeutral } from '../text/directionRuns';
+import { createPlainUnits, getDisplayText } from '../text/textUnits';
+import { findChild, findDescendants, getText } from '../xml/xmlElement';
+import type { SlideTemplates } from './placeholders';
+import { mapSlideBox } from './shapeGeometry';
+import { getBoxSize, readShapes, type SlideShape } from './shapeTree';
+import { finishSlideTable, type SlideTable } from './slideTables';
+
+export interface SlidePage extends OfficePage {
+  part: Part;
+  /** The slide's own shapes. */
+  shapes: SlideShape[];
+  /** Shapes with text of the layouts and masters that no earlier slide uses. */
+  templateShapes: SlideShape[];
+}
+
+/** A growing table leaves this share of the slide's height free at the bottom. */
+const BOTTOM_MARGIN_SHARE = 0.05;
+
+function readPartShapes(part: Part, templates: SlideTemplates, isTemplate = false): SlideShape[] {
+  let tableCount = 0;
+  const context = {
+    part,
+    templates,
+    mapBox: mapSlideBox,
+    isTemplate,
+    createTableId: () => tableCount++,
+  };
+  return readShapes(findChild(part.root, 'p:cSld', 'p:spTree'), context);
+}
+
+/** Text on a layout or master repeats on many slides, like a footer. */
+export function readTemplateShapes(part: Part, presentation: Part): SlideShape[] {
+  const shapes = readPartShapes(part, { presentation: presentation.root }, true);
+  for (const unit of shapes.flatMap(({ units }) => units)) {
+    Object.assign(unit, { kind: 'footer', tableRef: undefined });
+  }
+  return shapes.filter(({ units }) => units.length > 0);
+}
+
+function readNotesAndComments(slidePart: Part, presentation: Part): TextUnit[] {
+  const noteUnits = readPartsByType(slidePart, 'notesSlide')
+    .flatMap((notes) => readPartShapes(notes, { presentation: presentation.root }))
+    .flatMap(({ units }) => units)
+    .map((unit) => Object.assign(unit, { bbox: undefined, tableRef: undefined }));
+  const commentUnits = readPartsByType(slidePart, 'comments').flatMap((part) => [
+    ...findDescendants(part.root, 'p:text').flatMap((text) =>
+      createPlainUnits(part.name, text, getText(text)),
+    ),
+    ...readTextBodies(part).flatMap(({ units }) => units),
+  ]);
+  return [...noteUnits, ...commentUnits];
+}
+
+function getReadingRank({ units }: SlideShape): number {
+  const kind = units.at(0)?.kind;
+  if (kind === 'heading') return 0;
+  return kind === 'footer' ? 2 : 1;
+}
+
+function collectFigures(shapes: SlideShape[]): Figure[] {
+  const figures: Figure[] = [];
+  let blockIndex = 0;
+  for (const { units, box, picturePartName } of shapes) {
+    const size = getBoxSize(box);
+    if (picturePartName && size.width > 0 && size.height > 0) {
+      figures.push({
+        ...size,
+        anchor: createFigureAnchor(picturePartName, figures.length),
+        blockIndex,
+      });
+    }
+    blockIndex += units.length;
+  }
+  return figures;
+}
+
+/** Adds the layout and master of the slide to `readTemplateNames`. */
+export function readSlide(
+  part: Part,
+  presentation: Part,
+  size: Size,
+  readTemplateNames: Set<string>,
+): SlidePage {
+  const layout = readPartByType(part, 'slideLayout');
+  const master = readPartByType(layout, 'slideMaster');
+  const templates = { presentation: presentation.root, layout: layout?.root, master: master?.root };
+  const shapes = readPartShapes(part, templates).sort(
+    (first, second) => getReadingRank(first) - getReadingRank(second),
+  );
+  const templateShapes = [layout, master].flatMap((template) => {
+    if (!template || readTemplateNames.has(template.name)) return [];
+    readTemplateNames.add(template.name);
+    return readTemplateShapes(template, presentation);
+  });
+  const shapeUnits = [...shapes, ...templateShapes].flatMap(({ units }) => units);
+  const units = [...shapeUnits, ...readNotesAndComments(part, presentation)];
+  return {
+    ...size,
+    label: null,
+    units,
+    figures: collectFigures(shapes),
+    part,
+    shapes,
+    templateShapes,
+  };
+}
+
+/** Numbers line up with the translated text around them. */
+function alignUntranslatedParagraphs(body: TextBody, direction: Direction): void {
+  for (const paragraph of body.paragraphs) {
+    const text = getDisplayText(paragraph.content.richText);
+    if (paragraph.translation || text === '' || hasLetters(text)) continue;
+    setDrawingDirection(paragraph, isDirectionNeutral(text) ? direction : 'ltr', direction);
+  }
+}
+
+/** Returns the top of the nearest shape below `table`, or else the slide's bottom margin. */
+function findBottomLimit(table: SlideTable, { box }: SlideShape, slide: SlidePage): number {
+  const tops = slide.shapes.flatMap((other) => {
+    const isBelow =
+      box &&
+      other.box &&
+      other.box[1] > table.top &&
+      other.box[0] < box[2] &&
+      box[0] < other.box[2];
+    return isBelow && other.box ? other.box[1] : [];
+  });
+  return Math.min(slide.height * (1 - BOTTOM_MARGIN_SHARE), ...tops);
+}
+
+export async function finishSlide(slide: SlidePage, result: WriteResult): Promise<void> {
+  const direction = getLanguageDirection(result.targetLanguage);
+  for (const shape of [...slide.shapes, ...slide.templateShapes]) {
+    const { bodies = [], frames = [], table } = shape;
+    if (table || shape.units.some((unit) => result.outcomes.has(unit))) {
+      for (const body of bodies) alignUntranslatedParagraphs(body, direction);
+    }
+    for (const frame of frames) await fitTextFrame(frame, result);
+    if (table) await finishSlideTable(table, findBottomLimit(table, shape, slide), result);
+  }
+}

@@ -1,0 +1,140 @@
+import { getFirstStrongDirection } from '../../../src/domain/direction';
+import type { Size } from '../../../src/domain/geometry';
+import type { LanguageCode } from '../../../src/domain/languages';
+import type { RichText } from '../../../src/domain/richText';
+import { layOutLines } from '../../typesetting/lineLayout';
+import {
+  loadTypesetter,
+  type ParagraphOptions,
+  type ShapedParagraph,
+} from '../../typesetting/typesetter';
+import type { TextUnit, WriteResult } from '../officeContent';
+
+/** Lengths are in points. */
+export interface ParagraphMetrics {
+  source: RichText;
+  /** Undefined if the paragraph keeps its source text. */
+  translation: RichText | undefined;
+  fontSize: number;
+  isBold: boolean;
+  indent: number;
+  /** A multiple of single spacing. */
+  lineSpacing: number;
+  /** Before and after the paragraph, together. */
+  spacing: number;
+}
+
+export interface TextExtent extends Size {
+  hasBrokenWord: boolean;
+}
+
+/** Each returns the extent of the paragraphs at a font scale. */
+export interface TextMeasurers {
+  measureSource(scale: number): TextExtent;
+  measureTranslation(scale: number): TextExtent;
+}
+
+export interface Fit {
+  scale: number;
+  isOverflowing: boolean;
+}
+
+const SINGLE_LINE_HEIGHT_EM = 1.2;
+const MIN_SCALE_PERCENT = 50;
+const SCALE_STEP_PERCENT = 2.5;
+
+/** Absorbs the rounding of shapes that were sized to their text. */
+const TOLERANCE_POINTS = 1;
+
+function measureParagraphs(
+  shapedParagraphs: ShapedParagraph[],
+  metrics: ParagraphMetrics[],
+  wrapWidth: number,
+  scale: number,
+): TextExtent {
+  const extent = { width: 0, height: 0, hasBrokenWord: false };
+  metrics.forEach(({ fontSize, indent, lineSpacing, spacing }, index) => {
+    const scaledSize = fontSize * scale;
+    const width = Math.max(wrapWidth - indent, scaledSize);
+    const lines = layOutLines(shapedParagraphs[index], { fontSize: scaledSize, width });
+    const lineHeight = scaledSize * SINGLE_LINE_HEIGHT_EM * lineSpacing;
+    extent.height += Math.max(1, lines.length) * lineHeight + spacing;
+    for (const line of lines) {
+      extent.width = Math.max(extent.width, line.width + indent);
+      extent.hasBrokenWord ||= line.hasBrokenWord;
+    }
+  });
+  return extent;
+}
+
+/** `wrapWidth` is Infinity for text that does not wrap. */
+export async function createTextMeasurers(
+  metrics: ParagraphMetrics[],
+  wrapWidth: number,
+  { runtime, targetLanguage }: WriteResult,
+): Promise<TextMeasurers> {
+  const typesetter = await loadTypesetter(runtime);
+  const sources: ShapedParagraph[] = [];
+  const translations: ShapedParagraph[] = [];
+  for (const { source, translation, isBold } of metrics) {
+    const shapedSource = await typesetter.shapeParagraph(
+      source,
+      getOptions(source, isBold, targetLanguage),
+    );
+    sources.push(shapedSource);
+    translations.push(
+      translation
+        ? await typesetter.shapeParagraph(
+            translation,
+            getOptions(translation, isBold, targetLanguage),
+          )
+        : shapedSource,
+    );
+  }
+  return {
+    measureSource: (scale) => measureParagraphs(sources, metrics, wrapWidth, scale),
+    measureTranslation: (scale) => measureParagraphs(translations, metrics, wrapWidth, scale),
+  };
+}
+
+function getOptions({ text }: RichText, bold: boolean, language: LanguageCode): ParagraphOptions {
+  return { language, bold, direction: getFirstStrongDirection(text) ?? 'ltr' };
+}
+
+/** Returns the largest scale up to `maxScale` that `fits`, or the smallest legible one. */
+export function findFit(fits: (scale: number) => boolean, maxScale = 1): Fit {
+  let percent = maxScale * 100;
+  while (!fits(percent / 100)) {
+    if (percent <= MIN_SCALE_PERCENT) return { scale: percent / 100, isOverflowing: true };
+    percent = Math.max(MIN_SCALE_PERCENT, percent - SCALE_STEP_PERCENT);
+  }
+  return { scale: percent / 100, isOverflowing: false };
+}
+
+/**
+ * Fits the translation into `box`, or into the room that the source text takes if that is more.
+ * This also cancels out most of the difference between our fonts and the file's.
+ */
+export function fitIntoBox(measurers: TextMeasurers, box: Size, sourceScale = 1): Fit {
+  const source = measurers.measureSource(sourceScale);
+  return findFit((scale) => {
+    const { width, height, hasBrokenWord } = measurers.measureTranslation(scale);
+    return (
+      width <= Math.max(box.width, source.width) + TOLERANCE_POINTS &&
+      height <= Math.max(box.height, source.height) + TOLERANCE_POINTS &&
+      (!hasBrokenWord || source.hasBrokenWord)
+    );
+  }, sourceScale);
+}
+
+export function reportFit(
+  units: TextUnit[],
+  { scale, isOverflowing }: Fit,
+  result: WriteResult,
+): void {
+  for (const unit of units) {
+    const outcome = result.outcomes.get(unit);
+    if (outcome)
+      Object.assign(outcome, { outcome: isOverflowing ? 'overflowed' : 'scaled', scale });
+  }
+}

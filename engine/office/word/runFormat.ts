@@ -1,0 +1,156 @@
+import { LANGUAGES, type Direction, type LanguageCode } from '../../../src/domain/languages';
+import { detectScript } from '../../../src/domain/languageDetection';
+import { toTextColor, type RunFormat } from '../text/inlineContent';
+import { chooseScriptFont, getOfficeLanguage } from '../text/officeLanguages';
+import {
+  cloneElement,
+  createElement,
+  ensureChild,
+  findChild,
+  getChildren,
+  getElementKey,
+  removeChildren,
+  setChild,
+  type XmlElement,
+} from '../xml/xmlElement';
+import { createValue, getValue, isSwitchedOn, RUN_PROPERTY_ORDER, setSwitch } from './wordSchema';
+import { findProperty, findPropertyValue, type PropertyChain, type WordStyles } from './wordStyles';
+
+/** Content that surrounds runs: a link, a content control, a tracked insertion or a field. */
+export interface Wrapper {
+  id: number;
+  linkUrl?: string;
+  wrapContent(content: XmlElement[]): XmlElement[];
+}
+
+export interface WordFormat extends RunFormat {
+  /** The source `w:r`, for its attributes and properties. */
+  run: XmlElement;
+  inheritedChain: PropertyChain;
+  /** True if the run takes its bold, italic and size from the complex-script properties. */
+  isComplex: boolean;
+  /** In points. */
+  fontSize: number | undefined;
+  /** From the outermost to the innermost. */
+  wrappers: Wrapper[];
+}
+
+/** Word stores these twice: the name for most scripts, and with `Cs` for complex ones. */
+const PAIRED_PROPERTIES = ['w:b', 'w:i', 'w:sz'];
+
+/** Properties that do not set two runs apart, or that `key` holds in resolved form. */
+const UNCOMPARED_PROPERTY_PATTERN = /^w:((b|i|sz)(Cs)?|rtl|cs|lang|noProof|rFonts|spacing|kern|w)$/;
+
+const HALF_POINTS_PER_POINT = 2;
+
+function getPairedName(name: string, isComplex: boolean): string {
+  return isComplex ? `${name}Cs` : name;
+}
+
+export function getRunFont({ run, inheritedChain }: WordFormat): string | undefined {
+  const fonts = findChild(run, 'w:rPr', 'w:rFonts') ?? findProperty(inheritedChain, 'w:rFonts');
+  return fonts?.attributes['w:ascii'];
+}
+
+export function readRunFormat(
+  run: XmlElement,
+  paragraphRunChain: PropertyChain,
+  styles: WordStyles,
+): WordFormat {
+  const properties = findChild(run, 'w:rPr');
+  const styleChain = styles.getStyleChain(getValue(properties, 'w:rStyle'), 'w:rPr');
+  const inheritedChain = [...styleChain, ...paragraphRunChain];
+  const chain = properties ? [properties, ...inheritedChain] : inheritedChain;
+  const isComplex = ['w:rtl', 'w:cs'].some((name) => isSwitchedOn(findProperty(chain, name)));
+  const style = {
+    bold: isSwitchedOn(findProperty(chain, getPairedName('w:b', isComplex))),
+    italic: isSwitchedOn(findProperty(chain, getPairedName('w:i', isComplex))),
+    underline: (findPropertyValue(chain, 'w:u') ?? 'none') !== 'none',
+    superscript: findPropertyValue(chain, 'w:vertAlign') === 'superscript',
+    color: toTextColor(findPropertyValue(chain, 'w:color')),
+  };
+  const size = findPropertyValue(chain, getPairedName('w:sz', isComplex));
+  const font = findChild(properties, 'w:rFonts')?.attributes['w:ascii'];
+  const otherKeys = getChildren(properties)
+    .filter(({ name }) => !UNCOMPARED_PROPERTY_PATTERN.test(name))
+    .map(getElementKey);
+  return {
+    key: [style.bold, style.italic, size, font, ...otherKeys].join(),
+    style,
+    run,
+    inheritedChain,
+    isComplex,
+    fontSize: Number(size) / HALF_POINTS_PER_POINT || undefined,
+    wrappers: [],
+  };
+}
+
+export function withWrappers(format: WordFormat, wrappers: Wrapper[]): WordFormat {
+  if (wrappers.length === 0) return format;
+  const linkUrl = wrappers.find((wrapper) => wrapper.linkUrl !== undefined)?.linkUrl;
+  const key = `${format.key}@${wrappers.map(({ id }) => id).join()}`;
+  return { ...format, key, wrappers, style: { ...format.style, linkUrl } };
+}
+
+/** Carries bold, italic and size over when text moves into or out of a complex script. */
+function copyPairedProperties(
+  properties: XmlElement,
+  format: WordFormat,
+  isComplex: boolean,
+): void {
+  const chain = [properties, ...format.inheritedChain];
+  for (const name of PAIRED_PROPERTIES) {
+    const source = findProperty(chain, getPairedName(name, format.isComplex));
+    const targetName = getPairedName(name, isComplex);
+    if (source) {
+      setChild(properties, createValue(targetName, source.attributes['w:val']), RUN_PROPERTY_ORDER);
+    } else if (name !== 'w:sz') {
+      const isInherited = isSwitchedOn(findProperty(format.inheritedChain, targetName));
+      setSwitch(properties, targetName, RUN_PROPERTY_ORDER, { isOn: false, isInherited });
+    }
+  }
+}
+
+function setScriptFont(properties: XmlElement, format: WordFormat, language: LanguageCode): void {
+  const font = chooseScriptFont(language, getRunFont(format));
+  const fonts = ensureChild(properties, 'w:rFonts', RUN_PROPERTY_ORDER).attributes;
+  // A theme font would override the named one.
+  if (getOfficeLanguage(language).scriptGroup === 'complex') {
+    Object.assign(fonts, { 'w:cs': font, 'w:cstheme': undefined });
+  } else {
+    Object.assign(fonts, { 'w:eastAsia': font, 'w:eastAsiaTheme': undefined });
+  }
+}
+
+/** Returns the `w:rPr` for `text` in `language` that looks like `format`. */
+export function createRunProperties(
+  format: WordFormat,
+  { text, direction }: { text: string; direction: Direction },
+  language: LanguageCode,
+): XmlElement {
+  const properties = cloneElement(findChild(format.run, 'w:rPr') ?? createElement('w:rPr'));
+  const { tag, scriptGroup } = getOfficeLanguage(language);
+  const isRtl = direction === 'rtl';
+  const isIndicOrThai =
+    !isRtl && scriptGroup === 'complex' && detectScript(text) === LANGUAGES[language].script;
+  const isComplex = isRtl || isIndicOrThai;
+
+  // These squeeze or stretch text of the source's length.
+  removeChildren(properties, 'w:fitText', 'w:eastAsianLayout');
+  for (const [name, isOn] of Object.entries({ 'w:rtl': isRtl, 'w:cs': isIndicOrThai })) {
+    const isInherited = isSwitchedOn(findProperty(format.inheritedChain, name));
+    setSwitch(properties, name, RUN_PROPERTY_ORDER, { isOn, isInherited });
+  }
+  if (isComplex !== format.isComplex) copyPairedProperties(properties, format, isComplex);
+
+  // The hint makes Word draw quotation marks, Greek and Cyrillic with the source script's font.
+  delete findChild(properties, 'w:rFonts')?.attributes['w:hint'];
+  const needsFont = scriptGroup === 'complex' ? isComplex : scriptGroup === 'eastAsian';
+  if (needsFont) setScriptFont(properties, format, language);
+
+  const languageAttribute = { latin: 'w:val', complex: 'w:bidi', eastAsian: 'w:eastAsia' }[
+    scriptGroup
+  ];
+  ensureChild(properties, 'w:lang', RUN_PROPERTY_ORDER).attributes[languageAttribute] = tag;
+  return properties;
+}
