@@ -44,6 +44,7 @@ CREATE TABLE `pages` (
 	`width` real NOT NULL,
 	`height` real NOT NULL,
 	`recognitionStatus` text NOT NULL,
+	`recognitionSettings` text,
 	`layout` text,
 	`figures` text DEFAULT '[]' NOT NULL,
 	FOREIGN KEY (`documentId`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade

@@ -23,6 +23,7 @@ import type {
   RecognitionStatus,
   SourceKind,
 } from '../../domain/documents';
+import type { RecognitionSettings } from '../../domain/engine/ocrApi';
 import type { Box, Quad, Rotation } from '../../domain/geometry';
 import type { LanguageCode } from '../../domain/languages';
 import type { InlineCode } from '../../domain/richText';
@@ -78,6 +79,8 @@ export const pages = sqliteTable(
     width: real().notNull(),
     height: real().notNull(),
     recognitionStatus: text().$type<RecognitionStatus>().notNull(),
+    /** The user's choices for the pending OCR of this page. */
+    recognitionSettings: text({ mode: 'json' }).$type<RecognitionSettings>(),
     layout: text({ mode: 'json' }).$type<PageLayout>(),
     figures: text({ mode: 'json' }).$type<Figure[]>().notNull().default([]),
   },
