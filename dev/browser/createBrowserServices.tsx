@@ -40,6 +40,7 @@ export function createBrowserServices(): Services {
     files: browserFileStore,
     engine,
     imaging: createImaging(Skia),
+    textRecognizer: null,
     heicDecoder: createWasmHeicDecoder(browserImageCodec),
     camera: createSampleCamera(),
     filePicker: browserFilePicker,

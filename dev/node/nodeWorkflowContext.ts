@@ -25,6 +25,7 @@ export async function createNodeWorkflowContext(
     files: new MemoryFileStore(),
     engine: createNodeEngine(),
     imaging: overrides.imaging ?? (await createNodeImaging()),
+    textRecognizer: null,
     heicDecoder: createWasmHeicDecoder(nodeRuntime.imageCodec),
     secureStore: createMemorySecureStore(),
     network: new MemoryNetworkMonitor(),

@@ -18,6 +18,7 @@ import type {
   SecureStore,
   SystemSettings,
 } from './deviceServices';
+import type { TextRecognizer } from './textRecognizer';
 
 /** What workflows need from their host: the phone, the browser preview or Node. */
 export interface WorkflowServices {
@@ -27,6 +28,8 @@ export interface WorkflowServices {
   engine: EngineClient;
   imaging: Imaging;
   heicDecoder: HeicDecoder;
+  /** Null where the engine reads every script. */
+  textRecognizer: TextRecognizer | null;
   secureStore: SecureStore;
   network: NetworkMonitor;
   /** Returns a random UUID. */

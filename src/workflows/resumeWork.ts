@@ -1,4 +1,5 @@
 import type { WorkflowContext } from './context';
+import { resumeRecognition } from './recognize/recognizeDocument';
 import { resumeCredits } from './credits/purchases';
 import { resumeConversions } from './jobs/conversionJob';
 import { resumeRetranslations } from './translate/retranslateSelection';
@@ -6,6 +7,7 @@ import { resumeTranslations } from './translate/translateDocument';
 
 /** Each task continues whatever the database shows as unfinished, and does nothing if it is running. */
 const RESUMABLE_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [
+  resumeRecognition,
   resumeCredits,
   resumeTranslations,
   resumeRetranslations,

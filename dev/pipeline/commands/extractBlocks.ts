@@ -4,6 +4,7 @@ import { listDocumentBlocks } from '../../../src/storage/blockRepository';
 import { getDocument } from '../../../src/storage/documentRepository';
 import type { WorkflowContext } from '../../../src/workflows/context';
 import { deleteDocument } from '../../../src/workflows/library/deleteDocument';
+import { recognizeDocument } from '../../../src/workflows/recognize/recognizeDocument';
 import { importPath, parseLanguageOption, reportInput } from '../command';
 
 export default async function extractBlocks(
@@ -20,6 +21,7 @@ export default async function extractBlocks(
   for (const inputPath of positionals) {
     await reportInput(inputPath, async () => {
       const documentId = await importPath(context, inputPath, values.password);
+      await recognizeDocument(context, documentId, { language });
       const document = await context.database.read((session) => getDocument(session, documentId));
       const blocks = await context.database.read((session) =>
         listDocumentBlocks(session, documentId),

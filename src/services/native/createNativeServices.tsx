@@ -21,6 +21,7 @@ import {
   nativeSecureStore,
   nativeSystemSettings,
 } from './nativeSystem';
+import { nativeTextRecognizer } from './nativeTextRecognizer';
 import { openSqliteConnection } from './sqliteConnection';
 
 export function createNativeServices(): Services {
@@ -41,6 +42,7 @@ export function createNativeServices(): Services {
     files: nativeFileStore,
     engine,
     imaging: createImaging(Skia),
+    textRecognizer: nativeTextRecognizer,
     heicDecoder: nativeHeicDecoder,
     camera: nativeCamera,
     filePicker: nativeFilePicker,
