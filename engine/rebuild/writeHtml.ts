@@ -1,6 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { serializeOuter } from 'parse5';
 
+import { splitRunsByDirection } from '../text/directionalRuns';
 import { createElement, createText, type HtmlElement, type HtmlNode } from '../text/html/htmlTree';
 import {
   getRowCells,
@@ -58,7 +59,7 @@ function createRunNodes(run: OutlineRun): HtmlNode[] {
 function createInlineNodes(paragraph: OutlineParagraph): HtmlNode[] {
   const nodes: HtmlNode[] = [];
   let isolate: HtmlElement | null = null;
-  for (const run of paragraph.runs) {
+  for (const run of splitRunsByDirection(paragraph.runs, paragraph.direction)) {
     if (run.direction === paragraph.direction) isolate = null;
     else if (!isolate) nodes.push((isolate = createElement('bdi', { dir: run.direction })));
     (isolate?.childNodes ?? nodes).push(...createRunNodes(run));

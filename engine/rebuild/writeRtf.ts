@@ -1,4 +1,6 @@
 import type { Size } from '../../src/domain/geometry';
+import type { Direction } from '../../src/domain/languages';
+import { splitRunsByDirection } from '../text/directionalRuns';
 import { escapeRtfText } from '../text/rtf/rtfCharacters';
 import { formatRunWords } from '../text/rtf/runWords';
 import { ListNumbering, type ListDefinition } from './listNumbering';
@@ -185,12 +187,14 @@ class RtfWriter {
         : '',
       `${ALIGNMENT_WORDS[getPhysicalAlignment(paragraph)]}\\li${indent}\\lin${indent}`,
       `\\sa${toTwips(list ? style.LIST_ITEM_SPACING : style.PARAGRAPH_SPACING)}${extraWords}${fontWords}`,
-      ...runs.map((run) => this.formatRun(run, paragraph, fontWords)),
+      ...splitRunsByDirection(runs, direction).map((run) =>
+        this.formatRun(run, paragraph, fontWords),
+      ),
     ].join('');
   }
 
   private formatRun(
-    run: OutlineRun,
+    run: OutlineRun & { direction: Direction },
     { headingLevel, language }: OutlineParagraph,
     fontWords: string,
   ): string {

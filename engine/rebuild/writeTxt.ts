@@ -1,3 +1,4 @@
+import { addDirectionMarks } from '../office/text/directionRuns';
 import { encodePlainText, markLineDirection } from '../text/txt/plainText';
 import {
   getMarkedText,
@@ -12,7 +13,7 @@ const LIST_INDENTATION = '    ';
 
 function formatParagraph(paragraph: OutlineParagraph): string {
   const indentation = LIST_INDENTATION.repeat(paragraph.list?.level ?? 0);
-  return getMarkedText(paragraph)
+  return addDirectionMarks(getMarkedText(paragraph), paragraph.direction)
     .split('\n')
     .map((line) => markLineDirection(indentation + line, paragraph.direction))
     .join('\n');

@@ -1,5 +1,17 @@
-export type ExportFormat =
-  'pdf' | 'image-pdf' | 'docx' | 'xlsx' | 'pptx' | 'txt' | 'rtf' | 'html' | 'jpg' | 'png';
+export const EXPORT_FORMATS = [
+  'pdf',
+  'image-pdf',
+  'docx',
+  'xlsx',
+  'pptx',
+  'txt',
+  'rtf',
+  'html',
+  'jpg',
+  'png',
+] as const;
+
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 export type ExportContent = 'original' | 'translated' | 'sideBySide' | 'interleaved';
 

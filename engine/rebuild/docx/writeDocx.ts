@@ -25,6 +25,7 @@ import {
 import type { Size } from '../../../src/domain/geometry';
 import type { Direction, LanguageCode } from '../../../src/domain/languages';
 import { getOfficeLanguage } from '../../office/text/officeLanguages';
+import { splitRunsByDirection } from '../../text/directionalRuns';
 import { POINTS_PER_PIXEL } from '../../text/flowDocument';
 import { ListNumbering } from '../listNumbering';
 import {
@@ -68,7 +69,10 @@ const DATA_TABLE_BORDERS = {
   insideVertical: BORDER,
 };
 
-function createRuns(run: OutlineRun, language: LanguageCode | null): ParagraphChild[] {
+function createRuns(
+  run: OutlineRun & { direction: Direction },
+  language: LanguageCode | null,
+): ParagraphChild[] {
   const officeLanguage = language && getOfficeLanguage(language);
   const properties = {
     bold: run.bold || undefined,
@@ -112,7 +116,9 @@ function createParagraph(
           hanging: definition ? toTwips(style.LIST_INDENT) : 0,
         }
       : undefined,
-    children: runs.flatMap((run) => createRuns(run, language)),
+    children: splitRunsByDirection(runs, paragraph.direction).flatMap((run) =>
+      createRuns(run, language),
+    ),
   });
 }
 

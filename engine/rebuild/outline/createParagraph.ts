@@ -2,7 +2,6 @@ import type { Block } from '../../../src/domain/blocks';
 import { mergeBoxes } from '../../../src/domain/geometry';
 import type { Direction, LanguageCode } from '../../../src/domain/languages';
 import { splitIntoRuns, type InlineStyle, type RichText } from '../../../src/domain/richText';
-import { splitRunsByDirection } from '../../text/directionalRuns';
 import { COLORS, getColorChannels } from '../pageStyle';
 import type { OutlineParagraph } from './outline';
 
@@ -86,7 +85,7 @@ export function createParagraph(
   };
   return {
     type: 'paragraph',
-    runs: splitRunsByDirection(runs, direction),
+    runs,
     direction,
     language,
     alignment: block.style.alignment ?? 'start',

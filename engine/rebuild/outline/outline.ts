@@ -8,7 +8,6 @@ import type { InlineStyle } from '../../../src/domain/richText';
 export interface OutlineRun extends InlineStyle {
   /** Holds only characters that XML allows. `\n` is a line break. */
   text: string;
-  direction: Direction;
 }
 
 export interface OutlineParagraph {

@@ -66,7 +66,7 @@ async function layOutMarker(
   color: string,
 ): Promise<TextLine | undefined> {
   if (!paragraph.list?.marker) return undefined;
-  const runs = [{ text: paragraph.list.marker, direction: paragraph.direction }];
+  const runs = [{ text: paragraph.list.marker }];
   const shaped = await shapeOutlineParagraph(typesetter, { ...paragraph, runs }, color);
   return layOutLines(shaped, { fontSize, width: Infinity })[0];
 }

@@ -3,6 +3,7 @@ import PptxGenJS from 'pptxgenjs';
 
 import { getBoxHeight, getBoxWidth, type Box } from '../../../src/domain/geometry';
 import { getOfficeLanguage } from '../../office/text/officeLanguages';
+import { splitRunsByDirection } from '../../text/directionalRuns';
 import {
   getPhysicalAlignment,
   getRowCells,
@@ -41,10 +42,8 @@ function createParagraphRuns(
   const hasBullet = list !== null && BULLET_PATTERN.test(list.marker);
   // Automatic numbers would restart in each text box, so a number is written as text.
   const runs =
-    list?.marker && !hasBullet
-      ? [{ text: `${list.marker} `, direction }, ...paragraph.runs]
-      : paragraph.runs;
-  const parts = runs.flatMap((run) =>
+    list?.marker && !hasBullet ? [{ text: `${list.marker} ` }, ...paragraph.runs] : paragraph.runs;
+  const parts = splitRunsByDirection(runs, direction).flatMap((run) =>
     run.text.split('\n').map((text, index) => ({ ...run, text, startsLine: index > 0 })),
   );
   return parts.map((part, index) => ({

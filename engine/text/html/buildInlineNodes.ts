@@ -1,5 +1,7 @@
+import type { Direction } from '../../../src/domain/languages';
 import type { RichText } from '../../../src/domain/richText';
 import { decodeInlineItems } from '../../office/text/inlineContent';
+import { splitRunsByDirection } from '../directionalRuns';
 import { createElement, createText, type HtmlElement, type HtmlNode } from './htmlTree';
 import type { TextSegment } from './readHtmlSegments';
 
@@ -19,6 +21,7 @@ function createTextNodes(text: string, keepsWhiteSpace: boolean): HtmlNode[] {
 export function buildInlineNodes(
   { content, keepsWhiteSpace }: TextSegment,
   translation: RichText,
+  direction: Direction,
   replacesSource: boolean,
 ): HtmlNode[] {
   const fragment = createElement('span');
@@ -54,7 +57,8 @@ export function buildInlineNodes(
     }
   }
 
-  for (const item of decodeInlineItems(content, translation)) {
+  const items = decodeInlineItems(content, translation).map((item) => ({ text: '', ...item }));
+  for (const item of splitRunsByDirection(items, direction)) {
     if (item.type === 'text') {
       openAncestors(item.format.ancestors);
       createTextNodes(item.text, keepsWhiteSpace).forEach(appendNode);

@@ -80,7 +80,7 @@ function buildTranslatedNodes(
     lang: targetLanguage,
     dir: getTranslationDirection(translation.text, targetLanguage),
   };
-  const nodes = buildInlineNodes(segment, translation, content === 'translated');
+  const nodes = buildInlineNodes(segment, translation, attributes.dir, content === 'translated');
   if (content === 'translated') return applyTextAttributes(segment, nodes, attributes);
   if (content === 'interleaved' || segment.block.tableRef) {
     return [

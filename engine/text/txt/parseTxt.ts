@@ -1,4 +1,5 @@
 import { getTranslationDirection } from '../../../src/domain/direction';
+import { addDirectionMarks } from '../../office/text/directionRuns';
 import type { FlowContent, FlowTranslation } from '../flowDocument';
 import { encodePlainText, markLineDirection } from './plainText';
 import { readTxtBlocks, type TxtBlock } from './readTxtBlocks';
@@ -42,7 +43,11 @@ function writeTxtTranslation(
     const { end } = group[group.length - 1];
     const translatedLine = replaceBlocks(text, group, ({ block }) => {
       const translatedText = pairsByAnchor.get(block.anchor)?.translation.text ?? block.text;
-      return translatedText.replaceAll('\n', content === 'sideBySide' ? ' ' : newline);
+      const direction = getTranslationDirection(translatedText, targetLanguage);
+      return addDirectionMarks(translatedText, direction).replaceAll(
+        '\n',
+        content === 'sideBySide' ? ' ' : newline,
+      );
     });
     output += text.slice(offset, lineStart);
     if (content === 'interleaved') output += text.slice(lineStart, end) + newline;

@@ -1,0 +1,201 @@
+import { zipSync } from 'fflate';
+
+import { reportUnpositionedBlocks } from '../../domain/blockReports';
+import { hasImagePages } from '../../domain/documents';
+import type { CallOptions } from '../../domain/engine/engineApi';
+import { throwIfCancelled } from '../../domain/errors';
+import type { BlockReport, ExportFormat, WrittenFile } from '../../domain/exports';
+import { createSegments } from '../../domain/segments/segments';
+import type { OutgoingFile } from '../../services/deviceServices';
+import { getFileExtension, TEMPORARY_DIRECTORY } from '../../storage/fileStore';
+import type { DocumentRecord } from '../../storage/schema/documents';
+import type { WorkflowContext } from '../context';
+import { withDocumentHandle } from '../documentPdf';
+import { retryAfterEngineRestart } from '../engineDocuments';
+import { isImageFormat, type ExportOptions } from './exportPlan';
+import { loadExportSource, type ExportSource } from './exportSource';
+import { createBaseName, createPageFileName, getMimeType } from './fileNames';
+import { renderPages } from './renderPages';
+import { rebuildDocument, scaleProgress, writePdf, writeSourceFormat } from './writeDocument';
+
+export interface ExportRequest extends ExportOptions {
+  /** As the user typed it. */
+  fileName: string;
+}
+
+export interface ExportedFile extends OutgoingFile {
+  name: string;
+  sizeBytes: number;
+}
+
+export interface ReportedBlock extends BlockReport {
+  blockId: string;
+  /** The source text. */
+  text: string;
+}
+
+export interface ExportResult {
+  /** Temporary. The caller deletes it when the files are no longer needed. */
+  directory: string;
+  baseName: string;
+  /** One file, or for JPG and PNG one for each page. */
+  files: ExportedFile[];
+  report: ReportedBlock[];
+}
+
+/** The share of the progress that the PDF takes when its pages are then rendered. */
+const PDF_PROGRESS_SHARE = 0.4;
+
+/** A template or a file with macros opens only under its own extension, such as `dotx`. */
+export function getExportExtension(
+  { sourceKind, sourceFilePath }: DocumentRecord,
+  format: ExportFormat,
+): string {
+  if (format === sourceKind && sourceFilePath) return getFileExtension(sourceFilePath);
+  return format === 'image-pdf' ? 'pdf' : format;
+}
+
+async function storeFile(
+  context: WorkflowContext,
+  directory: string,
+  name: string,
+  bytes: Uint8Array,
+): Promise<ExportedFile> {
+  const path = `${directory}/${name}`;
+  await context.files.writeFile(path, bytes);
+  return { path, name, mimeType: getMimeType(getFileExtension(name)), sizeBytes: bytes.length };
+}
+
+async function writeImagePdf(
+  context: WorkflowContext,
+  source: ExportSource,
+  usesExactLayout: boolean,
+  call: CallOptions,
+): Promise<WrittenFile> {
+  const { document, pageRecords, content } = source;
+  if (hasImagePages(document.sourceKind) && content === 'original') {
+    const bytes = await withDocumentHandle(context, document, pageRecords, (handle) =>
+      context.engine.call('document.readDecryptedBytes', { handle }, call),
+    );
+    return { bytes, report: reportUnpositionedBlocks(source.pages, content) };
+  }
+  const pdf = await writePdf(
+    context,
+    source,
+    usesExactLayout,
+    scaleProgress(call, 0, PDF_PROGRESS_SHARE),
+  );
+  const renderOptions = { ...scaleProgress(call, PDF_PROGRESS_SHARE, 1), format: 'jpeg' } as const;
+  const pages = await renderPages(context, pdf.bytes, renderOptions, async (page) => ({
+    ...page,
+    margin: 0,
+  }));
+  const bytes = await retryAfterEngineRestart(() =>
+    context.engine.call('pdf.createFromImages', { pages }, { signal: call.signal }),
+  );
+  return { bytes, report: pdf.report };
+}
+
+async function writeFiles(
+  context: WorkflowContext,
+  source: ExportSource,
+  request: ExportRequest,
+  output: Pick<ExportResult, 'directory' | 'baseName'>,
+  call: CallOptions,
+): Promise<{ files: ExportedFile[]; report: BlockReport[] }> {
+  const { format, usesExactLayout } = request;
+  const { directory, baseName } = output;
+  if (isImageFormat(format)) {
+    const { bytes, report } = await writePdf(
+      context,
+      source,
+      usesExactLayout,
+      scaleProgress(call, 0, PDF_PROGRESS_SHARE),
+    );
+    const renderOptions = {
+      ...scaleProgress(call, PDF_PROGRESS_SHARE, 1),
+      format: format === 'jpg' ? 'jpeg' : 'png',
+    } as const;
+    const files = await renderPages(
+      context,
+      bytes,
+      renderOptions,
+      ({ imageBytes, pageIndex, pageCount }) =>
+        storeFile(
+          context,
+          directory,
+          createPageFileName(baseName, format, pageIndex, pageCount),
+          imageBytes,
+        ),
+    );
+    return { files, report };
+  }
+  let written: WrittenFile;
+  if (format === 'pdf') written = await writePdf(context, source, usesExactLayout, call);
+  else if (format === 'image-pdf')
+    written = await writeImagePdf(context, source, usesExactLayout, call);
+  else if (format === source.document.sourceKind)
+    written = await writeSourceFormat(context, source, call);
+  else written = await rebuildDocument(context, source, format, call);
+  const name = `${baseName}.${getExportExtension(source.document, format)}`;
+  return {
+    files: [await storeFile(context, directory, name, written.bytes)],
+    report: written.report,
+  };
+}
+
+function identifyBlocks(report: BlockReport[], { pages }: ExportSource): ReportedBlock[] {
+  const blocks = new Map(
+    pages.flatMap(({ pageIndex, pairs }) =>
+      pairs.map(({ source }) => [`${pageIndex} ${source.anchor}`, source] as const),
+    ),
+  );
+  return report.flatMap((entry) => {
+    const block = blocks.get(`${entry.pageIndex} ${entry.anchor}`);
+    if (!block) return [];
+    // A block that holds only a link or an account number is never sent for translation.
+    const isKept = entry.outcome === 'untranslated' && createSegments([block]).length === 0;
+    return [
+      { ...entry, outcome: isKept ? 'kept' : entry.outcome, blockId: block.id, text: block.text },
+    ];
+  });
+}
+
+/** Writes the export into a temporary directory. After a failure or cancellation, no file is left. */
+export async function exportDocument(
+  context: WorkflowContext,
+  request: ExportRequest,
+  call: CallOptions = {},
+): Promise<ExportResult> {
+  const source = await loadExportSource(context, request);
+  const directory = `${TEMPORARY_DIRECTORY}/${context.createId()}`;
+  const baseName = createBaseName(
+    request.fileName,
+    getExportExtension(source.document, request.format),
+  );
+  try {
+    const { files, report } = await writeFiles(
+      context,
+      source,
+      request,
+      { directory, baseName },
+      call,
+    );
+    throwIfCancelled(call.signal);
+    return { directory, baseName, files, report: identifyBlocks(report, source) };
+  } catch (error) {
+    await context.files.deletePath(directory);
+    throw error;
+  }
+}
+
+/** The share sheet takes one file, so several images are packed into a ZIP archive. */
+export async function getShareableFile(
+  context: WorkflowContext,
+  { directory, baseName, files }: ExportResult,
+): Promise<ExportedFile> {
+  if (files.length === 1) return files[0];
+  const entries: Record<string, Uint8Array> = {};
+  for (const { name, path } of files) entries[name] = await context.files.readFile(path);
+  return storeFile(context, directory, `${baseName}.zip`, zipSync(entries, { level: 0 }));
+}

@@ -1,0 +1,87 @@
+/** Sends an export to the writer that keeps the most of the source. */
+import { reportUnpositionedBlocks } from '../../domain/blockReports';
+import { hasFixedLayout } from '../../domain/documents';
+import type { CallOptions } from '../../domain/engine/engineApi';
+import type { RebuiltFormat } from '../../domain/engine/rebuildApi';
+import { throwIfCancelled } from '../../domain/errors';
+import type { WrittenFile } from '../../domain/exports';
+import type { WorkflowContext } from '../context';
+import { withDocumentHandle } from '../documentPdf';
+import { convertOfficeFile } from '../jobs/conversionJob';
+import { isOfficeKind } from './exportPlan';
+import type { ExportSource } from './exportSource';
+
+export function rebuildDocument(
+  context: WorkflowContext,
+  source: ExportSource,
+  format: RebuiltFormat,
+  call: CallOptions,
+): Promise<WrittenFile> {
+  const { document, pageRecords, pages, content, targetLanguage } = source;
+  const request = {
+    format,
+    title: document.title,
+    pages,
+    content,
+    sourceLanguage: document.language,
+    targetLanguage,
+  };
+  return withDocumentHandle(context, document, pageRecords, (handle) =>
+    context.engine.call('rebuild.write', { ...request, handle }, call),
+  );
+}
+
+/** Returns the Office or text file itself, or a copy with the translation written into it. */
+export async function writeSourceFormat(
+  context: WorkflowContext,
+  source: ExportSource,
+  call: CallOptions,
+): Promise<WrittenFile> {
+  const { document, pages, content, targetLanguage } = source;
+  const path = document.sourceFilePath!;
+  if (content === 'original' || !targetLanguage) {
+    return {
+      bytes: await context.files.readFile(path),
+      report: reportUnpositionedBlocks(pages, 'original'),
+    };
+  }
+  return context.engineDocuments.withFile(path, (handle) =>
+    context.engine.call(
+      'document.writeTranslation',
+      { handle, pages, content, targetLanguage },
+      call,
+    ),
+  );
+}
+
+export async function writePdf(
+  context: WorkflowContext,
+  source: ExportSource,
+  usesExactLayout: boolean,
+  call: CallOptions,
+): Promise<WrittenFile> {
+  const { document, pageRecords, pages, content, targetLanguage } = source;
+  const { id: documentId, sourceKind } = document;
+  if (hasFixedLayout(sourceKind)) {
+    return withDocumentHandle(context, document, pageRecords, (handle) =>
+      context.engine.call('pdf.write', { handle, pages, content, targetLanguage }, call),
+    );
+  }
+  if (!usesExactLayout || !isOfficeKind(sourceKind))
+    return rebuildDocument(context, source, 'pdf', call);
+  const { bytes, report } = await writeSourceFormat(context, source, scaleProgress(call, 0, 0.5));
+  throwIfCancelled(call.signal);
+  return {
+    bytes: await convertOfficeFile(context, { documentId, format: sourceKind, bytes }),
+    report,
+  };
+}
+
+/** Returns `call` for a step that takes the progress from the fraction `start` to `end`. */
+export function scaleProgress(
+  { signal, onProgress }: CallOptions,
+  start: number,
+  end: number,
+): CallOptions {
+  return { signal, onProgress: (fraction) => onProgress?.(start + (end - start) * fraction) };
+}
