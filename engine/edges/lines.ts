@@ -1,4 +1,5 @@
 import type { Point, Size } from '../../src/domain/geometry';
+import { getDistance } from '../../src/domain/quads';
 import type { Gradients } from './planes';
 
 /** The points for which `normalX * x + normalY * y = offset`. The normal has length 1. */
@@ -28,6 +29,12 @@ interface Peak {
   /** From the center of the image. */
   offset: number;
   voteCount: number;
+}
+
+export function createLine(from: Point, to: Point): Line {
+  const length = getDistance(from, to);
+  const [normalX, normalY] = [(from[1] - to[1]) / length, (to[0] - from[0]) / length];
+  return { normalX, normalY, offset: normalX * from[0] + normalY * from[1] };
 }
 
 export function intersectLines(first: Line, second: Line): Point {

@@ -1,7 +1,7 @@
 import type { Point, Quad } from '../../src/domain/geometry';
 import type { RgbaImage } from '../../src/domain/images';
-import { getDistance, mapQuad } from '../../src/domain/quads';
-import { getSignedDistance, intersectLines, type Line } from './lines';
+import { mapQuad } from '../../src/domain/quads';
+import { createLine, getSignedDistance, intersectLines, type Line } from './lines';
 
 const SAMPLE_COUNT = 40;
 /** Pixels averaged along the side at each sample, against noise. */
@@ -10,12 +10,6 @@ const MIN_STEP_LEVELS = 3;
 const MIN_INLIER_COUNT = 12;
 /** The fit is repeated with these tolerances, as fractions of the search radius. */
 const INLIER_TOLERANCES = [0.6, 0.35, 0.25];
-
-function createLine(from: Point, to: Point): Line {
-  const length = getDistance(from, to);
-  const [normalX, normalY] = [(from[1] - to[1]) / length, (to[0] - from[0]) / length];
-  return { normalX, normalY, offset: normalX * from[0] + normalY * from[1] };
-}
 
 /** Returns the mean whiteness along `side` at `depth` pixels inside `point`; NaN out of view. */
 function sampleWhiteness(image: RgbaImage, side: Line, point: Point, depth: number): number {

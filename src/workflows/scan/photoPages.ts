@@ -1,3 +1,4 @@
+import { AppError } from '../../domain/errors';
 import { detectFileSignature } from '../../domain/fileSignature';
 import { getImagePageSize, type Quad } from '../../domain/geometry';
 import type { ImageFormat } from '../../domain/images';
@@ -26,6 +27,17 @@ export interface PhotoPage extends PageImage {
 
 function getImageFormat(bytes: Uint8Array): ImageFormat {
   return detectFileSignature(bytes) === 'png' ? 'png' : 'jpeg';
+}
+
+/** Returns a JPEG or PNG unchanged, and a HEIC as PNG. Rejects with `unsupported_type`. */
+export async function toDrawablePhoto(
+  context: WorkflowContext,
+  bytes: Uint8Array,
+): Promise<Uint8Array> {
+  const signature = detectFileSignature(bytes);
+  if (signature === 'jpeg' || signature === 'png') return bytes;
+  if (signature === 'heic') return context.heicDecoder.convertToPng(bytes);
+  throw new AppError('unsupported_type', `A photo cannot have signature=${signature}`);
 }
 
 /** Stores a JPEG or PNG under a new path in the document's directory. */
