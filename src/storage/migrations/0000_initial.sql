@@ -14,6 +14,7 @@ CREATE TABLE `ledger_entries` (
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
+	`searchTitle` text DEFAULT '' NOT NULL,
 	`hasDefaultTitle` integer DEFAULT false NOT NULL,
 	`sourceKind` text NOT NULL,
 	`sourceFilePath` text,
@@ -29,7 +30,7 @@ CREATE TABLE `documents` (
 	FOREIGN KEY (`currentVersionId`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `documents_updated_at` ON `documents` (`updatedAt`);--> statement-breakpoint
+CREATE INDEX `documents_title` ON `documents` (`currentVersionId`,`searchTitle`);--> statement-breakpoint
 CREATE INDEX `documents_current_version` ON `documents` (`currentVersionId`,`updatedAt`);--> statement-breakpoint
 CREATE TABLE `pages` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -33,6 +33,8 @@ export const documents = sqliteTable(
   {
     id: text().primaryKey(),
     title: text().notNull(),
+    /** `title` through `normalizeForSearch`, set by the repository. */
+    searchTitle: text().notNull().default(''),
     /** True until the user or the first heading names a scan. */
     hasDefaultTitle: integer({ mode: 'boolean' }).notNull().default(false),
     sourceKind: text().$type<SourceKind>().notNull(),
@@ -53,7 +55,7 @@ export const documents = sqliteTable(
     updatedAt: text().notNull(),
   },
   (table) => [
-    index('documents_updated_at').on(table.updatedAt),
+    index('documents_title').on(table.currentVersionId, table.searchTitle),
     index('documents_current_version').on(table.currentVersionId, table.updatedAt),
   ],
 );
