@@ -36,7 +36,7 @@ export const BORDER_WIDTH = 0.5;
 
 /** A wider table continues in a further table, since its columns would be unreadable. */
 export const MAX_PAGE_COLUMN_COUNT = 14;
-const MAX_PORTRAIT_COLUMN_COUNT = 7;
+export const MAX_PORTRAIT_COLUMN_COUNT = 7;
 const LETTER_PAGE_SIZE: Size = { width: 612, height: 792 };
 
 export function getPaperSize(section: OutlineSection): Size {

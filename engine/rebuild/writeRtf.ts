@@ -60,12 +60,13 @@ function formatStylesheet(): string {
   return `{\\stylesheet{\\s0\\fs${style.BODY_FONT_SIZE * 2} Normal;}${headings.join('')}}\n`;
 }
 
-function formatImage(element: OutlineImage, area: Size): string {
+function formatImage(element: OutlineImage, area: Size, direction: Direction): string {
   const { bytes, format, width, height } = element.image;
   const size = style.fitSize(element, area);
   const sizeWords = `\\picw${width}\\pich${height}\\picwgoal${toTwips(size.width)}\\pichgoal${toTwips(size.height)}`;
   const data = Array.from(bytes, toHex).join('');
-  return `\\pard\\sa${toTwips(style.PARAGRAPH_SPACING)}{\\pict\\${format}blip${sizeWords}\n${data}}\\par\n`;
+  const directionWords = direction === 'rtl' ? '\\rtlpar\\qr' : '';
+  return `\\pard${directionWords}\\sa${toTwips(style.PARAGRAPH_SPACING)}{\\pict\\${format}blip${sizeWords}\n${data}}\\par\n`;
 }
 
 class RtfWriter {
@@ -74,7 +75,7 @@ class RtfWriter {
 
   formatDocument({ title, sections, direction }: Outline): string {
     const body = sections
-      .map((section) => `\\sectd\\${direction}sect${this.formatSection(section)}`)
+      .map((section) => `\\sectd\\${direction}sect${this.formatSection(section, direction)}`)
       .join('\\sect\n');
     const colorEntries = this.colors.map((color) => {
       const [red, green, blue] = style.getColorChannels(color);
@@ -93,7 +94,7 @@ class RtfWriter {
     return this.colors.indexOf(color) + 1 || this.colors.push(color);
   }
 
-  private formatSection(section: OutlineSection): string {
+  private formatSection(section: OutlineSection, direction: Direction): string {
     const paper = style.getPaperSize(section);
     const margins = ['l', 'r', 't', 'b'].map(
       (side) => `\\marg${side}sxn${toTwips(style.PAGE_MARGIN)}`,
@@ -104,12 +105,16 @@ class RtfWriter {
       `\\pgwsxn${toTwips(paper.width)}\\pghsxn${toTwips(paper.height)}${margins.join('')}`,
       paper.width > paper.height ? '\\lndscpsxn' : '',
       `{\\header${formatMargin(section.headers)}}{\\footer${formatMargin(section.footers)}}\n`,
-      ...section.elements.map((element) => this.formatElement(element, style.getTextArea(paper))),
+      // LibreOffice drops the page break of a section that starts with a table.
+      section.elements[0]?.type === 'table' ? '\\pard\\plain\\fs2\\par' : '',
+      ...section.elements.map((element) =>
+        this.formatElement(element, style.getTextArea(paper), direction),
+      ),
     ].join('');
   }
 
-  private formatElement(element: OutlineElement, area: Size): string {
-    if (element.type === 'image') return formatImage(element, area);
+  private formatElement(element: OutlineElement, area: Size, direction: Direction): string {
+    if (element.type === 'image') return formatImage(element, area, direction);
     if (element.type === 'paragraph')
       return `${this.formatParagraph(element, style.BODY_FONT_SIZE, '')}\\par\n`;
     const rows = element.grid.map((_, row) => this.formatRow(element, row, area.width));

@@ -1,5 +1,6 @@
 import {
   LevelFormat,
+  LineRuleType,
   type INumberingOptions,
   type IParagraphStyleOptions,
   type IStylesOptions,
@@ -14,8 +15,8 @@ import { toTwips } from '../pageStyle';
 export const TABLE_TEXT_STYLE = 'TableText';
 export const MARGIN_TEXT_STYLE = 'MarginText';
 
-/** In 240ths of a line. */
-const LINE_SPACING = 264;
+const SINGLE_LINE_SPACING = 240;
+const LINE_SPACING = Math.round(1.1 * SINGLE_LINE_SPACING);
 
 function createHeadingStyle(level: number): Pick<IParagraphStyleOptions, 'run' | 'paragraph'> {
   return {
@@ -38,12 +39,20 @@ export function createStyles(languages: LanguageCode[]): IStylesOptions {
     cs: scriptFont,
     eastAsia: scriptFont,
   };
-  const noSpacing = { spacing: { after: 0, line: 240 } };
+  const noSpacing = {
+    spacing: { after: 0, line: SINGLE_LINE_SPACING, lineRule: LineRuleType.AUTO },
+  };
   return {
     default: {
       document: {
         run: { font, size: style.BODY_FONT_SIZE * 2, color: style.COLORS.text },
-        paragraph: { spacing: { after: toTwips(style.PARAGRAPH_SPACING), line: LINE_SPACING } },
+        paragraph: {
+          spacing: {
+            after: toTwips(style.PARAGRAPH_SPACING),
+            line: LINE_SPACING,
+            lineRule: LineRuleType.AUTO,
+          },
+        },
       },
       heading1: createHeadingStyle(1),
       heading2: createHeadingStyle(2),

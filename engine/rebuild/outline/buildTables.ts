@@ -3,6 +3,7 @@ import { hasLetters } from '../../../src/domain/direction';
 import { mergeBoxes } from '../../../src/domain/geometry';
 import type { Direction } from '../../../src/domain/languages';
 import { groupBy } from '../../layout/collections';
+import { MAX_PORTRAIT_COLUMN_COUNT } from '../pageStyle';
 import {
   getParagraphText,
   type OutlineCell,
@@ -24,9 +25,10 @@ export interface TableOptions {
 
 /** Bounds on the number of characters that a column's width is in proportion to. */
 const MIN_COLUMN_CHARACTERS = 4;
-const MAX_COLUMN_CHARACTERS = 40;
+const MAX_COLUMN_CHARACTERS = 50;
 const MAX_WORD_CHARACTERS = 20;
 const PADDING_CHARACTERS = 3;
+const LINE_CHARACTERS = { portrait: 95, landscape: 140 };
 
 function listIndexes(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
@@ -79,20 +81,40 @@ function buildGrid(
   );
 }
 
-/** Returns the number of characters that column `col` needs to read well. */
-export function measureColumn(grid: OutlineCell[][], col: number): number {
+/** Returns the width of column `col` in characters: with no word broken, and with few lines wrapped. */
+export function measureColumn(
+  grid: OutlineCell[][],
+  col: number,
+): { minimum: number; preferred: number } {
   const texts = grid
     .filter((row) => row[col].colSpan === 1)
     .flatMap((row) => row[col].paragraphs.map(getParagraphText));
-  const meanLength = texts.reduce((sum, text) => sum + text.length, 0) / Math.max(texts.length, 1);
-  const longestWord = texts
-    .flatMap((text) => text.split(/\s/))
-    .reduce((length, word) => Math.max(length, word.length), MIN_COLUMN_CHARACTERS);
-  const length = Math.max(
-    Math.min(meanLength, MAX_COLUMN_CHARACTERS),
-    Math.min(longestWord, MAX_WORD_CHARACTERS),
-  );
-  return length + PADDING_CHARACTERS;
+  const measureLongest = (parts: string[], limit: number): number =>
+    PADDING_CHARACTERS +
+    Math.min(
+      parts.reduce((length, part) => Math.max(length, part.length), MIN_COLUMN_CHARACTERS),
+      limit,
+    );
+  return {
+    minimum: measureLongest(
+      texts.flatMap((text) => text.split(/\s/)),
+      MAX_WORD_CHARACTERS,
+    ),
+    preferred: measureLongest(texts, MAX_COLUMN_CHARACTERS),
+  };
+}
+
+/** Gives each column its minimum, and shares the rest of the line among those that wrap. */
+function distributeColumns(grid: OutlineCell[][]): number[] {
+  const columns = grid[0].map((_, col) => measureColumn(grid, col));
+  const minimum = columns.reduce((sum, column) => sum + column.minimum, 0);
+  const preferred = columns.reduce((sum, column) => sum + column.preferred, 0);
+  const capacity =
+    columns.length > MAX_PORTRAIT_COLUMN_COUNT
+      ? LINE_CHARACTERS.landscape
+      : LINE_CHARACTERS.portrait;
+  const share = Math.min(Math.max(capacity - minimum, 0) / Math.max(preferred - minimum, 1), 1);
+  return columns.map((column) => column.minimum + share * (column.preferred - column.minimum));
 }
 
 function getColumnWidths(
@@ -102,10 +124,7 @@ function getColumnWidths(
   const edges = layout?.columnEdges ?? [];
   const layoutWidths = edges.slice(1).map((edge, index) => edge - edges[index]);
   if (sourceDirection === 'rtl') layoutWidths.reverse();
-  const widths =
-    layoutWidths.length === grid[0].length
-      ? layoutWidths
-      : grid[0].map((_, col) => measureColumn(grid, col));
+  const widths = layoutWidths.length === grid[0].length ? layoutWidths : distributeColumns(grid);
   const totalWidth = widths.reduce((sum, width) => sum + width, 0);
   return widths.map((width) => width / totalWidth);
 }

@@ -96,7 +96,7 @@ function createTableSheet(table: OutlineTable, name: string, outline: Outline): 
 
   const data = grid.map((cells, row) => cells.map((cell, col) => createCell(cell, row, col)));
   const columnWidths = grid[0].map((_, col) =>
-    Math.ceil(measureColumn(grid, col) * COLUMN_WIDTH_FACTOR),
+    Math.ceil(measureColumn(grid, col).preferred * COLUMN_WIDTH_FACTOR),
   );
   return { name, data, columnWidths, direction, hasHeaderRow };
 }
