@@ -1,5 +1,6 @@
 import type { WorkflowContext } from './context';
 import { resumeRecognition } from './recognize/recognizeDocument';
+import { resumeCloudRecognition } from './recognize/recognizeInCloud';
 import { resumeCredits } from './credits/purchases';
 import { resumeConversions } from './jobs/conversionJob';
 import { resumeRetranslations } from './translate/retranslateSelection';
@@ -8,6 +9,7 @@ import { resumeTranslations } from './translate/translateDocument';
 /** Each task continues whatever the database shows as unfinished, and does nothing if it is running. */
 const RESUMABLE_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [
   resumeRecognition,
+  resumeCloudRecognition,
   resumeCredits,
   resumeTranslations,
   resumeRetranslations,
