@@ -3,7 +3,8 @@ import type { Size } from '../../../src/domain/geometry';
 import type { RgbaImage } from '../../../src/domain/images';
 import { MAX_IMAGE_MEGAPIXELS } from '../../../src/domain/limits';
 import { readBytes, withMemory, type Pointer } from './pdfium';
-import { withPage, type PdfiumDocument, type PdfiumPage } from './pdfiumDocument';
+import type { PdfiumDocument, PdfiumPage } from './pdfiumDocument';
+import { withDrawablePage } from './systemFonts';
 
 const FPDF_BITMAP_BGRA = 4;
 const FPDF_ANNOT = 0x01;
@@ -25,7 +26,11 @@ function drawFormFields(page: PdfiumPage, bitmap: Pointer, { width, height }: Si
   pdfium.PDFiumExt_CloseFormFillInfo(formInfo);
 }
 
-function drawPage(page: PdfiumPage, pixelWidth: number): RgbaImage {
+export function drawPage(
+  page: PdfiumPage,
+  pixelWidth: number,
+  { hasAnnotations } = { hasAnnotations: true },
+): RgbaImage {
   const { pdfium } = page;
   const width = Math.max(1, Math.round(pixelWidth));
   const height = Math.max(1, Math.round((width * page.height) / page.width));
@@ -38,8 +43,9 @@ function drawPage(page: PdfiumPage, pixelWidth: number): RgbaImage {
   return withMemory(pdfium, stride * height, (pixels) => {
     const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGRA, pixels, stride);
     pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-    pdfium.FPDF_RenderPageBitmap(bitmap, page.pointer, 0, 0, width, height, 0, RENDER_FLAGS);
-    drawFormFields(page, bitmap, { width, height });
+    const flags = hasAnnotations ? RENDER_FLAGS : FPDF_REVERSE_BYTE_ORDER;
+    pdfium.FPDF_RenderPageBitmap(bitmap, page.pointer, 0, 0, width, height, 0, flags);
+    if (hasAnnotations) drawFormFields(page, bitmap, { width, height });
     pdfium.FPDFBitmap_Destroy(bitmap);
     return { width, height, data: readBytes(pdfium, pixels, stride * height) };
   });
@@ -51,5 +57,5 @@ export async function renderPage(
   pageIndex: number,
   pixelWidth: number,
 ): Promise<RgbaImage> {
-  return withPage(document, pageIndex, (page) => drawPage(page, pixelWidth));
+  return withDrawablePage(document, pageIndex, (page) => drawPage(page, pixelWidth));
 }

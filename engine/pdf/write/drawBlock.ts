@@ -1,14 +1,21 @@
 import { concatTransformationMatrix, popGraphicsState, pushGraphicsState } from 'pdf-lib';
 
-import { getBoxCenter, getBoxWidth, mergeBoxes, type Box } from '../../../src/domain/geometry';
+import {
+  getBoxCenter,
+  getBoxWidth,
+  mergeBoxes,
+  type Box,
+  type Point,
+} from '../../../src/domain/geometry';
 import { layOutLines, type TextLine } from '../../typesetting/lineLayout';
 import { getLineRuns } from '../../typesetting/lineRuns';
 import type { TextPainter } from '../../typesetting/textPainter';
 import type { TextFace } from '../../typesetting/typesetter';
-import { multiplyMatrices, transformBox, type Matrix } from '../read/matrix';
+import { multiplyMatrices, transformBox, transformPoint, type Matrix } from '../read/matrix';
 import type { FittedBlock } from './fitting/fitBlocks';
+import { getParagraphWidth, type TextFlow } from './fitting/textFlow';
 import type { SourcePage } from './sourcePage';
-import { NOMINAL_ASCENT_EM, NOMINAL_DESCENT_EM, type TextFrame } from './textFrame';
+import { NOMINAL_ASCENT_EM, NOMINAL_DESCENT_EM } from './textFrame';
 
 /** A line in frame space; `left` is the edge that its own `x` counts from. */
 export interface PositionedLine {
@@ -36,55 +43,82 @@ export function withFrameSpace(page: SourcePage, frameToDisplay: Matrix, draw: (
 }
 
 /** The marker stands before the start of the text, as far from it as in the source. */
-function positionMarker({ slot, lines, firstBaseline }: FittedBlock, area: Box): PositionedLine[] {
-  const { marker, frame, paragraph } = slot.flow;
-  if (!marker || !frame.markerBox) return [];
-  const { fontSize } = lines[0];
-  const [line] = layOutLines(marker, { fontSize, width: Infinity });
-  if (!line) return [];
-  const isMarkerLeft = frame.markerBox[0] < frame.lines[0].left;
-  const sourceDistance = isMarkerLeft
-    ? frame.lines[0].left - frame.markerBox[0]
-    : frame.markerBox[2] - frame.lines[0].right;
-  const distance = Math.max(sourceDistance, line.width + MARKER_GAP_EM * fontSize);
-  const textLeft = area[0] + lines[0].x;
-  const left =
-    paragraph.direction === 'ltr'
-      ? textLeft - distance
-      : textLeft + lines[0].width + distance - line.width;
-  return [{ line, left, baseline: firstBaseline }];
+function positionMarker(
+  { marker, frame, paragraph }: TextFlow,
+  first: PositionedLine,
+): PositionedLine[] {
+  const { markerBox, lines } = frame;
+  if (!marker || !markerBox) return [];
+  const { fontSize } = first.line;
+  return layOutLines(marker, { fontSize, width: Infinity }).map((line) => {
+    const sourceDistance = Math.max(lines[0].left - markerBox[0], markerBox[2] - lines[0].right);
+    const distance = Math.max(sourceDistance, line.width + MARKER_GAP_EM * fontSize);
+    const textLeft = first.left + first.line.x;
+    const left =
+      paragraph.direction === 'ltr'
+        ? textLeft - distance
+        : textLeft + first.line.width + distance - line.width;
+    return { line, left, baseline: first.baseline };
+  });
 }
 
-function moveArea(
-  { frameToDisplay, displayToFrame }: TextFrame,
-  area: Box,
+/** Fills the rest of the last line with dots. */
+function positionLeader(
+  { leader }: TextFlow,
+  last: PositionedLine,
+  width: number,
+): PositionedLine[] {
+  if (!leader) return [];
+  const { fontSize } = last.line;
+  const dotCount = Math.floor((width - last.line.width) / getParagraphWidth(leader, fontSize));
+  const clusters = Array.from({ length: dotCount }, () => leader.clusters).flat();
+  return layOutLines({ ...leader, clusters }, { fontSize, width, alignment: 'end' }).map(
+    (line) => ({ ...last, line }),
+  );
+}
+
+/** Returns the box of the text after `transform`, a reflection or translation of display space. */
+function moveTextBox(
+  { slot, lines, firstBaseline, lineHeight }: FittedBlock,
   transform: Matrix,
 ): Box {
+  const { flow, area, column } = slot;
+  const { frameToDisplay, displayToFrame, direction } = flow.frame;
   const frameTransform = multiplyMatrices(
     multiplyMatrices(frameToDisplay, transform),
     displayToFrame,
   );
-  return transformBox(frameTransform, area);
+  const { fontSize } = lines[0];
+  const top = firstBaseline - NOMINAL_ASCENT_EM * fontSize;
+  const bottom = firstBaseline + (lines.length - 1) * lineHeight + NOMINAL_DESCENT_EM * fontSize;
+  const isReflected =
+    frameTransform[0] * frameTransform[3] - frameTransform[1] * frameTransform[2] < 0;
+  const changesSides = !isReflected && direction !== flow.paragraph.direction;
+  const [centerX] = getBoxCenter(area);
+  const center: Point = [
+    changesSides ? column[0] + column[2] - centerX : centerX,
+    (top + bottom) / 2,
+  ];
+  const [x, y] = transformPoint(frameTransform, center);
+  const [halfWidth, halfHeight] = [getBoxWidth(area) / 2, (bottom - top) / 2];
+  return [x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight];
 }
 
-/** Returns the lines of `block`, its marker first, after `transform` has moved its area. */
+/** Returns the lines of `block`, with its marker and leader, after `transform` has moved it. */
 export function positionLines(block: FittedBlock, transform: Matrix): PositionedLine[] {
-  const { slot, lines, firstBaseline, lineHeight } = block;
-  const { frame } = slot.flow;
-  const [left, , right] = slot.area;
-  const lastBaseline = firstBaseline + (lines.length - 1) * lineHeight;
-  const top = firstBaseline - NOMINAL_ASCENT_EM * lines[0].fontSize;
-  const sourceArea: Box = [left, top, right, lastBaseline + NOMINAL_DESCENT_EM * lines[0].fontSize];
-  const [x, y] = getBoxCenter(moveArea(frame, sourceArea, transform));
-  const halfWidth = getBoxWidth(sourceArea) / 2;
-  const area: Box = [x - halfWidth, 0, x + halfWidth, 0];
-  const moved = { ...block, firstBaseline: firstBaseline + y - getBoxCenter(sourceArea)[1] };
+  const { slot, lines, lineHeight } = block;
+  const box = moveTextBox(block, transform);
+  const firstBaseline = box[1] + NOMINAL_ASCENT_EM * lines[0].fontSize;
   const positioned = lines.map((line, index) => ({
     line,
-    left: area[0],
-    baseline: moved.firstBaseline + index * lineHeight,
+    left: box[0],
+    baseline: firstBaseline + index * lineHeight,
   }));
-  return [...positionMarker(moved, area), ...positioned];
+  return [
+    ...positionMarker(slot.flow, positioned[0]),
+    ...positioned,
+    ...positionLeader(slot.flow, positioned[positioned.length - 1], getBoxWidth(box)),
+  ];
 }
 
 export function drawLines(

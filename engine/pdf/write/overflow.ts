@@ -26,6 +26,7 @@ export interface Overflow {
 }
 
 const MARKER_COLOR = '#1d4ed8';
+const MIN_ELLIPSIS_WIDTH_EM = 7;
 const MARGIN_POINTS = 56;
 const FONT_SIZE_POINTS = 11;
 const ENTRY_GAP_POINTS = 5;
@@ -66,10 +67,11 @@ export async function splitOverflow(
   const { clusters, direction } = paragraph;
   const { lines } = block;
   const { fontSize, nextClusterIndex } = lines[lines.length - 1];
-  const marker = await shapeMarker(session, `…[${number}]`, language, direction);
+  const width = getBoxWidth(block.slot.area);
+  const ellipsis = width >= MIN_ELLIPSIS_WIDTH_EM * fontSize ? '…' : '';
+  const marker = await shapeMarker(session, `${ellipsis}[${number}]`, language, direction);
   const start = lines.at(-2)?.nextClusterIndex ?? 0;
   const indent = lines.length === 1 ? firstLineIndent : 0;
-  const width = getBoxWidth(block.slot.area);
   const freeWidthEm = (width - indent) / fontSize - getParagraphWidth(marker, 1);
   const end = start + countFittingClusters(clusters.slice(start, nextClusterIndex), freeWidthEm);
   const shown = clusters.slice(start, end);

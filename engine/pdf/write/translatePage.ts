@@ -3,14 +3,14 @@ import type { PDFPage } from 'pdf-lib';
 import type { Block, BlockPair, TranslatedPage } from '../../../src/domain/blocks';
 import { hasLetters } from '../../../src/domain/direction';
 import type { BlockReport } from '../../../src/domain/exports';
-import { mergeBoxes, padBox, type Box } from '../../../src/domain/geometry';
+import type { Box } from '../../../src/domain/geometry';
 import { getLanguageDirection, type LanguageCode } from '../../../src/domain/languages';
-import { isQuarterTurn } from '../../layout/frames';
+
 import { transformBox } from '../read/matrix';
-import { isObstacle, listAnnotations, updateAnnotations, type Annotation } from './annotations';
+import { listAnnotations, updateAnnotations } from './annotations';
 import { drawLines, getRunBounds, positionLines, type DrawnRun } from './drawBlock';
 import { fitBlocks, type FittedBlock } from './fitting/fitBlocks';
-import type { Surroundings } from './fitting/stacks';
+import { describeSurroundings } from './fitting/surroundings';
 import { createTextFlow, type TextFlow } from './fitting/textFlow';
 import { drawInvisibleText } from './invisibleLayer';
 import { splitOverflow, type Overflow } from './overflow';
@@ -35,7 +35,6 @@ export interface TranslationTarget {
   overflows: Overflow[];
 }
 
-const PAGE_MARGIN_SHARE = 0.05;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{C}]/u;
 
 function isReplaceable({ source, translation }: BlockPair): boolean {
@@ -60,29 +59,6 @@ function reportBlock(
   const { hasOverflow, scale } = fitted;
   if (!hasOverflow && scale === 1) return { pageIndex, anchor, outcome: 'fitted' };
   return { pageIndex, anchor, outcome: hasOverflow ? 'overflowed' : 'scaled', scale };
-}
-
-function describeSurroundings(
-  source: PageSource,
-  background: PageBackground,
-  annotations: Annotation[],
-): Surroundings {
-  const { page, blocks, replacedBlocks, layout } = source;
-  const keptBoxes = blocks
-    .filter((block) => !replacedBlocks.has(block))
-    .flatMap((block) => createTextFrame(block) ?? [])
-    .filter((frame) => isQuarterTurn(frame.angle))
-    .map((frame) => transformBox(frame.frameToDisplay, frame.box));
-  const margin = PAGE_MARGIN_SHARE * Math.min(page.width, page.height);
-  return {
-    fixedBoxes: [
-      ...background.obstacles,
-      ...keptBoxes,
-      ...annotations.filter(isObstacle).map(({ box }) => box),
-    ],
-    bounds: mergeBoxes([padBox(page.box, -margin), ...blocks.map(getBlockBox)]),
-    columns: layout?.columnGroups.flat() ?? [],
-  };
 }
 
 async function createFlows(
@@ -141,9 +117,10 @@ export async function translatePage(
   const source = readPageSource(pdfPage, translatedPage, replacedPairs);
   const { page, blocks } = source;
   const hasScan = isScanned(source);
-  const background = hasScan
-    ? await createScanBackground(session, source)
-    : createVectorBackground(source);
+  const background = await (hasScan ? createScanBackground : createVectorBackground)(
+    session,
+    source,
+  );
   const annotations = listAnnotations(page);
   const flows = await createFlows(session, replacedPairs, background, target.language);
   const fittedBlocks = new Map(

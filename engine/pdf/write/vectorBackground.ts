@@ -11,6 +11,7 @@ import {
 import { containsBox } from '../../layout/boxes';
 import { getSum } from '../../layout/statistics';
 import type { Matrix } from '../read/matrix';
+import { findBackdrops } from './backdrops';
 import { clusterBoxes } from './clusterBoxes';
 import {
   isPaint,
@@ -24,8 +25,10 @@ import { rewriteContent } from './content/rewriteContent';
 import { getBlockBox, type PageBackground, type PageSource } from './pageBackground';
 import type { PageMirror } from './pageMirror';
 import { replaceContent } from './sourcePage';
+
 import { IDENTITY } from './transforms';
 import { createUnderlineTest } from './underlines';
+import type { WriterSession } from './writerSession';
 
 const MAX_RULE_THICKNESS_POINTS = 3;
 const MIN_DRAWING_COMPLEXITY = 3;
@@ -52,14 +55,12 @@ function getGlyphBox({ center: [x, y] }: Glyph, item: TextItem): Box {
 }
 
 /** Groups the glyphs outside all blocks, so that a word among them moves as a whole. */
-function clusterStrayGlyphs({ items, glyphOwners }: PageSource): Box[] {
+function clusterStrayGlyphs({ items, glyphOwners, page }: PageSource): Box[] {
+  const isStray = (glyph: Glyph): boolean =>
+    !glyphOwners.has(glyph) && !glyph.isBlank && containsPoint(page.box, glyph.center);
   const boxes = items
     .filter(isText)
-    .flatMap((item) =>
-      item.glyphs
-        .filter((glyph) => !glyphOwners.has(glyph))
-        .map((glyph) => getGlyphBox(glyph, item)),
-    );
+    .flatMap((item) => item.glyphs.filter(isStray).map((glyph) => getGlyphBox(glyph, item)));
   return clusterBoxes(boxes, (box) => getBoxHeight(box) / 2);
 }
 
@@ -91,10 +92,11 @@ function listObstacles(paints: PaintItem[], holdsText: (box: Box) => boolean): B
 function writeVectorBackground(
   source: PageSource,
   removedPaths: Set<PaintItem>,
+  strayClusters: Box[],
   mirror: PageMirror,
 ): void {
   const { glyphOwners, replacedBlocks } = source;
-  const strayClusters = mirror.reflection === IDENTITY ? [] : clusterStrayGlyphs(source);
+
   const strayTransforms = strayClusters.map((cluster) => mirror.placeRigid(cluster));
   const blockTransforms = new Map<Block, Matrix | null>(
     source.blocks.map((block) => [
@@ -107,10 +109,13 @@ function writeVectorBackground(
     placeGlyph(glyph) {
       const owner = glyphOwners.get(glyph);
       if (owner) return blockTransforms.get(owner) ?? null;
+      // Source text outside the page would only show up in searches, and so would stray spaces.
+      if (!containsPoint(source.page.box, glyph.center)) return null;
+      if (mirror.reflection === IDENTITY) return IDENTITY;
       return (
         strayTransforms[
           strayClusters.findIndex((cluster) => containsPoint(cluster, glyph.center))
-        ] ?? IDENTITY
+        ] ?? null
       );
     },
     placePaint(item) {
@@ -122,7 +127,10 @@ function writeVectorBackground(
   replaceContent(source.page.pdfPage, rewritten);
 }
 
-export function createVectorBackground(source: PageSource): PageBackground {
+export async function createVectorBackground(
+  session: WriterSession,
+  source: PageSource,
+): Promise<PageBackground> {
   const { blocks, items, layout, replacedBlocks } = source;
   const textCenters = blocks.map((block) =>
     getBoxCenter(block.geometry?.lines[0]?.bbox ?? getBlockBox(block)),
@@ -141,11 +149,13 @@ export function createVectorBackground(source: PageSource): PageBackground {
     .filter((block) => !block.isTranslatable && !block.tableRef)
     .map(getBlockBox);
   const graphics = layout?.graphics ?? [];
+  const backdrops = await findBackdrops(session, source, images);
+  const strayClusters = clusterStrayGlyphs(source);
   return {
-    obstacles: [...graphics, ...listObstacles(paints, holdsText)],
+    obstacles: [...graphics, ...strayClusters, ...listObstacles(paints, holdsText)],
     rigidBoxes: [
       ...graphics,
-      ...images,
+      ...images.filter((image) => !backdrops.has(image)),
       ...findDrawings(
         paints.filter((item) => item.kind === 'path'),
         holdsText,
@@ -153,6 +163,6 @@ export function createVectorBackground(source: PageSource): PageBackground {
       ...clusterBoxes(formulas, () => FORMULA_REACH_POINTS),
     ],
     inkColors: new Map(),
-    write: async (mirror) => writeVectorBackground(source, removedPaths, mirror),
+    write: async (mirror) => writeVectorBackground(source, removedPaths, strayClusters, mirror),
   };
 }

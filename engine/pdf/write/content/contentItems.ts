@@ -52,6 +52,9 @@ export interface Glyph {
   /** From the start of the operation, along the writing direction, in text space. */
   offset: number;
   center: Point;
+  /** False for a combining mark. */
+  hasAdvance: boolean;
+  isBlank: boolean;
 }
 
 export interface TextItem extends ItemBase {

@@ -19,12 +19,17 @@ import {
 } from '../../objects/dictionaries';
 import { decodeStream } from '../../objects/streams';
 
-export interface FontMetrics {
+interface FontMetrics {
   isVertical: boolean;
   /** Returns the byte length of the code that starts with `firstByte`. */
   getCodeLength(firstByte: number): number;
   /** In em. */
   getAdvance(code: number): number;
+}
+
+export interface PdfFont extends FontMetrics {
+  /** The codes that stand for a space. */
+  blankCodes: Set<number>;
 }
 
 interface CodeRange {
@@ -33,6 +38,9 @@ interface CodeRange {
   value: number;
 }
 
+export const SPACE_CODE = 32;
+/** Spaces, tabs and zero-width characters, in UTF-16 hexadecimal. */
+const BLANK_TEXT_PATTERN = /^(?:0009|000[ad]|0020|00a0|200[\da-f]|202f|3000|feff)$/i;
 const EM_PER_GLYPH_UNIT = 0.001;
 const HALF_WIDTH_EM = 0.5;
 const MAX_CID = 0xffff;
@@ -40,7 +48,7 @@ const FIRST_NON_ASCII_CODE = 0x80;
 const TWO_BYTE_CMAP_PATTERN = /Identity|UCS2|UTF16|^[HV]$/;
 const SHIFT_JIS_KATAKANA = { first: 0xa0, last: 0xdf };
 
-const metricsCache = new WeakMap<PDFDict, FontMetrics>();
+const metricsCache = new WeakMap<PDFDict, PdfFont>();
 
 function matchStandardFont(fontName: string): StandardFonts {
   const isBold = /bold/i.test(fontName);
@@ -169,11 +177,27 @@ function readCompositeFont(font: PDFDict): FontMetrics {
   return { isVertical, ...estimatePredefinedCmap(name) };
 }
 
-export function getFontMetrics(font: PDFDict): FontMetrics {
+function readBlankCodes(font: PDFDict): Set<number> {
+  const cmap = new TextDecoder().decode(decodeStream(lookUp(font, 'ToUnicode')));
+  const mappings = [
+    ...matchSections(cmap, 'bfchar', /<(\w+)>\s*<(\w*)>/g),
+    ...matchSections(cmap, 'bfrange', /<(\w+)>\s*<\w+>\s*(?:<(\w*)>|\[[^\]]*\])/g),
+  ];
+  if (mappings.length === 0)
+    return new Set(lookUpName(font, 'Subtype') === 'Type0' ? [] : [SPACE_CODE]);
+  return new Set(
+    mappings
+      .filter(([, , text = '']) => BLANK_TEXT_PATTERN.test(text))
+      .map(([, code]) => parseInt(code, 16)),
+  );
+}
+
+export function readFont(font: PDFDict): PdfFont {
   const cached = metricsCache.get(font);
   if (cached) return cached;
   const metrics =
     lookUpName(font, 'Subtype') === 'Type0' ? readCompositeFont(font) : readSimpleFont(font);
-  metricsCache.set(font, metrics);
-  return metrics;
+  const pdfFont = { ...metrics, blankCodes: readBlankCodes(font) };
+  metricsCache.set(font, pdfFont);
+  return pdfFont;
 }

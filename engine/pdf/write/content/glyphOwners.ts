@@ -14,7 +14,9 @@ interface Target {
 const ROW_HEIGHT_POINTS = 16;
 const MAX_ROW_INDEX = 1000;
 /** Takes in trailing spaces, and marks that lie beside their letter. */
-const REACH_PER_THICKNESS = 0.4;
+const REACH_PER_THICKNESS = 0.5;
+/** A symbol beside the line, such as a check box, is not part of it. */
+const LETTER_REACH_PER_THICKNESS = 0.15;
 const MAX_ANGLE_DIFFERENCE_DEGREES = 8;
 /** A larger glyph belongs to something drawn across the line, such as a watermark. */
 const MAX_FONT_SIZE_PER_THICKNESS = 2.2;
@@ -60,11 +62,12 @@ export function findGlyphOwners(textItems: TextItem[], blocks: Block[]): Map<Gly
   const owners = new Map<Glyph, Block>();
   for (const item of textItems) {
     for (const glyph of item.glyphs) {
+      const reach =
+        glyph.hasAdvance && !glyph.isBlank ? LETTER_REACH_PER_THICKNESS : REACH_PER_THICKNESS;
       let nearestDistance = Infinity;
       for (const target of rows[getRowIndex(glyph.center[1])] ?? []) {
         const distance = getDistance(target.box, glyph.center);
-        const isNearest =
-          distance < nearestDistance && distance <= target.thickness * REACH_PER_THICKNESS;
+        const isNearest = distance < nearestDistance && distance <= target.thickness * reach;
         if (!isNearest || !canContain(target, item)) continue;
         nearestDistance = distance;
         owners.set(glyph, target.block);

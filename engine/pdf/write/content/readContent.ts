@@ -20,7 +20,7 @@ import { decodeStream } from '../../objects/streams';
 import { multiplyMatrices, transformBox, type Matrix } from '../../read/matrix';
 import { IDENTITY, toMatrix } from '../transforms';
 import type { Content, ContentItem, PathItem, PatternUse, Scope } from './contentItems';
-import { getFontMetrics } from './fontMetrics';
+import { readFont } from './fontMetrics';
 import { PathTracker } from './pathTracker';
 import { TextCursor, type TextState } from './textCursor';
 
@@ -177,7 +177,7 @@ class ContentReader {
     if (['T*', "'", '"'].includes(operator)) cursor.moveLine(0, -state.leading);
     if (operator === 'Tf') {
       const font = lookUpDictionary(lookUpDictionary(this.resources, 'Font'), String(operands[0]));
-      state.font = getFontMetrics(font ?? PDFDict.withContext(this.resources.context));
+      state.font = readFont(font ?? PDFDict.withContext(this.resources.context));
       state.fontSize = second;
     }
     if (['Tj', 'TJ', "'", '"'].includes(operator)) {
@@ -291,7 +291,7 @@ export function readContent(
     isFillWhite: false,
     fillPattern: null,
     strokePattern: null,
-    font: { isVertical: false, getCodeLength: () => 1, getAdvance: () => 0 },
+    font: { isVertical: false, getCodeLength: () => 1, getAdvance: () => 0, blankCodes: new Set() },
     fontSize: 0,
     characterSpacing: 0,
     wordSpacing: 0,

@@ -2,11 +2,11 @@ import type { Operand } from '../../objects/contentStream';
 import { multiplyMatrices, transformPoint, type Matrix } from '../../read/matrix';
 import { createTranslation, IDENTITY } from '../transforms';
 import type { Glyph, TextItem } from './contentItems';
-import type { FontMetrics } from './fontMetrics';
+import { SPACE_CODE, type PdfFont } from './fontMetrics';
 
 /** The text parameters of the graphics state (PDF 32000, section 9.3). */
 export interface TextState {
-  font: FontMetrics;
+  font: PdfFont;
   fontSize: number;
   characterSpacing: number;
   wordSpacing: number;
@@ -18,7 +18,6 @@ export interface TextState {
 
 export type ShownText = Omit<TextItem, 'kind' | 'operation' | 'matrix' | 'scope'>;
 
-const SPACE_CODE = 32;
 const GLYPH_CENTER_HEIGHT_EM = 0.25;
 
 /** Returns the text matrix after a move of `offset` along the writing direction. */
@@ -89,7 +88,14 @@ function positionGlyphs(
         textToDisplay,
         font.isVertical ? [0, middle] : [middle, centerHeight],
       );
-      glyphs.push({ code, adjustment, offset, center });
+      glyphs.push({
+        code,
+        adjustment,
+        offset,
+        center,
+        hasAdvance: advance !== 0,
+        isBlank: font.blankCodes.has(codeValue),
+      });
       const isWordSpace = code.length === 1 && codeValue === SPACE_CODE;
       offset += advance + (characterSpacing + (isWordSpace ? wordSpacing : 0)) * scale;
       adjustment = 0;

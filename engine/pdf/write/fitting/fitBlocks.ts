@@ -98,6 +98,7 @@ function createPageStacks(flows: TextFlow[], surroundings: Surroundings): Stack[
     return createStacks(group, {
       fixedBoxes: fixedBoxes.map((box) => transformBox(displayToFrame, box)),
       bounds: transformBox(displayToFrame, surroundings.bounds),
+      bodyBounds: transformBox(displayToFrame, surroundings.bodyBounds),
       columns: surroundings.columns.map((box) => transformBox(displayToFrame, box)),
     });
   });

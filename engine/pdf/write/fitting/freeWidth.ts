@@ -7,7 +7,8 @@ import {
   type Box,
 } from '../../../../src/domain/geometry';
 import { getOverlapY } from '../../../layout/boxes';
-import { getBoxWithMarker } from '../textFrame';
+
+import { layOutLines } from '../../../typesetting/lineLayout';
 import type { TextFlow } from './textFlow';
 
 export interface Obstacle {
@@ -16,7 +17,9 @@ export interface Obstacle {
   flow: TextFlow | null;
 }
 
-const CLEARANCE_EM = 0.3;
+const CLEARANCE_EM = 0.25;
+const CELL_PADDING_POINTS = 3.5;
+const SMALL_FONT_SIZE_POINTS = 7;
 const MIN_SHARED_HEIGHT_EM = 0.15;
 const MIN_WIDTH_SHARE_BESIDE_PICTURE = 0.4;
 
@@ -38,8 +41,19 @@ function getUsableGap(
   return totalExcess > 0 ? (usableGap * getExcessWidth(flow)) / totalExcess : 0;
 }
 
+/** A cell gives up its padding before a word is broken, or if its font is too small to shrink. */
+function needsCellPadding({ frame, paragraph }: TextFlow): boolean {
+  const { block, fontSize, container } = frame;
+  if (!block.tableRef) return false;
+  if (fontSize <= SMALL_FONT_SIZE_POINTS) return true;
+  return layOutLines(paragraph, { fontSize, width: getBoxWidth(container) }).some(
+    (line) => line.hasBrokenWord,
+  );
+}
+
 function findSideLimits(flow: TextFlow, obstacles: Obstacle[]): [left: number, right: number] {
-  const { box, container, fontSize } = flow.frame;
+  const { box, fontSize } = flow.frame;
+  const container = padBox(flow.frame.container, needsCellPadding(flow) ? CELL_PADDING_POINTS : 0);
   const [center] = getBoxCenter(box);
   let left = Math.min(container[0], box[0]);
   let right = Math.max(container[2], box[2]);
@@ -85,10 +99,6 @@ function avoidWrappedPictures(flow: TextFlow, area: Box, obstacles: Obstacle[]):
       narrowed = beside;
   }
   return narrowed;
-}
-
-export function createFlowObstacle(flow: TextFlow): Obstacle {
-  return { box: getBoxWithMarker(flow.frame), flow };
 }
 
 /** Returns the source's box, widened from its anchored side as far as needed and possible. */

@@ -1,6 +1,6 @@
 import { getBoxCenter, getBoxWidth } from '../../../../src/domain/geometry';
 import { getMinimumLineHeight, layOutLines, type TextLine } from '../../../typesetting/lineLayout';
-import { NOMINAL_ASCENT_EM, NOMINAL_DESCENT_EM } from '../textFrame';
+import type { TextFrame } from '../textFrame';
 import type { Slot } from './stacks';
 
 /** The lines of a translation, with their baselines in frame space. */
@@ -13,9 +13,9 @@ export interface SlotLayout {
 }
 
 const DEFAULT_LINE_HEIGHT_EM = 1.25;
-const TIGHT_LINE_HEIGHT_EM = 1.1;
+const TIGHT_LINE_HEIGHT_EM = 1.15;
 /** Tight spacing keeps this share of the gaps between blocks. */
-const TIGHT_GAP_SHARE = 0.4;
+const TIGHT_GAP_SHARE = 0.6;
 const MIN_GAP_EM = 0.08;
 const TOLERANCE_POINTS = 0.05;
 const CENTERING_TOLERANCE_EM = 0.35;
@@ -40,12 +40,7 @@ function chooseLineHeight(
   scale: number,
   tightness: number,
 ): number {
-  const sourceLines = frame.lines;
-  const sourceHeight =
-    (sourceLines[sourceLines.length - 1].baseline - sourceLines[0].baseline) /
-    (sourceLines.length - 1);
-  const looseHeight =
-    sourceHeight >= frame.fontSize ? sourceHeight : DEFAULT_LINE_HEIGHT_EM * frame.fontSize;
+  const looseHeight = getSourceLineHeight(frame);
   const tightHeight = TIGHT_LINE_HEIGHT_EM * frame.fontSize * scale;
   const scaledHeight = interpolate(looseHeight, looseHeight * scale, 0.5);
   return Math.max(interpolate(scaledHeight, tightHeight, tightness), getMinimumLineHeight(lines));
@@ -86,18 +81,33 @@ export function layOutSlot(
   };
 }
 
+function getSourceLineHeight({ lines, fontSize }: TextFrame): number {
+  const lineHeight = (lines[lines.length - 1].baseline - lines[0].baseline) / (lines.length - 1);
+  return lineHeight >= fontSize ? lineHeight : DEFAULT_LINE_HEIGHT_EM * fontSize;
+}
+
 /** Returns the smallest distance between the first baselines of two consecutive blocks. */
 function getBaselineDistance(upper: SlotLayout, lower: SlotLayout, tightness: number): number {
-  const upperSize = upper.lines[0].fontSize;
-  const lowerSize = lower.lines[0].fontSize;
-  const sourceGap = (lower.slot.area[1] - upper.slot.area[3]) * Math.min(upper.scale, lower.scale);
-  const nominalDistance =
+  const upperFrame = upper.slot.flow.frame;
+  const lowerFrame = lower.slot.flow.frame;
+  const sourceDistance =
+    lowerFrame.lines[0].baseline - upperFrame.lines[upperFrame.lines.length - 1].baseline;
+  const sourceLineHeight = Math.min(
+    getSourceLineHeight(upperFrame),
+    getSourceLineHeight(lowerFrame),
+  );
+  // The space between paragraphs comes on top of the line height, which tall scripts increase.
+  const paragraphSpace = (sourceDistance - sourceLineHeight) * Math.min(upper.scale, lower.scale);
+  const keptSpace = interpolate(paragraphSpace, paragraphSpace * TIGHT_GAP_SHARE, tightness);
+  const lineDistance = Math.min(upper.lineHeight, lower.lineHeight) + keptSpace;
+  const inkDistance =
+    upper.lines[upper.lines.length - 1].descent +
+    MIN_GAP_EM * lower.lines[0].fontSize +
+    getAscent(lower);
+  return (
     (upper.lines.length - 1) * upper.lineHeight +
-    NOMINAL_DESCENT_EM * upperSize +
-    interpolate(sourceGap, sourceGap * TIGHT_GAP_SHARE, tightness) +
-    NOMINAL_ASCENT_EM * lowerSize;
-  const inkGap = Math.max(MIN_GAP_EM * lowerSize, sourceGap * TIGHT_GAP_SHARE * TIGHT_GAP_SHARE);
-  return Math.max(nominalDistance, getDepth(upper) + inkGap + getAscent(lower));
+    Math.max(lineDistance, inkDistance + Math.max(0, keptSpace) / 3)
+  );
 }
 
 /**

@@ -2,10 +2,17 @@
  * Groups translations into stacks: blocks that follow each other in a column with nothing between
  * or beside them, so that a longer one can push the next ones down. All boxes are in frame space.
  */
-import { getBoxCenter, mergeBoxes, type Box } from '../../../../src/domain/geometry';
-import { containsBox, getOverlapX, getOverlapY } from '../../../layout/boxes';
+import {
+  getBoxCenter,
+  getBoxHeight,
+  mergeBoxes,
+  padBox,
+  type Box,
+} from '../../../../src/domain/geometry';
+import { containsBox, getBounds, getOverlapX, getOverlapY } from '../../../layout/boxes';
 import { sortBy } from '../../../layout/collections';
-import { createFlowObstacle, widenFrame, type Obstacle } from './freeWidth';
+import { getBoxWithMarker } from '../textFrame';
+import { widenFrame, type Obstacle } from './freeWidth';
 import type { TextFlow } from './textFlow';
 
 /** The room of one translation. */
@@ -16,6 +23,14 @@ export interface Slot {
   /** The limits of the ink, set by everything outside the stack. */
   top: number;
   bottom: number;
+  /** The cell or stack in which the text changes sides if its page is not mirrored. */
+  column: Box;
+}
+
+export interface Stack {
+  slots: Slot[];
+  /** Returns the slots that the blocks have if each must stay in its own position. */
+  getSeparateSlots(): Slot[];
 }
 
 export interface Surroundings {
@@ -23,153 +38,163 @@ export interface Surroundings {
   fixedBoxes: Box[];
   /** The page without its margins. */
   bounds: Box;
+  /** The part of `bounds` above the footer. */
+  bodyBounds: Box;
   /** Columns of running text. Lines of different columns need not stay level. */
   columns: Box[];
 }
 
-interface PlacedObstacle extends Obstacle {
-  flow: TextFlow | null;
+/** A translation as an obstacle: `box` is its area and its list marker. */
+interface Member extends Obstacle {
+  flow: TextFlow;
+  area: Box;
 }
 
-const MIN_SHARED_WIDTH_POINTS = 1;
+interface GapPortion {
+  share: number;
+  maxEm: number;
+}
+
+const TOLERANCE_POINTS = 1;
+/** A frame or a margin rule that is this much taller than a block does not belong to its row. */
+const MIN_FRAME_OVERHANG_POINTS = 20;
 /** Of the gap between two blocks, the upper may take most, the lower a little, and the rest stays. */
-const DOWNWARD_RESERVE = { share: 0.35, maxEm: 0.8 };
-const UPWARD_GROWTH = { share: 0.25, maxEm: 0.4 };
-const FIXED_RESERVE = { share: 0.2, maxEm: 0.4 };
+const DOWNWARD_RESERVE: GapPortion = { share: 0.45, maxEm: 1 };
+const UPWARD_GROWTH: GapPortion = { share: 0.25, maxEm: 0.4 };
+const FIXED_RESERVE: GapPortion = { share: 0.2, maxEm: 0.4 };
 
-function getPortion(gap: number, { share, maxEm }: typeof FIXED_RESERVE, fontSize: number): number {
-  return Math.min(gap * share, maxEm * fontSize);
+function getPortion(gap: number, { share, maxEm }: GapPortion, fontSize: number): number {
+  return Math.max(0, Math.min(gap * share, maxEm * fontSize));
 }
 
-function listObstaclesInLine(
-  area: Box,
-  obstacles: PlacedObstacle[],
-  side: 'above' | 'below',
-): PlacedObstacle[] {
-  const [, middle] = getBoxCenter(area);
-  const tolerance = Math.min((area[3] - area[1]) / 3, 4);
-  return obstacles.filter(({ box }) => {
-    if (getOverlapX(box, area) < MIN_SHARED_WIDTH_POINTS) return false;
-    return side === 'below'
-      ? box[1] >= Math.max(middle, area[3] - tolerance)
-      : box[3] <= Math.min(middle, area[1] + tolerance);
-  });
+function isAbove({ box }: Obstacle, { box: own, flow }: Member): boolean {
+  const endsBeforeText = box[3] <= own[1] + flow.frame.fontSize / 2;
+  return endsBeforeText && getOverlapX(box, own) >= TOLERANCE_POINTS;
+}
+
+function isBelow({ box }: Obstacle, { box: own, flow }: Member): boolean {
+  const startsAfterText = box[1] >= own[3] - flow.frame.fontSize / 3;
+  return startsAfterText && getOverlapX(box, own) >= TOLERANCE_POINTS;
+}
+
+function isInMargin({ frame: { block } }: TextFlow): boolean {
+  return block.kind === 'header' || block.kind === 'footer';
 }
 
 /** A label stays level with its value, and a caption with its picture. */
 function isTiedToRow(
-  { box, flow }: PlacedObstacle,
-  obstacles: PlacedObstacle[],
+  member: Member,
+  obstacles: Obstacle[],
   { columns, bounds }: Surroundings,
 ): boolean {
-  const textBox = flow?.frame.box ?? box;
-  const column = columns.find((candidate) =>
-    containsBox([candidate[0] - 2, candidate[1] - 2, candidate[2] + 2, candidate[3] + 2], textBox),
+  const { box, flow } = member;
+  const textColumn = columns.find((column) =>
+    containsBox(padBox(column, flow.frame.fontSize / 2), flow.frame.box),
   );
-  const row = column ?? bounds;
+  const row = flow.frame.block.tableRef ? flow.frame.container : (textColumn ?? bounds);
   return obstacles.some((other) => {
     const isBeside =
-      other.flow !== flow && getOverlapY(other.box, box) > 1 && getOverlapX(other.box, row) > 1;
-    const spansBlock = other.box[1] < box[1] - 20 && other.box[3] > box[3] + 20;
-    return isBeside && !spansBlock;
+      getOverlapY(other.box, box) > flow.frame.fontSize / 4 &&
+      getOverlapX(other.box, row) > TOLERANCE_POINTS;
+    const isFrame =
+      !other.flow && getBoxHeight(other.box) > getBoxHeight(box) + 2 * MIN_FRAME_OVERHANG_POINTS;
+    return other !== member && isBeside && !isFrame;
   });
 }
 
-function isStackable({ frame: { block } }: TextFlow): boolean {
-  return block.kind !== 'header' && block.kind !== 'footer';
-}
-
-function isInSameCell({ frame: first }: TextFlow, { frame: second }: TextFlow): boolean {
-  return JSON.stringify(first.block.tableRef) === JSON.stringify(second.block.tableRef);
+function canFollow(upper: TextFlow, lower: TextFlow): boolean {
+  const [upperCell, lowerCell] = [upper, lower].map(({ frame }) =>
+    JSON.stringify(frame.block.tableRef),
+  );
+  return upperCell === lowerCell && !isInMargin(upper) && !isInMargin(lower);
 }
 
 function groupIntoStacks(
-  placed: PlacedObstacle[],
-  obstacles: PlacedObstacle[],
+  members: Member[],
+  obstacles: Obstacle[],
   surroundings: Surroundings,
-): PlacedObstacle[][] {
-  const stacks: PlacedObstacle[][] = [];
-  for (const entry of sortBy(placed, ({ box }) => box[1])) {
-    const flow = entry.flow!;
-    const nearest = sortBy(
-      listObstaclesInLine(entry.box, obstacles, 'above'),
+): Member[][] {
+  const stacks: Member[][] = [];
+  for (const member of sortBy(members, ({ box }) => getBoxCenter(box)[1])) {
+    const [nearest] = sortBy(
+      obstacles.filter((obstacle) => isAbove(obstacle, member)),
       ({ box }) => -box[3],
-    )[0];
-    const stack = nearest?.flow && stacks.find((candidate) => candidate.at(-1) === nearest);
-    const scope = flow.frame.block.tableRef
-      ? { ...surroundings, columns: [], bounds: flow.frame.container }
-      : surroundings;
-    const follows =
+    );
+    const stack = stacks.find((candidate) => candidate.at(-1) === nearest);
+    const isFollower =
       stack &&
-      [flow, nearest.flow!].every(isStackable) &&
-      isInSameCell(flow, nearest.flow!) &&
-      !isTiedToRow(entry, obstacles, scope);
-    if (follows) stack.push(entry);
-    else stacks.push([entry]);
+      canFollow(stack[0].flow, member.flow) &&
+      !isTiedToRow(member, obstacles, surroundings);
+    if (isFollower) stack.push(member);
+    else stacks.push([member]);
   }
   return stacks;
 }
 
-function createSlot(
-  entry: PlacedObstacle,
-  area: Box,
-  stack: PlacedObstacle[],
-  obstacles: PlacedObstacle[],
-  bounds: Box,
-): Slot {
-  const flow = entry.flow!;
-  const { fontSize, block, container } = flow.frame;
-  const outer = mergeBoxes([block.tableRef && stack.length === 1 ? container : bounds, area]);
-  const outsiders = obstacles.filter((obstacle) => !stack.includes(obstacle));
-  let [, top, , bottom] = outer;
-  for (const { box, flow: neighbor } of listObstaclesInLine(entry.box, outsiders, 'below')) {
-    const gap = box[1] - area[3];
-    bottom = Math.min(
-      bottom,
-      box[1] - getPortion(gap, neighbor ? DOWNWARD_RESERVE : FIXED_RESERVE, fontSize),
-    );
-  }
-  for (const { box, flow: neighbor } of listObstaclesInLine(entry.box, outsiders, 'above')) {
-    // The blocks above it in the stack already keep it clear of what lies above the stack.
-    if (
-      entry !== stack[0] &&
-      listObstaclesInLine(stack[0].box, [{ box, flow: neighbor }], 'above').length > 0
-    )
-      continue;
-    const gap = area[1] - box[3];
-    top = Math.max(
-      top,
-      neighbor
-        ? area[1] - getPortion(gap, UPWARD_GROWTH, fontSize)
-        : box[3] + getPortion(gap, FIXED_RESERVE, fontSize),
-    );
-  }
-  if (entry === stack[0] && !block.tableRef) top = Math.max(top, area[1] - fontSize);
-  return { flow, area, top, bottom };
+function getOuterLimits({ flow, area }: Member, { bounds, bodyBounds }: Surroundings): Box {
+  if (flow.frame.block.tableRef) return flow.frame.container;
+  return mergeBoxes([
+    isInMargin(flow) ? bounds : bodyBounds,
+    padBox(area, flow.frame.fontSize / 4),
+  ]);
 }
 
-/** A stack, and the slots that its blocks have when each must stay in its own place. */
-export interface Stack {
-  slots: Slot[];
-  getSeparateSlots(): Slot[];
+function createSlot(
+  member: Member,
+  stack: Member[],
+  obstacles: Obstacle[],
+  surroundings: Surroundings,
+): Slot {
+  const { flow, area } = member;
+  const { fontSize, block, container } = flow.frame;
+  const stackMembers = new Set<Obstacle>(stack);
+  const isFirst = member === stack[0];
+  let [, top, , bottom] = getOuterLimits(member, surroundings);
+  if (isFirst && !block.tableRef) top = Math.max(top, area[1] - fontSize);
+  for (const obstacle of obstacles) {
+    const { box, flow: neighbor } = obstacle;
+    if (isBelow(obstacle, member) && !stackMembers.has(obstacle)) {
+      const reserve = getPortion(
+        box[1] - area[3],
+        neighbor ? DOWNWARD_RESERVE : FIXED_RESERVE,
+        fontSize,
+      );
+      bottom = Math.min(bottom, box[1] - reserve);
+    }
+    // What lies above the whole stack limits only its first block.
+    if (
+      !isAbove(obstacle, member) ||
+      stackMembers.has(obstacle) ||
+      (!isFirst && isAbove(obstacle, stack[0]))
+    )
+      continue;
+    const portion = getPortion(
+      area[1] - box[3],
+      neighbor ? UPWARD_GROWTH : FIXED_RESERVE,
+      fontSize,
+    );
+    top = Math.max(top, neighbor ? area[1] - portion : box[3] + portion);
+  }
+  return { flow, area, top, bottom, column: block.tableRef ? container : getBounds(stack) };
 }
 
 export function createStacks(flows: TextFlow[], surroundings: Surroundings): Stack[] {
   const fixed = surroundings.fixedBoxes.map((box) => ({ box, flow: null }));
-  const sourceObstacles = [...fixed, ...flows.map(createFlowObstacle)];
-  const areas = new Map(flows.map((flow) => [flow, widenFrame(flow, sourceObstacles)]));
-  const placed = [...areas].map(([flow, area]) => {
-    const { box } = createFlowObstacle(flow);
-    return { flow, box: flow.frame.markerBox ? mergeBoxes([area, box]) : area };
+  const sourceObstacles = [
+    ...fixed,
+    ...flows.map((flow) => ({ flow, box: getBoxWithMarker(flow.frame) })),
+  ];
+  const members = flows.map((flow): Member => {
+    const area = widenFrame(flow, sourceObstacles);
+    return { flow, area, box: getBoxWithMarker({ ...flow.frame, box: area }) };
   });
-  const obstacles = [...fixed, ...placed];
-
-  function toSlot(entry: PlacedObstacle, stack: PlacedObstacle[]): Slot {
-    return createSlot(entry, areas.get(entry.flow!)!, stack, obstacles, surroundings.bounds);
-  }
-
-  return groupIntoStacks(placed, obstacles, surroundings).map((stack) => ({
-    slots: stack.map((entry) => toSlot(entry, stack)),
-    getSeparateSlots: () => stack.map((entry) => toSlot(entry, [entry])),
+  const obstacles = [...fixed, ...members];
+  return groupIntoStacks(members, obstacles, surroundings).map((stack) => ({
+    slots: stack.map((member) => createSlot(member, stack, obstacles, surroundings)),
+    getSeparateSlots: () =>
+      stack.map((member) => ({
+        ...createSlot(member, [member], obstacles, surroundings),
+        column: getBounds(stack),
+      })),
   }));
 }

@@ -1,6 +1,6 @@
 import type { BlockStyle } from '../../../../src/domain/blocks';
 import { getTranslationDirection } from '../../../../src/domain/direction';
-import type { LanguageCode } from '../../../../src/domain/languages';
+import { getLanguageDirection, type LanguageCode } from '../../../../src/domain/languages';
 import type { RichText } from '../../../../src/domain/richText';
 import { getSum } from '../../../layout/statistics';
 import type { ShapedParagraph, Typesetter } from '../../../typesetting/typesetter';
@@ -13,6 +13,8 @@ export interface TextFlow {
   frame: TextFrame;
   paragraph: ShapedParagraph;
   marker: ShapedParagraph | null;
+  /** One dot of the row that leads to a page number. */
+  leader: ShapedParagraph | null;
   /** The edge that the source text is anchored to. */
   side: Side;
   alignment: NonNullable<BlockStyle['alignment']>;
@@ -48,15 +50,24 @@ export async function createTextFlow(
   { language, color }: { language: LanguageCode; color: string | undefined },
 ): Promise<TextFlow> {
   const { bold, italic, listMarker, alignment = 'start' } = frame.block.style;
-  const direction = getTranslationDirection(translation.text, language);
+  const textDirection = getTranslationDirection(translation.text, language);
+  // A name or an address in the other script lines up with the text around it.
+  const isLongText = frame.lines.length > 1 && !listMarker;
+  const direction = isLongText ? textDirection : getLanguageDirection(language);
   const options = { language, direction, bold, italic, color };
-  const paragraph = await typesetter.shapeParagraph(translation, options);
-  const markerText = frame.markerBox && listMarker ? { text: listMarker, codes: [] } : null;
+  const shaped = await typesetter.shapeParagraph(translation, {
+    ...options,
+    direction: textDirection,
+  });
+  const paragraph = { ...shaped, direction };
+  const shapeText = (text: string): Promise<ShapedParagraph> =>
+    typesetter.shapeParagraph({ text, codes: [] }, options);
   const firstLineIndent = getFirstLineIndent(frame);
   return {
     frame,
     paragraph,
-    marker: markerText && (await typesetter.shapeParagraph(markerText, options)),
+    marker: frame.markerBox && listMarker ? await shapeText(listMarker) : null,
+    leader: frame.hasLeader ? await shapeText(' .') : null,
     side: getAnchoredSide(frame),
     alignment,
     firstLineIndent,

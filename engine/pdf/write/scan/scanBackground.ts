@@ -27,18 +27,22 @@ import { eraseInk, type Rgb } from './eraseInk';
 import { findMarks } from './findMarks';
 import { flipPixels } from './flipPixels';
 import { createBoxMask } from './pixelRegion';
-import { renderScan } from './renderScan';
+import { choosePixelWidth, renderWithoutText } from './renderScan';
 
 /** OCR's boxes can miss accents and punctuation at their edges. */
 const ERASE_PADDING_EM = 0.3;
 const KEPT_TEXT_PADDING_POINTS = 1.2;
 const RULE_PADDING_POINTS = 0.4;
-/** Darker ink is black print, as a camera sees it. */
-const MAX_BLACK_CHANNEL = 110;
+/** Ink that is darker and grayer than this is black print, as a camera sees it. */
+const MAX_BLACK_CHANNEL = 170;
+const MAX_BLACK_CHROMA = 40;
 const SCAN_RESOURCE_NAME = 'TwinleafScan';
 
 function formatInkColor(color: Rgb): string {
-  const channels = Math.max(...color) <= MAX_BLACK_CHANNEL ? [0, 0, 0] : color;
+  const lightest = Math.max(...color);
+  const isBlack =
+    lightest <= MAX_BLACK_CHANNEL && lightest - Math.min(...color) <= MAX_BLACK_CHROMA;
+  const channels = isBlack ? [0, 0, 0] : color;
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 
@@ -115,7 +119,12 @@ export async function createScanBackground(
   source: PageSource,
 ): Promise<PageBackground> {
   const { page, blocks, replacedBlocks, layout } = source;
-  const image = renderScan(await session.openRenderer(), source);
+  const image = renderWithoutText(
+    await session.openRenderer(),
+    source.pageIndex,
+    choosePixelWidth(source),
+    'graphics',
+  );
   const pixelsPerPoint = image.width / page.width;
   const isUnderline = createUnderlineTest(replacedBlocks);
   const rules = (layout?.rules ?? [])

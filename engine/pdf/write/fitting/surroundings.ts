@@ -1,0 +1,50 @@
+import type { Block } from '../../../../src/domain/blocks';
+import { mergeBoxes, type Box } from '../../../../src/domain/geometry';
+import { isQuarterTurn } from '../../../layout/frames';
+import { transformBox } from '../../read/matrix';
+import { isObstacle, type Annotation } from '../annotations';
+import { getBlockBox, type PageBackground, type PageSource } from '../pageBackground';
+import { createTextFrame } from '../textFrame';
+import type { Surroundings } from './stacks';
+
+/** Text may grow until it is this share of the page's shorter side away from the edge. */
+const PAGE_MARGIN_SHARE = 0.08;
+const FOOTER_CLEARANCE_POINTS = 6;
+
+function listUprightBoxes(blocks: Block[], kind: Block['kind']): Box[] {
+  return blocks
+    .filter((block) => block.kind === kind && block.geometry?.angle === 0)
+    .map(getBlockBox);
+}
+
+/** Returns, in display space, what the translations of a page must keep clear of. */
+export function describeSurroundings(
+  source: PageSource,
+  background: PageBackground,
+  annotations: Annotation[],
+): Surroundings {
+  const { page, blocks, replacedBlocks, layout } = source;
+  const keptBoxes = blocks
+    .filter((block) => !replacedBlocks.has(block))
+    .flatMap((block) => createTextFrame(block) ?? [])
+    .filter((frame) => isQuarterTurn(frame.angle))
+    .map((frame) => transformBox(frame.frameToDisplay, frame.box));
+  const margin = PAGE_MARGIN_SHARE * Math.min(page.width, page.height);
+  const bounds = mergeBoxes([
+    [margin, margin, page.width - margin, page.height - margin],
+    ...blocks.map(getBlockBox),
+  ]);
+  const footerTops = listUprightBoxes(blocks, 'footer').map(
+    (box) => box[1] - FOOTER_CLEARANCE_POINTS,
+  );
+  return {
+    fixedBoxes: [
+      ...background.obstacles,
+      ...keptBoxes,
+      ...annotations.filter(isObstacle).map(({ box }) => box),
+    ],
+    bounds,
+    bodyBounds: [bounds[0], bounds[1], bounds[2], Math.min(bounds[3], ...footerTops)],
+    columns: layout?.columnGroups.flat() ?? [],
+  };
+}
