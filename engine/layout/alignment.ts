@@ -46,7 +46,8 @@ function alignByPeers(paragraph: Paragraph, flow: Flow, tolerance: number): Anch
     .flat();
   const counts = ANCHORS.map((anchor) => votes.filter((vote) => vote === anchor).length);
   const maxCount = Math.max(...counts);
-  return maxCount >= 2 ? ANCHORS[counts.indexOf(maxCount)] : null;
+  const minCount = flow.columnLines ? 1 : 2;
+  return maxCount >= minCount ? ANCHORS[counts.indexOf(maxCount)] : null;
 }
 
 export function detectAlignment(context: PageContext, paragraph: Paragraph, flow: Flow): Alignment {

@@ -25,6 +25,7 @@ import type { Item } from './sections';
 import { getDominantDirection, getDominantFontSize, type Word } from './segment';
 import { getMedian } from './statistics';
 import type { Table } from './table';
+import { hasCode } from './verbatim';
 
 interface PageResult extends Pick<PageLayout, 'tables' | 'columnGroups'> {
   blocks: UnanchoredBlock[];
@@ -53,7 +54,15 @@ function describeFrame(
     ? getMedian(words.map((word) => word.fontSize))
     : getDominantFontSize(words);
   return {
-    context: { pageBox, direction, bodyFontSize, isOcr, rules, ...areas },
+    context: {
+      pageBox,
+      direction,
+      bodyFontSize,
+      isOcr,
+      hasCode: hasCode(segments),
+      rules,
+      ...areas,
+    },
     items: [...remaining, ...tables],
     backgrounds: graphics.flatMap((box, index) =>
       obstacles.has(box) ? [] : [input.graphics[index]],

@@ -2,7 +2,8 @@
 import { getBoxCenter, getBoxHeight, type Box } from '../../src/domain/geometry';
 import { getBounds, getOverlapX, getOverlapY } from './boxes';
 import { getLast, groupBy, sliceByRange, sortBy, splitBefore, UnionFind } from './collections';
-import { endsWithDots, splitAtLeader } from './leaders';
+import { mergeDropCaps } from './dropCaps';
+import { isLeaderGap, splitAtLeader } from './leaders';
 import { classifyMarker } from './listMarkers';
 import type { PageContext } from './pageContext';
 import { hasRule } from './rules';
@@ -17,6 +18,9 @@ const MAX_MARKER_GAP_EM = 4;
 const MIN_GUTTER_EM = 0.55;
 const GUTTER_SEARCH_EM = 6;
 const GUTTER_REACH_EM = 2.5;
+/** For a gap that is much wider than the spaces beside it, as between centered column titles. */
+const WIDE_GUTTER_REACH_EM = 6;
+const OUTLIER_GAP_EM = 1;
 const ADJACENT_LINE_EM = 1.7;
 const MIN_GUTTER_SUPPORT = 2;
 const MAX_SIZE_RATIO = 2.2;
@@ -63,8 +67,12 @@ function findRightNeighbor(pieces: Segment[], piece: Segment): Segment | undefin
 }
 
 /** Follows a gap through `pieces`, nearest first, and counts those that border it on each side. */
-function traceGap(pieces: Segment[], gap: [number, number], fontSize: number): [number, number] {
-  let [start, end] = gap;
+function traceGap(pieces: Segment[], left: Segment, right: Segment): [number, number] {
+  const { fontSize } = left;
+  let [start, end] = [left.box[2], right.box[0]];
+  const isOutlier =
+    end - start >= OUTLIER_GAP_EM * fontSize && left.words.length + right.words.length > 2;
+  const reach = (isOutlier ? WIDE_GUTTER_REACH_EM : GUTTER_REACH_EM) * fontSize;
   const counts: [number, number] = [0, 0];
   for (const { box } of pieces) {
     const isOnLeft = box[0] - start < end - box[2];
@@ -72,7 +80,7 @@ function traceGap(pieces: Segment[], gap: [number, number], fontSize: number): [
     else end = Math.min(end, box[0]);
     if (end - start < MIN_GUTTER_EM * fontSize) break;
     const distance = isOnLeft ? start - box[2] : box[0] - end;
-    if (distance < GUTTER_REACH_EM * fontSize) counts[isOnLeft ? 0 : 1]++;
+    if (distance < reach) counts[isOnLeft ? 0 : 1]++;
   }
   return counts;
 }
@@ -81,11 +89,10 @@ function isGutter(pieces: Segment[], left: Segment, right: Segment): boolean {
   const nearby = findPiecesNear(pieces, left, GUTTER_SEARCH_EM).filter(
     (piece) => !isOnSameLine(piece, left),
   );
-  const gap: [number, number] = [left.box[2], right.box[0]];
   const above = nearby.filter((piece) => piece.baseline < left.baseline).reverse();
   const below = nearby.filter((piece) => piece.baseline > left.baseline);
-  const [leftAbove, rightAbove] = traceGap(above, gap, left.fontSize);
-  const [leftBelow, rightBelow] = traceGap(below, gap, left.fontSize);
+  const [leftAbove, rightAbove] = traceGap(above, left, right);
+  const [leftBelow, rightBelow] = traceGap(below, left, right);
   return Math.min(leftAbove + leftBelow, rightAbove + rightBelow) >= MIN_GUTTER_SUPPORT;
 }
 
@@ -116,7 +123,9 @@ function shouldJoin(
   const gapEm = (right.box[0] - left.box[2]) / Math.max(left.fontSize, right.fontSize);
   if (gapEm > MAX_MARKER_GAP_EM || isSeparatedByRule(context, left.box, right.box)) return false;
   if (gapEm <= WIDE_GAP_EM || isMarkerBeforeText(context, left, right)) return true;
-  if (endsWithDots(context.direction === 'rtl' ? right : left)) return true;
+  if (isLeaderGap(left, right)) return true;
+  if (gapEm > OUTLIER_GAP_EM && left.words[0].style.color !== right.words[0].style.color)
+    return false;
   if (gapEm > MAX_STRETCHED_GAP_EM || isGutter(pieces, left, right)) return false;
   return gapEm <= MAX_WORD_GAP_EM || isInsideParagraph(pieces, left, right);
 }
@@ -156,5 +165,6 @@ export function buildSegments(context: RuleContext, lines: Word[][]): Segment[] 
       sets.mergeSets(index, indexes.get(neighbor) ?? index);
     }
   });
-  return sets.groupItems(pieces).flatMap((group) => splitAtLeader(joinPieces(context, group)));
+  const joined = sets.groupItems(pieces).map((group) => joinPieces(context, group));
+  return mergeDropCaps(joined.flatMap(splitAtLeader));
 }

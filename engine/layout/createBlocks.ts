@@ -14,7 +14,7 @@ import type { Flow } from './regions';
 import { getDominantFontSize, getWords, type Word } from './segment';
 import { getMedian, getSum, getWeightedMode } from './statistics';
 
-const MIN_HEADING_RATIO = 1.15;
+const MIN_HEADING_RATIO = 1.22;
 const MIN_OCR_HEADING_RATIO = 1.3;
 /** The smallest ratio to the body's font size for levels 1 and 2; the rest are level 3. */
 const HEADING_LEVEL_RATIOS = [1.55, 1.25];
@@ -97,7 +97,7 @@ function getConfidence(words: Word[]): number | null {
   return Math.round(total / getSum(rated.map((word) => word.text.length)));
 }
 
-/** Centered and end-aligned text keeps its position only if the container shares that anchor. */
+/** Centered text keeps its position only if the container has the same center. */
 function fitContainer(container: Box, text: Box, alignment: BlockStyle['alignment']): Box {
   if (alignment !== 'center') return container;
   const [center] = getBoxCenter(text);

@@ -1,5 +1,10 @@
+import { mergeBoxes, type Box } from '../../src/domain/geometry';
+import { sortBy } from './collections';
 import { createSegment, type Segment, type Word } from './segment';
 
+/** The title's box ends this far before the dots do, which opens a gutter before the numbers. */
+const NUMBER_GAP_EM = 1.5;
+const MIN_LEADER_LENGTH = 2;
 const DOTS_PATTERN = /^[.·…‥・]+$/u;
 const LEADER_LINE_PATTERN = /[^.·…‥・\s]\s*(?:[.·…‥・]\s?){4,}\s*(\S{1,12})?$/u;
 const PAGE_NUMBER_PATTERN = /\p{Nd}|^[ivxlc]+$/iu;
@@ -20,11 +25,22 @@ export function splitAtLeader(segment: Segment): Segment[] {
   if (!pageNumber || !PAGE_NUMBER_PATTERN.test(pageNumber)) return [segment];
   const end = words.map((word) => DOTS_PATTERN.test(word.text)).lastIndexOf(true) + 1;
   if (end < 2 || end === words.length) return [segment];
-  const title = markLeader(words, end);
-  const { box } = createSegment(title.filter((word) => !word.isLeader));
-  return [{ ...createSegment(title), box }, createSegment(words.slice(end))];
+  const title = createSegment(markLeader(words, end));
+  const number = createSegment(words.slice(end));
+  const titleText = createSegment(title.words.filter((word) => !word.isLeader));
+  const [left, top, right, bottom] = title.box;
+  const gap = NUMBER_GAP_EM * title.fontSize;
+  const inset: Box =
+    number.box[0] > left ? [left, top, right - gap, bottom] : [left + gap, top, right, bottom];
+  return [{ ...title, box: mergeBoxes([inset, titleText.box]) }, number];
 }
 
-export function endsWithDots({ words }: Segment): boolean {
-  return words.length > 1 && DOTS_PATTERN.test(words[words.length - 1].text);
+/** Returns true if a leader borders the gap between two pieces of a line. */
+export function isLeaderGap(left: Segment, right: Segment): boolean {
+  const bordering = [
+    ...sortBy(left.words, ({ box }) => box[0]).slice(-MIN_LEADER_LENGTH),
+    ...sortBy(right.words, ({ box }) => box[0]).slice(0, MIN_LEADER_LENGTH),
+  ];
+  const dots = bordering.filter(({ text }) => DOTS_PATTERN.test(text));
+  return dots.map(({ text }) => text).join('').length >= MIN_LEADER_LENGTH;
 }

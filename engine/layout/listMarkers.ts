@@ -30,7 +30,7 @@ function findMarkerCandidate({ words, fontSize }: Segment): ListMarker | null {
   const wordCount = BULLET_PATTERN.test(words[0].text)
     ? 1
     : words.findIndex((word) => word.hasSpaceAfter) + 1;
-  if (wordCount === 0 || wordCount === words.length) return null;
+  if (wordCount === 0 || wordCount === words.length || words[wordCount].isLeader) return null;
   const markerWords = words.slice(0, wordCount);
   const text = markerWords.map((word) => word.text).join('');
   const type = classifyMarker(text);
@@ -39,20 +39,27 @@ function findMarkerCandidate({ words, fontSize }: Segment): ListMarker | null {
   return { type, text, words: markerWords, isTabbed: gap >= TAB_GAP_EM * fontSize };
 }
 
+/** Markers of one list have the same shape, such as `(0)` or `a.`. */
+function getShape(marker: string): string {
+  return marker.replace(/\p{N}+/gu, '0').replace(/\p{L}+/gu, 'a');
+}
+
 /**
  * Finds the markers of the lines of one column. A marker that could be a word, as in
- * "3. Oktober" or "A. Smith", counts only if a tab follows it or another line has its type.
+ * "3. Oktober" or "A. Smith", counts only if a tab follows it or another line has its shape.
  */
 export function findListMarkers(lines: Segment[]): Map<Segment, ListMarker> {
   const candidates = lines.flatMap((line) => {
     const marker = findMarkerCandidate(line);
     return marker ? [{ line, marker }] : [];
   });
-  const types = candidates.map(({ marker }) => marker.type);
+  const shapes = candidates.map(({ marker }) => getShape(marker.text));
   const confirmed = candidates.filter(({ marker: { type, text, isTabbed } }) => {
     if (type === 'bullet' || isTabbed) return true;
     const isWordOrDecimal = /[\p{L}\p{Nd}]$/u.test(text);
-    return !isWordOrDecimal && types.indexOf(type) !== types.lastIndexOf(type);
+    return (
+      !isWordOrDecimal && shapes.indexOf(getShape(text)) !== shapes.lastIndexOf(getShape(text))
+    );
   });
   return new Map(confirmed.map(({ line, marker }) => [line, marker]));
 }

@@ -9,6 +9,8 @@ export interface PageContext {
   bodyFontSize: number;
   /** True if sizes and positions are estimates, which need wider tolerances. */
   isOcr: boolean;
+  /** True if the page's monospace text is source code. */
+  hasCode: boolean;
   rules: Rules;
   /** Shaded or framed areas that hold text, the smallest first. */
   panels: Box[];

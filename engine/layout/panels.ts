@@ -57,17 +57,18 @@ export function classifyAreas(
   };
 }
 
-function getPanelContainer(panel: Box, lines: Segment[], container: Box): Box {
+function getPanelContainer(panel: Box, lines: Segment[], { container, tableRef }: Flow): Box {
   const text = getBounds(lines);
   const maxPadding = MAX_PANEL_PADDING_EM * lines[0].fontSize;
   const padding = Math.min(text[0] - panel[0], panel[2] - text[2], maxPadding);
-  const inner: Box = [panel[0] + padding, panel[1], panel[2] - padding, panel[3]];
+  // Word shades the lines of a cell once more, so in a cell only the width of a panel counts.
+  const [, top, , bottom] = tableRef ? container : panel;
+  const inner: Box = [panel[0] + padding, top, panel[2] - padding, bottom];
   return mergeBoxes([intersectBoxes(inner, container), text]);
 }
 
 /** Splits `flow` where it enters or leaves a panel, and confines each part to its panel. */
 export function splitAtPanels({ panels }: PageContext, flow: Flow): Flow[] {
-  if (flow.tableRef) return [flow];
   const lines = flow.lines.map((line) => ({
     line,
     panel: panels.find((panel) => containsPoint(panel, getBoxCenter(line.box))),
@@ -79,7 +80,7 @@ export function splitAtPanels({ panels }: PageContext, flow: Flow): Flow[] {
       return {
         ...flow,
         lines: runLines,
-        container: panel ? getPanelContainer(panel, runLines, flow.container) : flow.container,
+        container: panel ? getPanelContainer(panel, runLines, flow) : flow.container,
         isNextColumn: flow.isNextColumn && index === 0,
       };
     },

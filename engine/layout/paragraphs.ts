@@ -13,7 +13,8 @@ import type { Flow } from './regions';
 import { findRules } from './rules';
 import { getBaseDirection, getWords, type Segment } from './segment';
 import { getMedian } from './statistics';
-import { isCode, isFormula, isMonospace } from './verbatim';
+import { isNumeric } from './table';
+import { isVerbatim } from './verbatim';
 
 /** Distances from baseline to baseline. */
 const MIN_PITCH_EM = 0.6;
@@ -22,11 +23,16 @@ const MAX_PITCH_EM = 2.6;
 const PITCH_TOLERANCE = 1.18;
 const OCR_PITCH_TOLERANCE = 1.3;
 const MIN_INDENT_EM = 0.7;
+const MAX_INDENT_EM = 3;
 /** Lines this long are running text, so the longest of them shows where they wrap. */
 const MIN_PROSE_WIDTH_EM = 22;
+const MIN_JUSTIFIED_WIDTH_EM = 7;
+const MIN_FLUSH_LINE_COUNT = 3;
+const FLUSH_EM = 0.3;
 const WRAP_SLACK_EM = 1.2;
 const SPACELESS_WORD_EM = 2.5;
 const MIN_SENTENCE_WORD_COUNT = 3;
+const BLANK_PATTERN = /^[_.\s]+$/;
 const ADDRESS_PATTERN = /^\S*(?:@|www\.|:\/\/)/;
 
 export interface Paragraph {
@@ -43,6 +49,8 @@ interface Stack {
   markers: Map<Segment, ListMarker>;
   text: Box;
   container: Box;
+  /** True if the longest lines show where the text wraps. */
+  isProse: boolean;
 }
 
 function getPitchEm(line: Segment, previous: Segment): number {
@@ -73,8 +81,17 @@ function hasStyleChange(line: Segment, previous: Segment): boolean {
   const changesWeight = Boolean(first.bold) !== Boolean(last.bold) && isUniform(previous);
   const changesColor =
     first.color !== last.color && isUniform(line) && !first.linkUrl && !last.linkUrl;
-  const changesFont = isMonospace(line.words) !== isMonospace(previous.words);
-  return changesFont || ((changesWeight || changesColor) && !continuesSentence(line, previous));
+  return (changesWeight || changesColor) && !continuesSentence(line, previous);
+}
+
+/** The last line of a paragraph may hold nothing but an inline formula or identifier. */
+function endsParagraphInline(line: Segment, previous: Segment): boolean {
+  return (
+    Math.abs(line.box[0] - previous.box[0]) < MIN_INDENT_EM * line.fontSize &&
+    getBoxWidth(previous.box) >= MIN_PROSE_WIDTH_EM * previous.fontSize &&
+    !endsSentence(previous.text) &&
+    /[.,]$/.test(line.text)
+  );
 }
 
 function startsStack(
@@ -84,15 +101,20 @@ function startsStack(
   maxPitchEm: number,
 ): boolean {
   const pitchEm = getPitchEm(line, previous);
+  const verbatimCount = [line, previous].filter(({ words }) => isVerbatim(context, words)).length;
+  if (verbatimCount === 2) return pitchEm > maxPitchEm;
+  if (verbatimCount === 1) {
+    const isScript = pitchEm < 1 && !(hasLetters(line.text) && hasLetters(previous.text));
+    return !isScript && !(pitchEm <= maxPitchEm && endsParagraphInline(line, previous));
+  }
   const pitchLimitEm = continuesSentence(line, previous) ? MAX_PITCH_EM : maxPitchEm;
   return (
     pitchEm < MIN_PITCH_EM ||
     pitchEm > pitchLimitEm ||
-    getOverlapX(line.box, previous.box) < -previous.fontSize * MIN_INDENT_EM * 4 ||
+    getOverlapX(line.box, previous.box) < -MAX_INDENT_EM * previous.fontSize ||
     !isSameFontSize(context, line.fontSize, previous.fontSize) ||
     isDividedByRule(context, line, previous) ||
-    hasStyleChange(line, previous) ||
-    (!isMonospace(line.words) && isFormula(line.words) !== isFormula(previous.words))
+    hasStyleChange(line, previous)
   );
 }
 
@@ -129,9 +151,15 @@ function hadRoom(stack: Stack, line: Segment, previous: Segment, limits: Box): b
 
 function isForcedBreak(stack: Stack, line: Segment, previous: Segment): boolean {
   if (!hasLetters(line.text) && !hasLetters(previous.text)) return true;
-  const isProse = getBoxWidth(stack.text) >= MIN_PROSE_WIDTH_EM * line.fontSize;
+  if (BLANK_PATTERN.test(previous.text)) return true;
+
   const isComplete = endsSentence(previous.text) || ADDRESS_PATTERN.test(line.text);
-  return hadRoom(stack, line, previous, isProse && !isComplete ? stack.text : stack.container);
+  return hadRoom(
+    stack,
+    line,
+    previous,
+    stack.isProse && !isComplete ? stack.text : stack.container,
+  );
 }
 
 function changesIndent(stack: Stack, line: Segment, paragraph: Segment[]): boolean {
@@ -163,6 +191,16 @@ function startsParagraph(stack: Stack, line: Segment, paragraph: Segment[]): boo
   return changesIndent(stack, line, paragraph) || isForcedBreak(stack, line, previous);
 }
 
+function isProse(lines: Segment[]): boolean {
+  const width = getBoxWidth(getBounds(lines));
+  const [{ fontSize }] = lines;
+  const fullLines = lines.filter(
+    ({ box, text }) => width - getBoxWidth(box) < FLUSH_EM * fontSize && !isNumeric(text),
+  );
+  const isJustified = fullLines.length >= Math.max(MIN_FLUSH_LINE_COUNT, lines.length / 2);
+  return width >= (isJustified ? MIN_JUSTIFIED_WIDTH_EM : MIN_PROSE_WIDTH_EM) * fontSize;
+}
+
 export function splitIntoParagraphs(context: PageContext, { lines, container }: Flow): Paragraph[] {
   const markers = findListMarkers(lines);
   const maxPitchEm = getMaxPitchEm(context, lines);
@@ -172,11 +210,11 @@ export function splitIntoParagraphs(context: PageContext, { lines, container }: 
   return stacks.flatMap((stackLines): Paragraph[] => {
     const words = getWords(stackLines);
     const direction = getBaseDirection(words, context.direction);
-    const text = stackLines.map((line) => line.text).join('\n');
-    if (isCode(words, text) || isFormula(words)) {
+    if (isVerbatim(context, words)) {
       return [{ lines: stackLines, marker: null, direction, isVerbatim: true }];
     }
-    const stack = { context, direction, markers, container, text: getBounds(stackLines) };
+    const text = getBounds(stackLines);
+    const stack = { context, direction, markers, container, text, isProse: isProse(stackLines) };
     return splitBefore(stackLines, (line, _, paragraph) =>
       startsParagraph(stack, line, paragraph),
     ).map((paragraph) => ({

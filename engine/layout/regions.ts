@@ -2,13 +2,14 @@
 import type { TableRef } from '../../src/domain/blocks';
 import { intersectsBox, mergeBoxes, padBox, type Box } from '../../src/domain/geometry';
 import { splitAtGaps, splitIntoBands, type Band } from './bands';
-import { getBounds, getOverlapX } from './boxes';
+import { containsBox, getBounds, getOverlapX } from './boxes';
 import { groupBy, sortBy, splitBefore } from './collections';
 import type { PageContext } from './pageContext';
 import { findSection, isSegment, isTextBand, type Item, type Section } from './sections';
-import type { Segment } from './segment';
+import { getDominantDirection, getWords, type Segment } from './segment';
 import { getCellBox, type Cell, type Table } from './table';
 import { buildUnruledTable, placeColumnEdge } from './unruledTables';
+import { isVerbatim } from './verbatim';
 
 const MAX_CELL_PADDING_POINTS = 4;
 const CELL_BORDER_POINTS = 0.75;
@@ -130,15 +131,26 @@ function addSection(scope: Scope, section: Section, bands: Band<Item>[], bounds:
   const { context, output } = scope;
   const isOutsideCell = scope.columnLines === null;
   const isMovable = isOutsideCell && !isAnchored(context, getBounds(bands), bounds);
+  const items = bands.flatMap((band) => band.items);
+  const lines = items.filter(isSegment);
+  const words = getWords(lines);
+  if (lines.length === items.length && isVerbatim(context, words)) {
+    return addSingleColumn(scope, bands, bounds);
+  }
   if (section.type === 'table' && bands.every(isTextBand)) {
     const table = buildUnruledTable(context, bands, bounds);
     if (table.cells.length > 1) return addTable(scope, table, isMovable);
   }
   const boxes = getColumnBoxes(context, section, bands, bounds);
-  if (isMovable || (isOutsideCell && section.type === 'prose')) output.columnGroups.push(boxes);
-  const items = bands.flatMap((band) => band.items);
+  const hasPanels = context.panels.some(
+    (panel) => intersectsBox(panel, bounds) && !containsBox(panel, getBounds(bands)),
+  );
+  if (section.type === 'prose' ? isOutsideCell : isMovable && !hasPanels)
+    output.columnGroups.push(boxes);
   const columns = splitAtGaps(items, section.gaps).map((column, index) => ({ column, index }));
-  if (context.direction === 'rtl') columns.reverse();
+  const direction =
+    section.type === 'prose' ? getDominantDirection(words, context.direction) : context.direction;
+  if (direction === 'rtl') columns.reverse();
   columns.forEach(({ column, index }, readingIndex) => {
     const firstFlowIndex = output.flows.length;
     addRegion(scope, column, boxes[index]);

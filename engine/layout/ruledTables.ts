@@ -1,6 +1,6 @@
 /** Finds tables from the grids that rules form. */
 import { containsPoint, getBoxCenter, getBoxHeight, type Box } from '../../src/domain/geometry';
-import { splitIntoBands } from './bands';
+import { findGutters, splitIntoBands } from './bands';
 import { getBoxArea } from './boxes';
 import { getLast, groupBy, sliceByRange, sortBy, UnionFind } from './collections';
 import { getRulePositions, hasRule, RULE_TOLERANCE_POINTS, type Rule, type Rules } from './rules';
@@ -22,6 +22,7 @@ const MAX_SLOT_COUNT = 20_000;
 /** A grid with a cell this large frames the page. */
 const MAX_CELL_PAGE_SHARE = 0.5;
 const MIN_NUMERIC_SHARE = 0.8;
+const MAX_NESTED_TEXT_SHARE = 0.4;
 
 export interface RuledStructures {
   tables: Table[];
@@ -129,6 +130,24 @@ function splitUnruledRows(table: Table, rules: Rules, segments: Segment[]): Tabl
   return fillGrid(grid, { horizontal, vertical: rules.vertical }, segments);
 }
 
+function hasOwnColumns({ segments }: Cell): boolean {
+  const gutters = findGutters(splitIntoBands(segments), segments[0].fontSize);
+  return gutters.some((gutter) => gutter.dividedBands.length >= 2);
+}
+
+/** Returns true for a grid that only frames areas, each of which has a layout of its own. */
+function isFrameGrid(table: Table, pageBox: Box): boolean {
+  const maxCellArea = MAX_CELL_PAGE_SHARE * getBoxArea(pageBox);
+  const countSegments = (cells: Cell[]): number => cells.flatMap((cell) => cell.segments).length;
+  return (
+    table.cells.length < 2 ||
+    table.columnEdges.length < 3 ||
+    table.cells.some((cell) => getBoxArea(getCellBox(table, cell)) > maxCellArea) ||
+    countSegments(table.cells.filter(hasOwnColumns)) >
+      MAX_NESTED_TEXT_SHARE * countSegments(table.cells)
+  );
+}
+
 export function findRuledTables(rules: Rules, pageBox: Box, segments: Segment[]): RuledStructures {
   const candidates = findConnectedRules(rules).map((connected) => {
     const columnEdges = getEdges(connected.vertical, connected.horizontal);
@@ -141,19 +160,14 @@ export function findRuledTables(rules: Rules, pageBox: Box, segments: Segment[])
     const slotCount = (grid.columnEdges.length - 1) * (grid.rowEdges.length - 1);
     if (slotCount === 0 || slotCount > MAX_SLOT_COUNT) continue;
     const inside = result.remaining.filter(({ box }) => containsPoint(grid.box, getBoxCenter(box)));
-    const table = fillGrid(grid, connected, inside);
-    const cellBoxes = table.cells.map((cell) => getCellBox(table, cell));
-    const isFrame =
-      table.cells.length < 2 ||
-      table.columnEdges.length < 3 ||
-      cellBoxes.some((box) => getBoxArea(box) > MAX_CELL_PAGE_SHARE * getBoxArea(pageBox)) ||
-      result.tables.some(({ box }) => containsPoint(grid.box, getBoxCenter(box)));
-    if (isFrame) {
-      result.frames.push(...cellBoxes);
+    const table = splitUnruledRows(fillGrid(grid, connected, inside), connected, inside);
+    const holdsTable = result.tables.some(({ box }) => containsPoint(grid.box, getBoxCenter(box)));
+    if (holdsTable || isFrameGrid(table, pageBox)) {
+      result.frames.push(...table.cells.map((cell) => getCellBox(table, cell)));
       continue;
     }
     const claimed = new Set(inside);
-    result.tables.push(splitUnruledRows(table, connected, inside));
+    result.tables.push(table);
     result.remaining = result.remaining.filter((segment) => !claimed.has(segment));
   }
   return result;

@@ -1,10 +1,11 @@
 /** Finds the run of bands that columns divide, and decides whether it is a table. */
 import { hasLetters } from '../../src/domain/direction';
-import { getBoxWidth } from '../../src/domain/geometry';
+import { getBoxCenter, getBoxWidth } from '../../src/domain/geometry';
 import { findGaps, findGutters, getGapAbove, type Band, type Gap, type Gutter } from './bands';
 import { getOverlapY } from './boxes';
 import { getLast, sortBy } from './collections';
 import type { PageContext } from './pageContext';
+import { findRules } from './rules';
 import type { Segment } from './segment';
 import { getShare } from './statistics';
 import type { Table } from './table';
@@ -76,6 +77,14 @@ function hasAlignedRows(bands: Band<Item>[], gap: Gap): boolean {
   return getShare(shorter, isAligned) >= MIN_ALIGNED_ROW_SHARE;
 }
 
+/** Returns true if the gutter runs between two boxes, such as those of a seller and a buyer. */
+function dividesFrames({ rules }: PageContext, bands: Band<Item>[], gutter: Gutter): boolean {
+  const isBetweenBorders = (index: number): boolean =>
+    findRules(rules.vertical, [gutter.left, gutter.right], getBoxCenter(bands[index].box)[1])
+      .length >= 2;
+  return getShare(gutter.dividedBands, isBetweenBorders) >= MIN_ALIGNED_ROW_SHARE;
+}
+
 /** One column may run on alone, but a heading over the text that follows is not part of it. */
 function findColumnsEnd(bands: Band<Item>[], gutter: Gutter, fontSize: number): number {
   if (gutter.endBand === bands.length) return gutter.endBand;
@@ -98,7 +107,8 @@ function findColumnsStart(bands: Band<Item>[], gutter: Gutter, fontSize: number)
     start--;
   }
   const isTailOfParagraph = start > 0 && getGapAbove(bands, start) < PARAGRAPH_GAP_EM * fontSize;
-  return isTailOfParagraph ? gutter.dividedBands[0] : start;
+  const isTitle = gutter.dividedBands[0] - start === 1;
+  return isTailOfParagraph || isTitle ? gutter.dividedBands[0] : start;
 }
 
 function findTableEnd(context: PageContext, bands: Band<Item>[], gutter: Gutter): number {
@@ -147,7 +157,10 @@ export function findSection(context: PageContext, bands: Band<Item>[]): Section 
   const [gutter] = gutters;
   const range = getDividedRange(bands, gutter);
   const isTable =
-    gutter.dividedBands.length >= 2 && range.every(isTextBand) && hasAlignedRows(range, gutter);
+    gutter.dividedBands.length >= 2 &&
+    range.every(isTextBand) &&
+    hasAlignedRows(range, gutter) &&
+    !dividesFrames(context, bands, gutter);
   const startBand = gutter.dividedBands[0];
   const endBand = findTableEnd(context, bands, gutter);
   const gaps = getGapsBetween(bands, startBand, endBand, fontSize);

@@ -2,8 +2,8 @@
 import { startsWithLowercase } from '../../src/domain/continuation';
 import { getBoxCenter, mergeBoxes, type Box } from '../../src/domain/geometry';
 import { findGaps, findGutters, type Band, type Gap } from './bands';
-import { getBounds, getOverlapX } from './boxes';
-import { getLast, sortBy, splitBefore } from './collections';
+import { getBounds, getOverlapX, getOverlapY } from './boxes';
+import { getLast, sliceByRange, sortBy, splitBefore } from './collections';
 import { getEdgeTolerance, type PageContext } from './pageContext';
 import { findRules, hasRule } from './rules';
 import type { Segment } from './segment';
@@ -16,12 +16,26 @@ const MIN_FLUSH_SHARE = 0.7;
 /** A gutter that a spanning cell interrupts still divides columns if it passes this many rows. */
 const MIN_GUTTER_ROW_SHARE = 0.5;
 
+/** Returns the x of the vertical rules and panel edges that run through `gap` beside `text`. */
+function findBorders({ rules, panels }: PageContext, gap: Gap, text: Box): number[] {
+  const ruleEdges = sliceByRange(rules.vertical, (rule) => rule.position, [gap.left, gap.right])
+    .filter(({ start, end }) => start < text[3] && end > text[1])
+    .map((rule) => rule.position);
+  if (ruleEdges.length > 0) return ruleEdges;
+  return panels
+    .filter((panel) => getOverlapY(panel, text) > 0)
+    .flatMap((panel) => [panel[0], panel[2]])
+    .filter((x) => x > gap.left && x < gap.right);
+}
+
 /** Returns where to divide `gap`: the blank goes to the side whose text can grow into it. */
 export function placeColumnEdge(
   context: PageContext,
   gap: Gap,
   bands: Band<{ box: Box }>[],
 ): number {
+  const borders = findBorders(context, gap, getBounds(bands));
+  if (borders.length > 0) return (Math.min(...borders) + Math.max(...borders)) / 2;
   const middle = (gap.left + gap.right) / 2;
   const tolerance = getEdgeTolerance(context, context.bodyFontSize);
   const leftDistances: number[] = [];
@@ -38,6 +52,10 @@ export function placeColumnEdge(
   return isRightFlush
     ? Math.max(middle, gap.right - padding)
     : Math.min(middle, gap.left + padding);
+}
+
+function isLabelAndValue({ items }: Band<Segment>): boolean {
+  return new Set(items.map(({ words }) => Boolean(words[0].style.bold))).size > 1;
 }
 
 /** Returns true if `band` holds only the wrapped lines of cells that begin in `previous`. */
@@ -60,9 +78,10 @@ export function continuesRow(
   const [firstCell] = sortBy(previous.items, ({ box }) => sign * box[0]);
   const skipsFirstCell = getOverlapX(firstCell.box, band.box) <= 0;
   const isSingleLine = band.items.length === 1 && previous.items.length === 1;
+
   const startsInLowercase = band.items.every((segment) => startsWithLowercase(segment.text));
   return (
-    skipsFirstCell ||
+    (skipsFirstCell && !isLabelAndValue(band)) ||
     (startsInLowercase && !previous.items.every(({ text }) => startsWithLowercase(text))) ||
     (startsInLowercase && isSingleLine)
   );

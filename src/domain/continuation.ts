@@ -39,9 +39,8 @@ export function continuesBlock(previous: TextBlock, next: TextBlock): boolean {
     return false;
   }
   const isWrapped = (previous.geometry?.lines.length ?? 0) > 1;
-  return startsWithLowercase(next.text)
-    ? isWrapped || endsWithFullLine(previous)
-    : isWrapped && endsWithFullLine(previous);
+  if (startsWithLowercase(next.text)) return isWrapped || endsWithFullLine(previous);
+  return endsWithFullLine(previous) && (isWrapped || !/^\p{Lu}/u.test(next.text));
 }
 
 function isBodyBlock({ kind }: TextBlock): boolean {

@@ -28,6 +28,10 @@ export function isSymbolFont(font: PdfFont): boolean {
   return SYMBOL_PATTERN.test(font.name) || MATH_PATTERN.test(getFontName(font));
 }
 
+export function isTexExtensionFont({ name }: PdfFont): boolean {
+  return /cmex\d|mathextension|[pt]xex/i.test(name);
+}
+
 export function getTextStyle({ font, color, shear, renderMode }: TextObject): TextStyle {
   const name = getFontName(font);
   const isMath = MATH_PATTERN.test(name);

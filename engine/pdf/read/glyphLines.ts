@@ -1,11 +1,14 @@
 /** Groups glyphs into lines by position, since the order in which a PDF draws them is arbitrary. */
 import { mergeBoxes } from '../../../src/domain/geometry';
 import { groupBy, sortBy, splitBefore } from '../../layout/collections';
+import { getMedian } from '../../layout/statistics';
 import type { Glyph } from './glyphs';
 
 const MAX_GAP_EM = 1.5;
 /** Superscripts and marks stand this far from the baseline of their line. */
 const MAX_SCRIPT_SHIFT_EM = 0.55;
+/** The letters of a Nastaliq word descend a slope of this height. */
+const MAX_ARABIC_SHIFT_EM = 0.95;
 const MAX_BASELINE_SHIFT_EM = 0.2;
 const MAX_SIZE_RATIO = 2.2;
 const DUPLICATE_OFFSET_EM = 0.08;
@@ -53,11 +56,18 @@ function isAdjacent(line: GlyphLine, other: GlyphLine, maxShiftEm: number): bool
   );
 }
 
-function mergeAdjacent(lines: GlyphLine[], maxShiftEm: number): GlyphLine[] {
+function getMaxDrawnShiftEm({ glyphs }: GlyphLine): number {
+  return /\p{Script=Arabic}/u.test(glyphs[0].text) ? MAX_ARABIC_SHIFT_EM : MAX_SCRIPT_SHIFT_EM;
+}
+
+function mergeAdjacent(
+  lines: GlyphLine[],
+  getMaxShiftEm: (line: GlyphLine) => number,
+): GlyphLine[] {
   const merged: GlyphLine[] = [];
   for (const other of lines) {
     const line = merged.at(-1);
-    if (!line || !isAdjacent(line, other, maxShiftEm)) {
+    if (!line || !isAdjacent(line, other, getMaxShiftEm(other))) {
       merged.push(other);
       continue;
     }
@@ -80,7 +90,7 @@ function mergeOnBaselines(lines: GlyphLine[]): GlyphLine[] {
   return rows.flatMap((row) =>
     mergeAdjacent(
       sortBy(row, (line) => line.start),
-      MAX_BASELINE_SHIFT_EM,
+      () => MAX_BASELINE_SHIFT_EM,
     ),
   );
 }
@@ -89,7 +99,7 @@ function mergeOnBaselines(lines: GlyphLine[]): GlyphLine[] {
 function isDuplicate(glyph: Glyph, previous: Glyph | undefined): boolean {
   if (previous?.text !== glyph.text) return false;
   const maxOffset = DUPLICATE_OFFSET_EM * glyph.textObject.fontSize;
-  return glyph.start - previous.start < maxOffset;
+  return Math.abs(glyph.start - previous.start) < maxOffset;
 }
 
 function getDistance({ start, end }: Glyph, position: number): number {
@@ -115,13 +125,16 @@ function attachMarks(glyphs: Glyph[]): Glyph[] {
 
 /** The glyphs of each line are in visual order, with marks merged into their base letters. */
 export function groupIntoLines(glyphs: Glyph[]): GlyphLine[] {
-  const drawnRuns = mergeAdjacent(glyphs.map(createLine), MAX_SCRIPT_SHIFT_EM).filter((line) =>
+  const drawnRuns = mergeAdjacent(glyphs.map(createLine), getMaxDrawnShiftEm).filter((line) =>
     line.glyphs.some((glyph) => glyph.text !== ' '),
   );
   const lines = [...groupBy(drawnRuns, (line) => line.angle).values()].flatMap(mergeOnBaselines);
   return lines.map((line) => {
-    const sorted = sortBy(line.glyphs, (glyph) => glyph.start);
+    const sorted = sortBy(line.glyphs, (glyph) => glyph.start + glyph.end);
     const distinct = sorted.filter((glyph, index) => !isDuplicate(glyph, sorted[index - 1]));
-    return { ...line, glyphs: attachMarks(distinct) };
+    const fullSize = distinct.filter((glyph) => glyph.textObject.fontSize === line.fontSize);
+    const baseline =
+      fullSize.length > 0 ? getMedian(fullSize.map((glyph) => glyph.baseline)) : line.baseline;
+    return { ...line, baseline, glyphs: attachMarks(distinct) };
   });
 }

@@ -4,11 +4,13 @@ import { getBoxCenter, mergeBoxes, type Box } from '../../../src/domain/geometry
 import { getLast, splitBefore } from '../../layout/collections';
 import { isQuarterTurn } from '../../layout/frames';
 import { getCharacterText } from './characterText';
+import { isTexExtensionFont } from './fontStyle';
 import { transformBox, transformPoint, type Matrix } from './matrix';
 import type { PdfCharacter, TextObject } from './readCharacters';
 
 const ASCENT_EM = 0.8;
 const DESCENT_EM = 0.2;
+const MATH_AXIS_EM = 0.25;
 const SAME_ORIGIN_POINTS = 0.01;
 const ALEF_LAM_PATTERN = /^[اأإآ]ل$/;
 const LAM_ALEF_PATTERN = /^ل[اأإآ]$/;
@@ -24,6 +26,8 @@ export interface Glyph {
   /** Covers its advance, the height of the font and its ink. */
   box: Box;
   inkCenter: number;
+  /** True if `start` and `end` are those of its ink, because its advance is unknown. */
+  isInkOnly: boolean;
   textObject: TextObject;
 }
 
@@ -36,25 +40,31 @@ export function createRotationMatrix(degrees: number): Matrix {
 function createGlyph(character: PdfCharacter, text: string): Glyph {
   const { textObject } = character;
   const matrix = createRotationMatrix(-textObject.angle);
-  const [start, baseline] = transformPoint(matrix, character.origin);
+  const [originX, originY] = transformPoint(matrix, character.origin);
   const advanceBox = transformBox(matrix, character.advanceBox);
-  const top = baseline - ASCENT_EM * textObject.fontSize;
-  const bottom = baseline + DESCENT_EM * textObject.fontSize;
   const ink = transformBox(matrix, character.box);
-  const inkCenter = getBoxCenter(ink)[0];
-  if (!isQuarterTurn(textObject.angle)) {
-    // The boxes of a tilted glyph are only bounds, but their centers are exact.
-    const end = Math.max(start, 2 * getBoxCenter(advanceBox)[0] - start);
-    return { text, start, end, baseline, inkCenter, textObject, box: [start, top, end, bottom] };
-  }
-  const end = Math.max(start, advanceBox[2]);
-  const box: Box = [
-    Math.min(start, ink[0]),
-    Math.min(top, ink[1]),
-    Math.max(end, ink[2]),
-    Math.max(bottom, ink[3]),
-  ];
-  return { text, start, end, baseline, inkCenter, textObject, box };
+  // TeX's large delimiters hang from their origin, and are centered on the math axis.
+  const baseline = isTexExtensionFont(textObject.font)
+    ? getBoxCenter(ink)[1] + MATH_AXIS_EM * textObject.fontSize
+    : originY;
+  const isInkOnly = character.actualText !== undefined;
+  const isTilted = !isQuarterTurn(textObject.angle);
+  const start = isInkOnly && !isTilted ? ink[0] : originX;
+  // The boxes of a tilted glyph are only bounds, but their centers are exact.
+  const end = Math.max(start, isTilted ? 2 * getBoxCenter(advanceBox)[0] - start : advanceBox[2]);
+  const top = baseline - ASCENT_EM * textObject.fontSize;
+  const emBox: Box = [start, top, end, baseline + DESCENT_EM * textObject.fontSize];
+  const box = isTilted ? emBox : mergeBoxes([emBox, ink]);
+  return {
+    text,
+    start,
+    end,
+    baseline,
+    box,
+    inkCenter: getBoxCenter(ink)[0],
+    isInkOnly,
+    textObject,
+  };
 }
 
 function isSameGlyph(first: PdfCharacter, second: PdfCharacter): boolean {

@@ -7,6 +7,8 @@ import { getBaseDirection } from '../../layout/segment';
 import type { Glyph } from './glyphs';
 
 const bidi = createBidi();
+/** Bidi reordering alone never shows these in this order, so they were written left to right. */
+const ISOLATE_PATTERN = /\+\d[\d -]{5,}\d|(?<![\d.,])\d+ (?=[A-Za-z])/g;
 const BRACKET_PAIRS = ['()', '[]', '{}', '«»'];
 
 /** Null stands for a space. */
@@ -36,14 +38,23 @@ function orientBrackets(items: LineItem[]): LineItem[] {
   });
 }
 
+/** Word often draws the space after a Latin word on its other side, where it is lost. */
+function separateScripts(item: LineItem, index: number, items: LineItem[]): LineItem[] {
+  const followsLatin = /[A-Za-z]/.test(items[index - 1]?.text ?? '');
+  return item && followsLatin && hasRtlLetters(item.text) ? [null, item] : [item];
+}
+
 /** `items` are in visual order, from left to right, and begin and end with a glyph. */
 export function toLogicalOrder(items: LineItem[], pageDirection: Direction): LineItem[] {
   const glyphs = items.filter((item) => item !== null);
   const direction = getLineDirection(glyphs, pageDirection);
   if (direction === 'ltr' && !glyphs.some((glyph) => hasRtlLetters(glyph.text))) return items;
   // One code unit for each item. Brackets become plain neutrals, since they cannot be paired yet.
-  const proxy = items.map((item) => item?.text[0].replace(/[()[\]{}]/, '!') ?? ' ').join('');
+  const proxy = items
+    .map((item) => item?.text[0].replace(/[()[\]{}]/, '!') ?? ' ')
+    .join('')
+    .replace(ISOLATE_PATTERN, (isolate) => 'a'.repeat(isolate.length));
   const embedding = bidi.getEmbeddingLevels(proxy, direction);
   const indexes = bidi.getReorderedIndices(proxy, embedding);
-  return orientBrackets(indexes.map((index) => items[index]));
+  return orientBrackets(indexes.map((index) => items[index])).flatMap(separateScripts);
 }

@@ -23,6 +23,8 @@ export interface PdfiumDocument {
   pdfium: Pdfium;
   pointer: Pointer;
   pageCount: number;
+  /** Runs the synchronous `callback` on a second parse of the file, whose font cache is empty. */
+  withReopened<Result>(callback: (document: PdfiumDocument) => Result): Result;
   close(): void;
 }
 
@@ -56,21 +58,32 @@ export async function openPdfiumDocument(
   const pdfium = await loadPdfium(runtime);
   const buffer = allocateMemory(pdfium, bytes.length);
   pdfium.pdfium.HEAPU8.set(bytes, buffer);
-  const pointer = pdfium.FPDF_LoadMemDocument(buffer, bytes.length, password ?? '');
+  const byteCount = bytes.length;
+  const load = (): Pointer => pdfium.FPDF_LoadMemDocument(buffer, byteCount, password ?? '');
+  const pointer = load();
   if (!pointer) {
     freeMemory(pdfium, buffer);
     throw createOpenError(pdfium.FPDF_GetLastError(), password);
   }
-  return {
+  const document: PdfiumDocument = {
     runtime,
     pdfium,
     pointer,
     pageCount: pdfium.FPDF_GetPageCount(pointer),
+    withReopened(callback) {
+      const reopened = load();
+      try {
+        return callback({ ...document, pointer: reopened });
+      } finally {
+        pdfium.FPDF_CloseDocument(reopened);
+      }
+    },
     close() {
       pdfium.FPDF_CloseDocument(pointer);
       freeMemory(pdfium, buffer);
     },
   };
+  return document;
 }
 
 export async function withPdfiumDocument<Result>(
@@ -141,6 +154,7 @@ export function withPage<Result>(
   if (!pointer) throw createPageError(pageIndex);
   try {
     const rotation = (pdfium.FPDFPage_GetRotation(pointer) * 90) as Rotation;
+    if (rotation < 0) throw createPageError(pageIndex);
     const userToDisplay = createDisplayMatrix(readCropBox(pdfium, pointer), rotation);
     return callback({
       document,

@@ -21,6 +21,7 @@ export interface PdfFont {
   name: string;
   /** The `/Flags` of the font descriptor. */
   flags: number;
+  isEmbedded: boolean;
 }
 
 /** What all characters of one text-showing operator have in common. */
@@ -53,6 +54,8 @@ export interface PdfCharacter {
   advanceBox: Box;
   origin: Point;
   textObject: TextObject;
+  /** Set if this stands for a whole cluster of glyphs; both boxes are then those of its ink. */
+  actualText?: string;
 }
 
 interface TextPage {
@@ -74,6 +77,7 @@ function readFont({ pdfium, fonts }: TextPage, textObject: Pointer): PdfFont {
       pdfium.FPDFFont_GetBaseFontName(pointer, buffer, byteCount),
     ),
     flags: Math.max(0, pdfium.FPDFFont_GetFlags(pointer)),
+    isEmbedded: pdfium.FPDFFont_GetIsEmbedded(pointer) === 1,
   };
   fonts.set(pointer, font);
   return font;
@@ -149,6 +153,16 @@ function readCharacter(textPage: TextPage, index: number, textObject: TextObject
   };
 }
 
+/** PDFium reports a code point above U+FFFF as two surrogates. */
+function appendCharacter(characters: PdfCharacter[], character: PdfCharacter): void {
+  const previous = characters.at(-1);
+  const isLowSurrogate = character.codePoint >= 0xdc00 && character.codePoint <= 0xdfff;
+  const pair =
+    previous && isLowSurrogate && String.fromCharCode(previous.codePoint, character.codePoint);
+  if (pair && !/\p{Cs}/u.test(pair)) previous.codePoint = pair.codePointAt(0) ?? 0;
+  else characters.push(character);
+}
+
 function readTextPage(textPage: TextPage): PdfCharacter[] {
   const { pdfium, pointer } = textPage;
   const textObjects = new Map<Pointer, TextObject>();
@@ -160,7 +174,7 @@ function readTextPage(textPage: TextPage): PdfCharacter[] {
     const textObject =
       textObjects.get(objectPointer) ?? readTextObject(textPage, index, objectPointer);
     textObjects.set(objectPointer, textObject);
-    characters.push(readCharacter(textPage, index, textObject));
+    appendCharacter(characters, readCharacter(textPage, index, textObject));
   }
   return characters;
 }

@@ -19,9 +19,17 @@ const DRAWING_GAP_POINTS = 2;
 /** The parts of one drawing are drawn together, so only the latest clusters are searched. */
 const RECENT_CLUSTER_COUNT = 16;
 
+/** `matrix` maps the space of the page or form that holds the object to display space. */
+export interface PlacedObject {
+  pointer: Pointer;
+  matrix: Matrix;
+}
+
 /** Boxes are in display space. */
 export interface PageGraphics extends Shapes {
   images: Box[];
+  /** In drawing order. */
+  textObjects: PlacedObject[];
   /** Text objects that a scanned image of the whole page is drawn over. */
   coveredText: Set<Pointer>;
 }
@@ -29,7 +37,6 @@ export interface PageGraphics extends Shapes {
 interface Traversal extends ObjectReader {
   pageBox: Box;
   graphics: PageGraphics;
-  uncoveredText: Pointer[];
 }
 
 function addImage(traversal: Traversal, image: Pointer, matrix: Matrix): void {
@@ -43,14 +50,14 @@ function addImage(traversal: Traversal, image: Pointer, matrix: Matrix): void {
     pdfium.FPDFImageObj_GetImageFilter(image, lastFilterIndex, buffer, byteCount),
   );
   if (!SCAN_FILTERS.includes(filter)) return;
-  for (const text of traversal.uncoveredText.splice(0)) graphics.coveredText.add(text);
+  graphics.coveredText = new Set(graphics.textObjects.map(({ pointer }) => pointer));
 }
 
 function addObject(traversal: Traversal, object: Pointer, parentMatrix: Matrix): void {
   const { pdfium, buffer } = traversal;
   const type = pdfium.FPDFPageObj_GetType(object);
   if (type === FPDF_PAGEOBJ_TEXT) {
-    traversal.uncoveredText.push(object);
+    traversal.graphics.textObjects.push({ pointer: object, matrix: parentMatrix });
     return;
   }
   if (!pdfium.FPDFPageObj_GetMatrix(object, buffer)) return;
@@ -85,10 +92,11 @@ export function readGraphics(page: PdfiumPage): PageGraphics {
     fills: [],
     drawings: [],
     images: [],
+    textObjects: [],
     coveredText: new Set(),
   };
   withMemory(pdfium, FS_MATRIX_BYTES, (buffer) => {
-    const traversal = { pdfium, buffer, pageBox, graphics, uncoveredText: [] };
+    const traversal = { pdfium, buffer, pageBox, graphics };
     const objectCount = pdfium.FPDFPage_CountObjects(page.pointer);
     for (let index = 0; index < objectCount; index++) {
       addObject(traversal, pdfium.FPDFPage_GetObject(page.pointer, index), page.userToDisplay);

@@ -1,6 +1,7 @@
 import type { ReadPage } from '../../../src/domain/engine/documentApi';
 import { containsPoint, getBoxCenter, type Box } from '../../../src/domain/geometry';
 import { analyzeLayout } from '../../layout/analyzeLayout';
+import { applyActualText } from './actualText';
 import { needsOcr } from './needsOcr';
 import { withPage, type PdfiumDocument } from './pdfiumDocument';
 import { readAnnotations } from './readAnnotations';
@@ -26,9 +27,11 @@ export function readPage(document: PdfiumDocument, pageIndex: number): ReadPage 
     const { width, height } = page;
     const pageBox: Box = [0, 0, width, height];
     const graphics = readGraphics(page);
-    const characters = readCharacters(page).filter(({ box }) =>
-      containsPoint(pageBox, getBoxCenter(box)),
-    );
+    const characters = applyActualText(
+      page.pdfium,
+      graphics.textObjects,
+      readCharacters(page),
+    ).filter(({ box }) => containsPoint(pageBox, getBoxCenter(box)));
     const visible = characters.filter(({ textObject }) => isVisible(textObject, graphics));
     if (needsOcr({ pageBox, visible, graphics, hiddenCount: characters.length - visible.length })) {
       return { pageIndex, needsOcr: true, blocks: [], layout: null, figures: [] };

@@ -14,6 +14,7 @@ import { toLogicalOrder, type LineItem } from './logicalOrder';
 import { transformBox, transformPoint } from './matrix';
 import type { PdfCharacter, TextObject } from './readCharacters';
 import type { PdfLink } from './readAnnotations';
+import { turnVerticalText } from './verticalText';
 
 const MIN_GAP_EM = 0.14;
 const MIN_SPACELESS_GAP_EM = 0.45;
@@ -44,31 +45,38 @@ function getTracking(glyphs: Glyph[], fontSize: number): number {
 }
 
 function isWordGap(previous: Glyph, glyph: Glyph, tracking: number): boolean {
-  const isUnspaced = isSpaceless(previous.text) && isSpaceless(glyph.text);
+  const isUnspaced =
+    previous.isInkOnly ||
+    glyph.isInkOnly ||
+    (isSpaceless(previous.text) && isSpaceless(glyph.text));
   const minGap = (isUnspaced ? MIN_SPACELESS_GAP_EM : MIN_GAP_EM) * glyph.textObject.fontSize;
   return glyph.start - previous.end > tracking + minGap;
 }
 
-/** A space is a wide gap, or a drawn space that the next glyph does not cover. */
+/** Word draws spaces that take no room, under the letters of a word. */
+function coversSpace(previous: Glyph, glyph: Glyph, spaceStart: number): boolean {
+  if (previous.isInkOnly || glyph.isInkOnly) return false;
+  const room = glyph.start - spaceStart;
+  return spaceStart < previous.inkCenter || room < MIN_DRAWN_SPACE_EM * glyph.textObject.fontSize;
+}
+
 function insertSpaces({ glyphs, fontSize }: GlyphLine): LineItem[] {
   const tracking = getTracking(glyphs, fontSize);
   const items: LineItem[] = [];
   let previous: Glyph | null = null;
-  let spaceStart = Infinity;
+  let spaceStart: number | null = null;
   for (const glyph of glyphs) {
     if (glyph.text === ' ') {
-      spaceStart = Math.min(spaceStart, glyph.start);
+      spaceStart ??= glyph.start;
       continue;
     }
     if (previous) {
-      const isAfterPrevious = spaceStart > previous.inkCenter;
-      const hasDrawnSpace =
-        isAfterPrevious && glyph.start - spaceStart > MIN_DRAWN_SPACE_EM * fontSize;
+      const hasDrawnSpace = spaceStart !== null && !coversSpace(previous, glyph, spaceStart);
       if (hasDrawnSpace || isWordGap(previous, glyph, tracking)) items.push(null);
     }
     items.push(glyph);
     previous = glyph;
-    spaceStart = Infinity;
+    spaceStart = null;
   }
   return items;
 }
@@ -163,7 +171,7 @@ function createInputLine(scope: PageScope, line: GlyphLine): InputLine {
 }
 
 export function createTextLines(characters: PdfCharacter[], links: PdfLink[]): InputLine[] {
-  const glyphs = createGlyphs(characters);
+  const glyphs = createGlyphs(turnVerticalText(characters));
   const scope = { links, direction: getDominantDirection(glyphs, 'ltr'), styles: new Map() };
   return groupIntoLines(glyphs).map((line) => createInputLine(scope, line));
 }

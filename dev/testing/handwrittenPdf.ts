@@ -1,0 +1,77 @@
+/** Builds small PDFs for tests, from content streams written by hand. */
+import { PDFDocument, PDFName, StandardFonts, type PDFPage } from 'pdf-lib';
+
+import { nodeRuntime, silentCallContext } from '../node/nodeRuntime';
+import type { ReadPage } from '../../src/domain/engine/documentApi';
+import { openPdfDocument } from '../../engine/pdf/read/openPdfDocument';
+
+const PAGE_SIZE: [number, number] = [600, 800];
+const FONTS = {
+  Regular: StandardFonts.Helvetica,
+  Bold: StandardFonts.HelveticaBold,
+  Italic: StandardFonts.HelveticaOblique,
+  Mono: StandardFonts.Courier,
+};
+
+export interface TestPage {
+  content: string;
+  customize?(page: PDFPage): void | Promise<void>;
+}
+
+/** `y` is in user space, from the bottom of the page. */
+export function showText(text: string, x: number, y: number, font = 'Regular', size = 10): string {
+  return `BT /${font} ${size} Tf ${x} ${y} Td (${text}) Tj ET\n`;
+}
+
+export function showLines(lines: string[], x: number, y: number): string {
+  return lines.map((line, index) => showText(line, x, y - 12 * index)).join('');
+}
+
+/** Adds the font `Mapped`, in which the given character codes stand for the given text. */
+export function addMappedFont(page: PDFPage, mapping: Record<string, string>): void {
+  const { context } = page.doc;
+  const toHex = (text: string, length: number): string =>
+    text
+      .split('')
+      .map((unit) => unit.charCodeAt(0).toString(16).padStart(length, '0'))
+      .join('');
+  const entries = Object.entries(mapping).map(
+    ([code, text]) => `<${toHex(code, 2)}> <${toHex(text, 4)}>`,
+  );
+  const cmap = `begincmap 1 begincodespacerange <00> <ff> endcodespacerange ${entries.length} beginbfchar ${entries.join(' ')} endbfchar endcmap`;
+  const font = context.obj({
+    Type: 'Font',
+    Subtype: 'Type1',
+    BaseFont: 'Helvetica',
+    ToUnicode: context.register(context.stream(cmap)),
+  });
+  page.node.setFontDictionary(PDFName.of('Mapped'), context.register(font));
+}
+
+export async function createTestPdf(...pages: TestPage[]): Promise<Uint8Array> {
+  const document = await PDFDocument.create();
+  for (const { content, customize } of pages) {
+    const page = document.addPage(PAGE_SIZE);
+    for (const [key, font] of Object.entries(FONTS)) {
+      page.node.setFontDictionary(PDFName.of(key), document.embedStandardFont(font).ref);
+    }
+    page.node.addContentStream(document.context.register(document.context.stream(content)));
+    await customize?.(page);
+  }
+  return document.save();
+}
+
+export async function readAllPages(bytes: Uint8Array, password?: string): Promise<ReadPage[]> {
+  const document = await openPdfDocument(nodeRuntime, bytes, password);
+  try {
+    const pageIndexes = document.info.pages.map((_, pageIndex) => pageIndex);
+    return (await document.readPages?.(pageIndexes, silentCallContext)) ?? [];
+  } finally {
+    document.close?.();
+  }
+}
+
+export async function readTestPage(page: TestPage): Promise<ReadPage> {
+  const [readPage] = await readAllPages(await createTestPdf(page));
+  return readPage;
+}
