@@ -1,0 +1,162 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { SCANNER_COLORS } from '../../design/colors';
+import { playHaptic } from '../../design/haptics';
+import { Text } from '../../design/Text';
+import { useTheme } from '../../design/theme';
+import { showErrorToast } from '../../design/Toast';
+import { RADIUS, SPACING } from '../../design/tokens';
+import { Touchable } from '../../design/Touchable';
+import { formatNumber } from '../../i18n/format';
+import { useWorkflowContext } from '../../shared/appContext';
+import { PageThumbnail } from '../../shared/PageThumbnail';
+import type { PageRecord } from '../../storage/schema/documents';
+import { moveScanPage } from '../../workflows/scan/scanPages';
+import { isAwaitingCrop } from '../../workflows/scan/scanRecords';
+
+const THUMBNAIL = { width: 46, height: 64 };
+const FRAME_WIDTH = 4;
+const ITEM_WIDTH = THUMBNAIL.width + 2 * FRAME_WIDTH;
+const LONG_PRESS_MS = 300;
+
+export const PAGE_STRIP_HEIGHT = THUMBNAIL.height + 2 * FRAME_WIDTH + 2 * SPACING.sm;
+
+interface Drag {
+  index: number;
+  /** Along the reading direction, in items. */
+  distance: number;
+}
+
+/** Returns how many items the one at `index` is displaced by `drag`. */
+function getDisplacement(index: number, drag: Drag | null): number {
+  if (!drag) return 0;
+  if (index === drag.index) return drag.distance;
+  const targetIndex = drag.index + Math.round(drag.distance);
+  if (index > drag.index && index <= targetIndex) return -1;
+  return index < drag.index && index >= targetIndex ? 1 : 0;
+}
+
+function Thumbnail({ page }: { page: PageRecord }): ReactElement {
+  return (
+    <>
+      {isAwaitingCrop(page) ? (
+        <View style={styles.placeholder}>
+          <ActivityIndicator aria-hidden color={SCANNER_COLORS.hint} />
+        </View>
+      ) : (
+        <PageThumbnail page={page} {...THUMBNAIL} />
+      )}
+      <View style={styles.number}>
+        <Text variant="tab" align="center" maxFontSizeMultiplier={1.2}>
+          {formatNumber(page.index + 1)}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+interface PageStripProps {
+  pages: PageRecord[];
+  selectedPage: PageRecord | undefined;
+  onSelect(page: PageRecord): void;
+}
+
+/** A tap selects a page; a long press lifts it, to be dragged to another position. */
+export function PageStrip({ pages, selectedPage, onSelect }: PageStripProps): ReactElement {
+  const { t } = useTranslation();
+  const context = useWorkflowContext();
+  const itemStep = useTheme().direction === 'rtl' ? -ITEM_WIDTH : ITEM_WIDTH;
+  const scrollRef = useRef<ScrollView>(null);
+  const [drag, setDrag] = useState<Drag | null>(null);
+
+  function createDragGesture(page: PageRecord): ReturnType<typeof Gesture.Pan> {
+    const { index } = page;
+    const getDistance = (translationX: number): number =>
+      Math.min(Math.max(translationX / itemStep, -index), pages.length - 1 - index);
+    return Gesture.Pan()
+      .runOnJS(true)
+      .activateAfterLongPress(LONG_PRESS_MS)
+      .onStart(() => {
+        playHaptic('longPress');
+        setDrag({ index, distance: 0 });
+      })
+      .onUpdate(({ translationX }) => setDrag({ index, distance: getDistance(translationX) }))
+      .onEnd(({ translationX }) => {
+        moveScanPage(context, page, index + Math.round(getDistance(translationX)))
+          .catch(showErrorToast)
+          .finally(() => setDrag(null));
+      });
+  }
+
+  function revealNewestPage(): void {
+    if (selectedPage === pages.at(-1)) scrollRef.current?.scrollToEnd();
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      scrollEnabled={!drag}
+      onContentSizeChange={revealNewestPage}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {pages.map((page) => {
+        const isSelected = page.id === selectedPage?.id;
+        const isLifted = page.index === drag?.index;
+        const translateX = getDisplacement(page.index, drag) * itemStep;
+        return (
+          <GestureDetector key={page.id} gesture={createDragGesture(page)} touchAction="pan-x">
+            <View
+              style={{
+                zIndex: Number(isLifted),
+                transform: [{ translateX }, { scale: isLifted ? 1.12 : 1 }],
+              }}
+            >
+              <Touchable
+                label={t('common.pageNumber', { number: page.index + 1 })}
+                aria-busy={isAwaitingCrop(page)}
+                style={[styles.item, isSelected && styles.selected]}
+                onPress={() => !drag && onSelect(page)}
+              >
+                <Thumbnail page={page} />
+              </Touchable>
+            </View>
+          </GestureDetector>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, height: PAGE_STRIP_HEIGHT },
+  content: { alignItems: 'center', paddingHorizontal: SPACING.md },
+  item: {
+    padding: FRAME_WIDTH / 2,
+    borderWidth: FRAME_WIDTH / 2,
+    borderRadius: RADIUS.md,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: SCANNER_COLORS.accent },
+  placeholder: {
+    ...THUMBNAIL,
+    justifyContent: 'center',
+    borderRadius: RADIUS.sm,
+    backgroundColor: SCANNER_COLORS.surface,
+  },
+  number: {
+    position: 'absolute',
+    bottom: 5,
+    end: 5,
+    minWidth: 18,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: SCANNER_COLORS.surface,
+  },
+});
