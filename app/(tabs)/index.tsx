@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../src/shell/FallbackScreens';
+export { LibraryScreen as default } from '../../src/features/library/LibraryScreen';

@@ -5,8 +5,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { t } from 'i18next';
 
 import { setUpI18n } from '../../src/i18n/setup';
-
-type FilePayload = { name: string; mimeType: string; buffer: Buffer };
+import type { FilePayload } from './files';
 
 const SAMPLES_DIRECTORY = path.resolve(__dirname, '../../dev/samples/files');
 

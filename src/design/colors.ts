@@ -88,6 +88,8 @@ export const PAPER_COLORS = {
   heading: '#2A45C2',
   highlight: 'rgba(255, 212, 77, 0.55)',
   activeHighlight: 'rgba(255, 140, 0, 0.55)',
+  marker: '#FFE58F',
+  activeMarker: '#FFB84D',
   selection: 'rgba(67, 97, 238, 0.16)',
 } as const;
 

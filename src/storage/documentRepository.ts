@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { AppError } from '../domain/errors';
+import { normalizeForSearch } from '../domain/search';
 import type { Session } from './database';
 import { documents, type DocumentRecord, type NewDocument } from './schema/documents';
 
@@ -19,7 +20,9 @@ export async function getDocument(session: Session, documentId: string): Promise
 }
 
 export async function insertDocument(session: Session, document: NewDocument): Promise<void> {
-  await session.insert(documents).values(document);
+  await session
+    .insert(documents)
+    .values({ ...document, searchTitle: normalizeForSearch(document.title) });
 }
 
 /** Applies `changes` and sets `updatedAt` to the current time. */
@@ -28,9 +31,10 @@ export async function updateDocument(
   documentId: string,
   changes: Partial<NewDocument>,
 ): Promise<void> {
+  const searchTitle = changes.title && normalizeForSearch(changes.title);
   await session
     .update(documents)
-    .set({ updatedAt: new Date().toISOString(), ...changes })
+    .set({ updatedAt: new Date().toISOString(), ...changes, searchTitle })
     .where(eq(documents.id, documentId));
 }
 

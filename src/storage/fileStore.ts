@@ -27,6 +27,13 @@ export const CACHE_DIRECTORY = 'cache';
 /** Emptied after each launch. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
+export const CONTENT_DIRECTORIES = [
+  DOCUMENTS_DIRECTORY,
+  SIGNATURES_DIRECTORY,
+  CACHE_DIRECTORY,
+  TEMPORARY_DIRECTORY,
+];
+
 export function getDocumentDirectory(documentId: string): string {
   return `${DOCUMENTS_DIRECTORY}/${documentId}`;
 }

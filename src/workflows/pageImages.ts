@@ -85,3 +85,22 @@ export async function getPageImagePath(
   }, RENDER_PRIORITIES[size]);
   return path;
 }
+
+/** Returns the path of an embedded picture of `page`, or null if its format cannot be shown. */
+export async function getFigurePath(
+  context: WorkflowContext,
+  document: DocumentRecord,
+  page: PageRecord,
+  anchor: string,
+): Promise<string | null> {
+  const figureIndex = page.figures.findIndex((figure) => figure.anchor === anchor);
+  // Image views decode by content, so the extension serves PNG as well.
+  const path = `${getDocumentCacheDirectory(document.id)}/${page.id}-figure-${figureIndex}.jpg`;
+  if (await context.files.hasFile(path)) return path;
+  const image = await withPageHandle(context, document, page, (handle) =>
+    context.engine.call('document.readFigure', { handle, anchor }),
+  );
+  if (!image) return null;
+  await context.files.writeFile(path, image.bytes);
+  return path;
+}

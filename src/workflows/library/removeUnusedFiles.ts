@@ -1,10 +1,5 @@
 import type { Session } from '../../storage/database';
-import {
-  CACHE_DIRECTORY,
-  DOCUMENTS_DIRECTORY,
-  SIGNATURES_DIRECTORY,
-  TEMPORARY_DIRECTORY,
-} from '../../storage/fileStore';
+import { CACHE_DIRECTORY, CONTENT_DIRECTORIES } from '../../storage/fileStore';
 import { documents, pages } from '../../storage/schema/documents';
 import { signatures } from '../../storage/schema/signatures';
 import type { WorkflowContext } from '../context';
@@ -40,12 +35,7 @@ export async function removeUnusedFiles(
   launchTime: number,
 ): Promise<void> {
   const { documentIds, paths } = await context.database.read(listReferences);
-  for (const directory of [
-    TEMPORARY_DIRECTORY,
-    DOCUMENTS_DIRECTORY,
-    SIGNATURES_DIRECTORY,
-    CACHE_DIRECTORY,
-  ]) {
+  for (const directory of CONTENT_DIRECTORIES) {
     for (const { path, modifiedAt } of await context.files.listFiles(directory)) {
       const isUsed =
         directory === CACHE_DIRECTORY ? documentIds.has(path.split('/')[1]) : paths.has(path);

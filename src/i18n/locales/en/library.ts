@@ -1,1 +1,27 @@
-export const libraryMessages = {};
+export const libraryMessages = {
+  searchPlaceholder: 'Search titles and text',
+  sortDate: 'Date',
+  sortName: 'Name',
+  emptyTitle: 'No documents yet',
+  emptyMessage:
+    'Scan a letter or import a file, and read it in your language with the same layout.',
+  noResultTitle: 'No results',
+  noResultMessage: 'No title, text or translation contains “{{query, isolate}}”.',
+  unfinishedScan: 'Unfinished scan',
+  reading: 'Reading text…',
+  recognized: 'Text recognized',
+  readingFailed: 'Couldn’t read',
+  translating: 'Translating {{percent, number}}%',
+  partial: 'Partly translated',
+  translationFailed: 'Not translated',
+  rename: 'Rename',
+  titleLabel: 'Title',
+  titleRequired: 'Enter a title.',
+  duplicate: 'Duplicate',
+  copyTitle: '{{title}} (copy)',
+  duplicated: 'Copy added to your Library',
+  deleteTitle: 'Delete this document?',
+  deleteMessage:
+    '“{{title, isolate}}”, its translations and its earlier versions will be removed from this phone. This can’t be undone.',
+  deleted: 'Document deleted',
+};

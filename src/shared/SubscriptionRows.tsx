@@ -1,0 +1,3 @@
+export function SubscriptionRows(): null {
+  return null;
+}

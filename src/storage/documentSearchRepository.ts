@@ -1,0 +1,61 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import { findMatches, normalizeForSearch, type TextRange } from '../domain/search';
+import type { Session } from './database';
+import { pages, textBlocks } from './schema/documents';
+import { translatedBlocks } from './schema/translations';
+
+/** A one-letter query would otherwise return every block of a long document. */
+const MAX_MATCHING_BLOCK_COUNT = 500;
+
+export interface DocumentMatch extends TextRange {
+  pageIndex: number;
+  blockId: string;
+  side: 'original' | 'translated';
+}
+
+/** Returns the matches in the document's text and in one translation of it, in reading order. */
+export async function searchDocument(
+  session: Session,
+  documentId: string,
+  translationId: string | null,
+  query: string,
+): Promise<DocumentMatch[]> {
+  const searchText = normalizeForSearch(query).trim();
+  if (!searchText) return [];
+  const rows = await session
+    .select({
+      pageIndex: pages.index,
+      blockId: textBlocks.id,
+      original: textBlocks.text,
+      translated: translatedBlocks.text,
+    })
+    .from(textBlocks)
+    .innerJoin(pages, eq(pages.id, textBlocks.pageId))
+    .leftJoin(
+      translatedBlocks,
+      and(
+        eq(translatedBlocks.blockId, textBlocks.id),
+        eq(translatedBlocks.translationId, translationId ?? ''),
+      ),
+    )
+    .where(
+      and(
+        eq(pages.documentId, documentId),
+        sql`(instr(${textBlocks.searchText}, ${searchText}) or instr(${translatedBlocks.searchText}, ${searchText}))`,
+      ),
+    )
+    .orderBy(pages.index, textBlocks.index)
+    .limit(MAX_MATCHING_BLOCK_COUNT);
+
+  return rows.flatMap(({ pageIndex, blockId, ...texts }) =>
+    (['original', 'translated'] as const).flatMap((side) =>
+      findMatches(texts[side] ?? '', query).map((range) => ({
+        ...range,
+        pageIndex,
+        blockId,
+        side,
+      })),
+    ),
+  );
+}
