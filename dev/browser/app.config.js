@@ -1,6 +1,6 @@
 module.exports = {
   name: 'Twinleaf',
   slug: 'twinleaf',
-  version: require('../../app.json').expo.version,
+  version: require('../../package.json').version,
   platforms: ['web'],
 };

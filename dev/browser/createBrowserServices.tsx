@@ -7,7 +7,7 @@ import { EngineConnection } from '../../src/services/engineConnection';
 import { openSqliteConnection } from '../../src/services/native/sqliteConnection';
 import type { Services } from '../../src/services/services';
 import { createDevApiServices, getDevApiUrl } from '../frame/devApiServices';
-import { sampleIncomingFiles } from '../frame/sampleFiles';
+import { addSampleFiles } from '../frame/sampleFiles';
 import { createWasmHeicDecoder } from '../memory/wasmHeicDecoder';
 import { EngineFrame, loadPreviewAsset } from './browserEngine';
 import { browserFilePicker, browserSharing } from './browserFiles';
@@ -44,7 +44,7 @@ export function createBrowserServices(): Services {
     heicDecoder: createWasmHeicDecoder(browserImageCodec),
     camera: createSampleCamera(),
     filePicker: browserFilePicker,
-    incomingFiles: sampleIncomingFiles,
+    incomingFiles: addSampleFiles(),
     sharing: browserSharing,
     systemSettings: browserSystemSettings,
     layoutDirection: browserLayoutDirection,

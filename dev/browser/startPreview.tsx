@@ -14,7 +14,7 @@ function Preview(): ReactElement {
   const directionProps = { dir: services.layoutDirection.current };
   return (
     <View style={{ flex: 1 }} {...directionProps}>
-      <DevFrame>
+      <DevFrame isToolbarHidden={localStorage.getItem('isDevToolbarHidden') !== null}>
         <App services={services} />
       </DevFrame>
     </View>

@@ -60,7 +60,7 @@ export const nativeLayoutDirection: LayoutDirection = {
   },
 };
 
-/** Keeps documents and the database out of iCloud. Android has `allowBackup: false` in app.json. */
+/** Keeps documents and the database out of iCloud. Android has `allowBackup: false` in app.config.ts. */
 export async function excludeDocumentsFromBackup(): Promise<void> {
   if (Platform.OS !== 'ios') return;
   await ReactNativeBlobUtil.ios.excludeFromBackupKey(Paths.document.uri.replace('file://', ''));
