@@ -19,6 +19,9 @@ export interface Preferences {
   /** The most recent first. */
   recentLanguages: LanguageCode[];
   translationMode: TranslationMode;
+  /** The last choices of the custom mode. */
+  customInstructions: string;
+  glossaryId: string | null;
   librarySort: LibrarySort;
   isAutoCaptureEnabled: boolean;
 }
@@ -30,6 +33,8 @@ export const DEFAULT_PREFERENCES: Preferences = {
   targetLanguage: null,
   recentLanguages: [],
   translationMode: 'standard',
+  customInstructions: '',
+  glossaryId: null,
   librarySort: 'date',
   isAutoCaptureEnabled: true,
 };

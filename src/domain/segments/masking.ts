@@ -89,3 +89,13 @@ export function unmaskTranslation(masked: MaskedText, translatedMarkup: string):
   }
   return parseMarkup(markup, masked.source.codes);
 }
+
+/** Returns the plain text before, between and after the hidden values. */
+export function splitAtHiddenValues({ markup, hiddenMarkupByTag }: MaskedText): string[] {
+  const parts = [''];
+  for (const token of markup.split(/(<x\d+\/>)/)) {
+    if (hiddenMarkupByTag.has(token)) parts.push('');
+    else parts[parts.length - 1] += parseMarkup(token, []).text;
+  }
+  return parts;
+}

@@ -51,7 +51,8 @@ async function updateTranslationStatus(
   const hasBlocks = await hasTranslatedBlocks(session, translationId);
   const opsCharged = await sumTranslationCharges(session, translationId);
   const status = getTranslationStatus(latestJob, hasBlocks);
-  if (status === 'failed' && latestJob.failureCode === 'cancelled' && opsCharged === 0) {
+  const isWithdrawn = latestJob.failureCode === 'cancelled' || latestJob.refusal !== null;
+  if (status === 'failed' && isWithdrawn && opsCharged === 0) {
     await deleteTranslation(session, translationId);
   } else {
     const progressPercent = getProgressPercent(latestJob);

@@ -1,1 +1,31 @@
-export const planMessages = {};
+export const planMessages = {
+  title: 'خطتك',
+  freeBalance: '{{balance, number}} مجانية',
+  proBalance: 'المتبقي {{balance, number}}',
+  name_free: 'مجانية',
+  name_pro_monthly: 'Pro · شهري',
+  name_pro_yearly: 'Pro · سنوي',
+  freeCaption: 'متبقية من {{allowance, number}} عمليات مجانية',
+  proCaption: 'متبقية من {{allowance, number}} عملية هذا الشهر',
+  nextRefill: 'تجديد الرصيد',
+  renewal: 'تجديد الاشتراك',
+  requestLimit: 'لكل طلب',
+  fileLimit: 'أكبر ملف',
+  operationHint:
+    'تترجم العملية الواحدة 3000 حرف بين الكتابات اللاتينية والسيريلية واليونانية، أو 1500 حرف مع غيرها. وتكفي أيضًا للتعرف السحابي على 5 صفحات أو لملف PDF واحد بتنسيق مطابق.',
+  graceMessage:
+    'لم يتأكد تجديد اشتراكك. ما زال Pro يعمل، لكن الرصيد لن يتجدد قبل التأكيد. راجع طريقة الدفع في حساب المتجر.',
+  endedMessage: 'انتهى اشتراكك في Pro. تبقى ترجماتك على هذا الهاتف.',
+  cachedMessage: 'لا يوجد اتصال. هذا آخر رصيد معروف لك.',
+  history: 'السجل',
+  showOlder: 'عرض الأقدم',
+  entryDetails: '{{title, isolate}} · {{date}}',
+  reason_grant_free: 'عمليات مجانية',
+  reason_grant_monthly: 'الرصيد الشهري',
+  reason_charge: 'عمليات مستخدمة',
+  reason_refund: 'استرداد',
+  job_translation: 'ترجمة',
+  job_retranslation: 'إعادة ترجمة',
+  job_ocr: 'تعرف سحابي على النص',
+  job_conversion: 'ملف PDF بتنسيق مطابق',
+};

@@ -1,1 +1,26 @@
-export const paywallMessages = {};
+export const paywallMessages = {
+  title: 'Twinleaf Pro',
+  subtitle: 'Whole contracts, with the layout kept',
+  benefitOperations: '{{allowance, number}} operations every month',
+  benefitRequests: 'Up to {{maxOpsPerRequest, number}} operations in one request',
+  benefitFiles: 'Files up to {{maxFileMegabytes, number}} MB',
+  name_pro_monthly: 'Monthly',
+  name_pro_yearly: 'Yearly',
+  terms_pro_monthly: 'a month',
+  terms_pro_yearly: 'a year, still {{allowance, number}} every month',
+  saving: 'Save {{percent, number}}%',
+  continue_pro_monthly: 'Continue with Monthly',
+  continue_pro_yearly: 'Continue with Yearly',
+  restore: 'Restore purchases',
+  renewalTerms:
+    'Renews until you cancel in your store account. Unused operations do not carry over.',
+  loading: 'Loading prices',
+  unavailableMessage: 'Scanning, text recognition and the PDF tools stay free in the meantime.',
+  cancelled: 'Purchase cancelled. You were not charged.',
+  nothingToRestore: 'This store account has no active Twinleaf Pro subscription.',
+  pendingTitle: 'Your purchase is saved',
+  pendingMessage:
+    'It couldn’t be confirmed yet. Pro starts by itself as soon as the service can be reached.',
+  subscribedTitle: 'You have Twinleaf Pro',
+  subscribedMessage: '{{balance, number}} of {{allowance, number}} operations left this month.',
+};

@@ -1,1 +1,31 @@
-export const planMessages = {};
+export const planMessages = {
+  title: 'Tu plan',
+  freeBalance: '{{balance, number}} gratis',
+  proBalance: 'Saldo: {{balance, number}}',
+  name_free: 'Gratis',
+  name_pro_monthly: 'Pro · Mensual',
+  name_pro_yearly: 'Pro · Anual',
+  freeCaption: 'de {{allowance, number}} operaciones gratis disponibles',
+  proCaption: 'de {{allowance, number}} operaciones disponibles este mes',
+  nextRefill: 'Próxima recarga',
+  renewal: 'Renovación',
+  requestLimit: 'Por solicitud',
+  fileLimit: 'Archivo máximo',
+  operationHint:
+    'Una operación traduce 3000 caracteres entre los alfabetos latino, cirílico y griego, o 1500 con cualquier otro. También cubre el reconocimiento en la nube de 5 páginas o un PDF con diseño exacto.',
+  graceMessage:
+    'La renovación no se ha confirmado. Pro sigue funcionando, pero no habrá recarga hasta entonces. Revisa el método de pago de tu cuenta de la tienda.',
+  endedMessage: 'Tu suscripción Pro ha terminado. Tus traducciones siguen en este teléfono.',
+  cachedMessage: 'Sin conexión. Este es tu último saldo conocido.',
+  history: 'Historial',
+  showOlder: 'Mostrar anteriores',
+  entryDetails: '{{title, isolate}} · {{date}}',
+  reason_grant_free: 'Operaciones gratis',
+  reason_grant_monthly: 'Recarga mensual',
+  reason_charge: 'Operaciones usadas',
+  reason_refund: 'Reembolso',
+  job_translation: 'Traducción',
+  job_retranslation: 'Nueva traducción',
+  job_ocr: 'Reconocimiento en la nube',
+  job_conversion: 'PDF con diseño exacto',
+};

@@ -1,1 +1,25 @@
-export const paywallMessages = {};
+export const paywallMessages = {
+  title: 'Twinleaf Pro',
+  subtitle: 'قراردادهای کامل، با همان چیدمان',
+  benefitOperations: '{{allowance, number}} عملیات در هر ماه',
+  benefitRequests: 'تا {{maxOpsPerRequest, number}} عملیات در یک درخواست',
+  benefitFiles: 'فایل‌هایی تا {{maxFileMegabytes, number}} مگابایت',
+  name_pro_monthly: 'ماهانه',
+  name_pro_yearly: 'سالانه',
+  terms_pro_monthly: 'در ماه',
+  terms_pro_yearly: 'در سال، با {{allowance, number}} در هر ماه',
+  saving: '{{percent, number}}٪ صرفه‌جویی',
+  continue_pro_monthly: 'ادامه با طرح ماهانه',
+  continue_pro_yearly: 'ادامه با طرح سالانه',
+  restore: 'بازیابی خریدها',
+  renewalTerms:
+    'تا زمانی که در حساب فروشگاه لغو نکنید تمدید می‌شود. عملیات استفاده‌نشده منتقل نمی‌شود.',
+  loading: 'در حال دریافت قیمت‌ها',
+  unavailableMessage: 'در این مدت اسکن، تشخیص متن و ابزارهای PDF رایگان می‌مانند.',
+  cancelled: 'خرید لغو شد. مبلغی کسر نشد.',
+  nothingToRestore: 'این حساب فروشگاه اشتراک فعال Twinleaf Pro ندارد.',
+  pendingTitle: 'خرید شما ذخیره شد',
+  pendingMessage: 'هنوز تأیید نشده است. به محض دسترسی به سرویس، Pro خودبه‌خود فعال می‌شود.',
+  subscribedTitle: 'شما Twinleaf Pro دارید',
+  subscribedMessage: 'این ماه {{balance, number}} از {{allowance, number}} عملیات باقی مانده است.',
+};

@@ -1,1 +1,31 @@
-export const planMessages = {};
+export const planMessages = {
+  title: 'طرح شما',
+  freeBalance: '{{balance, number}} رایگان',
+  proBalance: '{{balance, number}} باقی‌مانده',
+  name_free: 'رایگان',
+  name_pro_monthly: 'Pro · ماهانه',
+  name_pro_yearly: 'Pro · سالانه',
+  freeCaption: 'از {{allowance, number}} عملیات رایگان باقی مانده',
+  proCaption: 'از {{allowance, number}} عملیات این ماه باقی مانده',
+  nextRefill: 'شارژ بعدی',
+  renewal: 'تمدید اشتراک',
+  requestLimit: 'در هر درخواست',
+  fileLimit: 'بیشترین حجم فایل',
+  operationHint:
+    'هر عملیات ۳٬۰۰۰ نویسه را میان خط‌های لاتین، سیریلیک و یونانی یا ۱٬۵۰۰ نویسه را با خط‌های دیگر ترجمه می‌کند. برای تشخیص ابری ۵ صفحه یا یک PDF با چیدمان دقیق هم کافی است.',
+  graceMessage:
+    'تمدید شما تأیید نشده است. Pro فعلاً کار می‌کند، اما تا تأیید شارژ نمی‌شود. روش پرداخت حساب فروشگاه را بررسی کنید.',
+  endedMessage: 'اشتراک Pro شما پایان یافته است. ترجمه‌هایتان در این گوشی می‌مانند.',
+  cachedMessage: 'اتصال برقرار نیست. این آخرین موجودی ثبت‌شدهٔ شماست.',
+  history: 'تاریخچه',
+  showOlder: 'نمایش قدیمی‌ترها',
+  entryDetails: '{{title, isolate}} · {{date}}',
+  reason_grant_free: 'عملیات رایگان',
+  reason_grant_monthly: 'شارژ ماهانه',
+  reason_charge: 'عملیات مصرف‌شده',
+  reason_refund: 'بازپرداخت',
+  job_translation: 'ترجمه',
+  job_retranslation: 'ترجمهٔ دوباره',
+  job_ocr: 'تشخیص ابری متن',
+  job_conversion: 'PDF با چیدمان دقیق',
+};

@@ -1,1 +1,31 @@
-export const planMessages = {};
+export const planMessages = {
+  title: 'התוכנית שלך',
+  freeBalance: '{{balance, number}} בחינם',
+  proBalance: 'יתרה: {{balance, number}}',
+  name_free: 'חינם',
+  name_pro_monthly: 'Pro · חודשי',
+  name_pro_yearly: 'Pro · שנתי',
+  freeCaption: 'מתוך {{allowance, number}} פעולות בחינם',
+  proCaption: 'מתוך {{allowance, number}} פעולות החודש',
+  nextRefill: 'חידוש היתרה',
+  renewal: 'חידוש המינוי',
+  requestLimit: 'בכל בקשה',
+  fileLimit: 'גודל קובץ מרבי',
+  operationHint:
+    'פעולה אחת מתרגמת 3,000 תווים בין כתב לטיני, קירילי ויווני, או 1,500 עם כל כתב אחר. היא מספיקה גם לזיהוי טקסט בענן של 5 עמודים, או ל־PDF אחד בעיצוב מדויק.',
+  graceMessage:
+    'חידוש המינוי לא אושר. Pro עדיין פועל, אך היתרה לא תתחדש עד לאישור. כדאי לבדוק את אמצעי התשלום בחשבון החנות.',
+  endedMessage: 'מינוי ה־Pro הסתיים. התרגומים נשארים בטלפון.',
+  cachedMessage: 'אין חיבור. זו היתרה הידועה האחרונה.',
+  history: 'היסטוריה',
+  showOlder: 'הצגת רשומות ישנות יותר',
+  entryDetails: '{{title, isolate}} · {{date}}',
+  reason_grant_free: 'פעולות בחינם',
+  reason_grant_monthly: 'חידוש חודשי',
+  reason_charge: 'פעולות שנוצלו',
+  reason_refund: 'החזר',
+  job_translation: 'תרגום',
+  job_retranslation: 'תרגום מחדש',
+  job_ocr: 'זיהוי טקסט בענן',
+  job_conversion: 'PDF בעיצוב מדויק',
+};

@@ -1,1 +1,25 @@
-export const paywallMessages = {};
+export const paywallMessages = {
+  title: 'Twinleaf Pro',
+  subtitle: 'پورے معاہدے، اسی لے آؤٹ کے ساتھ',
+  benefitOperations: 'ہر مہینے {{allowance, number}} آپریشن',
+  benefitRequests: 'ایک درخواست میں {{maxOpsPerRequest, number}} آپریشن تک',
+  benefitFiles: '{{maxFileMegabytes, number}} میگابائٹ تک کی فائلیں',
+  name_pro_monthly: 'ماہانہ',
+  name_pro_yearly: 'سالانہ',
+  terms_pro_monthly: 'فی مہینہ',
+  terms_pro_yearly: 'فی سال، ہر مہینے {{allowance, number}} کے ساتھ',
+  saving: '{{percent, number}}٪ بچت',
+  continue_pro_monthly: 'ماہانہ پلان کے ساتھ جاری رکھیں',
+  continue_pro_yearly: 'سالانہ پلان کے ساتھ جاری رکھیں',
+  restore: 'خریداریاں بحال کریں',
+  renewalTerms:
+    'اسٹور اکاؤنٹ میں منسوخ کرنے تک تجدید ہوتی رہے گی۔ غیر استعمال شدہ آپریشن آگے منتقل نہیں ہوتے۔',
+  loading: 'قیمتیں لوڈ ہو رہی ہیں',
+  unavailableMessage: 'اس دوران اسکین، متن کی شناخت اور PDF ٹولز مفت رہیں گے۔',
+  cancelled: 'خریداری منسوخ ہو گئی۔ کوئی رقم نہیں کٹی۔',
+  nothingToRestore: 'اس اسٹور اکاؤنٹ میں Twinleaf Pro کی کوئی فعال رکنیت نہیں۔',
+  pendingTitle: 'آپ کی خریداری محفوظ ہے',
+  pendingMessage: 'ابھی اس کی تصدیق نہیں ہو سکی۔ سروس تک رسائی ہوتے ہی Pro خود شروع ہو جائے گا۔',
+  subscribedTitle: 'آپ کے پاس Twinleaf Pro ہے',
+  subscribedMessage: 'اس مہینے {{allowance, number}} میں سے {{balance, number}} آپریشن باقی ہیں۔',
+};

@@ -1,1 +1,31 @@
-export const planMessages = {};
+export const planMessages = {
+  title: 'آپ کا پلان',
+  freeBalance: '{{balance, number}} مفت',
+  proBalance: '{{balance, number}} باقی',
+  name_free: 'مفت',
+  name_pro_monthly: 'Pro · ماہانہ',
+  name_pro_yearly: 'Pro · سالانہ',
+  freeCaption: '{{allowance, number}} مفت آپریشن میں سے باقی',
+  proCaption: 'اس مہینے کے {{allowance, number}} آپریشن میں سے باقی',
+  nextRefill: 'اگلا ری فل',
+  renewal: 'رکنیت کی تجدید',
+  requestLimit: 'فی درخواست',
+  fileLimit: 'فائل کی حد',
+  operationHint:
+    'ایک آپریشن لاطینی، سیریلک اور یونانی رسم الخط کے درمیان 3,000 حروف کا، اور کسی دوسرے کے ساتھ 1,500 حروف کا ترجمہ کرتا ہے۔ یہ 5 صفحات کی کلاؤڈ شناخت یا ایک ہوبہو لے آؤٹ والی PDF کے لیے بھی کافی ہے۔',
+  graceMessage:
+    'تجدید کی تصدیق نہیں ہوئی۔ Pro فی الحال چل رہا ہے، مگر تصدیق تک ری فل نہیں ہوگا۔ اسٹور اکاؤنٹ میں ادائیگی کا طریقہ دیکھیں۔',
+  endedMessage: 'آپ کی Pro رکنیت ختم ہو گئی ہے۔ آپ کے ترجمے اس فون پر رہیں گے۔',
+  cachedMessage: 'کنکشن نہیں ہے۔ یہ آپ کا آخری معلوم بیلنس ہے۔',
+  history: 'تاریخچہ',
+  showOlder: 'پرانے دکھائیں',
+  entryDetails: '{{title, isolate}} · {{date}}',
+  reason_grant_free: 'مفت آپریشن',
+  reason_grant_monthly: 'ماہانہ ری فل',
+  reason_charge: 'استعمال شدہ آپریشن',
+  reason_refund: 'واپسی',
+  job_translation: 'ترجمہ',
+  job_retranslation: 'دوبارہ ترجمہ',
+  job_ocr: 'کلاؤڈ میں متن کی شناخت',
+  job_conversion: 'ہوبہو لے آؤٹ والی PDF',
+};

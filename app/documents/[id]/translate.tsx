@@ -1,0 +1,1 @@
+export { TranslateScreen as default } from '../../../src/features/translate/TranslateScreen';

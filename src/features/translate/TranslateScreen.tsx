@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScreenHeader } from '../../design/Screen';
+import { ErrorState, LoadingState } from '../../design/States';
+import { BalanceChip } from '../../shared/BalanceChip';
+import { useDocument } from '../../shared/useDocument';
+import { JobView } from './components/JobView';
+import { TranslateSetup } from './components/TranslateSetup';
+import { useTranslationJob } from './hooks/useTranslationJob';
+
+function TranslateContent({ documentId }: { documentId: string }): ReactElement {
+  const { data, error } = useDocument(documentId);
+  const translationJob = useTranslationJob(documentId);
+  if (error) return <ErrorState error={error} />;
+  if (!data || translationJob.isLoading) return <LoadingState />;
+  if (translationJob.job) {
+    return <JobView {...translationJob} job={translationJob.job} firstPage={data.pages[0]} />;
+  }
+  return <TranslateSetup {...data} translationJob={translationJob} />;
+}
+
+export function TranslateScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.translate')}>
+        <BalanceChip />
+      </ScreenHeader>
+      <TranslateContent documentId={id} />
+    </Screen>
+  );
+}

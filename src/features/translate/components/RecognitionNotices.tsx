@@ -1,0 +1,59 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../design/Button';
+import { Notice } from '../../../design/Notice';
+import { useDatabaseQuery } from '../../../shared/useDatabaseQuery';
+import type { DocumentWithPages } from '../../../shared/useDocument';
+import { textBlocks } from '../../../storage/schema/documents';
+import { hasUncertainNumbers } from '../../../storage/translationRepository';
+
+/** What the user should know about the recognized text before paying to translate it. */
+export function RecognitionNotices({ document, pages }: DocumentWithPages): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { data: needsCorrection } = useDatabaseQuery({
+    key: ['hasUncertainNumbers', document.id],
+    tables: [textBlocks],
+    read: (session) => hasUncertainNumbers(session, document.id),
+  });
+  const statuses = pages.map((page) => page.recognitionStatus);
+  const pendingCount = statuses.filter((status) => status === 'pending').length;
+  const isUnreadable = statuses.includes('unreadable') || statuses.includes('failed');
+
+  return (
+    <>
+      {pendingCount > 0 && (
+        <Notice
+          tone="accent"
+          title={t('translate.pendingTitle', {
+            part: pages.length - pendingCount,
+            total: pages.length,
+          })}
+          message={t('translate.pendingMessage')}
+        />
+      )}
+      {isUnreadable && (
+        <Notice tone="warning" message={t('translate.unreadableMessage')}>
+          <Button
+            label={t('translate.recognizeAgain')}
+            size="small"
+            variant="secondary"
+            onPress={() => router.push(`/documents/${document.id}/recognize`)}
+          />
+        </Notice>
+      )}
+      {needsCorrection && (
+        <Notice tone="warning" message={t('translate.uncertainMessage')}>
+          <Button
+            label={t('translate.checkNumbers')}
+            size="small"
+            variant="secondary"
+            onPress={() => router.push(`/documents/${document.id}/correct`)}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

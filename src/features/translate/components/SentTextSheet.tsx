@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../design/Button';
+import { Card } from '../../../design/Card';
+import { Notice } from '../../../design/Notice';
+import { Section } from '../../../design/Section';
+import { Sheet } from '../../../design/Sheet';
+import { Text } from '../../../design/Text';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
+import { getFirstStrongDirection } from '../../../domain/direction';
+import { splitAtHiddenValues } from '../../../domain/segments/masking';
+import { createRequestContent } from '../../../workflows/translate/translateDocument';
+import type { RequestPreview } from '../hooks/useRequestPreview';
+
+const PARAGRAPHS_PER_PAGE = 100;
+
+/** `parts` are the text between the hidden values. */
+function SentParagraph({ parts }: { parts: string[] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const plainText = parts.join('');
+  return (
+    <Text
+      variant="caption"
+      plainText={plainText}
+      direction={getFirstStrongDirection(plainText) ?? undefined}
+    >
+      {parts.flatMap((part, index) => [
+        index > 0 && (
+          <Text key={index} variant="label" color="accent" style={styles.hiddenValue}>
+            {`\u00a0${t('translate.hiddenValue')}\u00a0`}
+          </Text>
+        ),
+        part,
+      ])}
+    </Text>
+  );
+}
+
+function SentContent({ preview: { plan, settings } }: { preview: RequestPreview }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [visibleCount, setVisibleCount] = useState(PARAGRAPHS_PER_PAGE);
+  const { customInstructions, glossary } = createRequestContent(plan, settings);
+  return (
+    <>
+      <Notice tone="accent" icon="privacy" message={t('translate.sentMessage')} />
+      {customInstructions ? (
+        <Section title={t('translate.instructions')}>
+          <Card>
+            <SentParagraph parts={[customInstructions]} />
+          </Card>
+        </Section>
+      ) : null}
+      {glossary && (
+        <Section title={t('translate.glossary')}>
+          <Card style={styles.paragraphs}>
+            {glossary.map(({ source, target }, index) => (
+              <SentParagraph key={index} parts={[`${source}: ${target}`]} />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <Section title={t('translate.characterCount', { count: plan.characterCount })}>
+        <Card style={styles.paragraphs}>
+          {plan.pieces.slice(0, visibleCount).map((piece) => (
+            <SentParagraph key={piece.markup} parts={splitAtHiddenValues(piece)} />
+          ))}
+        </Card>
+        {plan.pieces.length > visibleCount && (
+          <Button
+            label={t('translate.showMore')}
+            variant="text"
+            onPress={() => setVisibleCount(visibleCount + PARAGRAPHS_PER_PAGE)}
+          />
+        )}
+      </Section>
+    </>
+  );
+}
+
+interface SentTextSheetProps {
+  isVisible: boolean;
+  preview: RequestPreview;
+  onClose(): void;
+}
+
+export function SentTextSheet({ preview, ...sheet }: SentTextSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheet} title={t('translate.sentTitle')}>
+      <SentContent preview={preview} />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  paragraphs: { gap: SPACING.md },
+  hiddenValue: { backgroundColor: colors.accent.tint },
+}));
