@@ -125,3 +125,11 @@ export function applyCorrection<Corrected extends Block>(
 export function listUncertainWords({ geometry }: Pick<Block, 'geometry'>): BlockWord[] {
   return geometry?.lines.flatMap((line) => line.words.filter((word) => word.isUncertain)) ?? [];
 }
+
+/** Returns `text` with each of `words`, given in order, replaced by the value at its index. */
+export function replaceWordTexts(text: string, words: BlockWord[], values: string[]): string {
+  return words.reduceRight(
+    (result, { start, end }, index) => result.slice(0, start) + values[index] + result.slice(end),
+    text,
+  );
+}

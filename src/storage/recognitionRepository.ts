@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, or } from 'drizzle-orm';
 
+import type { OcrSource } from '../domain/blocks';
 import { splitIntoBatches } from './batches';
 import { insertBlocks } from './blockRepository';
 import type { Session } from './database';
@@ -98,4 +99,36 @@ export async function replacePageBlocks(
     session,
     blocks.filter(({ id }) => !oldIds.has(id)),
   );
+}
+
+/** Returns the ids of the document's pages that have text from `ocrSource`. */
+export async function listPageIdsBySource(
+  session: Session,
+  documentId: string,
+  ocrSource: OcrSource,
+): Promise<string[]> {
+  const rows = await session
+    .selectDistinct({ id: pages.id })
+    .from(textBlocks)
+    .innerJoin(pages, eq(pages.id, textBlocks.pageId))
+    .where(and(eq(pages.documentId, documentId), eq(textBlocks.ocrSource, ocrSource)));
+  return rows.map(({ id }) => id);
+}
+
+/** Returns the ids of the blocks with numbers that the user has not checked, in reading order. */
+export async function listUncertainBlockIds(
+  session: Session,
+  documentId: string,
+): Promise<string[]> {
+  const rows = await session
+    .select({ id: textBlocks.id })
+    .from(textBlocks)
+    .innerJoin(pages, eq(pages.id, textBlocks.pageId))
+    .where(and(eq(pages.documentId, documentId), eq(textBlocks.hasUncertainNumbers, true)))
+    .orderBy(pages.index, textBlocks.index);
+  return rows.map(({ id }) => id);
+}
+
+export async function hasBlockTranslation(session: Session, blockId: string): Promise<boolean> {
+  return (await session.$count(translatedBlocks, eq(translatedBlocks.blockId, blockId))) > 0;
 }

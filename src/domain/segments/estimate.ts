@@ -3,7 +3,7 @@ import { LANGUAGES, type LanguageCode } from '../languages';
 
 const ALPHABETIC_UNIT_SIZE = 3000;
 export const DENSE_UNIT_SIZE = 1500;
-const OCR_PAGES_PER_OPERATION = 5;
+export const OCR_PAGES_PER_OPERATION = 5;
 export const CONVERSION_OPERATION_COUNT = 1;
 
 const DENSE_LETTER_PATTERN =

@@ -1,1 +1,60 @@
-export const recognitionMessages = {};
+export const recognitionMessages = {
+  correctTitle: 'Correct text',
+  originalPicture: 'This part of the original page',
+  recognizedText: 'Recognized text',
+  emptyText: 'Enter the text as it appears on the page.',
+  checkNumbersHint: 'A number here may have been misread. Compare it with the picture.',
+  translationOutdated:
+    'Saving removes this paragraph’s translation, along with your edits to it. You can then translate just this paragraph again.',
+  confirm: 'It’s correct',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'Your correction hasn’t been saved.',
+  discard: 'Discard',
+  numbersTitle: 'Check numbers',
+  numbersIntro:
+    'This number was hard to read. Compare it with the picture, and fix it if it differs.',
+  readAs: 'Read as',
+  step: '{{number, number}} of {{total, number}}',
+  skip: 'Skip',
+  allCheckedTitle: 'No numbers left to check',
+  allCheckedMessage: 'The translation will be checked against these numbers.',
+  skippedTitle: 'Some numbers are unchecked',
+  skippedMessage:
+    'A misread number carries over into the translation. You can come back to them at any time.',
+  checkSkipped: 'Check them now',
+  recognizeTitle: 'Read text again',
+  device: 'On this phone',
+  deviceDescription: 'Free and offline. Best for printed text.',
+  cloud: 'In the cloud',
+  cloudDescription:
+    'For handwriting and difficult pages. 1 operation per {{pageCount, number}} pages.',
+  keepsWork: 'Your corrections stay, and so do the translations of text that doesn’t change.',
+  cloudPrivacy:
+    'Pictures of the selected pages are sent securely and aren’t kept after reading. Your corrections stay.',
+  pages: 'Pages',
+  allPages: 'All scanned pages',
+  unreadablePages: 'Pages that were hard to read',
+  remainingPages: 'Pages not yet read in the cloud',
+  language: 'Language of the text',
+  rotation: 'Rotation',
+  rotationHint: 'How far to turn the page clockwise so that its text is upright.',
+  automatic: 'Auto',
+  unreadableHint:
+    'Handwriting and Urdu Nastaliq need the cloud. For printed text, try choosing the language.',
+  nativeTextHint:
+    'This PDF already holds its own text. Read it again only if that text is garbled.',
+  startDevice: 'Read again for free',
+  startCloud: 'Send and read',
+  price: '{{pages}} for {{price}}. You have {{balance, number}}.',
+  overCap: 'This request covers the first {{pages}}. You can send the rest afterwards.',
+  cloudRunning: 'Reading in the cloud…',
+  cloudRunningHint: 'You can leave this screen. Each page is saved as it arrives.',
+  cloudDone: 'The text was read in the cloud.',
+  cloudStopped: 'Cloud reading stopped at {{number, number}} of {{total, number}}',
+  refunded: 'You were charged only for pages that were read.',
+  refundPending:
+    'It continues, or unused operations are refunded, once the service can be reached.',
+  notNeededTitle: 'Nothing to recognize',
+  notNeededMessage:
+    'This file holds its own text. Only scans, photos and PDFs are read from pictures.',
+};

@@ -1,1 +1,60 @@
-export const recognitionMessages = {};
+export const recognitionMessages = {
+  correctTitle: 'Corregir texto',
+  originalPicture: 'Esta parte de la página original',
+  recognizedText: 'Texto reconocido',
+  emptyText: 'Escribe el texto tal como aparece en la página.',
+  checkNumbersHint: 'Puede que un número se haya leído mal. Compáralo con la imagen.',
+  translationOutdated:
+    'Al guardar se elimina la traducción de este párrafo, con tus cambios. Después podrás volver a traducir solo este párrafo.',
+  confirm: 'Es correcto',
+  discardTitle: '¿Descartar los cambios?',
+  discardMessage: 'Tu corrección no se ha guardado.',
+  discard: 'Descartar',
+  numbersTitle: 'Revisar números',
+  numbersIntro:
+    'Este número fue difícil de leer. Compáralo con la imagen y corrígelo si no coincide.',
+  readAs: 'Leído como',
+  step: '{{number, number}} de {{total, number}}',
+  skip: 'Omitir',
+  allCheckedTitle: 'No quedan números por revisar',
+  allCheckedMessage: 'La traducción se comprobará con estos números.',
+  skippedTitle: 'Quedan números sin revisar',
+  skippedMessage:
+    'Un número mal leído pasa a la traducción. Puedes volver a revisarlos cuando quieras.',
+  checkSkipped: 'Revisarlos ahora',
+  recognizeTitle: 'Volver a leer el texto',
+  device: 'En este teléfono',
+  deviceDescription: 'Gratis y sin conexión. Ideal para texto impreso.',
+  cloud: 'En la nube',
+  cloudDescription:
+    'Para letra manuscrita y páginas difíciles. 1 operación cada {{pageCount, number}} páginas.',
+  keepsWork: 'Se conservan tus correcciones y las traducciones del texto que no cambie.',
+  cloudPrivacy:
+    'Las imágenes de las páginas elegidas se envían de forma segura y no se guardan tras leerlas. Tus correcciones se conservan.',
+  pages: 'Páginas',
+  allPages: 'Todas las páginas escaneadas',
+  unreadablePages: 'Páginas difíciles de leer',
+  remainingPages: 'Páginas aún no leídas en la nube',
+  language: 'Idioma del texto',
+  rotation: 'Giro',
+  rotationHint: 'Cuánto girar la página a la derecha para que el texto quede derecho.',
+  automatic: 'Auto',
+  unreadableHint:
+    'La letra manuscrita y el urdu nastaliq necesitan la nube. Si el texto es impreso, prueba a elegir el idioma.',
+  nativeTextHint:
+    'Este PDF ya contiene su propio texto. Vuelve a leerlo solo si ese texto es ilegible.',
+  startDevice: 'Volver a leer gratis',
+  startCloud: 'Enviar y leer',
+  price: '{{pages}} por {{price}}. Tienes {{balance, number}}.',
+  overCap: 'Esta solicitud cubre las primeras {{pages}}. Después podrás enviar el resto.',
+  cloudRunning: 'Leyendo en la nube…',
+  cloudRunningHint: 'Puedes salir de esta pantalla. Cada página se guarda al llegar.',
+  cloudDone: 'El texto se leyó en la nube.',
+  cloudStopped: 'La lectura en la nube se detuvo en {{number, number}} de {{total, number}}',
+  refunded: 'Solo se cobraron las páginas leídas.',
+  refundPending:
+    'Continuará, o se devolverán las operaciones sin usar, cuando el servicio esté disponible.',
+  notNeededTitle: 'Nada que reconocer',
+  notNeededMessage:
+    'Este archivo contiene su propio texto. Solo los escaneos, las fotos y los PDF se leen a partir de imágenes.',
+};

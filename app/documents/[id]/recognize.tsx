@@ -1,0 +1,1 @@
+export { RecognizeScreen as default } from '../../../src/features/recognition/RecognizeScreen';
