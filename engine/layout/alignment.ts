@@ -1,6 +1,7 @@
 import type { BlockStyle } from '../../src/domain/blocks';
 import { getBoxCenter, getBoxWidth, type Box } from '../../src/domain/geometry';
 import { getEdgeTolerance, type PageContext } from './pageContext';
+import { avoidObstacles } from './panels';
 import type { Paragraph } from './paragraphs';
 import type { Flow } from './regions';
 import { getSpread } from './statistics';
@@ -56,12 +57,15 @@ export function detectAlignment(context: PageContext, paragraph: Paragraph, flow
   const ownAlignment = alignByOwnLines(paragraph, tolerance);
   if (ownAlignment) return ownAlignment;
 
+  if (paragraph.marker) return 'start';
   const line = getAnchors(box, paragraph);
   const container = getAnchors(flow.container, paragraph);
+  const freeStart = getAnchors(avoidObstacles(context, box, flow.container), paragraph).start;
   const startRoom = line.start - container.start;
-  const isCell = flow.columnLines !== null;
-  if (paragraph.marker || (!isCell && startRoom < MAX_INDENT_EM * fontSize)) return 'start';
+  const followsObstacle = freeStart > container.start && line.start - freeStart < fontSize;
   const peerAlignment = alignByPeers(paragraph, flow, tolerance);
+  const isIndented = flow.columnLines === null && startRoom < MAX_INDENT_EM * fontSize;
+  if (followsObstacle || (isIndented && peerAlignment !== 'center')) return 'start';
   if (peerAlignment) return peerAlignment;
   if (startRoom <= tolerance) return 'start';
   const centerTolerance = tolerance + CENTER_TOLERANCE_SHARE * getBoxWidth(flow.container);

@@ -23,13 +23,17 @@ const WIDE_GUTTER_REACH_EM = 6;
 const OUTLIER_GAP_EM = 1;
 const ADJACENT_LINE_EM = 1.7;
 const MIN_GUTTER_SUPPORT = 2;
+const RULE_SLACK_POINTS = 1;
 const MAX_SIZE_RATIO = 2.2;
 
 type RuleContext = Pick<PageContext, 'rules' | 'direction'>;
 
 function isSeparatedByRule({ rules }: RuleContext, left: Box, right: Box): boolean {
-  const slack = 1;
-  return hasRule(rules.vertical, [left[2] - slack, right[0] + slack], getBoxCenter(left)[1]);
+  return hasRule(
+    rules.vertical,
+    [left[2] - RULE_SLACK_POINTS, right[0] + RULE_SLACK_POINTS],
+    getBoxCenter(left)[1],
+  );
 }
 
 function cutLine(context: RuleContext, words: Word[]): Segment[] {

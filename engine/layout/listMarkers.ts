@@ -2,8 +2,10 @@ import { getBounds, getOverlapX } from './boxes';
 import type { Segment, Word } from './segment';
 
 const BULLET_PATTERN = /^[•◦▪▫■□●○◆◇►▶▸➢➤✓✔☐☑☒‣⁃∙·・※]$/u;
-/** These also occur in running text. OCR reads bullets as some of them. */
-const DASH_PATTERN = /^[-–—*+»°o]$/u;
+/** These also occur in running text. */
+const DASH_PATTERN = /^[-–—*+»«°o¢®©]$/u;
+/** What OCR makes of a round bullet. */
+const MISREAD_BULLET_PATTERN = /^[*+»«°o¢®©]$/u;
 const NUMBER_PATTERN = /^(?:[(（]?\p{Nd}{1,3}[.)）、]|\p{Nd}{1,2}(?:\.\p{Nd}{1,2})+\.?|[①-⑳])$/u;
 const LETTER_PATTERN = /^\(?(?:[a-zа-яα-ωא-תء-ي가-하]|[ivx]{2,5})[.)]$/iu;
 const TAB_GAP_EM = 0.55;
@@ -25,6 +27,10 @@ export function classifyMarker(text: string): MarkerType | null {
   return LETTER_PATTERN.test(text) ? 'letter' : null;
 }
 
+export function getMarkerText({ text }: ListMarker, isOcr: boolean): string {
+  return isOcr && MISREAD_BULLET_PATTERN.test(text) ? '•' : text;
+}
+
 /** Returns the first word of `segment` if it has the form of a marker and text follows it. */
 function findMarkerCandidate({ words, fontSize }: Segment): ListMarker | null {
   const wordCount = BULLET_PATTERN.test(words[0].text)
@@ -41,6 +47,7 @@ function findMarkerCandidate({ words, fontSize }: Segment): ListMarker | null {
 
 /** Markers of one list have the same shape, such as `(0)` or `a.`. */
 function getShape(marker: string): string {
+  if (MISREAD_BULLET_PATTERN.test(marker)) return '*';
   return marker.replace(/\p{N}+/gu, '0').replace(/\p{L}+/gu, 'a');
 }
 

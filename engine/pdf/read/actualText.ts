@@ -5,8 +5,7 @@
 import { hasUtf16BOM, pdfDocEncodingDecode, utf16Decode } from 'pdf-lib';
 
 import { getBoxHeight, getBoxWidth, mergeBoxes, type Box } from '../../../src/domain/geometry';
-import { transformBox } from './matrix';
-import { readBytes, readFloat, readInteger, withMemory, type Pdfium, type Pointer } from './pdfium';
+import { readBytes, readInteger, withMemory, type Pdfium, type Pointer } from './pdfium';
 import type { PdfCharacter } from './readCharacters';
 import type { PlacedObject } from './readGraphics';
 
@@ -33,11 +32,6 @@ function readMarkText(pdfium: Pdfium, buffer: Pointer, mark: Pointer): string {
   return hasUtf16BOM(bytes) ? utf16Decode(bytes) : pdfDocEncodingDecode(bytes);
 }
 
-function readBounds(pdfium: Pdfium, buffer: Pointer, { pointer, matrix }: PlacedObject): Box {
-  pdfium.FPDFPageObj_GetBounds(pointer, buffer, buffer + 4, buffer + 8, buffer + 12);
-  return transformBox(matrix, [0, 1, 2, 3].map((index) => readFloat(pdfium, buffer, index)) as Box);
-}
-
 /** Returns the span of each text object that has one. */
 function readSpans(pdfium: Pdfium, buffer: Pointer, objects: PlacedObject[]): Map<Pointer, Span> {
   const spansByMark = new Map<Pointer, Span>();
@@ -49,7 +43,7 @@ function readSpans(pdfium: Pdfium, buffer: Pointer, objects: PlacedObject[]): Ma
     const span = spansByMark.get(mark) ?? { text: readMarkText(pdfium, buffer, mark), boxes: [] };
     spansByMark.set(mark, span);
     if (span.text.trim() === '' || span.text.length > MAX_CLUSTER_LENGTH) continue;
-    span.boxes.push(readBounds(pdfium, buffer, object));
+    span.boxes.push(object.bounds);
     spans.set(object.pointer, span);
   }
   return spans;

@@ -1,10 +1,10 @@
 import { intersectsBox, mergeBoxes, padBox, type Box } from '../../../src/domain/geometry';
 import { getBoxArea, intersectBoxes } from '../../layout/boxes';
 import { multiplyMatrices, transformBox, type Matrix } from './matrix';
-import { readString, withMemory, type Pointer } from './pdfium';
+import { readFloat, readString, withMemory, type Pointer } from './pdfium';
 import type { PdfiumPage } from './pdfiumDocument';
 import { readMatrix } from './readCharacters';
-import { readPath, type ObjectReader, type Shapes } from './readPath';
+import { readClip, readPath, type Clip, type ObjectReader, type Shapes } from './readPath';
 
 const FPDF_PAGEOBJ_TEXT = 1;
 const FPDF_PAGEOBJ_PATH = 2;
@@ -12,17 +12,26 @@ const FPDF_PAGEOBJ_IMAGE = 3;
 const FPDF_PAGEOBJ_FORM = 5;
 const FS_MATRIX_BYTES = 24;
 const UNIT_SQUARE: Box = [0, 0, 1, 1];
-const MIN_COVER_PAGE_SHARE = 0.85;
+const MIN_SCAN_PAGE_SHARE = 0.85;
+/** A larger fill over text is more likely a watermark pattern than a cover. */
+const MAX_COVER_PAGE_SHARE = 0.5;
 /** Scanners write these; an overlay with transparency is usually Flate-encoded. */
 const SCAN_FILTERS = ['DCTDecode', 'JPXDecode', 'CCITTFaxDecode', 'JBIG2Decode'];
 const DRAWING_GAP_POINTS = 2;
 /** The parts of one drawing are drawn together, so only the latest clusters are searched. */
 const RECENT_CLUSTER_COUNT = 16;
 
-/** `matrix` maps the space of the page or form that holds the object to display space. */
 export interface PlacedObject {
   pointer: Pointer;
-  matrix: Matrix;
+  bounds: Box;
+  /** The bounds of its clipping paths. */
+  clip: Box;
+}
+
+/** An opaque rectangle or a scan, which hides the text objects drawn before it. */
+interface Cover {
+  box: Box;
+  textObjectCount: number;
 }
 
 /** Boxes are in display space. */
@@ -30,44 +39,77 @@ export interface PageGraphics extends Shapes {
   images: Box[];
   /** In drawing order. */
   textObjects: PlacedObject[];
-  /** Text objects that a scanned image of the whole page is drawn over. */
-  coveredText: Set<Pointer>;
+  covers: Cover[];
 }
 
 interface Traversal extends ObjectReader {
-  pageBox: Box;
+  pageArea: number;
   graphics: PageGraphics;
 }
 
-function addImage(traversal: Traversal, image: Pointer, matrix: Matrix): void {
-  const { pdfium, pageBox, graphics } = traversal;
-  const box = intersectBoxes(transformBox(matrix, UNIT_SQUARE), pageBox);
+/** What an object inherits from the page or form that holds it. */
+interface Placement {
+  matrix: Matrix;
+  clip: Clip;
+  isOpaque: boolean;
+}
+
+function addCover({ graphics }: Traversal, box: Box, { clip, isOpaque }: Placement): void {
+  if (!isOpaque || !clip.isRectangle) return;
+  const textObjectCount = graphics.textObjects.length;
+  graphics.covers.push({ box: intersectBoxes(box, clip.box), textObjectCount });
+}
+
+function addImage(traversal: Traversal, image: Pointer, placement: Placement): void {
+  const { pdfium, pageArea, graphics } = traversal;
+  const box = intersectBoxes(transformBox(placement.matrix, UNIT_SQUARE), placement.clip.box);
   if (getBoxArea(box) === 0) return;
   graphics.images.push(box);
-  if (getBoxArea(box) < MIN_COVER_PAGE_SHARE * getBoxArea(pageBox)) return;
+  if (getBoxArea(box) < MIN_SCAN_PAGE_SHARE * pageArea) return;
   const lastFilterIndex = pdfium.FPDFImageObj_GetImageFilterCount(image) - 1;
   const filter = readString(pdfium, (buffer, byteCount) =>
     pdfium.FPDFImageObj_GetImageFilter(image, lastFilterIndex, buffer, byteCount),
   );
-  if (!SCAN_FILTERS.includes(filter)) return;
-  graphics.coveredText = new Set(graphics.textObjects.map(({ pointer }) => pointer));
+  if (SCAN_FILTERS.includes(filter)) addCover(traversal, box, placement);
 }
 
-function addObject(traversal: Traversal, object: Pointer, parentMatrix: Matrix): void {
-  const { pdfium, buffer } = traversal;
+function addPath(traversal: Traversal, path: Pointer, placement: Placement): void {
+  const { shapes, filledRectangle } = readPath(traversal, path, placement.matrix);
+  const clipBox = placement.clip.box;
+  for (const type of ['rules', 'fills', 'drawings'] as const) {
+    for (const box of shapes[type]) {
+      if (intersectsBox(box, clipBox)) traversal.graphics[type].push(intersectBoxes(box, clipBox));
+    }
+  }
+  if (filledRectangle && getBoxArea(filledRectangle) < MAX_COVER_PAGE_SHARE * traversal.pageArea) {
+    addCover(traversal, filledRectangle, placement);
+  }
+}
+
+function readBounds({ pdfium, buffer }: ObjectReader, object: Pointer, matrix: Matrix): Box {
+  pdfium.FPDFPageObj_GetBounds(object, buffer, buffer + 4, buffer + 8, buffer + 12);
+  return transformBox(matrix, [0, 1, 2, 3].map((index) => readFloat(pdfium, buffer, index)) as Box);
+}
+
+function addObject(traversal: Traversal, object: Pointer, parent: Placement): void {
+  const { pdfium, buffer, graphics } = traversal;
   const type = pdfium.FPDFPageObj_GetType(object);
+  const clip = readClip(traversal, object, parent.matrix, parent.clip);
   if (type === FPDF_PAGEOBJ_TEXT) {
-    traversal.graphics.textObjects.push({ pointer: object, matrix: parentMatrix });
+    const bounds = readBounds(traversal, object, parent.matrix);
+    graphics.textObjects.push({ pointer: object, bounds, clip: clip.box });
     return;
   }
   if (!pdfium.FPDFPageObj_GetMatrix(object, buffer)) return;
-  const matrix = multiplyMatrices(readMatrix(pdfium, buffer), parentMatrix);
-  if (type === FPDF_PAGEOBJ_PATH) readPath(traversal, object, matrix, traversal.graphics);
-  if (type === FPDF_PAGEOBJ_IMAGE) addImage(traversal, object, matrix);
+  const matrix = multiplyMatrices(readMatrix(pdfium, buffer), parent.matrix);
+  const isOpaque = parent.isOpaque && !pdfium.FPDFPageObj_HasTransparency(object);
+  const placement = { matrix, clip, isOpaque };
+  if (type === FPDF_PAGEOBJ_PATH) addPath(traversal, object, placement);
+  if (type === FPDF_PAGEOBJ_IMAGE) addImage(traversal, object, placement);
   if (type !== FPDF_PAGEOBJ_FORM) return;
   const childCount = pdfium.FPDFFormObj_CountObjects(object);
   for (let index = 0; index < childCount; index++) {
-    addObject(traversal, pdfium.FPDFFormObj_GetObject(object, index), matrix);
+    addObject(traversal, pdfium.FPDFFormObj_GetObject(object, index), placement);
   }
 }
 
@@ -85,30 +127,23 @@ export function clusterDrawings(drawings: Box[]): Box[] {
 }
 
 export function readGraphics(page: PdfiumPage): PageGraphics {
-  const { pdfium } = page;
-  const pageBox: Box = [0, 0, page.width, page.height];
+  const { pdfium, width, height } = page;
   const graphics: PageGraphics = {
     rules: [],
     fills: [],
     drawings: [],
     images: [],
     textObjects: [],
-    coveredText: new Set(),
+    covers: [],
   };
+  const clip: Clip = { box: [0, 0, width, height], isRectangle: true };
+  const placement = { matrix: page.userToDisplay, clip, isOpaque: true };
   withMemory(pdfium, FS_MATRIX_BYTES, (buffer) => {
-    const traversal = { pdfium, buffer, pageBox, graphics };
+    const traversal = { pdfium, buffer, pageArea: width * height, graphics };
     const objectCount = pdfium.FPDFPage_CountObjects(page.pointer);
     for (let index = 0; index < objectCount; index++) {
-      addObject(traversal, pdfium.FPDFPage_GetObject(page.pointer, index), page.userToDisplay);
+      addObject(traversal, pdfium.FPDFPage_GetObject(page.pointer, index), placement);
     }
   });
-  const cropBoxes = (boxes: Box[]): Box[] =>
-    boxes.filter((box) => intersectsBox(box, pageBox)).map((box) => intersectBoxes(box, pageBox));
-  const { rules, fills, drawings } = graphics;
-  return {
-    ...graphics,
-    rules: cropBoxes(rules),
-    fills: cropBoxes(fills),
-    drawings: cropBoxes(drawings),
-  };
+  return graphics;
 }

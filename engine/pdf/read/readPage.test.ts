@@ -1,4 +1,4 @@
-import { degrees, PDFString } from 'pdf-lib';
+import { degrees, PDFName, PDFString } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -41,6 +41,21 @@ describe('text', () => {
   it('leaves out invisible text and text outside the page', async () => {
     const content = `${showText('Seen', 72, 600)}${showText('Outside', 700, 600)}3 Tr ${showText('Hidden', 72, 500)}`;
     expect(await readTexts({ content })).toEqual(['Seen']);
+  });
+
+  it('leaves out text under a black box, and text that is clipped away', async () => {
+    const redacted = `${showText('Signed by', 72, 600)}${showText('the witness', 120, 600)}119 596 60 13 re f `;
+    const clipped = `q 0 0 600 100 re W n ${showText('Overflow', 72, 500)}Q`;
+    expect(await readTexts({ content: redacted + clipped })).toEqual(['Signed by']);
+  });
+
+  it('keeps text under a translucent highlight', async () => {
+    const texts = await readTexts({
+      content: `${showText('Important', 72, 600)}/Highlight gs 1 1 0 rg 70 596 60 13 re f`,
+      customize: ({ doc, node }) =>
+        node.setExtGState(PDFName.of('Highlight'), doc.context.obj({ BM: 'Multiply' })),
+    });
+    expect(texts).toEqual(['Important']);
   });
 
   it('expands ligatures and keeps code points above U+FFFF', async () => {

@@ -7,6 +7,7 @@ import {
   type Box,
   type Point,
 } from '../../../src/domain/geometry';
+import { intersectBoxes } from '../../layout/boxes';
 import { transformPoint, type Matrix } from './matrix';
 import { readFloat, readInteger, type Pdfium, type Pointer } from './pdfium';
 
@@ -29,26 +30,72 @@ export interface ObjectReader {
   buffer: Pointer;
 }
 
+export interface Clip {
+  box: Box;
+  isRectangle: boolean;
+}
+
 interface Subpath {
-  points: Point[];
+  bounds: Box;
+  edges: Box[];
+  /** True if all of its edges are straight, and horizontal or vertical. */
+  isRectilinear: boolean;
   isCurved: boolean;
 }
 
-function readSubpaths({ pdfium, buffer }: ObjectReader, path: Pointer, matrix: Matrix): Subpath[] {
-  const subpaths: Subpath[] = [];
-  const segmentCount = pdfium.FPDFPath_CountSegments(path);
+function createSubpath(points: Point[], isCurved: boolean): Subpath {
+  const pointBoxes = points.map(([x, y]): Box => [x, y, x, y]);
+  const edges = pointBoxes.slice(1).map((box, index) => mergeBoxes([box, pointBoxes[index]]));
+  const isRectilinear =
+    !isCurved && edges.every((edge) => getThickness(edge) <= AXIS_TOLERANCE_POINTS);
+  return { bounds: mergeBoxes(pointBoxes), edges, isRectilinear, isCurved };
+}
+
+function readSubpaths(
+  { pdfium, buffer }: ObjectReader,
+  segmentCount: number,
+  getSegment: (index: number) => Pointer,
+  matrix: Matrix,
+): Subpath[] {
+  const drafts: { points: Point[]; isCurved: boolean }[] = [];
   for (let index = 0; index < segmentCount; index++) {
-    const segment = pdfium.FPDFPath_GetPathSegment(path, index);
+    const segment = getSegment(index);
     const type = pdfium.FPDFPathSegment_GetType(segment);
-    if (type === FPDF_SEGMENT_MOVETO || index === 0) subpaths.push({ points: [], isCurved: false });
-    const subpath = subpaths[subpaths.length - 1];
+    if (type === FPDF_SEGMENT_MOVETO || index === 0) drafts.push({ points: [], isCurved: false });
+    const draft = drafts[drafts.length - 1];
     pdfium.FPDFPathSegment_GetPoint(segment, buffer, buffer + 4);
-    subpath.points.push(
+    draft.points.push(
       transformPoint(matrix, [readFloat(pdfium, buffer, 0), readFloat(pdfium, buffer, 1)]),
     );
-    subpath.isCurved ||= type === FPDF_SEGMENT_BEZIERTO;
+    draft.isCurved ||= type === FPDF_SEGMENT_BEZIERTO;
   }
-  return subpaths.filter(({ points }) => points.length > 1);
+  return drafts
+    .filter(({ points }) => points.length > 1)
+    .map(({ points, isCurved }) => createSubpath(points, isCurved));
+}
+
+function isSingleRectangle(subpaths: Subpath[]): boolean {
+  return subpaths.length === 1 && subpaths[0].isRectilinear && subpaths[0].edges.length <= 4;
+}
+
+/** Intersects `outer` with the clipping paths of `object`. `matrix` is that of its page or form. */
+export function readClip(reader: ObjectReader, object: Pointer, matrix: Matrix, outer: Clip): Clip {
+  const { pdfium } = reader;
+  const clipPath = pdfium.FPDFPageObj_GetClipPath(object);
+  const pathCount = pdfium.FPDFClipPath_CountPaths(clipPath);
+  let clip = outer;
+  for (let pathIndex = 0; pathIndex < pathCount; pathIndex++) {
+    const segmentCount = pdfium.FPDFClipPath_CountPathSegments(clipPath, pathIndex);
+    const getSegment = (index: number): Pointer =>
+      pdfium.FPDFClipPath_GetPathSegment(clipPath, pathIndex, index);
+    const subpaths = readSubpaths(reader, segmentCount, getSegment, matrix);
+    if (subpaths.length === 0) continue;
+    clip = {
+      box: intersectBoxes(clip.box, mergeBoxes(subpaths.map(({ bounds }) => bounds))),
+      isRectangle: clip.isRectangle && isSingleRectangle(subpaths),
+    };
+  }
+  return clip;
 }
 
 /** White and transparent paint draws nothing on a white page. */
@@ -66,18 +113,11 @@ function getThickness(box: Box): number {
   return Math.min(getBoxWidth(box), getBoxHeight(box));
 }
 
-function addSubpath(
-  shapes: Shapes,
-  { points, isCurved }: Subpath,
-  isFilled: boolean,
-  isStroked: boolean,
-): void {
-  const pointBoxes = points.map(([x, y]): Box => [x, y, x, y]);
-  const bounds = mergeBoxes(pointBoxes);
-  const edges = pointBoxes.slice(1).map((box, index) => mergeBoxes([box, pointBoxes[index]]));
+function addSubpath(shapes: Shapes, subpath: Subpath, isFilled: boolean, isStroked: boolean): void {
+  const { bounds, edges, isCurved, isRectilinear } = subpath;
   if (!isCurved && getThickness(bounds) <= MAX_RULE_THICKNESS_POINTS) {
     shapes.rules.push(isStroked ? padBox(bounds, STROKE_RADIUS_POINTS) : bounds);
-  } else if (isCurved || edges.some((edge) => getThickness(edge) > AXIS_TOLERANCE_POINTS)) {
+  } else if (!isRectilinear) {
     shapes.drawings.push(bounds);
   } else {
     if (isFilled) shapes.fills.push(bounds);
@@ -85,21 +125,29 @@ function addSubpath(
   }
 }
 
-/** `matrix` maps the path's own coordinates to display space. */
+/**
+ * `matrix` maps the path's own coordinates to display space. `filledRectangle` is set if the path
+ * is one rectangle that is filled in any color, white included.
+ */
 export function readPath(
   reader: ObjectReader,
   path: Pointer,
   matrix: Matrix,
-  shapes: Shapes,
-): void {
+): { shapes: Shapes; filledRectangle: Box | null } {
   const { pdfium, buffer } = reader;
   pdfium.FPDFPath_GetDrawMode(path, buffer, buffer + 4);
-  const [fillMode, strokeMode] = [readInteger(pdfium, buffer, 0), readInteger(pdfium, buffer, 1)];
-  const isFilled = fillMode !== 0 && isVisiblePaint(reader, path, pdfium.FPDFPageObj_GetFillColor);
-  const isStroked =
-    strokeMode !== 0 && isVisiblePaint(reader, path, pdfium.FPDFPageObj_GetStrokeColor);
-  if (!isFilled && !isStroked) return;
-  for (const subpath of readSubpaths(reader, path, matrix)) {
-    addSubpath(shapes, subpath, isFilled, isStroked);
+  const [hasFill, hasStroke] = [0, 1].map((index) => readInteger(pdfium, buffer, index) !== 0);
+  const isFilled = hasFill && isVisiblePaint(reader, path, pdfium.FPDFPageObj_GetFillColor);
+  const isStroked = hasStroke && isVisiblePaint(reader, path, pdfium.FPDFPageObj_GetStrokeColor);
+  const getSegment = (index: number): Pointer => pdfium.FPDFPath_GetPathSegment(path, index);
+  const subpaths = readSubpaths(reader, pdfium.FPDFPath_CountSegments(path), getSegment, matrix);
+  const shapes: Shapes = { rules: [], fills: [], drawings: [] };
+  if (isFilled || isStroked) {
+    for (const subpath of subpaths) addSubpath(shapes, subpath, isFilled, isStroked);
   }
+  const isFilledRectangle =
+    hasFill &&
+    isSingleRectangle(subpaths) &&
+    getThickness(subpaths[0].bounds) > MAX_RULE_THICKNESS_POINTS;
+  return { shapes, filledRectangle: isFilledRectangle ? subpaths[0].bounds : null };
 }

@@ -1,0 +1,49 @@
+/** Finds the text that a reader cannot see, which must be neither translated nor drawn again. */
+import {
+  containsPoint,
+  getBoxCenter,
+  intersectsBox,
+  padBox,
+  type Box,
+} from '../../../src/domain/geometry';
+import { getBoxArea, intersectBoxes } from '../../layout/boxes';
+import type { PdfCharacter, TextObject } from './readCharacters';
+import type { PageGraphics, PlacedObject } from './readGraphics';
+
+const INVISIBLE_RENDER_MODE = 3;
+const MIN_FONT_SIZE_POINTS = 1.5;
+const MIN_COVERED_SHARE = 0.7;
+/** Gives an area to the empty box of a space. */
+const INK_PADDING_POINTS = 0.05;
+
+function isPainted({ renderMode, opacity, fontSize }: TextObject): boolean {
+  return renderMode !== INVISIBLE_RENDER_MODE && opacity > 0 && fontSize >= MIN_FONT_SIZE_POINTS;
+}
+
+function isCovered(ink: Box, covers: Box[]): boolean {
+  const minArea = MIN_COVERED_SHARE * getBoxArea(ink);
+  return covers.some((cover) => getBoxArea(intersectBoxes(cover, ink)) >= minArea);
+}
+
+export function filterVisible(
+  characters: PdfCharacter[],
+  { textObjects, covers }: PageGraphics,
+  pageBox: Box,
+): PdfCharacter[] {
+  const placements = new Map(
+    textObjects.map((object, index): [number, PlacedObject & { laterCovers: Box[] }] => {
+      const later = covers.filter(
+        ({ box, textObjectCount }) => textObjectCount > index && intersectsBox(box, object.bounds),
+      );
+      return [object.pointer, { ...object, laterCovers: later.map(({ box }) => box) }];
+    }),
+  );
+  return characters.filter(({ box, textObject }) => {
+    if (!isPainted(textObject) || !containsPoint(pageBox, getBoxCenter(box))) return false;
+    const placement = placements.get(textObject.pointer);
+    const ink = padBox(box, INK_PADDING_POINTS);
+    return (
+      !placement || (intersectsBox(placement.clip, ink) && !isCovered(ink, placement.laterCovers))
+    );
+  });
+}
