@@ -1,18 +1,25 @@
 import { hasFixedLayout, type SourceKind } from '../../domain/documents';
 import type { CallOptions } from '../../domain/engine/engineApi';
 import type { EncodedImage } from '../../domain/images';
+import { TEMPORARY_DIRECTORY } from '../../storage/fileStore';
 import type { WorkflowContext } from '../context';
 import { withPageHandle } from '../documentPdf';
 import { getLayoutFidelity, type ExportOptions } from './exportPlan';
 import { loadExportSource, type ExportSource } from './exportSource';
 import { rebuildDocument, writePdf } from './writeDocument';
 
+export interface ExportPreview {
+  /** Temporary. The caller deletes it. */
+  directory: string;
+  path: string;
+}
+
 const COVER_PIXEL_WIDTH = 480;
 /** More blocks than one page can show. */
 const MAX_COVER_BLOCK_COUNT = 150;
 
 /** Returns true if the export shows the pages of the source, rather than its text typeset anew. */
-function showsSourcePages(sourceKind: SourceKind, options: ExportOptions): boolean {
+export function showsSourcePages(sourceKind: SourceKind, options: ExportOptions): boolean {
   return hasFixedLayout(sourceKind) && getLayoutFidelity(sourceKind, options) !== 'rebuilt';
 }
 
@@ -35,30 +42,24 @@ function renderSourcePages(
       );
     }
     if (targetLanguage) {
-      const parameters = { ...target, page: { ...pages[0], pageIndex }, targetLanguage };
+      const parameters = { ...target, page: pages[0], targetLanguage };
       images.push((await context.engine.call('pdf.renderTranslatedPage', parameters, call)).image);
     }
     return images;
   });
 }
 
-/** Returns how the export starts: the page at `pageIndex`, or for some bilingual exports two pages. */
+/** Returns how the export starts: its first page, or for some bilingual exports two pages. */
 export async function renderExportCover(
   context: WorkflowContext,
   options: ExportOptions,
-  pageIndex: number,
   call: CallOptions,
 ): Promise<EncodedImage[]> {
-  const source = await loadExportSource(context, options, pageIndex);
+  const source = await loadExportSource(context, options, 1);
   const { document, pages } = source;
   if (showsSourcePages(document.sourceKind, options))
     return renderSourcePages(context, source, call);
-  // A scan is opened as a PDF of the loaded page alone.
-  const page = {
-    ...pages[0],
-    pageIndex: document.sourceFilePath ? pageIndex : 0,
-    pairs: pages[0].pairs.slice(0, MAX_COVER_BLOCK_COUNT),
-  };
+  const page = { ...pages[0], pairs: pages[0].pairs.slice(0, MAX_COVER_BLOCK_COUNT) };
   const { bytes } = await rebuildDocument(context, { ...source, pages: [page] }, 'pdf', call);
   const image = await context.engineDocuments.withPdfBytes(bytes, (handle) =>
     context.engine.call(
@@ -70,15 +71,18 @@ export async function renderExportCover(
   return [image];
 }
 
-/** Returns the whole export as a PDF, made on the device. For other formats it is an approximation. */
-export async function writeExportPreview(
+/** Stores the whole export as a PDF, made on the device. For other formats it is an approximation. */
+export async function createExportPreview(
   context: WorkflowContext,
   options: ExportOptions,
   call: CallOptions,
-): Promise<Uint8Array> {
+): Promise<ExportPreview> {
   const source = await loadExportSource(context, options);
   const written = showsSourcePages(source.document.sourceKind, options)
     ? await writePdf(context, source, false, call)
     : await rebuildDocument(context, source, 'pdf', call);
-  return written.bytes;
+  const directory = `${TEMPORARY_DIRECTORY}/${context.createId()}`;
+  const path = `${directory}/preview.pdf`;
+  await context.files.writeFile(path, written.bytes);
+  return { directory, path };
 }

@@ -20,18 +20,16 @@ export interface ExportSource {
   targetLanguage: LanguageCode | null;
 }
 
-/** With `onlyPageIndex`, the snapshot holds that page alone. */
 export function loadExportSource(
   context: WorkflowContext,
   { documentId, content, translationId }: ExportOptions,
-  onlyPageIndex?: number,
+  maxPageCount = Infinity,
 ): Promise<ExportSource> {
   return context.database.read(async (session) => {
     const document = await getDocument(session, documentId);
     const translation =
       content === 'original' ? null : await getTranslation(session, translationId ?? '');
-    const allPageRecords = await listPages(session, documentId);
-    const pageRecords = allPageRecords.filter(({ index }) => index === (onlyPageIndex ?? index));
+    const pageRecords = (await listPages(session, documentId)).slice(0, maxPageCount);
     const pages: StoredTranslatedPage[] = [];
     for (const page of pageRecords)
       pages.push(await getTranslatedPage(session, page, translation?.id ?? null));

@@ -1,0 +1,158 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BadgeButton } from '../../design/Badge';
+import { Button } from '../../design/Button';
+import { Screen, ScreenHeader, useGoBack } from '../../design/Screen';
+import { ErrorState, LoadingState } from '../../design/States';
+import { LANGUAGES } from '../../domain/languages';
+import { useWorkflowContext } from '../../shared/appContext';
+import { useDocument, type DocumentWithPages } from '../../shared/useDocument';
+import type { TranslationSummary } from '../../storage/documentSummaryRepository';
+import { exportDocument, type ExportResult } from '../../workflows/export/exportDocument';
+import { isPageFormat } from '../../workflows/export/exportPlan';
+import { createExportPreview, type ExportPreview } from '../../workflows/export/exportPreview';
+import { ExportAction } from './components/ExportAction';
+import { ExportedFiles } from './components/ExportedFiles';
+import { ExportForm } from './components/ExportForm';
+import { PreviewModal } from './components/PreviewModal';
+import { parseFormat, resolveOptions, type ExportChoices } from './exportChoices';
+import { useExportBlocker } from './hooks/useExportBlocker';
+import { useExportTask } from './hooks/useExportTask';
+import { useExportTranslations } from './hooks/useExportTranslations';
+
+interface LoadedExportProps extends DocumentWithPages {
+  translations: TranslationSummary[];
+  initialChoices: ExportChoices;
+}
+
+function LoadedExport({
+  document,
+  pages,
+  translations,
+  initialChoices,
+}: LoadedExportProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const context = useWorkflowContext();
+  const [choices, setChoices] = useState(initialChoices);
+  const exporting = useExportTask<ExportResult>();
+  const previewing = useExportTask<ExportPreview>();
+  const options = resolveOptions(document, translations, choices);
+  const blocker = useExportBlocker(pages, options);
+  const translation = translations.find(({ id }) => id === options.translationId);
+  const languageSuffix = translation ? ` (${LANGUAGES[translation.targetLang].nativeName})` : '';
+  const fileName = choices.fileName ?? document.title + languageSuffix;
+
+  /** A file that is being written, or is finished, no longer matches after a change. */
+  function changeChoices(changes: ExportChoices): void {
+    exporting.reset();
+    setChoices((previous) => ({ ...previous, ...changes }));
+  }
+
+  function openReview(blockId?: string): void {
+    exporting.reset();
+    router.push({
+      pathname: '/documents/[id]/review',
+      params: {
+        id: document.id,
+        translationId: options.translationId,
+        ...(blockId && { blockId }),
+      },
+    });
+  }
+
+  function startPreview(): void {
+    previewing.start((call) => createExportPreview(context, options, call));
+  }
+
+  if (exporting.state.status === 'done') {
+    return (
+      <Screen>
+        <ScreenHeader title={t('export.readyTitle')} onBack={exporting.reset}>
+          <Button label={t('common.done')} size="small" variant="text" onPress={goBack} />
+        </ScreenHeader>
+        <ExportedFiles
+          sourceKind={document.sourceKind}
+          options={options}
+          result={exporting.state.result}
+          onShare={exporting.retainFiles}
+          onOpenBlock={openReview}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.export')}>
+        {translation && translation.warningCount > 0 && (
+          <BadgeButton
+            tone="warning"
+            icon="warning"
+            label={t('common.warningCount', { count: translation.warningCount })}
+            onPress={() => openReview()}
+          />
+        )}
+      </ScreenHeader>
+      <ExportForm
+        document={document}
+        translations={translations}
+        options={options}
+        fileName={fileName}
+        blocker={blocker}
+        onChange={changeChoices}
+        onPreview={startPreview}
+      />
+      <ExportAction
+        options={options}
+        state={exporting.state}
+        blocker={blocker}
+        onStart={() =>
+          exporting.start((call) => exportDocument(context, { ...options, fileName }, call))
+        }
+        onCancel={exporting.reset}
+      />
+      <PreviewModal
+        state={previewing.state}
+        isApproximate={!isPageFormat(options.format) || options.usesExactLayout}
+        onRetry={startPreview}
+        onClose={previewing.reset}
+      />
+    </Screen>
+  );
+}
+
+export function ExportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id, translationId, format } = useLocalSearchParams<{
+    id: string;
+    translationId?: string;
+    format?: string;
+  }>();
+  const documentQuery = useDocument(id);
+  const translationsQuery = useExportTranslations(id);
+  const failedQuery = [documentQuery, translationsQuery].find((query) => query.isError);
+  if (!failedQuery && documentQuery.data && translationsQuery.data) {
+    // A link that names only a format, such as "PDF to images", means the document as it is.
+    const content = format && !translationId ? 'original' : undefined;
+    return (
+      <LoadedExport
+        {...documentQuery.data}
+        translations={translationsQuery.data}
+        initialChoices={{ translationId, content, format: parseFormat(format) }}
+      />
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.export')} />
+      {failedQuery ? (
+        <ErrorState error={failedQuery.error} onRetry={() => void failedQuery.refetch()} />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, Image, View } from 'react-native';
+
+import { PAPER_COLORS } from '../../../design/colors';
+import { Icon } from '../../../design/Icon';
+import { createStyles, useTheme } from '../../../design/theme';
+import { RADIUS, SPACING } from '../../../design/tokens';
+import type { SourceKind } from '../../../domain/documents';
+import type { ExportOptions } from '../../../workflows/export/exportPlan';
+import { useExportCover } from '../hooks/useExportCover';
+
+const PAGE_HEIGHT = 164;
+const A4_ASPECT_RATIO = 210 / 297;
+
+interface ExportCoverProps {
+  sourceKind: SourceKind;
+  options: ExportOptions;
+  /** Shown below the pages. */
+  children: ReactNode;
+}
+
+/** A card with the first page of the export. */
+export function ExportCover({ sourceKind, options, children }: ExportCoverProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { data: pages, isPlaceholderData, isError } = useExportCover(sourceKind, options);
+  const [stageWidth, setStageWidth] = useState(0);
+  const totalAspectRatio = (pages ?? []).reduce((sum, page) => sum + page.aspectRatio, 0);
+  const height = Math.min(PAGE_HEIGHT, Math.max(stageWidth - 2 * SPACING.xl, 0) / totalAspectRatio);
+  return (
+    <View style={styles.card}>
+      <View
+        aria-hidden
+        style={[styles.stage, options.content === 'sideBySide' && styles.joined]}
+        onLayout={({ nativeEvent }) => setStageWidth(nativeEvent.layout.width)}
+      >
+        {pages?.map(({ uri, aspectRatio }, index) => (
+          <View key={index} style={[styles.page, isPlaceholderData && styles.outdated]}>
+            <Image source={{ uri }} style={{ height, width: height * aspectRatio }} />
+          </View>
+        ))}
+        {!pages && (
+          <View style={[styles.page, styles.blankPage]}>
+            {isError ? (
+              <Icon name="file" size={32} color={PAPER_COLORS.faintInk} />
+            ) : (
+              <ActivityIndicator color={colors.accent.base} />
+            )}
+          </View>
+        )}
+      </View>
+      <View style={styles.footer}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.small,
+  },
+  stage: {
+    // The pages keep the order that they have in the file.
+    direction: 'ltr',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    height: PAGE_HEIGHT + 2 * SPACING.lg,
+    backgroundColor: colors.accent.tint,
+  },
+  joined: { gap: 1 },
+  page: { backgroundColor: PAPER_COLORS.page, boxShadow: shadows.medium },
+  blankPage: {
+    height: PAGE_HEIGHT,
+    aspectRatio: A4_ASPECT_RATIO,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  outdated: { opacity: 0.5 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    paddingStart: SPACING.lg,
+    paddingEnd: SPACING.md,
+  },
+}));
