@@ -2,6 +2,7 @@ import { hasLetters } from '../../src/domain/direction';
 import type { PageImage, ProbeOptions, RecognizedPage } from '../../src/domain/engine/ocrApi';
 import { getBoxHeight, getBoxWidth } from '../../src/domain/geometry';
 import type { CallContext, EngineRuntime } from '../runtime';
+import { loadNumberReader } from './numbers/numberReader';
 import { buildPageContent, loadPageSource } from './pageSource';
 import { probePage } from './probePage';
 import { getMeanConfidence, hasDigits, type ReadLine } from './reading/lineWord';
@@ -57,10 +58,11 @@ export async function recognizePage(
 
   const { language, rotation } = probe;
   const { image, lines, rules, graphics } = segmenter.segmentPage(rotation);
+  const context = { image, language, lineReader, numberReader: await loadNumberReader(runtime) };
   const readLines: ReadLine[] = [];
   for (const [index, line] of lines.entries()) {
     await reportProgress(PROBE_PROGRESS + ((1 - PROBE_PROGRESS) * index) / lines.length);
-    readLines.push(await readLine({ image, language, lineReader }, line));
+    readLines.push(await readLine(context, line));
   }
 
   const textLines = readLines.filter(isText);

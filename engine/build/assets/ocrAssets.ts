@@ -19,5 +19,6 @@ function getModelAsset({ ocrModel, script }: Language): EngineAsset {
 
 export const OCR_ASSETS: EngineAsset[] = [
   ...CORE_ASSETS,
+  { name: 'numbers.model', sourcePath: 'assets/ocr/numbers.model' },
   ...Object.values(LANGUAGES).map(getModelAsset),
 ];

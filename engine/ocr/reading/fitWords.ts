@@ -4,8 +4,9 @@ import type { LineWord } from './lineWord';
 
 type Interval = [number, number];
 
-/** How far a word's reported edge may lie from the real one, in line heights. */
-const EDGE_TOLERANCE = 0.45;
+/** A gap is worth this much less, for each pixel that it lies from the reported boundary. */
+const DISTANCE_PENALTY = 0.12;
+const UNSPACED_DISTANCE_PENALTY = 2;
 const MIN_INK_WIDTH_PIXELS = 3;
 
 /** Returns the ranges of columns without ink between the first and last ink of `line`. */
@@ -19,18 +20,17 @@ function findGaps({ components, bbox }: TextLine): Interval[] {
   return gaps;
 }
 
-function findBoundary(
-  gaps: Interval[],
-  first: LineWord,
-  second: LineWord,
-  tolerance: number,
-): Interval {
-  const start = Math.max(first.right - tolerance, (first.left + first.right) / 2);
-  const end = Math.min(second.left + tolerance, (second.left + second.right) / 2);
-  const candidates = gaps.filter(([left, right]) => getOverlap(left, right, start, end) > 0);
-  if (candidates.length > 0) return findBest(candidates, ([left, right]) => right - left);
-  const middle = (first.right + second.left) / 2;
-  return [middle, middle];
+/** Returns the gap between two words: a wide one, near the place that the recognizer reports. */
+function findBoundary(gaps: Interval[], first: LineWord, second: LineWord): Interval {
+  // A reported right edge sometimes runs on to the end of the line.
+  const reportedStart = Math.min(first.right, second.left);
+  const candidates = gaps.filter(([left, right]) => left > first.left && right < second.right);
+  if (candidates.length === 0) return [reportedStart, second.left];
+  const penalty = first.hasSpaceAfter ? DISTANCE_PENALTY : UNSPACED_DISTANCE_PENALTY;
+  return findBest(candidates, ([left, right]) => {
+    const distance = Math.max(0, -getOverlap(left, right, reportedStart, second.left));
+    return right - left - penalty * distance;
+  });
 }
 
 /** Tesseract sometimes reports a quote or a period in the empty margin of a line. */
@@ -47,13 +47,14 @@ function hasInk({ components }: TextLine, { left, right }: LineWord): boolean {
 export function fitWordsToInk(line: TextLine, words: LineWord[]): LineWord[] {
   const inkedWords = words.filter((word) => hasInk(line, word));
   const gaps = findGaps(line);
-  const tolerance = EDGE_TOLERANCE * (line.bottom - line.top);
-  const boundaries = inkedWords
-    .slice(1)
-    .map((word, index) => findBoundary(gaps, inkedWords[index], word, tolerance));
+  let left = line.bbox[0];
   return inkedWords.map((word, index) => {
-    const left = boundaries[index - 1]?.[1] ?? line.bbox[0];
-    const right = boundaries[index]?.[0] ?? line.bbox[2];
-    return left < right ? { ...word, left, right } : word;
+    const next = inkedWords[index + 1];
+    const [right, nextLeft] = next
+      ? findBoundary(gaps, { ...word, left }, next)
+      : [line.bbox[2], 0];
+    const fitted = { ...word, left, right: Math.max(right, left + 1) };
+    left = nextLeft;
+    return fitted;
   });
 }

@@ -1,4 +1,5 @@
 import { getSum } from '../../layout/statistics';
+import { getOverlap } from '../segmentation/statistics';
 import type { TextLine } from '../segmentation/textLine';
 
 export interface LineWord {
@@ -31,4 +32,13 @@ export function getMeanConfidence(words: LineWord[]): number {
   const totalWidth = getSum(words.map(({ left, right }) => right - left));
   const total = getSum(words.map(({ left, right, confidence }) => (right - left) * confidence));
   return totalWidth > 0 ? total / totalWidth : 0;
+}
+
+/** Returns those of `words` that share most of the narrower word's columns with the given one. */
+export function findOverlappedWords(words: LineWord[], { left, right }: LineWord): LineWord[] {
+  return words.filter(
+    (word) =>
+      getOverlap(word.left, word.right, left, right) >
+      Math.min(word.right - word.left, right - left) / 2,
+  );
 }

@@ -1,12 +1,16 @@
-import { getLanguageDirection } from '../../../src/domain/languages';
+import { getLanguageDirection, LANGUAGES } from '../../../src/domain/languages';
 import type { TextLine } from '../segmentation/textLine';
 import type { ReadLine } from './lineWord';
 import { orderRightToLeft } from './logicalOrder';
+import { normalizeWord } from './normalizeWord';
 import { readWords, type ReadingContext } from './readWords';
 import { repairWords } from './repairWords';
 
 export async function readLine(context: ReadingContext, line: TextLine): Promise<ReadLine> {
-  const words = await repairWords(context, line, await readWords(context, line, context.language));
-  const isRightToLeft = getLanguageDirection(context.language) === 'rtl';
+  const { language } = context;
+  const repaired = await repairWords(context, line, await readWords(context, line, language));
+  const { script } = LANGUAGES[language];
+  const words = repaired.map((word) => ({ ...word, text: normalizeWord(word.text, script) }));
+  const isRightToLeft = getLanguageDirection(language) === 'rtl';
   return { line, words: isRightToLeft ? orderRightToLeft(words) : words };
 }

@@ -1,4 +1,5 @@
 import type { LanguageCode } from '../../../src/domain/languages';
+import type { NumberReader } from '../numbers/numberReader';
 import type { GrayImage } from '../segmentation/grayImage';
 import { renderLine, type TextLine } from '../segmentation/textLine';
 import type { LineReader } from '../tesseract/tesseract';
@@ -10,6 +11,7 @@ export interface ReadingContext {
   /** The language of the page. */
   language: LanguageCode;
   lineReader: LineReader;
+  numberReader: NumberReader;
 }
 
 /** Reads `line` with the model of `language`. Returns its words from left to right. */

@@ -5,7 +5,7 @@ import { useWorkflowContext } from '../../../shared/appContext';
 import { correctBlock } from '../../../workflows/recognize/correctBlock';
 
 /** Saves the text that it is called with as the block's text. */
-export function useCorrection(blockId: string): UseMutationResult<void, Error, string> {
+export function useCorrection(blockId: string): UseMutationResult<void, unknown, string> {
   const context = useWorkflowContext();
   return useMutation({
     mutationFn: (text: string) => correctBlock(context, blockId, text),
