@@ -15,6 +15,7 @@ import { AppError } from '../domain/errors';
 import type { Size } from '../domain/geometry';
 import type { EncodedImage, ImageFormat, RgbaImage } from '../domain/images';
 import { MAX_IMAGE_MEGAPIXELS } from '../domain/limits';
+import { readPixelCount } from './imageHeader';
 
 export type SkiaApi = typeof Skia;
 
@@ -73,20 +74,20 @@ export class SkiaScope {
     for (const object of this.objects.reverse()) object.dispose();
   }
 
-  /** Reads only the header. Skia applies the EXIF orientation and converts CMYK. */
+  /** Native Skia decodes on first use. It applies the EXIF orientation and converts CMYK. */
   openImage(bytes: Uint8Array): SkImage {
+    const pixelCount = readPixelCount(bytes);
+    if (pixelCount > MAX_IMAGE_MEGAPIXELS * 1e6) {
+      throw new AppError('too_many_pixels', `The image has pixelCount=${pixelCount}`, {
+        limitMegapixels: MAX_IMAGE_MEGAPIXELS,
+      });
+    }
     // Native `fromBytes` copies the whole ArrayBuffer, whatever part of it the view covers.
     const wholeBytes = bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
     const data = this.track(this.skia.Data.fromBytes(wholeBytes));
     const image = this.skia.Image.MakeImageFromEncoded(data);
     if (!image) throw new AppError('damaged_file', `Skia cannot decode ${bytes.length} bytes`);
-    const { width, height } = getPixelSize(this.track(image));
-    if (width * height > MAX_IMAGE_MEGAPIXELS * 1e6) {
-      throw new AppError('too_many_pixels', `The image has width=${width}, height=${height}`, {
-        limitMegapixels: MAX_IMAGE_MEGAPIXELS,
-      });
-    }
-    return image;
+    return this.track(image);
   }
 
   decodeImage(bytes: Uint8Array): SkImage {

@@ -1,4 +1,5 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -71,6 +72,7 @@ function BottomBar({ scan, shutter }: { scan: Scan; shutter: ReactElement | null
 export function ScannerScreen(): ReactElement {
   const { camera } = useServices();
   const goBack = useGoBack();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const scan = useScan();
   const { permission, requestPermission } = useCameraPermission();
@@ -85,7 +87,9 @@ export function ScannerScreen(): ReactElement {
 
   const hasCamera = permission === 'granted' && !hasCameraFailed;
   const canCapture = session !== null && !scan.isAdding && !scan.isFinishing;
-  const isCountingDown = canCapture && isAutoCaptureEnabled && state.status === 'steady';
+  // A retake waits for the shutter: whichever page is still in view must not replace the old one.
+  const isAutomatic = isAutoCaptureEnabled && !scan.retakenPage;
+  const isCountingDown = canCapture && isAutomatic && state.status === 'steady';
 
   function capturePage(): void {
     if (!session) return;
@@ -96,6 +100,11 @@ export function ScannerScreen(): ReactElement {
   }
   useCountdown(isCountingDown, capturePage);
 
+  usePreventRemove(scan.pages.length > 0, ({ data }) => {
+    if (scan.newPages.length > 0 && !scan.isFinishing) setIsLeaving(true);
+    else scan.finishThen(() => navigation.dispatch(data.action));
+  });
+
   function renderCamera(): ReactElement {
     if (!permission) return <LoadingState />;
     if (permission !== 'granted')
@@ -103,7 +112,13 @@ export function ScannerScreen(): ReactElement {
     if (hasCameraFailed)
       return <CameraUnavailable reason="failed" onRetry={() => setHasCameraFailed(false)} />;
     return (
-      <Viewfinder state={state} isAutomatic={isAutoCaptureEnabled} captureCount={captureCount}>
+      <Viewfinder
+        state={
+          scan.retakenPage && state.status === 'captured' ? { ...state, status: 'steady' } : state
+        }
+        isAutomatic={isAutomatic}
+        captureCount={captureCount}
+      >
         <camera.Preview
           isActive={isFocused}
           isTorchOn={isTorchOn}
@@ -116,9 +131,9 @@ export function ScannerScreen(): ReactElement {
 
   return (
     <ScannerSurface>
-      <ScannerTopBar onCancel={scan.newPages.length > 0 ? () => setIsLeaving(true) : goBack}>
+      <ScannerTopBar onCancel={goBack}>
         {hasCamera && <TorchToggle isOn={isTorchOn} onChange={setIsTorchOn} />}
-        {hasCamera && (
+        {hasCamera && !scan.retakenPage && (
           <AutoCaptureToggle
             isOn={isAutoCaptureEnabled}
             onChange={(isOn) => updatePreferences({ isAutoCaptureEnabled: isOn })}

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,10 @@ export interface Scan {
   addPhoto(takePhoto: () => Promise<Uint8Array>): void;
   addLibraryPhotos(): void;
   cancelRetake(): void;
+  /** Starts OCR and opens the document. */
   finish(): void;
+  /** Starts OCR, and calls `leave` even if that fails. */
+  finishThen(leave: () => void): void;
   discardNewPages(): void;
 }
 
@@ -33,6 +36,7 @@ export function useScan(): Scan {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
+  const queryClient = useQueryClient();
   const context = useWorkflowContext();
   const { filePicker } = useServices();
   const parameters = useLocalSearchParams<{ documentId?: string; retakePageId?: string }>();
@@ -71,7 +75,11 @@ export function useScan(): Scan {
     onError: showErrorToast,
   });
   const finishing = useMutation({
-    mutationFn: () => finishScan(context, documentId),
+    async mutationFn() {
+      await finishScan(context, documentId);
+      // Document Detail returns to the scanner for as long as its copy says `isCapturing`.
+      await queryClient.refetchQueries({ queryKey: ['document', documentId] });
+    },
     onError: showErrorToast,
   });
   const discarding = useMutation({
@@ -85,7 +93,7 @@ export function useScan(): Scan {
     newPages: pages.filter((page) => newPageIds.includes(page.id)),
     retakenPage,
     isAdding: adding.isPending,
-    isFinishing: finishing.isPending || finishing.isSuccess || discarding.isPending,
+    isFinishing: [finishing, discarding].some(({ isPending, isSuccess }) => isPending || isSuccess),
     addPhoto: (takePhoto) =>
       adding.mutate(async () => storePhoto(await takePhoto(), retakenPage?.id)),
     addLibraryPhotos: () => adding.mutate(storeLibraryPhotos),
@@ -94,6 +102,7 @@ export function useScan(): Scan {
       finishing.mutate(undefined, {
         onSuccess: () => router.dismissTo(`/documents/${documentId}`),
       }),
+    finishThen: (leave) => finishing.mutate(undefined, { onSettled: leave }),
     discardNewPages: () => discarding.mutate(undefined, { onSuccess: goBack }),
   };
 }
