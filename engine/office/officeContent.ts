@@ -6,6 +6,8 @@ import type { LanguageCode } from '../../src/domain/languages';
 import type { RichText } from '../../src/domain/richText';
 import type { EngineRuntime } from '../runtime';
 
+export type Outcome = Pick<BlockReport, 'outcome' | 'scale'>;
+
 export interface WriteOptions {
   targetLanguage: LanguageCode;
   content: SourceTranslation['content'];
@@ -37,7 +39,7 @@ export interface WriteResult extends WriteOptions {
   /** Pages that have at least one translated unit. */
   translatedPages: Set<OfficePage>;
   /** Each translated unit's outcome, which `finishTranslation` may revise. Duplicates share it. */
-  outcomes: Map<TextUnit, Pick<BlockReport, 'outcome' | 'scale'>>;
+  outcomes: Map<TextUnit, Outcome>;
 }
 
 /** The text of a package. Reading it twice yields the same pages and units. */

@@ -1,12 +1,10 @@
 import type { BlockPair } from '../../src/domain/blocks';
 import { hasLetters } from '../../src/domain/direction';
 import type { SourceTranslation } from '../../src/domain/engine/documentApi';
-import type { BlockReport, WrittenFile } from '../../src/domain/exports';
+import type { WrittenFile } from '../../src/domain/exports';
 import type { CallContext, EngineRuntime } from '../runtime';
-import type { OfficeContent, OfficePage, TextUnit, WriteResult } from './officeContent';
+import type { OfficeContent, OfficePage, Outcome, TextUnit, WriteResult } from './officeContent';
 import { isStrictPart, type Part } from './package/relationships';
-
-type Outcome = Pick<BlockReport, 'outcome' | 'scale'>;
 
 /** The share of the progress that writing the pages takes. The rest is fitting and packing. */
 const PAGE_PROGRESS_SHARE = 0.5;

@@ -43,6 +43,8 @@ export interface DrawingParagraph {
   content: InlineContent<DrawingFormat, XmlElement>;
   /** Set once the translation is written. */
   translation?: RichText;
+  /** Set once the paragraph has moved to the other side of its shape. */
+  isMirrored?: boolean;
 }
 
 /** Proofing state and the fonts of other scripts do not set two runs apart. */

@@ -3,6 +3,7 @@ import { imageMeta } from 'image-meta';
 import type { EncodedImage } from '../../../src/domain/images';
 import { MAX_IMAGE_MEGAPIXELS } from '../../../src/domain/limits';
 import type { EngineRuntime } from '../../runtime';
+import { readEmbeddedImage } from '../../text/embeddedImage';
 import type { OfficePackage } from '../package/officePackage';
 import type { Part } from '../package/relationships';
 import { findDescendants, type XmlElement } from '../xml/xmlElement';
@@ -47,8 +48,5 @@ export async function readPicture(
   if (type === 'png' || type === 'jpg') {
     return { bytes, width, height, format: type === 'png' ? 'png' : 'jpeg' };
   }
-  const image = await runtime.imageCodec.decodeImage(bytes).catch(() => null);
-  if (!image) return null;
-  const pngBytes = await runtime.imageCodec.encodeImage(image, 'png');
-  return { bytes: pngBytes, width: image.width, height: image.height, format: 'png' };
+  return readEmbeddedImage(runtime, bytes);
 }

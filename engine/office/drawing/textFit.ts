@@ -1,4 +1,5 @@
 import type { Size } from '../../../src/domain/geometry';
+import { getLanguageDirection, type Direction } from '../../../src/domain/languages';
 import type { WriteResult } from '../officeContent';
 import {
   createTextMeasurers,
@@ -38,6 +39,8 @@ export interface TextFrame extends Size {
 }
 
 const DEFAULT_INSETS_EMU = { lIns: 91_440, rIns: 91_440, tIns: 45_720, bIns: 45_720 };
+/** Text that needs the whole width of its shape also ran beside the obstacle in the source. */
+const MIN_SCALE_WITH_CLEARANCE = 0.65;
 const AUTOFIT_NAMES = ['a:noAutofit', 'a:normAutofit', 'a:spAutoFit'];
 const BODY_PROPERTY_ORDER = defineSchemaOrder('a', 'prstTxWarp normAutofit');
 
@@ -120,17 +123,45 @@ function setFontScale(
   setChild(properties, createElement('a:normAutofit', attributes), BODY_PROPERTY_ORDER);
 }
 
-/** Shrinks the translated text of `frame` until it fits, and reports the scale in `result`. */
-export async function fitTextFrame(frame: TextFrame, result: WriteResult): Promise<void> {
+/** Widens the inset at the side where text of `direction` starts, by `clearance` points. */
+function addStartInset(
+  { body, propertyChain }: TextFrame,
+  clearance: number,
+  direction: Direction,
+): void {
+  const name = direction === 'rtl' ? 'rIns' : 'lIns';
+  const inset = Number(findAttribute(propertyChain, name) ?? DEFAULT_INSETS_EMU[name]);
+  ensureChild(body.element, 'a:bodyPr').attributes[name] = String(
+    Math.round(inset + clearance * EMU_PER_POINT),
+  );
+}
+
+/**
+ * Shrinks the translated text of `frame` until it fits, and reports the scale in `result`.
+ * `clearance` is the width in points to leave free at the start of each line.
+ */
+export async function fitTextFrame(
+  frame: TextFrame,
+  result: WriteResult,
+  clearance = 0,
+): Promise<void> {
   const { body, propertyChain } = frame;
   const area = getTextArea(frame, propertyChain);
   if (!body.paragraphs.some(({ translation }) => translation) || !(area.width > 0)) return;
 
   const autofit = findInheritedChild(propertyChain, ...AUTOFIT_NAMES);
   const sourceScale = readPercentage(autofit, 'fontScale') ?? 1;
-  const wrapWidth = findAttribute(propertyChain, 'wrap') === 'none' ? Infinity : area.width;
+  const sourceWidth = findAttribute(propertyChain, 'wrap') === 'none' ? Infinity : area.width;
   const metrics = body.paragraphs.map(getParagraphMetrics);
-  const fit = fitIntoBox(await createTextMeasurers(metrics, wrapWidth, result), area, sourceScale);
+  const measurers = await createTextMeasurers(
+    metrics,
+    result,
+    sourceWidth,
+    sourceWidth - clearance,
+  );
+  const fit = fitIntoBox(measurers, area, sourceScale);
+  if (clearance > 0 && fit.scale < MIN_SCALE_WITH_CLEARANCE) return fitTextFrame(frame, result);
+  if (clearance > 0) addStartInset(frame, clearance, getLanguageDirection(result.targetLanguage));
   if (fit.scale === sourceScale && !fit.isOverflowing) return;
 
   if (frame.hasAutofit) setFontScale(body, fit.scale, autofit, result.isStrict);

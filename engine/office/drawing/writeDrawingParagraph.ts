@@ -80,6 +80,7 @@ function mirrorAlignment(paragraph: DrawingParagraph, documentDirection: Directi
   if (alignment === 'l' && hasRtlProperty !== hasRtlText) return;
   if (alignment === 'l' || alignment === 'r') {
     ensureChild(paragraph.element, 'a:pPr').attributes.algn = alignment === 'l' ? 'r' : 'l';
+    paragraph.isMirrored = true;
   }
 }
 

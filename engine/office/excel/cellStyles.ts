@@ -8,6 +8,8 @@ import {
   findChild,
   getChildren,
   getNumber,
+  isTrue,
+  type XmlAttributes,
   type XmlElement,
 } from '../xml/xmlElement';
 import { hasFontSwitch } from './cellText';
@@ -64,7 +66,7 @@ export class CellStyles {
   private readonly fonts: XmlElement[];
   private readonly numberFormats: Map<string | undefined, string | undefined>;
   private readonly blockStyles = new Map<string, BlockStyle>();
-  private readonly mirroredIndexes = new Map<number, number>();
+  private readonly derivedIndexes = new Map<string, number>();
 
   constructor(
     readonly part: Part | undefined,
@@ -98,7 +100,7 @@ export class CellStyles {
     if (cached) return cached;
     const format = this.formats[styleIndex];
     const font = this.fonts[getNumber(format, 'fontId') ?? 0];
-    const horizontal = findChild(format, 'x:alignment')?.attributes.horizontal ?? 'general';
+    const horizontal = this.getAlignment(styleIndex).horizontal ?? 'general';
     const isAtEnd =
       horizontal === 'general' ? isNumber : horizontal === (isRtlSheet ? 'left' : 'right');
     const alignment = isAtEnd ? 'end' : ALIGNMENTS[horizontal];
@@ -111,27 +113,45 @@ export class CellStyles {
     return style;
   }
 
-  /** Returns the index of a style like `styleIndex` for a sheet of the opposite direction. */
-  getMirroredIndex(styleIndex: number): number {
-    const index = this.mirroredIndexes.get(styleIndex) ?? this.addMirroredFormat(styleIndex);
-    this.mirroredIndexes.set(styleIndex, index);
-    return index;
+  /** `isFitted` is true for text that already wraps, shrinks or is rotated. */
+  getTextLayout(styleIndex: number): { fontSize: number | undefined; isFitted: boolean } {
+    const font = this.fonts[getNumber(this.formats[styleIndex], 'fontId') ?? 0];
+    const { wrapText, shrinkToFit, horizontal, textRotation = '0' } = this.getAlignment(styleIndex);
+    return {
+      fontSize: getNumber(findChild(font, 'x:sz'), 'val'),
+      isFitted:
+        isTrue(wrapText) || isTrue(shrinkToFit) || horizontal === 'justify' || textRotation !== '0',
+    };
   }
 
-  private addMirroredFormat(styleIndex: number): number {
+  /** Returns the index of a style like `styleIndex` for a sheet of the opposite direction. */
+  getMirroredIndex(styleIndex: number): number {
+    const { horizontal, readingOrder = '0' } = this.getAlignment(styleIndex);
+    const opposite = OPPOSITE_ALIGNMENTS[horizontal ?? ''];
+    if (!opposite && readingOrder === '0') return styleIndex;
+    return this.deriveStyle(styleIndex, { horizontal: opposite ?? horizontal, readingOrder: '0' });
+  }
+
+  /** Returns the index of a style with changed `alignment`, or `styleIndex` if no such style exists. */
+  deriveStyle(styleIndex: number, alignment: XmlAttributes): number {
     const { formatList, formats, part } = this;
-    const { horizontal = '', readingOrder = '0' } =
-      findChild(formats[styleIndex], 'x:alignment')?.attributes ?? {};
-    if (!part || !formatList || (!OPPOSITE_ALIGNMENTS[horizontal] && readingOrder === '0')) {
-      return styleIndex;
-    }
+    if (!part || !formatList || !formats[styleIndex]) return styleIndex;
+    const key = `${styleIndex} ${JSON.stringify(alignment)}`;
+    const cachedIndex = this.derivedIndexes.get(key);
+    if (cachedIndex !== undefined) return cachedIndex;
+
     const format = cloneElement(formats[styleIndex]);
-    const { attributes } = ensureChild(format, 'x:alignment');
-    attributes.horizontal = OPPOSITE_ALIGNMENTS[horizontal] ?? attributes.horizontal;
-    attributes.readingOrder = undefined;
+    format.attributes.applyAlignment = '1';
+    Object.assign(ensureChild(format, 'x:alignment').attributes, alignment);
     part.officePackage.editRoot(part.name);
     formatList.children.push(format);
-    formatList.attributes.count = String(formats.push(format));
+    formats.push(format);
+    formatList.attributes.count = String(formats.length);
+    this.derivedIndexes.set(key, formats.length - 1);
     return formats.length - 1;
+  }
+
+  private getAlignment(styleIndex: number): XmlAttributes {
+    return findChild(this.formats[styleIndex], 'x:alignment')?.attributes ?? {};
   }
 }

@@ -48,6 +48,7 @@ export class CellUnit implements TextUnit {
   constructor(
     readonly cell: Cell,
     readonly tableRef: TableRef,
+    readonly mergedRange: CellRange | undefined,
     sheet: Worksheet,
     private readonly context: CellContext,
   ) {
@@ -98,11 +99,11 @@ export function createCellUnits(sheet: Worksheet, context: CellContext): CellUni
       row: rows.getIndex(cell.row),
       col: columns.getIndex(cell.column),
     };
-    const merge = mergedRanges.size > 0 && mergedRanges.get(`${cell.row} ${cell.column}`);
+    const merge = mergedRanges.get(`${cell.row} ${cell.column}`);
     if (merge) {
       tableRef.rowSpan = rows.getSpan(merge.top, merge.bottom);
       tableRef.colSpan = columns.getSpan(merge.left, merge.right);
     }
-    return new CellUnit(cell, tableRef, sheet, context);
+    return new CellUnit(cell, tableRef, merge, sheet, context);
   });
 }

@@ -19,14 +19,16 @@ function encodeColumnName(name: string): string {
 /** Collects the translations of cells, and writes them once all are known. */
 export class CellWriter {
   private readonly translations = new Map<Cell, RichText>();
-  /** Cells whose translation Excel cannot hold. */
-  readonly rejectedCells = new Set<Cell>();
 
   constructor(private readonly sharedStrings: SharedStrings) {}
 
   addTranslation(cell: Cell, translation: RichText): void {
-    if (translation.text.length > MAX_CELL_LENGTH) this.rejectedCells.add(cell);
-    else this.translations.set(cell, translation);
+    if (translation.text.length <= MAX_CELL_LENGTH) this.translations.set(cell, translation);
+  }
+
+  /** Returns undefined for a translation that Excel cannot hold. Call it after `writeCells`. */
+  getTranslation(cell: Cell): RichText | undefined {
+    return this.translations.get(cell);
   }
 
   writeCells(sheets: Worksheet[], { targetLanguage, content }: WriteOptions): void {
@@ -88,7 +90,7 @@ export class CellWriter {
       if (table.hasHeaderRow && cell.row === top) {
         if (translation.text.length > MAX_COLUMN_NAME_LENGTH) {
           this.translations.delete(cell);
-          this.rejectedCells.add(cell);
+
           continue;
         }
         usedNames.delete(toComparisonKey(decodeCellEscapes(column.attributes.name ?? '')));

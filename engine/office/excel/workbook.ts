@@ -1,5 +1,5 @@
 import { AppError } from '../../../src/domain/errors';
-import type { Size } from '../../../src/domain/geometry';
+import { A4_PAGE_SIZE, rotateSize } from '../../../src/domain/geometry';
 import { getLanguageDirection } from '../../../src/domain/languages';
 import { fitTextFrame, type TextFrame } from '../drawing/textFit';
 import type { OfficeContent, OfficePage, TextUnit, WriteResult } from '../officeContent';
@@ -7,6 +7,7 @@ import { MAX_CELL_COUNT } from '../package/limits';
 import { readPartById, readPartByType, readPartsByType, type Part } from '../package/relationships';
 import { reportSharedUnits } from '../text/bilingualUnits';
 import { findChild, getChildren, isTrue } from '../xml/xmlElement';
+import { CellFitter } from './cellFit';
 import { CellStyles } from './cellStyles';
 import { createCellUnits, type CellContext, type CellUnit } from './cellUnits';
 import { CellWriter } from './cellWriter';
@@ -28,10 +29,6 @@ interface SheetPage extends OfficePage {
   chartLabels: TextUnit[];
   frames: TextFrame[];
 }
-
-/** A sheet has no size, so its page is A4, in points. */
-const PORTRAIT_SIZE: Size = { width: 595, height: 842 };
-const LANDSCAPE_SIZE: Size = { width: 842, height: 595 };
 
 function readSheets(workbookPart: Part, sharedStrings: SharedStrings): Worksheet[] {
   let cellCount = 0;
@@ -57,7 +54,7 @@ function readSheetPage(sheet: Worksheet, context: CellContext): SheetPage {
   const graphics = drawings.map(readDrawingText);
   const isLandscape = findChild(part.root, 'x:pageSetup')?.attributes.orientation === 'landscape';
   return {
-    ...(isLandscape ? LANDSCAPE_SIZE : PORTRAIT_SIZE),
+    ...rotateSize(A4_PAGE_SIZE, isLandscape ? 90 : 0),
     label: sheet.name,
     units: [
       ...cellUnits,
@@ -87,26 +84,41 @@ function attachChartLabels(pages: SheetPage[]): void {
   }
 }
 
+function fitCells(
+  { sheet, cellUnits }: SheetPage,
+  { styles, writer }: CellContext,
+  result: WriteResult,
+): void {
+  const fitter = new CellFitter(sheet, styles);
+  cellUnits.forEach((unit, index) => {
+    const outcome = result.outcomes.get(unit);
+    if (!outcome) return;
+    const translation = writer.getTranslation(unit.cell);
+    if (translation)
+      Object.assign(outcome, fitter.fitCell(unit, cellUnits[index + 1], translation.text));
+    else outcome.outcome = 'untranslated';
+  });
+}
+
 export function readWorkbook(workbookPart: Part): OfficeContent {
   const sharedStrings = new SharedStrings(readPartByType(workbookPart, 'sharedStrings'));
   const uses1904Epoch = isTrue(findChild(workbookPart.root, 'x:workbookPr')?.attributes.date1904);
   const styles = new CellStyles(readPartByType(workbookPart, 'styles'), uses1904Epoch);
   const writer = new CellWriter(sharedStrings);
   const sheets = readSheets(workbookPart, sharedStrings);
-  const keptText = findKeptText(workbookPart, sheets);
-  const pages = sheets.map((sheet) => readSheetPage(sheet, { styles, writer, keptText }));
+  const context = { styles, writer, keptText: findKeptText(workbookPart, sheets) };
+  const pages = sheets.map((sheet) => readSheetPage(sheet, context));
   attachChartLabels(pages);
 
   async function finishTranslation(result: WriteResult): Promise<void> {
     const translatedPages = pages.filter((page) => result.translatedPages.has(page));
     const translatedSheets = translatedPages.map(({ sheet }) => sheet);
     writer.writeCells(translatedSheets, result);
-    for (const { sheet, frames, cellUnits } of translatedPages) {
+    for (const page of translatedPages) {
+      const { sheet, frames } = page;
+      fitCells(page, context, result);
       setSheetDirection(sheet, getLanguageDirection(result.targetLanguage), styles);
       for (const frame of frames) await fitTextFrame(frame, result);
-      for (const unit of cellUnits.filter(({ cell }) => writer.rejectedCells.has(cell))) {
-        Object.assign(result.outcomes.get(unit) ?? {}, { outcome: 'untranslated' });
-      }
     }
     if (result.content === 'translated') return;
     const sharedPartNames = [sharedStrings.part, styles.part].flatMap((part) => part?.name ?? []);

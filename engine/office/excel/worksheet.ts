@@ -16,6 +16,7 @@ import type { SharedStrings } from './sharedStrings';
 /** A cell that holds a value. */
 export interface Cell extends CellPosition {
   element: XmlElement;
+  rowElement: XmlElement;
   formula: XmlElement | undefined;
   /** Set for text, whether typed in or the result of a formula. */
   text: CellText | undefined;
@@ -42,7 +43,7 @@ const CELL_REFERENCE_PATTERN = /^\$?([A-Za-z]{1,3})/;
 
 function readCell(
   element: XmlElement,
-  position: CellPosition,
+  { row, column, rowElement }: Pick<Cell, 'row' | 'column' | 'rowElement'>,
   sharedStrings: SharedStrings,
 ): Cell | undefined {
   const type = element.attributes.t;
@@ -54,7 +55,7 @@ function readCell(
   if (sharedIndex !== undefined) text = sharedStrings.useText(sharedIndex);
   else if (type === 'inlineStr' && value) text = readCellText(value);
   else if (type === 'str') text = readCellText(element);
-  return { row: position.row, column: position.column, element, formula, text, sharedIndex };
+  return { row, column, rowElement, element, formula, text, sharedIndex };
 }
 
 /** Rows and cells may omit their reference, and then follow the previous one. */
@@ -67,7 +68,7 @@ function readCells(sheetRoot: XmlElement, sharedStrings: SharedStrings): Cell[] 
     for (const element of getChildren(rowElement, 'x:c')) {
       const letters = CELL_REFERENCE_PATTERN.exec(element.attributes.r ?? '')?.[1];
       column = letters ? fromCol(letters) : column + 1;
-      const cell = readCell(element, { row, column }, sharedStrings);
+      const cell = readCell(element, { row, column, rowElement }, sharedStrings);
       if (cell) cells.push(cell);
     }
   }

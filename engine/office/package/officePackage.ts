@@ -8,6 +8,9 @@ import { decodeXmlBytes, loadArchive, unpackEntry, unpackXmlEntries } from './zi
 
 export const CONTENT_TYPES_PART_NAME = '[Content_Types].xml';
 
+/** The date that Office gives every entry. Equal content then makes equal bytes. */
+const ENTRY_DATE = new Date(Date.UTC(1980, 0, 1));
+
 /** What a package shares with its working copies, and never changes. */
 interface PackageSource {
   bytes: Uint8Array;
@@ -103,7 +106,7 @@ export class OfficePackage {
 
   async save(): Promise<Uint8Array> {
     const archive = await loadArchive(this.source.bytes);
-    const options = { createFolders: false };
+    const options = { createFolders: false, date: ENTRY_DATE };
     for (const entryName of this.changedPartNames) {
       const bytes = new TextEncoder().encode(serializeXml(this.getRoot(entryName)));
       archive.file(entryName, bytes, options);

@@ -25,7 +25,7 @@ function addUnusedTemplates(
   presentation: Part,
   readTemplateNames: Set<string>,
 ): void {
-  const masters = readPartsByType(presentation, 'slideMaster');
+  const masters = readPartsByType(presentation, 'slideMaster', 'notesMaster', 'handoutMaster');
   const shapes = [
     ...masters,
     ...masters.flatMap((master) => readPartsByType(master, 'slideLayout')),

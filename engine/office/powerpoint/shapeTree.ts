@@ -25,6 +25,7 @@ export interface SlideShape {
   bodies?: TextBody[];
   frames?: TextFrame[];
   table?: SlideTable;
+
   picturePartName?: string;
 }
 
@@ -109,7 +110,7 @@ function readShape(element: XmlElement, context: ShapeContext): SlideShape | Sli
     return { units: [], box, picturePartName: findPicturePartName(context.part, element) };
   }
   const textBody = findChild(element, 'p:txBody');
-  return textBody ? readTextShape(textBody, inheritance, box, context.part) : [];
+  return textBody ? readTextShape(textBody, inheritance, box, context.part) : { units: [], box };
 }
 
 /** Returns the shapes in `container`, with groups flattened, from the back to the front. */

@@ -1,6 +1,6 @@
 import type { Figure } from '../../../src/domain/blocks';
 import { hasLetters } from '../../../src/domain/direction';
-import type { Size } from '../../../src/domain/geometry';
+import type { Box, Size } from '../../../src/domain/geometry';
 import { getLanguageDirection, type Direction } from '../../../src/domain/languages';
 import type { TextBody } from '../drawing/drawingUnits';
 import { readTextBodies } from '../drawing/graphicParts';
@@ -12,6 +12,7 @@ import { readPartByType, readPartsByType, type Part } from '../package/relations
 import { isDirectionNeutral } from '../text/directionRuns';
 import { createPlainUnits, getDisplayText } from '../text/textUnits';
 import { findChild, findDescendants, getText } from '../xml/xmlElement';
+import { getShapeClearance } from './shapeClearance';
 import type { SlideTemplates } from './placeholders';
 import { mapSlideBox } from './shapeGeometry';
 import { getBoxSize, readShapes, type SlideShape } from './shapeTree';
@@ -23,6 +24,9 @@ export interface SlidePage extends OfficePage {
   shapes: SlideShape[];
   /** Shapes with text of the layouts and masters that no earlier slide uses. */
   templateShapes: SlideShape[];
+  noteShapes: SlideShape[];
+  /** The boxes of the slide's shapes, and of those of its layout and master. */
+  readObstacles(): Box[];
 }
 
 /** A growing table leaves this share of the slide's height free at the bottom. */
@@ -49,18 +53,25 @@ export function readTemplateShapes(part: Part, presentation: Part): SlideShape[]
   return shapes.filter(({ units }) => units.length > 0);
 }
 
-function readNotesAndComments(slidePart: Part, presentation: Part): TextUnit[] {
-  const noteUnits = readPartsByType(slidePart, 'notesSlide')
-    .flatMap((notes) => readPartShapes(notes, { presentation: presentation.root }))
-    .flatMap(({ units }) => units)
-    .map((unit) => Object.assign(unit, { bbox: undefined, tableRef: undefined }));
-  const commentUnits = readPartsByType(slidePart, 'comments').flatMap((part) => [
+/** Notes have a page of their own, so their boxes are not on the slide. */
+function readNoteShapes(slidePart: Part, presentation: Part): SlideShape[] {
+  const shapes = readPartsByType(slidePart, 'notesSlide').flatMap((notes) =>
+    readPartShapes(notes, { presentation: presentation.root }),
+  );
+  for (const unit of shapes.flatMap(({ units }) => units)) {
+    if (unit.tableRef) unit.kind = 'paragraph';
+    Object.assign(unit, { bbox: undefined, tableRef: undefined });
+  }
+  return shapes.filter(({ units }) => units.length > 0);
+}
+
+function readComments(slidePart: Part): TextUnit[] {
+  return readPartsByType(slidePart, 'comments').flatMap((part) => [
     ...findDescendants(part.root, 'p:text').flatMap((text) =>
       createPlainUnits(part.name, text, getText(text)),
     ),
     ...readTextBodies(part).flatMap(({ units }) => units),
   ]);
-  return [...noteUnits, ...commentUnits];
 }
 
 function getReadingRank({ units }: SlideShape): number {
@@ -104,8 +115,9 @@ export function readSlide(
     readTemplateNames.add(template.name);
     return readTemplateShapes(template, presentation);
   });
-  const shapeUnits = [...shapes, ...templateShapes].flatMap(({ units }) => units);
-  const units = [...shapeUnits, ...readNotesAndComments(part, presentation)];
+  const noteShapes = readNoteShapes(part, presentation);
+  const shapeUnits = [...shapes, ...templateShapes, ...noteShapes].flatMap(({ units }) => units);
+  const units = [...shapeUnits, ...readComments(part)];
   return {
     ...size,
     label: null,
@@ -114,6 +126,13 @@ export function readSlide(
     part,
     shapes,
     templateShapes,
+    noteShapes,
+    readObstacles: () =>
+      [layout, master]
+        .flatMap((template) => (template ? readPartShapes(template, templates, true) : []))
+
+        .concat(shapes)
+        .flatMap(({ box }) => (box ? [box] : [])),
   };
 }
 
@@ -140,14 +159,24 @@ function findBottomLimit(table: SlideTable, { box }: SlideShape, slide: SlidePag
   return Math.min(slide.height * (1 - BOTTOM_MARGIN_SHARE), ...tops);
 }
 
+function findClearance(shape: SlideShape, slide: SlidePage, direction: Direction): number {
+  const { box, bodies = [], table } = shape;
+  const isMirrored = bodies.some(({ paragraphs }) =>
+    paragraphs.some((paragraph) => paragraph.isMirrored),
+  );
+  if (!box || table || !isMirrored || !slide.shapes.includes(shape)) return 0;
+  return getShapeClearance(box, slide.readObstacles(), direction);
+}
+
 export async function finishSlide(slide: SlidePage, result: WriteResult): Promise<void> {
   const direction = getLanguageDirection(result.targetLanguage);
-  for (const shape of [...slide.shapes, ...slide.templateShapes]) {
+  for (const shape of [...slide.shapes, ...slide.templateShapes, ...slide.noteShapes]) {
     const { bodies = [], frames = [], table } = shape;
     if (table || shape.units.some((unit) => result.outcomes.has(unit))) {
       for (const body of bodies) alignUntranslatedParagraphs(body, direction);
     }
-    for (const frame of frames) await fitTextFrame(frame, result);
+    const clearance = findClearance(shape, slide, direction);
+    for (const frame of frames) await fitTextFrame(frame, result, clearance);
     if (table) await finishSlideTable(table, findBottomLimit(table, shape, slide), result);
   }
 }

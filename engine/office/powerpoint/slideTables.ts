@@ -130,7 +130,7 @@ async function fitTable(
   const measurers: TextMeasurers[] = [];
   for (const { body, textWidth } of table.cells) {
     measurers.push(
-      await createTextMeasurers(body.paragraphs.map(getParagraphMetrics), textWidth, result),
+      await createTextMeasurers(body.paragraphs.map(getParagraphMetrics), result, textWidth),
     );
   }
   const sourceHeight = measureTable(

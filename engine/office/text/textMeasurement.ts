@@ -67,11 +67,12 @@ function measureParagraphs(
   return extent;
 }
 
-/** `wrapWidth` is Infinity for text that does not wrap. */
+/** The widths are in points, and Infinity for text that does not wrap. */
 export async function createTextMeasurers(
   metrics: ParagraphMetrics[],
-  wrapWidth: number,
   { runtime, targetLanguage }: WriteResult,
+  sourceWidth: number,
+  translationWidth = sourceWidth,
 ): Promise<TextMeasurers> {
   const typesetter = await loadTypesetter(runtime);
   const sources: ShapedParagraph[] = [];
@@ -92,8 +93,9 @@ export async function createTextMeasurers(
     );
   }
   return {
-    measureSource: (scale) => measureParagraphs(sources, metrics, wrapWidth, scale),
-    measureTranslation: (scale) => measureParagraphs(translations, metrics, wrapWidth, scale),
+    measureSource: (scale) => measureParagraphs(sources, metrics, sourceWidth, scale),
+    measureTranslation: (scale) =>
+      measureParagraphs(translations, metrics, translationWidth, scale),
   };
 }
 

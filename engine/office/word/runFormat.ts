@@ -41,7 +41,7 @@ const PAIRED_PROPERTIES = ['w:b', 'w:i', 'w:sz'];
 /** Properties that do not set two runs apart, or that `key` holds in resolved form. */
 const UNCOMPARED_PROPERTY_PATTERN = /^w:((b|i|sz)(Cs)?|rtl|cs|lang|noProof|rFonts|spacing|kern|w)$/;
 
-const HALF_POINTS_PER_POINT = 2;
+export const HALF_POINTS_PER_POINT = 2;
 
 function getPairedName(name: string, isComplex: boolean): string {
   return isComplex ? `${name}Cs` : name;
@@ -93,7 +93,7 @@ export function withWrappers(format: WordFormat, wrappers: Wrapper[]): WordForma
 }
 
 /** Carries bold, italic and size over when text moves into or out of a complex script. */
-function copyPairedProperties(
+export function copyPairedProperties(
   properties: XmlElement,
   format: WordFormat,
   isComplex: boolean,
@@ -141,7 +141,10 @@ export function createRunProperties(
     const isInherited = isSwitchedOn(findProperty(format.inheritedChain, name));
     setSwitch(properties, name, RUN_PROPERTY_ORDER, { isOn, isInherited });
   }
-  if (isComplex !== format.isComplex) copyPairedProperties(properties, format, isComplex);
+  if (format.isComplex && !isComplex) copyPairedProperties(properties, format, false);
+  // LibreOffice also draws the digits of a right-to-left document with the complex properties.
+  if (!format.isComplex && (isComplex || scriptGroup === 'complex'))
+    copyPairedProperties(properties, format, true);
 
   // The hint makes Word draw quotation marks, Greek and Cyrillic with the source script's font.
   delete findChild(properties, 'w:rFonts')?.attributes['w:hint'];

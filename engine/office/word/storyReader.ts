@@ -8,6 +8,7 @@ import type { TextUnit } from '../officeContent';
 import { writeBothLanguages } from '../text/bilingualUnits';
 import { attachDuplicates, getDisplayText } from '../text/textUnits';
 import { findDescendants, getChildren, type XmlElement } from '../xml/xmlElement';
+import { getTextBoxArea, type TextBox } from './textBoxes';
 import { getDrawingSize } from './wordDrawings';
 import { readWordParagraph, type ParagraphContext } from './wordParagraph';
 import { readTableRows } from './wordTables';
@@ -19,6 +20,7 @@ export type StoryEvent =
   /** Precedes the units of the paragraph. */
   | { type: 'paragraph'; paragraph: LocatedParagraph }
   | { type: 'diagramShape'; frame: TextFrame }
+  | { type: 'textBox'; textBox: TextBox }
   /** Precedes a paragraph or a table row that is not inside a table. */
   | { type: 'boundary' };
 
@@ -67,31 +69,41 @@ function readAlternateContent(element: XmlElement, context: StoryContext): Story
   });
   const otherEvents = others.flat();
   const unmatchedUnits = attachDuplicates(getEventUnits(first), getEventUnits(otherEvents));
-  const paragraphEvents = otherEvents.filter(({ type }) => type === 'paragraph');
-  return [...first, ...paragraphEvents, ...unmatchedUnits.map(createUnitEvent)];
+  const layoutEvents = otherEvents.filter(({ type }) => type === 'paragraph' || type === 'textBox');
+  return [...first, ...layoutEvents, ...unmatchedUnits.map(createUnitEvent)];
 }
 
 function findChildBlock(parent: XmlElement): XmlElement | undefined {
   return getChildren(parent).find(({ name }) => name === 'w:p' || name === 'w:tbl');
 }
 
+function readTextBoxes(
+  drawing: XmlElement,
+  stories: XmlElement[],
+  context: StoryContext,
+): StoryEvent[] {
+  const ancestors = [...context.ancestors, drawing];
+  const events = stories
+    .flatMap((story) => readStory(story, { ...context, section: undefined, ancestors }))
+    .filter(({ type }) => type !== 'boundary');
+  const area = getTextBoxArea(drawing);
+  if (!area) return events;
+  const paragraphs = events.flatMap((event) => (event.type === 'paragraph' ? event.paragraph : []));
+  return [
+    ...events,
+    { type: 'textBox', textBox: { area, paragraphs, units: getEventUnits(events) } },
+  ];
+}
+
 function readDrawing(drawing: XmlElement, context: StoryContext): StoryEvent[] {
   if (drawing.name === 'mc:AlternateContent') return readAlternateContent(drawing, context);
-  const textBoxes = findDescendants(drawing, 'w:txbxContent');
-  const textBoxContext = {
-    ...context,
-    section: undefined,
-    ancestors: [...context.ancestors, drawing],
-  };
-  const events = textBoxes
-    .flatMap((textBox) => readStory(textBox, textBoxContext))
-    .filter(({ type }) => type !== 'boundary');
-  if (textBoxes.length > 0) return events;
+  const stories = findDescendants(drawing, 'w:txbxContent');
 
   const { units, cachedLabels, frames } = readGraphics(context.part, drawing);
-  const partName = findPicturePartName(context.part, drawing);
+  const partName = stories.length > 0 ? undefined : findPicturePartName(context.part, drawing);
   const size = getDrawingSize(drawing);
   return [
+    ...readTextBoxes(drawing, stories, context),
     ...(partName && size ? [{ type: 'picture', partName, size } as const] : []),
     ...[...units, ...cachedLabels].map(writeBothLanguages).map(createUnitEvent),
     ...frames.map((frame) => ({ type: 'diagramShape', frame }) as const),
@@ -122,10 +134,14 @@ function readParagraph(element: XmlElement, context: StoryContext): StoryEvent[]
 
 function readTable(table: XmlElement, context: StoryContext): StoryEvent[] {
   const tableId = context.createTableId();
-  const ancestors = [...context.ancestors, table];
+
   return readTableRows(table).flatMap((cells, row) => {
-    const events = cells.flatMap(({ element, position }) =>
-      readStory(element, { ...context, ancestors, tableRef: { table: tableId, ...position } }),
+    const events = cells.flatMap(({ element, rowElement, position }) =>
+      readStory(element, {
+        ...context,
+        ancestors: [...context.ancestors, table, rowElement],
+        tableRef: { table: tableId, ...position },
+      }),
     );
     const continuesMerge = cells.some(({ position }) => position.row < row);
     return context.tableRef || continuesMerge ? events : [{ type: 'boundary' } as const, ...events];

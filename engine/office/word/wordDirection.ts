@@ -1,6 +1,14 @@
 import { getFirstStrongDirection } from '../../../src/domain/direction';
-import type { Direction } from '../../../src/domain/languages';
-import { ensureChild, findChild, getNumber, setChild, type XmlElement } from '../xml/xmlElement';
+import type { Direction, LanguageCode } from '../../../src/domain/languages';
+import {
+  ensureChild,
+  findChild,
+  findDescendants,
+  getNumber,
+  setChild,
+  type XmlElement,
+} from '../xml/xmlElement';
+import { copyPairedProperties, createRunProperties } from './runFormat';
 import { getPropertyChain, type WordParagraph } from './wordParagraph';
 import {
   createValue,
@@ -59,6 +67,31 @@ export function setParagraphDirection(
     isOn: textDirection === 'rtl',
     isInherited: isSwitchedOn(findProperty(paragraph.inheritedChain, 'w:bidi')),
   });
+}
+
+/** Word lays out the number of a list item, such as "1.", in the direction of the paragraph mark. */
+export function setListMarkerDirection(
+  paragraph: WordParagraph,
+  direction: Direction,
+  language: LanguageCode,
+): void {
+  const { listItem, readFormat, element } = paragraph;
+  const text = listItem?.marker ?? '';
+  if (!/[\p{L}\d]/u.test(text)) return;
+  const markFormat = readFormat(ensureChild(element, 'w:pPr'));
+  if (markFormat.isComplex === (direction === 'rtl')) return;
+  const properties = createRunProperties(markFormat, { text, direction }, language);
+  setChild(ensureChild(element, 'w:pPr'), properties, PARAGRAPH_PROPERTY_ORDER);
+}
+
+/** Keeps the size of digits and empty lines, which follows the complex properties once they are RTL. */
+export function copyComplexProperties({ element, readFormat }: WordParagraph): void {
+  for (const owner of [ensureChild(element, 'w:pPr'), ...findDescendants(element, 'w:r')]) {
+    const format = readFormat(owner);
+    const schemaOrder = owner.name === 'w:pPr' ? PARAGRAPH_PROPERTY_ORDER : undefined;
+    if (!format.isComplex)
+      copyPairedProperties(ensureChild(owner, 'w:rPr', schemaOrder), format, true);
+  }
 }
 
 export function setTableDirection(table: XmlElement, direction: Direction): void {

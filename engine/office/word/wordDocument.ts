@@ -17,6 +17,7 @@ import {
   type StoryContext,
   type StoryEvent,
 } from './storyReader';
+import { fitTextBox, type TextBox } from './textBoxes';
 import { NOTE_REFERENCE_NAMES, WordNotes, type Note } from './wordNotes';
 import { WordNumbering } from './wordNumbering';
 import { WordPageBuilder } from './wordPageBuilder';
@@ -35,6 +36,7 @@ class WordReader {
   /** Every paragraph, with or without text, and the page that it stands on. */
   readonly paragraphPages = new Map<LocatedParagraph, OfficePage>();
   readonly diagramFrames: TextFrame[] = [];
+  readonly textBoxes: TextBox[] = [];
   private readonly builder = new WordPageBuilder();
   private readonly notes: WordNotes;
   private readonly marginPartNames = new Set<string>();
@@ -103,6 +105,7 @@ class WordReader {
     if (event.type === 'paragraph')
       this.paragraphPages.set(event.paragraph, this.builder.currentPage);
     if (event.type === 'diagramShape') this.diagramFrames.push(event.frame);
+    if (event.type === 'textBox') this.textBoxes.push(event.textBox);
   }
 
   private readSideStory(part: Part, container: XmlElement): TextUnit[] {
@@ -144,6 +147,7 @@ class WordReader {
 async function finishTranslation(reader: WordReader, result: WriteResult): Promise<void> {
   const { writer } = reader.context;
   for (const frame of reader.diagramFrames) await fitTextFrame(frame, result);
+  for (const textBox of reader.textBoxes) await fitTextBox(textBox, result);
   if (result.content !== 'translated') {
     writer.insertBilingualParagraphs();
     return;

@@ -28,6 +28,8 @@ export interface WordParagraph {
   inheritedChain: PropertyChain;
   content: InlineContent<WordFormat, WrappedElement>;
   listItem: ListItem | undefined;
+  /** `owner` is a run, or the `w:pPr` for the format of the paragraph mark. */
+  readFormat(owner: XmlElement): WordFormat;
   kind: BlockKind;
   style: BlockStyle;
 }
@@ -78,6 +80,7 @@ export function readWordParagraph(element: XmlElement, context: ParagraphContext
   const readFormat = (run: XmlElement): WordFormat => readRunFormat(run, runChain, styles);
   const atoms = readAtoms(element, [], { part, readFormat, createWrapperId, countNoteReference });
   const items = groupFields(atoms, createWrapperId);
+
   const baseFormat = chooseBaseFormat(items, readFormat(createElement('w:r')));
 
   const listItem = context.numbering.countItem(chain);
@@ -88,6 +91,7 @@ export function readWordParagraph(element: XmlElement, context: ParagraphContext
     inheritedChain,
     content: encodeInlineItems(items, baseFormat),
     listItem,
+    readFormat,
     kind: headingLevel ? 'heading' : bodyKind,
     style: {
       fontSize: baseFormat.fontSize,

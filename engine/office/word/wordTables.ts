@@ -4,6 +4,7 @@ import { getValue } from './wordSchema';
 
 export interface TableCell {
   element: XmlElement;
+  rowElement: XmlElement;
   position: Omit<TableRef, 'table'>;
 }
 
@@ -11,6 +12,12 @@ const MAX_COLUMN_COUNT = 63;
 
 function readColumnCount(value: string | undefined, defaultCount: number): number {
   return Math.min(Number(value) > 0 ? Number(value) : defaultCount, MAX_COLUMN_COUNT);
+}
+
+/** A row of exact height would hide the lines that a longer translation adds. */
+export function allowRowGrowth(row: XmlElement): void {
+  const height = findChild(row, 'w:trPr', 'w:trHeight');
+  if (height?.attributes['w:hRule'] === 'exact') height.attributes['w:hRule'] = 'atLeast';
 }
 
 /** Returns the cells of each row of `table`, with their grid positions and spans. */
@@ -26,7 +33,7 @@ export function readTableRows(table: XmlElement): TableCell[][] {
       if (position.row < row) position.rowSpan = row - position.row + 1;
       mergeOrigins.set(col, position);
       col += colSpan;
-      return { element, position };
+      return { element, rowElement, position };
     });
   });
 }

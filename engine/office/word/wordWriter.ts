@@ -14,13 +14,16 @@ import {
 } from './bilingualParagraphs';
 import { unbindContentControl } from './paragraphAtoms';
 import {
+  copyComplexProperties,
   getParagraphDirection,
+  setListMarkerDirection,
   setParagraphDirection,
   setSectionDirection,
   setTableDirection,
 } from './wordDirection';
 import type { WordParagraph } from './wordParagraph';
 import { getSectionTextWidth } from './wordSections';
+import { allowRowGrowth } from './wordTables';
 import { applyWrappers } from './wrappedElements';
 import { createRuns, replaceRuns } from './writeParagraph';
 
@@ -31,6 +34,8 @@ export interface LocatedParagraph extends WordParagraph {
   ancestors: XmlElement[];
   /** The `w:sectPr` of a paragraph of the main text. */
   section: XmlElement | undefined;
+  /** Set once the translation is written. In bilingual output, `element` is a new paragraph. */
+  written?: { text: RichText; element: XmlElement };
 }
 
 /** Writes the paragraphs of one document, and collects the edits that wait for all of them. */
@@ -49,10 +54,13 @@ export class WordWriter {
     const items = decodeInlineItems(paragraph.content, translation);
     for (const ancestor of paragraph.ancestors) {
       if (ancestor.name === 'w:sdt') unbindContentControl(ancestor);
+      if (ancestor.name === 'w:tr') allowRowGrowth(ancestor);
     }
     if (options.content === 'translated') {
       replaceRuns(paragraph, createRuns(items, direction, targetLanguage));
       setParagraphDirection(paragraph, change);
+      setListMarkerDirection(paragraph, documentDirection, targetLanguage);
+      paragraph.written = { text: translation, element: paragraph.element };
       this.setContainerDirections(paragraph, documentDirection);
       return;
     }
@@ -60,6 +68,7 @@ export class WordWriter {
     const runs = createRuns(removeUniqueContent(items, paragraph), direction, targetLanguage);
     companion.element.children.push(...applyWrappers(runs));
     setParagraphDirection(companion, change);
+    paragraph.written = { text: translation, element: companion.element };
     this.addTranslation(paragraph, companion.element, options);
   }
 
@@ -69,6 +78,7 @@ export class WordWriter {
     if (hasLetters(richText.text) || getParagraphDirection(paragraph) === documentDirection) return;
     const textDirection = isDirectionNeutral(getDisplayText(richText)) ? documentDirection : 'ltr';
     setParagraphDirection(paragraph, { textDirection, documentDirection, isStrict: this.isStrict });
+    if (textDirection === 'rtl') copyComplexProperties(paragraph);
     this.setContainerDirections(paragraph, documentDirection);
   }
 

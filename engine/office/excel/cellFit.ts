@@ -1,0 +1,94 @@
+/** A cell cuts its text off at the next cell with a value, so longer text shrinks or wraps. */
+import type { Outcome } from '../officeContent';
+import { findChild, getChildren, getNumber, type XmlElement } from '../xml/xmlElement';
+import type { CellStyles } from './cellStyles';
+import type { CellUnit } from './cellUnits';
+import type { Worksheet } from './worksheet';
+
+/** Column widths count digits of the default font, which is 11 points in size. */
+const DEFAULT_COLUMN_WIDTH = 8.43;
+const DEFAULT_FONT_SIZE = 11;
+const MAX_COLUMN_COUNT = 16_384;
+/** Empty cells beyond this many give all the room that text can use. */
+const MAX_SPILL_COLUMN_COUNT = 32;
+const MIN_SHRINK_SCALE = 0.7;
+
+/** In digit widths. */
+const AVERAGE_CHARACTER_WIDTH = 0.95;
+const WIDE_CHARACTER_WIDTH = 2;
+const WIDE_CHARACTER_PATTERN = /[\u2e80-\ud7af\uff00-\uff60]/g;
+
+/** An estimate is enough: Excel measures the text itself when it shrinks or wraps it. */
+function estimateWidth(text: string, fontSize: number): number {
+  const wideCount = text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0;
+  const width =
+    (text.length - wideCount) * AVERAGE_CHARACTER_WIDTH + wideCount * WIDE_CHARACTER_WIDTH;
+  return (width * fontSize) / DEFAULT_FONT_SIZE;
+}
+
+export class CellFitter {
+  private readonly columnWidths: number[] = [];
+  private readonly defaultColumnWidth: number;
+
+  constructor(
+    sheet: Worksheet,
+    private readonly styles: CellStyles,
+  ) {
+    const { root } = sheet.part;
+    this.defaultColumnWidth =
+      getNumber(findChild(root, 'x:sheetFormatPr'), 'defaultColWidth') ?? DEFAULT_COLUMN_WIDTH;
+    for (const columns of getChildren(findChild(root, 'x:cols'))) {
+      const end = Math.min(getNumber(columns, 'max') ?? 0, MAX_COLUMN_COUNT);
+      for (
+        let column = Math.max(getNumber(columns, 'min') ?? 1, 1) - 1;
+        column < end;
+        column += 1
+      ) {
+        this.columnWidths[column] = getNumber(columns, 'width') ?? this.defaultColumnWidth;
+      }
+    }
+  }
+
+  /** Restyles the cell of `unit` if `text` would be cut off. `next` is the unit after it. */
+  fitCell(
+    { cell, mergedRange, richText }: CellUnit,
+    next: CellUnit | undefined,
+    text: string,
+  ): Outcome | undefined {
+    const nextColumn = next?.cell.row === cell.row ? next.cell.column : Infinity;
+    const lastColumn = mergedRange?.right ?? nextColumn - 1;
+    if (lastColumn - cell.column > MAX_SPILL_COLUMN_COUNT) return undefined;
+    const styleIndex = getNumber(cell.element, 's') ?? 0;
+    const { fontSize = DEFAULT_FONT_SIZE, isFitted } = this.styles.getTextLayout(styleIndex);
+    const room = Math.max(
+      this.getWidth(cell.column, lastColumn),
+      estimateWidth(richText.text, fontSize),
+    );
+    const scale = room / estimateWidth(text, fontSize);
+    if (isFitted || scale >= 1) return undefined;
+
+    // Either style confines the text to its own cell, and the row of a merged cell never grows.
+    const canShrink =
+      mergedRange !== undefined || (lastColumn === cell.column && scale >= MIN_SHRINK_SCALE);
+    const alignment = canShrink ? { shrinkToFit: '1' } : { wrapText: '1' };
+    const newIndex = this.styles.deriveStyle(styleIndex, alignment);
+    if (newIndex === styleIndex) return { outcome: 'overflowed', scale: 1 };
+    cell.element.attributes.s = String(newIndex);
+    if (canShrink) return { outcome: 'scaled', scale: Math.round(scale * 100) / 100 };
+    releaseRowHeight(cell.rowElement);
+    return undefined;
+  }
+
+  private getWidth(firstColumn: number, lastColumn: number): number {
+    let width = 0;
+    for (let column = firstColumn; column <= lastColumn; column += 1) {
+      width += this.columnWidths[column] ?? this.defaultColumnWidth;
+    }
+    return width;
+  }
+}
+
+/** A row without a height takes the height of its text. */
+function releaseRowHeight({ attributes }: XmlElement): void {
+  Object.assign(attributes, { ht: undefined, customHeight: undefined });
+}

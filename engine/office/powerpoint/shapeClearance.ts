@@ -1,0 +1,26 @@
+/**
+ * A text shape often runs under a logo or picture at the far end of its lines, where its text never
+ * reached. Once the text starts at that end, a wider inset keeps it clear. No shape moves.
+ */
+import { getBoxHeight, getBoxWidth, intersectsBox, type Box } from '../../../src/domain/geometry';
+import type { Direction } from '../../../src/domain/languages';
+
+/** A shape that reaches further into the text is its background, not an obstacle. */
+const MAX_CLEARANCE_SHARE = 0.7;
+/** Of the lower shape's height. Neighbors above and below often overlap a little. */
+const MIN_OVERLAP_SHARE = 0.5;
+
+function isBeside(first: Box, second: Box): boolean {
+  const overlap = Math.min(first[3], second[3]) - Math.max(first[1], second[1]);
+  const height = Math.min(getBoxHeight(first), getBoxHeight(second));
+  return height > 0 && intersectsBox(first, second) && overlap >= height * MIN_OVERLAP_SHARE;
+}
+
+/** Returns the width in points that `obstacles` cover at the side of `box` where `direction` starts. */
+export function getShapeClearance(box: Box, obstacles: Box[], direction: Direction): number {
+  const clearances = obstacles
+    .filter((obstacle) => isBeside(obstacle, box))
+    .map((obstacle) => (direction === 'rtl' ? box[2] - obstacle[0] : obstacle[2] - box[0]))
+    .filter((clearance) => clearance <= getBoxWidth(box) * MAX_CLEARANCE_SHARE);
+  return Math.max(0, ...clearances);
+}
