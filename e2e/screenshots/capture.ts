@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import type { Backend } from '../../dev/scripts/backend';
 import { setUpI18n } from '../../src/i18n/setup';
 import { launchApp } from '../support/actions';
 import { expect, test } from '../support/fixtures';
@@ -34,25 +35,29 @@ async function checkAccessibility(page: Page, screenName: string): Promise<void>
  */
 export function captureScreens(
   title: string,
-  visitScreens: (page: Page, capture: Capture) => Promise<void>,
+  visitScreens: (page: Page, capture: Capture, backend: Backend) => Promise<void>,
 ): void {
   for (const { name, language, colorScheme } of VARIANTS) {
     test.describe(name, () => {
       test.use({ locale: language, colorScheme, deviceScaleFactor: 2 });
-      test(title, async ({ page }) => {
+      test(title, async ({ page, backend }) => {
         setUpI18n(language);
         await page.addInitScript(() => localStorage.setItem('isDevToolbarHidden', 'true'));
         await launchApp(page);
-        await visitScreens(page, async (screenName) => {
-          for (const viewport of VIEWPORTS) {
-            await page.setViewportSize(viewport);
-            await page.waitForTimeout(SETTLE_DELAY_MS);
-            await page.screenshot({
-              path: `${OUTPUT_DIRECTORY}/${name}-${viewport.width}/${screenName}.png`,
-            });
-          }
-          await checkAccessibility(page, screenName);
-        });
+        await visitScreens(
+          page,
+          async (screenName) => {
+            for (const viewport of VIEWPORTS) {
+              await page.setViewportSize(viewport);
+              await page.waitForTimeout(SETTLE_DELAY_MS);
+              await page.screenshot({
+                path: `${OUTPUT_DIRECTORY}/${name}-${viewport.width}/${screenName}.png`,
+              });
+            }
+            await checkAccessibility(page, screenName);
+          },
+          backend,
+        );
       });
     });
   }

@@ -157,17 +157,3 @@ export async function replaceTranslatedBlock(
   const target = [translatedBlocks.translationId, translatedBlocks.blockId];
   await session.insert(translatedBlocks).values(block).onConflictDoUpdate({ target, set: block });
 }
-
-export async function hasUncertainNumbers(session: Session, documentId: string): Promise<boolean> {
-  const isUncertain = and(
-    eq(textBlocks.hasUncertainNumbers, true),
-    eq(textBlocks.isCorrected, false),
-  );
-  const rows = await session
-    .select({ id: textBlocks.id })
-    .from(textBlocks)
-    .innerJoin(pages, eq(pages.id, textBlocks.pageId))
-    .where(and(eq(pages.documentId, documentId), isUncertain))
-    .limit(1);
-  return rows.length > 0;
-}

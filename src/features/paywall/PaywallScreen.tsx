@@ -1,9 +1,10 @@
-import { Stack } from 'expo-router';
+import { Stack, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '../../design/Button';
 import { Card } from '../../design/Card';
 import { Icon } from '../../design/Icon';
 import { Text } from '../../design/Text';
@@ -23,6 +24,7 @@ const BENEFIT_KEYS = [
 
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   const styles = useStyles();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -41,6 +43,13 @@ export function PaywallScreen(): ReactElement {
           ))}
         </Card>
         {credits.plan === 'free' ? <PurchaseOptions /> : <SubscribedNotice credits={credits} />}
+        <Button
+          label={t('settings.privacy')}
+          size="small"
+          variant="text"
+          onPress={() => router.push('/privacy')}
+          style={styles.privacy}
+        />
       </View>
     </ScrollView>
   );
@@ -55,6 +64,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: SPACING.lg,
     padding: SPACING.lg,
   },
+  privacy: { alignSelf: 'center', marginTop: -SPACING.md },
   benefits: { gap: 10 },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   benefitText: { flex: 1 },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../design/Notice';
 import { Screen, ScreenContent, ScreenHeader } from '../../design/Screen';
 import { useWorkflowContext } from '../../shared/appContext';
+import { SubscriptionRows } from '../../shared/SubscriptionRows';
 import { useCreditState } from '../../shared/useCreditState';
 import { useIsOnline } from '../../shared/useIsOnline';
 import { syncCredits, syncLedger } from '../../workflows/credits/syncCredits';
@@ -35,6 +36,7 @@ export function PlanScreen(): ReactElement {
           <Notice tone="warning" icon="offline" message={t('plan.cachedMessage')} />
         )}
         <PlanSummary />
+        <SubscriptionRows />
         <PlanHistory />
       </ScreenContent>
     </Screen>

@@ -1,11 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenHeader } from '../../design/Screen';
 import { ErrorState, LoadingState } from '../../design/States';
+import { useWorkflowContext } from '../../shared/appContext';
 import { BalanceChip } from '../../shared/BalanceChip';
 import { useDocument } from '../../shared/useDocument';
+import { ignoreConnectionError, syncCredits } from '../../workflows/credits/syncCredits';
 import { JobView } from './components/JobView';
 import { TranslateSetup } from './components/TranslateSetup';
 import { useTranslationJob } from './hooks/useTranslationJob';
@@ -24,6 +26,11 @@ function TranslateContent({ documentId }: { documentId: string }): ReactElement 
 export function TranslateScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const context = useWorkflowContext();
+  // A balance from before the monthly refill would block a request that the server accepts.
+  useEffect(() => {
+    syncCredits(context).catch(ignoreConnectionError);
+  }, [context]);
   return (
     <Screen>
       <ScreenHeader title={t('common.translate')}>

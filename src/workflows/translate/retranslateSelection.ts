@@ -11,7 +11,7 @@ import {
   type TextSelection,
 } from '../../domain/segments/selection';
 import type { TranslationMode } from '../../domain/translations';
-import { insertJob, sumTranslationCharges } from '../../storage/jobRepository';
+import { findLatestJob, insertJob, sumTranslationCharges } from '../../storage/jobRepository';
 import { glossaries } from '../../storage/schema/glossaries';
 import type { TranslationRecord } from '../../storage/schema/translations';
 import { updateTranslation } from '../../storage/translationRepository';
@@ -105,6 +105,11 @@ function createRetranslationJob(
       previousText,
       content,
     };
+    // After a lost connection the first job still runs, and a second would be charged as well.
+    const latestJob = await findLatestJob(session, 'retranslation', translation.documentId);
+    const isRepeated = JSON.stringify(latestJob?.request) === JSON.stringify(request);
+    if (latestJob && latestJob.phase !== 'settled' && isRepeated) return latestJob.id;
+
     const id = context.createId();
     await insertJob(session, {
       id,

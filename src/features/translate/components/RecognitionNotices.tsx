@@ -6,17 +6,17 @@ import { Button } from '../../../design/Button';
 import { Notice } from '../../../design/Notice';
 import { useDatabaseQuery } from '../../../shared/useDatabaseQuery';
 import type { DocumentWithPages } from '../../../shared/useDocument';
+import { countUncertainBlocks } from '../../../storage/documentSummaryRepository';
 import { textBlocks } from '../../../storage/schema/documents';
-import { hasUncertainNumbers } from '../../../storage/translationRepository';
 
 /** What the user should know about the recognized text before paying to translate it. */
 export function RecognitionNotices({ document, pages }: DocumentWithPages): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { data: needsCorrection } = useDatabaseQuery({
-    key: ['hasUncertainNumbers', document.id],
+  const { data: uncertainCount = 0 } = useDatabaseQuery({
+    key: ['uncertainBlockCount', document.id],
     tables: [textBlocks],
-    read: (session) => hasUncertainNumbers(session, document.id),
+    read: (session) => countUncertainBlocks(session, document.id),
   });
   const statuses = pages.map((page) => page.recognitionStatus);
   const pendingCount = statuses.filter((status) => status === 'pending').length;
@@ -44,7 +44,7 @@ export function RecognitionNotices({ document, pages }: DocumentWithPages): Reac
           />
         </Notice>
       )}
-      {needsCorrection && (
+      {uncertainCount > 0 && (
         <Notice tone="warning" message={t('translate.uncertainMessage')}>
           <Button
             label={t('translate.checkNumbers')}

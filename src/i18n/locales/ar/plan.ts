@@ -17,6 +17,7 @@ export const planMessages = {
     'لم يتأكد تجديد اشتراكك. ما زال Pro يعمل، لكن الرصيد لن يتجدد قبل التأكيد. راجع طريقة الدفع في حساب المتجر.',
   endedMessage: 'انتهى اشتراكك في Pro. تبقى ترجماتك على هذا الهاتف.',
   cachedMessage: 'لا يوجد اتصال. هذا آخر رصيد معروف لك.',
+  manageSubscription: 'إدارة الاشتراك',
   history: 'السجل',
   showOlder: 'عرض الأقدم',
   entryDetails: '{{title, isolate}} · {{date}}',

@@ -17,6 +17,7 @@ export const planMessages = {
     'Your renewal hasn’t been confirmed. Pro still works for now, but there is no refill until it is. Check the payment method in your store account.',
   endedMessage: 'Your Pro subscription has ended. Your translations stay on this phone.',
   cachedMessage: 'No connection. This is your last known balance.',
+  manageSubscription: 'Manage subscription',
   history: 'History',
   showOlder: 'Show older',
   entryDetails: '{{title, isolate}} · {{date}}',

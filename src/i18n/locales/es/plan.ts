@@ -17,6 +17,7 @@ export const planMessages = {
     'La renovación no se ha confirmado. Pro sigue funcionando, pero no habrá recarga hasta entonces. Revisa el método de pago de tu cuenta de la tienda.',
   endedMessage: 'Tu suscripción Pro ha terminado. Tus traducciones siguen en este teléfono.',
   cachedMessage: 'Sin conexión. Este es tu último saldo conocido.',
+  manageSubscription: 'Gestionar suscripción',
   history: 'Historial',
   showOlder: 'Mostrar anteriores',
   entryDetails: '{{title, isolate}} · {{date}}',

@@ -17,6 +17,7 @@ export const planMessages = {
     'חידוש המינוי לא אושר. Pro עדיין פועל, אך היתרה לא תתחדש עד לאישור. כדאי לבדוק את אמצעי התשלום בחשבון החנות.',
   endedMessage: 'מינוי ה־Pro הסתיים. התרגומים נשארים בטלפון.',
   cachedMessage: 'אין חיבור. זו היתרה הידועה האחרונה.',
+  manageSubscription: 'ניהול המינוי',
   history: 'היסטוריה',
   showOlder: 'הצגת רשומות ישנות יותר',
   entryDetails: '{{title, isolate}} · {{date}}',

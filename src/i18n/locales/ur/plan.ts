@@ -17,6 +17,7 @@ export const planMessages = {
     'تجدید کی تصدیق نہیں ہوئی۔ Pro فی الحال چل رہا ہے، مگر تصدیق تک ری فل نہیں ہوگا۔ اسٹور اکاؤنٹ میں ادائیگی کا طریقہ دیکھیں۔',
   endedMessage: 'آپ کی Pro رکنیت ختم ہو گئی ہے۔ آپ کے ترجمے اس فون پر رہیں گے۔',
   cachedMessage: 'کنکشن نہیں ہے۔ یہ آپ کا آخری معلوم بیلنس ہے۔',
+  manageSubscription: 'رکنیت کا انتظام',
   history: 'تاریخچہ',
   showOlder: 'پرانے دکھائیں',
   entryDetails: '{{title, isolate}} · {{date}}',
