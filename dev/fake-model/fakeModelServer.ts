@@ -62,7 +62,11 @@ export async function startFakeModel(port: number = 0): Promise<FakeModel> {
   }
 
   const server = createServer(async (request, response) => {
-    const reply = await routeRequest(request).catch((error) => createErrorReply(400, `${error}`));
+    const reply = await routeRequest(request).catch((error) => {
+      // The server never logs a model's error text.
+      console.error('The fake model failed:', error);
+      return createErrorReply(500, `${error}`);
+    });
     response.writeHead(reply.status, { 'Content-Type': 'application/json' });
     response.end(JSON.stringify(reply.body));
   });

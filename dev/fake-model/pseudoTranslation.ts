@@ -24,7 +24,7 @@ const KEPT_TEXT_PATTERN = new RegExp(
 const WRITTEN_DATE_PATTERN = new RegExp(`^${WRITTEN_DATE_SOURCE}$`, 'u');
 
 /** Returns the width in columns: a Chinese, Japanese or Korean character takes two. */
-export function measureWidth(text: string): number {
+function measureWidth(text: string): number {
   return text.length + (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
 }
 

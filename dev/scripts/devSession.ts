@@ -21,12 +21,10 @@ export function describeBackend(backend: Backend): string {
 }
 
 /**
- * Starts the backend from the environment and .env, calls `useBackend`, and keeps running until
+ * Starts the backend from the environment and .env, calls `onReady`, and keeps running until
  * Ctrl-C. Exiting stops every process that `startProcess` started.
  */
-export async function runDevSession(
-  useBackend: (backend: Backend) => Promise<void>,
-): Promise<void> {
+export async function runDevSession(onReady: (backend: Backend) => Promise<void>): Promise<void> {
   const environmentPath = path.join(REPOSITORY_DIRECTORY, '.env');
   if (existsSync(environmentPath)) process.loadEnvFile(environmentPath);
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(0));
@@ -40,7 +38,7 @@ export async function runDevSession(
       fakeModelPort: Number(process.env.FAKE_MODEL_PORT || 0),
       showsRequestLog: true,
     });
-    await useBackend(backend);
+    await onReady(backend);
   } catch (error) {
     console.error(error instanceof Error ? error.message : error);
     process.exit(1);

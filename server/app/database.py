@@ -21,7 +21,11 @@ _CONNECTION_ERRORS = (
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    """Create a pool for `database_url`, a libpq URL that may carry options such as sslmode."""
+    """Create a pool for `database_url`, a libpq URL that may carry options such as sslmode.
+
+    There is no pre-ping, which costs three round trips a transaction. After a restart of
+    PostgreSQL, the first failed statement renews the whole pool, and its request gets a 503.
+    """
     return create_async_engine(
         make_url("postgresql+asyncpg://"),
         connect_args={
@@ -30,7 +34,6 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         },
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_pre_ping=True,
         hide_parameters=True,
     )
 

@@ -3,8 +3,7 @@
 import math
 from datetime import datetime, timedelta
 
-from sqlalchemy import case
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,26 +11,25 @@ from app.errors import ApiError
 from app.models import WindowCounter
 from app.schemas.errors import ErrorCode
 
+# Every poll runs this. It is text because SQLAlchemy compiles its ON CONFLICT anew each time.
+_INCREMENT_COUNTER = text("""
+    INSERT INTO window_counter AS stored (key, count, window_ends_at)
+    VALUES (:key, :amount, :ends_at)
+    ON CONFLICT (key) DO UPDATE SET
+        count = :amount + CASE WHEN stored.window_ends_at > :now THEN stored.count ELSE 0 END,
+        window_ends_at =
+            CASE WHEN stored.window_ends_at > :now THEN stored.window_ends_at ELSE :ends_at END
+    RETURNING count, window_ends_at
+""")
+
 
 async def increment_counter(
     session: AsyncSession, key: str, amount: int, window: timedelta, now: datetime
 ) -> tuple[int, datetime]:
     """Add `amount` to the window of `key`, opening one if needed. Return its count and end."""
-    count, window_ends_at = col(WindowCounter.count), col(WindowCounter.window_ends_at)
-    is_open = window_ends_at > now
-    statement = (
-        insert(WindowCounter)
-        .values(key=key, count=amount, window_ends_at=now + window)
-        .on_conflict_do_update(
-            index_elements=["key"],
-            set_={
-                "count": case((is_open, count + amount), else_=amount),
-                "window_ends_at": case((is_open, window_ends_at), else_=now + window),
-            },
-        )
-        .returning(count, window_ends_at)
-    )
-    row = (await session.exec(statement)).one()
+    parameters = {"key": key, "amount": amount, "now": now, "ends_at": now + window}
+    connection = await session.connection()
+    row = (await connection.execute(_INCREMENT_COUNTER, parameters)).one()
     return row[0], row[1]
 
 
