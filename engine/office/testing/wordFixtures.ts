@@ -38,3 +38,11 @@ export function createDocx(
     ...parts,
   });
 }
+
+export function createField(instruction: string, result: string): string {
+  const [begin, separator, end] = ['begin', 'separate', 'end'].map(
+    (type) => `<w:r><w:fldChar w:fldCharType="${type}"/></w:r>`,
+  );
+  const instructionRun = `<w:r><w:instrText xml:space="preserve">${instruction}</w:instrText></w:r>`;
+  return begin + instructionRun + separator + createRun(result) + end;
+}

@@ -89,8 +89,10 @@ class WordReader {
     const hasBreakProperty = isSwitchedOn(
       findProperty(getPropertyChain(paragraph), 'w:pageBreakBefore'),
     );
-    const isInTable = paragraph.ancestors.some(({ name }) => name === 'w:tbl');
-    if (paragraph.section && !isInTable && (breaks.isBefore || hasBreakProperty)) {
+    const isNested = paragraph.ancestors.some(
+      ({ name }) => name === 'w:tbl' || name === 'w:txbxContent',
+    );
+    if (!isNested && (breaks.isBefore || hasBreakProperty)) {
       this.builder.requestBreak();
       this.builder.markBoundary(getSectionPageSize(paragraph.section));
     }
