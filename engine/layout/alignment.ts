@@ -55,9 +55,9 @@ export function detectAlignment(context: PageContext, paragraph: Paragraph, flow
   const [{ box, fontSize }] = paragraph.lines;
   const tolerance = getEdgeTolerance(context, fontSize);
   const ownAlignment = alignByOwnLines(paragraph, tolerance);
+  if (paragraph.marker && ownAlignment !== 'justify') return 'start';
   if (ownAlignment) return ownAlignment;
 
-  if (paragraph.marker) return 'start';
   const line = getAnchors(box, paragraph);
   const container = getAnchors(flow.container, paragraph);
   const freeStart = getAnchors(avoidObstacles(context, box, flow.container), paragraph).start;

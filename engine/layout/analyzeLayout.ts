@@ -25,6 +25,7 @@ import type { Item } from './sections';
 import { getDominantDirection, getDominantFontSize, type Word } from './segment';
 import { getMedian } from './statistics';
 import type { Table } from './table';
+import { extractUnderlines } from './underlines';
 import { hasCode } from './verbatim';
 
 interface PageResult extends Pick<PageLayout, 'tables' | 'columnGroups'> {
@@ -44,8 +45,11 @@ function describeFrame(
   const isOcr = input.ocrSource !== 'native';
   const pageBox = toFrameBox(frame, [0, 0, input.width, input.height]);
   const direction = getDominantDirection(words, 'ltr');
-  const rules = createRules(toFrameBoxes(input.rules));
-  const segments = buildSegments({ rules, direction }, lines);
+  const strokes = createRules(toFrameBoxes(input.rules));
+  const { rules, segments } = extractUnderlines(
+    strokes,
+    buildSegments({ rules: strokes, direction }, lines),
+  );
   const { tables, frames, remaining } = findRuledTables(rules, pageBox, segments);
   const graphics = toFrameBoxes(input.graphics);
   const areas = classifyAreas(segments, { fills: toFrameBoxes(input.fills), frames, graphics });

@@ -17,7 +17,7 @@ export interface PlacedWord {
   end: number;
 }
 
-export interface BlockText {
+interface BlockText {
   text: string;
   lines: PlacedWord[][];
 }

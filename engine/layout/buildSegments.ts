@@ -1,4 +1,5 @@
 /** Cuts lines at every wide gap, then joins the pieces again wherever no gutter runs between them. */
+import { hasLetters } from '../../src/domain/direction';
 import { getBoxCenter, getBoxHeight, type Box } from '../../src/domain/geometry';
 import { getBounds, getOverlapX, getOverlapY } from './boxes';
 import { getLast, groupBy, sliceByRange, sortBy, splitBefore, UnionFind } from './collections';
@@ -8,8 +9,11 @@ import { classifyMarker } from './listMarkers';
 import type { PageContext } from './pageContext';
 import { hasRule } from './rules';
 import { createSegment, getBaseDirection, getWords, type Segment, type Word } from './segment';
+import { getMedian, getShare } from './statistics';
 
 const WIDE_GAP_EM = 0.65;
+const MIN_SPACE_SAMPLE_WORD_COUNT = 5;
+const SPACE_VARIATION = 1.25;
 const MIN_SPACE_EM = 0.12;
 const MAX_WORD_GAP_EM = 1.7;
 /** A justified line of few words, or a typewritten one, has wider gaps. */
@@ -36,11 +40,24 @@ function isSeparatedByRule({ rules }: RuleContext, left: Box, right: Box): boole
   );
 }
 
+/** The stretched spaces of justified lines can line up by chance, and must not pass for a gutter. */
+function getWideGapEm(sorted: Word[]): number {
+  const isText = getShare(sorted, (word) => hasLetters(word.text)) > 0.5;
+  if (sorted.length < MIN_SPACE_SAMPLE_WORD_COUNT || !isText) return WIDE_GAP_EM;
+  const gapsEm = sorted
+    .slice(1)
+    .map((word, index) => (word.box[0] - sorted[index].box[2]) / word.fontSize);
+  const spaceEm = getMedian(gapsEm);
+  return spaceEm > OUTLIER_GAP_EM ? WIDE_GAP_EM : Math.max(WIDE_GAP_EM, SPACE_VARIATION * spaceEm);
+}
+
 function cutLine(context: RuleContext, words: Word[]): Segment[] {
+  const sorted = sortBy(words, (word) => word.box[0]);
+  const wideGapEm = getWideGapEm(sorted);
   const runs = splitBefore(
-    sortBy(words, (word) => word.box[0]),
+    sorted,
     (word, previous) =>
-      word.box[0] - previous.box[2] > WIDE_GAP_EM * Math.max(word.fontSize, previous.fontSize) ||
+      word.box[0] - previous.box[2] > wideGapEm * Math.max(word.fontSize, previous.fontSize) ||
       isSeparatedByRule(context, previous.box, word.box),
   );
   return runs.map((run) => createSegment(sortBy(run, (word) => word.wordIndex)));
@@ -115,7 +132,7 @@ function isInsideParagraph(pieces: Segment[], left: Segment, right: Segment): bo
 function isMarkerBeforeText(context: RuleContext, left: Segment, right: Segment): boolean {
   const isRtl = getBaseDirection(getWords([left, right]), context.direction) === 'rtl';
   const [marker, text] = isRtl ? [right, left] : [left, right];
-  return classifyMarker(marker.text) !== null && /\p{L}/u.test(text.text);
+  return classifyMarker(marker.text) !== null && hasLetters(text.text);
 }
 
 function shouldJoin(

@@ -1,4 +1,6 @@
-import { getBounds, getOverlapX } from './boxes';
+import { getBoxHeight, getBoxWidth } from '../../src/domain/geometry';
+import { getBounds, getOverlapX, getOverlapY } from './boxes';
+import type { PageContext } from './pageContext';
 import type { Segment, Word } from './segment';
 
 const BULLET_PATTERN = /^[•◦▪▫■□●○◆◇►▶▸➢➤✓✔☐☑☒‣⁃∙·・※]$/u;
@@ -9,8 +11,10 @@ const MISREAD_BULLET_PATTERN = /^[*+»«°o¢®©]$/u;
 const NUMBER_PATTERN = /^(?:[(（]?\p{Nd}{1,3}[.)）、]|\p{Nd}{1,2}(?:\.\p{Nd}{1,2})+\.?|[①-⑳])$/u;
 const LETTER_PATTERN = /^\(?(?:[a-zа-яα-ωא-תء-ي가-하]|[ivx]{2,5})[.)]$/iu;
 const TAB_GAP_EM = 0.55;
+const MAX_DRAWN_BULLET_EM = 0.6;
+const MAX_DRAWN_BULLET_GAP_EM = 2;
 
-export type MarkerType = 'bullet' | 'dash' | 'number' | 'letter';
+type MarkerType = 'bullet' | 'dash' | 'number' | 'letter';
 
 export interface ListMarker {
   type: MarkerType;
@@ -69,4 +73,17 @@ export function findListMarkers(lines: Segment[]): Map<Segment, ListMarker> {
     );
   });
   return new Map(confirmed.map(({ line, marker }) => [line, marker]));
+}
+
+/** Browsers draw bullets as shapes, which stay on the page but still begin a paragraph. */
+export function followsDrawnBullet(
+  { obstacles }: PageContext,
+  { box, fontSize }: Segment,
+): boolean {
+  return obstacles.some(
+    (obstacle) =>
+      Math.max(getBoxWidth(obstacle), getBoxHeight(obstacle)) < MAX_DRAWN_BULLET_EM * fontSize &&
+      getOverlapY(obstacle, box) > 0 &&
+      -getOverlapX(obstacle, box) < MAX_DRAWN_BULLET_GAP_EM * fontSize,
+  );
 }

@@ -23,6 +23,11 @@ describe('paragraphs', () => {
     expect(getTexts(createLines(BODY, 72, 200))).toEqual([BODY.join(' ')]);
   });
 
+  it('does not take the aligned spaces of justified lines for columns', () => {
+    const lines = Array<string>(4).fill('each   word   here   lies   well   away');
+    expect(getTexts(createLines(lines, 72, 200))).toHaveLength(1);
+  });
+
   it('keeps the lines of an address apart', () => {
     const address = ['Northwind Supplies Ltd', '14 Harbour Road', 'Bristol', 'www.example.com'];
     expect(getTexts(createLines(address, 72, 200))).toEqual(address);
@@ -81,6 +86,17 @@ describe('paragraphs', () => {
     ]);
   });
 
+  it.each([
+    ['an underline', 128, ['due today']],
+    ['a border', 400, []],
+  ])('tells %s by its length', (_, right, expected) => {
+    const input = createInput([createLine('Is due today again', 72, 200)], {
+      rules: [[85, 209, right, 209.5]],
+    });
+    const [{ text, codes }] = analyzeLayout(input).blocks;
+    expect(codes.map(({ start, end }) => text.slice(start, end))).toEqual(expected);
+  });
+
   it('keeps a displayed formula untranslated', () => {
     const blocks = analyzeLines(
       createLines(BODY, 72, 200),
@@ -116,6 +132,17 @@ describe('kinds', () => {
       ['list_item', 'Deposit', '2.', 0],
     ]);
     expect(blocks[1].geometry?.markerBox).toEqual([100, 212, 105, 222]);
+  });
+
+  it('begins a paragraph at a bullet that is drawn as a shape', () => {
+    const lines = createLines(['one oak desk', 'two chairs'], 90, 200);
+    const input = createInput(lines, {
+      graphics: [
+        [80, 203, 83, 206],
+        [80, 215, 83, 218],
+      ],
+    });
+    expect(analyzeLayout(input).blocks).toHaveLength(2);
   });
 
   it('does not take the day of a date for a list marker', () => {

@@ -6,7 +6,7 @@ import type { Direction } from '../../src/domain/languages';
 import { isSpaceless } from './blockText';
 import { getBounds, getOverlapX } from './boxes';
 import { getLast, splitBefore } from './collections';
-import { findListMarkers, type ListMarker } from './listMarkers';
+import { findListMarkers, followsDrawnBullet, type ListMarker } from './listMarkers';
 import { getEdgeTolerance, isSameFontSize, type PageContext } from './pageContext';
 import { avoidObstacles } from './panels';
 import type { Flow } from './regions';
@@ -94,6 +94,13 @@ function endsParagraphInline(line: Segment, previous: Segment): boolean {
   );
 }
 
+function changesFontSize(context: PageContext, line: Segment, previous: Segment): boolean {
+  // OCR underestimates a short line that has no tall letters.
+  const isUnderestimated =
+    context.isOcr && line.fontSize < previous.fontSize && continuesSentence(line, previous);
+  return !isUnderestimated && !isSameFontSize(context, line.fontSize, previous.fontSize);
+}
+
 function startsStack(
   context: PageContext,
   line: Segment,
@@ -112,7 +119,7 @@ function startsStack(
     pitchEm < MIN_PITCH_EM ||
     pitchEm > pitchLimitEm ||
     getOverlapX(line.box, previous.box) < -MAX_INDENT_EM * previous.fontSize ||
-    !isSameFontSize(context, line.fontSize, previous.fontSize) ||
+    changesFontSize(context, line, previous) ||
     isDividedByRule(context, line, previous) ||
     hasStyleChange(line, previous)
   );
@@ -174,7 +181,7 @@ function changesIndent(stack: Stack, line: Segment, paragraph: Segment[]): boole
 
 function startsListItem(stack: Stack, line: Segment, paragraph: Segment[]): boolean {
   const marker = stack.markers.get(line);
-  if (!marker) return false;
+  if (!marker) return followsDrawnBullet(stack.context, line);
   return (
     marker.type === 'bullet' ||
     marker.isTabbed ||

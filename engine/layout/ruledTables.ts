@@ -24,7 +24,7 @@ const MAX_CELL_PAGE_SHARE = 0.5;
 const MIN_NUMERIC_SHARE = 0.8;
 const MAX_NESTED_TEXT_SHARE = 0.4;
 
-export interface RuledStructures {
+interface RuledStructures {
   tables: Table[];
   /** The cells of grids that are not tables. */
   frames: Box[];

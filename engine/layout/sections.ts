@@ -18,6 +18,7 @@ const MIN_PROSE_SHARE = 0.5;
 const FULL_LINE_SHARE = 0.75;
 const PARAGRAPH_GAP_EM = 1;
 const MAX_LEADING_GAP_EM = 2;
+const MIN_TITLE_RATIO = 1.3;
 const MIN_ALIGNED_ROW_SHARE = 0.6;
 
 export type Item = Segment | Table;
@@ -98,17 +99,19 @@ function findColumnsEnd(bands: Band<Item>[], gutter: Gutter, fontSize: number): 
 function findColumnsStart(bands: Band<Item>[], gutter: Gutter, fontSize: number): number {
   const isClear = ({ box }: Item): boolean =>
     box[2] <= gutter.left + fontSize / 4 || box[0] >= gutter.right - fontSize / 4;
+  const isTitle = (item: Item): boolean =>
+    isSegment(item) && item.fontSize > MIN_TITLE_RATIO * fontSize;
   let start = gutter.dividedBands[0];
   while (
     start > 0 &&
     getGapAbove(bands, start) < MAX_LEADING_GAP_EM * fontSize &&
-    bands[start - 1].items.every(isClear)
+    bands[start - 1].items.every((item) => isClear(item) && !isTitle(item))
   ) {
     start--;
   }
   const isTailOfParagraph = start > 0 && getGapAbove(bands, start) < PARAGRAPH_GAP_EM * fontSize;
-  const isTitle = gutter.dividedBands[0] - start === 1;
-  return isTailOfParagraph || isTitle ? gutter.dividedBands[0] : start;
+  const isSingleLine = gutter.dividedBands[0] - start === 1;
+  return isTailOfParagraph || isSingleLine ? gutter.dividedBands[0] : start;
 }
 
 function findTableEnd(context: PageContext, bands: Band<Item>[], gutter: Gutter): number {

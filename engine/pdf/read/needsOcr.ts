@@ -18,7 +18,7 @@ const MAX_UNDECODABLE_SHARE = 0.1;
 const MAX_ACCENTED_SHARE = 0.6;
 const MIN_LETTER_SAMPLE_COUNT = 20;
 
-export interface PageEvidence {
+interface PageEvidence {
   pageBox: Box;
   visible: PdfCharacter[];
   hiddenCount: number;

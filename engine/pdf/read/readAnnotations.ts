@@ -13,7 +13,7 @@ export interface PdfLink {
 }
 
 /** Boxes are in display space. */
-export interface PageAnnotations {
+interface PageAnnotations {
   links: PdfLink[];
   formFields: Box[];
 }
