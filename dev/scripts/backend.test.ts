@@ -71,11 +71,10 @@ it('refunds the rest of a job whose server was killed, and finishes it on retry'
 });
 
 it('reads a page image through cloud OCR', async () => {
-  const image = await sharp({ text: { text: 'Payment is due today', dpi: 300 } })
-    .negate()
-    .extend({ top: 200, bottom: 600, left: 100, right: 400, background: 'white' })
-    .png()
-    .toBuffer();
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="800">
+    <text x="100" y="200" font-family="sans-serif" font-size="48">Payment is due today</text>
+  </svg>`;
+  const image = await sharp(Buffer.from(svg)).flatten({ background: 'white' }).png().toBuffer();
   const jobId = randomUUID();
   const pages = [{ id: 'page', mimeType: 'image/png', imageBase64: image.toString('base64') }];
   const request = { jobId, attempt: 1, maxOpsCharged: 1, sourceLang: 'en', pages };
