@@ -27,6 +27,10 @@ export const test = base.extend<object, { backend: Backend }>({
     // With PREVIEW_URL, Metro would reload the page whenever a source file is saved.
     await page.routeWebSocket(/\/(hot|message)/, () => undefined);
     page.on('pageerror', (error) => console.error(error));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !message.text().includes('Failed to load resource'))
+        console.error(message.text());
+    });
     await provide(page);
   },
 });

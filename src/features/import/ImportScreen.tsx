@@ -55,7 +55,8 @@ export function ImportScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t('common.import')} />
-      <ScreenContent isTab>
+      {/* A new selection remounts the content, which scrolls it to the top. */}
+      <ScreenContent isTab key={`${photos?.length}-${tasks.at(-1)?.id}`}>
         {photos && (
           <Card style={styles.question}>
             <View>

@@ -1,1 +1,26 @@
-export const libraryMessages = {};
+export const libraryMessages = {
+  searchPlaceholder: 'ابحث في العناوين والنصوص',
+  sortDate: 'التاريخ',
+  sortName: 'الاسم',
+  emptyTitle: 'لا توجد مستندات بعد',
+  emptyMessage: 'امسح خطابًا أو استورد ملفًا، واقرأه بلغتك بالتنسيق نفسه.',
+  noResultTitle: 'لا توجد نتائج',
+  noResultMessage: 'لا يوجد عنوان أو نص أو ترجمة تحتوي على «{{query, isolate}}».',
+  unfinishedScan: 'مسح غير مكتمل',
+  reading: 'جارٍ قراءة النص…',
+  recognized: 'تمت قراءة النص',
+  readingFailed: 'تعذّرت القراءة',
+  translating: 'جارٍ الترجمة {{percent, number}}٪',
+  partial: 'مترجَم جزئيًا',
+  translationFailed: 'لم يُترجم',
+  rename: 'إعادة التسمية',
+  titleLabel: 'العنوان',
+  titleRequired: 'أدخل عنوانًا.',
+  duplicate: 'إنشاء نسخة',
+  copyTitle: '{{title}} (نسخة)',
+  duplicated: 'أُضيفت النسخة إلى مكتبتك',
+  deleteTitle: 'حذف هذا المستند؟',
+  deleteMessage:
+    'سيُحذف «{{title, isolate}}» وترجماته ونسخه السابقة من هذا الهاتف. لا يمكن التراجع عن ذلك.',
+  deleted: 'حُذف المستند',
+};

@@ -1,1 +1,26 @@
-export const libraryMessages = {};
+export const libraryMessages = {
+  searchPlaceholder: 'Buscar títulos y texto',
+  sortDate: 'Fecha',
+  sortName: 'Nombre',
+  emptyTitle: 'Aún no hay documentos',
+  emptyMessage: 'Escanea una carta o importa un archivo y léelo en tu idioma con el mismo diseño.',
+  noResultTitle: 'Sin resultados',
+  noResultMessage: 'Ningún título, texto o traducción contiene «{{query, isolate}}».',
+  unfinishedScan: 'Escaneo sin terminar',
+  reading: 'Leyendo texto…',
+  recognized: 'Texto reconocido',
+  readingFailed: 'No se pudo leer',
+  translating: 'Traduciendo {{percent, number}} %',
+  partial: 'Traducido en parte',
+  translationFailed: 'Sin traducir',
+  rename: 'Cambiar nombre',
+  titleLabel: 'Título',
+  titleRequired: 'Escribe un título.',
+  duplicate: 'Duplicar',
+  copyTitle: '{{title}} (copia)',
+  duplicated: 'Copia añadida a tu Biblioteca',
+  deleteTitle: '¿Eliminar este documento?',
+  deleteMessage:
+    '«{{title, isolate}}», sus traducciones y sus versiones anteriores se borrarán de este teléfono. No se puede deshacer.',
+  deleted: 'Documento eliminado',
+};

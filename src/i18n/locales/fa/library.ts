@@ -1,1 +1,26 @@
-export const libraryMessages = {};
+export const libraryMessages = {
+  searchPlaceholder: 'جستجو در عنوان‌ها و متن',
+  sortDate: 'تاریخ',
+  sortName: 'نام',
+  emptyTitle: 'هنوز سندی ندارید',
+  emptyMessage: 'نامه‌ای را اسکن یا فایلی را وارد کنید و آن را با همان چیدمان به زبان خود بخوانید.',
+  noResultTitle: 'نتیجه‌ای پیدا نشد',
+  noResultMessage: 'هیچ عنوان، متن یا ترجمه‌ای «{{query, isolate}}» را ندارد.',
+  unfinishedScan: 'اسکن ناتمام',
+  reading: 'در حال خواندن متن…',
+  recognized: 'متن خوانده شد',
+  readingFailed: 'خوانده نشد',
+  translating: 'در حال ترجمه {{percent, number}}٪',
+  partial: 'ترجمهٔ ناقص',
+  translationFailed: 'ترجمه نشد',
+  rename: 'تغییر نام',
+  titleLabel: 'عنوان',
+  titleRequired: 'عنوانی وارد کنید.',
+  duplicate: 'ساخت رونوشت',
+  copyTitle: '{{title}} (رونوشت)',
+  duplicated: 'رونوشت به کتابخانه افزوده شد',
+  deleteTitle: 'این سند حذف شود؟',
+  deleteMessage:
+    'سند «{{title, isolate}}»، ترجمه‌ها و نسخه‌های قبلی آن از این گوشی حذف می‌شود. این کار برگشت‌پذیر نیست.',
+  deleted: 'سند حذف شد',
+};

@@ -1,1 +1,26 @@
-export const libraryMessages = {};
+export const libraryMessages = {
+  searchPlaceholder: 'חיפוש בכותרות ובטקסט',
+  sortDate: 'תאריך',
+  sortName: 'שם',
+  emptyTitle: 'עדיין אין מסמכים',
+  emptyMessage: 'סרקו מכתב או ייבאו קובץ, וקראו אותו בשפה שלכם באותה פריסה.',
+  noResultTitle: 'אין תוצאות',
+  noResultMessage: 'אין כותרת, טקסט או תרגום שמכילים ״{{query, isolate}}״.',
+  unfinishedScan: 'סריקה שלא הושלמה',
+  reading: 'הטקסט בקריאה…',
+  recognized: 'הטקסט זוהה',
+  readingFailed: 'הקריאה נכשלה',
+  translating: 'בתרגום {{percent, number}}%',
+  partial: 'תורגם חלקית',
+  translationFailed: 'לא תורגם',
+  rename: 'שינוי שם',
+  titleLabel: 'כותרת',
+  titleRequired: 'הזינו כותרת.',
+  duplicate: 'שכפול',
+  copyTitle: '{{title}} (עותק)',
+  duplicated: 'העותק נוסף לספרייה',
+  deleteTitle: 'למחוק את המסמך?',
+  deleteMessage:
+    'המסמך ״{{title, isolate}}״, התרגומים שלו והגרסאות הקודמות יימחקו מהטלפון. אי אפשר לבטל זאת.',
+  deleted: 'המסמך נמחק',
+};

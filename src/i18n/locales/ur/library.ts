@@ -1,1 +1,26 @@
-export const libraryMessages = {};
+export const libraryMessages = {
+  searchPlaceholder: 'عنوان اور متن میں تلاش',
+  sortDate: 'تاریخ',
+  sortName: 'نام',
+  emptyTitle: 'ابھی کوئی دستاویز نہیں',
+  emptyMessage: 'خط اسکین یا فائل درآمد کریں، اور اسے اسی لے آؤٹ میں اپنی زبان میں پڑھیں۔',
+  noResultTitle: 'کوئی نتیجہ نہیں',
+  noResultMessage: 'کسی عنوان، متن یا ترجمے میں ”{{query, isolate}}“ نہیں ملا۔',
+  unfinishedScan: 'نامکمل اسکین',
+  reading: 'متن پڑھا جا رہا ہے…',
+  recognized: 'متن پڑھ لیا گیا',
+  readingFailed: 'پڑھا نہیں جا سکا',
+  translating: 'ترجمہ جاری {{percent, number}}٪',
+  partial: 'جزوی ترجمہ',
+  translationFailed: 'ترجمہ نہیں ہوا',
+  rename: 'نام بدلیں',
+  titleLabel: 'عنوان',
+  titleRequired: 'عنوان لکھیں۔',
+  duplicate: 'نقل بنائیں',
+  copyTitle: '{{title}} (نقل)',
+  duplicated: 'نقل لائبریری میں شامل ہو گئی',
+  deleteTitle: 'یہ دستاویز حذف کریں؟',
+  deleteMessage:
+    'دستاویز ”{{title, isolate}}“، اس کے تراجم اور پرانے ورژن اس فون سے حذف ہو جائیں گے۔ یہ عمل واپس نہیں ہو سکتا۔',
+  deleted: 'دستاویز حذف ہو گئی',
+};
