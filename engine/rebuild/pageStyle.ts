@@ -21,6 +21,7 @@ export const COLORS = {
 
 export const BODY_FONT_SIZE = 10.5;
 export const TABLE_FONT_SIZE = 9;
+const MIN_TABLE_FONT_SIZE = 7;
 export const MARGIN_FONT_SIZE = 8.5;
 export const HEADING_FONT_SIZES = [20, 15, 12.5, 11.5, 10.5, 10.5];
 
@@ -43,7 +44,9 @@ export function getPaperSize(section: OutlineSection): Size {
   const isLetter = Math.round(Math.min(section.width, section.height)) === LETTER_PAGE_SIZE.width;
   const hasWideTable = section.elements.some(
     (element) =>
-      element.type === 'table' && element.columnWidths.length > MAX_PORTRAIT_COLUMN_COUNT,
+      element.type === 'table' &&
+      !element.bbox &&
+      element.columnWidths.length > MAX_PORTRAIT_COLUMN_COUNT,
   );
   const isLandscape = hasWideTable || section.width > section.height;
   return rotateSize(isLetter ? LETTER_PAGE_SIZE : A4_PAGE_SIZE, isLandscape ? 90 : 0);
@@ -58,8 +61,13 @@ export function getFontSize({ headingLevel }: OutlineParagraph, bodyFontSize: nu
   return (HEADING_FONT_SIZES[headingLevel - 1] * bodyFontSize) / BODY_FONT_SIZE;
 }
 
-export function getTableFontSize({ role }: OutlineTable): number {
-  return role === 'data' ? TABLE_FONT_SIZE : BODY_FONT_SIZE;
+/** A table from a page keeps its small print, which its columns were made for. */
+export function getTableFontSize({ role, sourceFontSize }: OutlineTable): number {
+  if (role === 'layout') return BODY_FONT_SIZE;
+  return Math.min(
+    Math.max(Math.floor(sourceFontSize ?? Infinity), MIN_TABLE_FONT_SIZE),
+    TABLE_FONT_SIZE,
+  );
 }
 
 export function getListIndent({ list }: OutlineParagraph): number {

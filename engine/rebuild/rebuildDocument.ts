@@ -14,7 +14,7 @@ import { writeRtf } from './writeRtf';
 import { writeTxt } from './writeTxt';
 import { writeXlsx } from './xlsx/writeXlsx';
 
-const PAGED = { maxColumnCount: MAX_PAGE_COLUMN_COUNT };
+const PAGED = { maxColumnCount: MAX_PAGE_COLUMN_COUNT, keepsColumns: true };
 /** Formats that scroll sideways. The limit bounds the blank cells of a sparse sheet. */
 const SCROLLING = { maxColumnCount: 256 };
 

@@ -32,8 +32,8 @@ td, th { vertical-align: top; text-align: start; }
 .data :is(td, th) { padding: .35em .6em; border: 1px solid ${COLORS.border}; font-size: .9rem; }
 .data th { background: ${COLORS.headerRowFill}; }
 .data p, td ul { margin: 0; }
-.parallel { table-layout: fixed; }
-.parallel td { padding: 0 .75rem; }
+.layout { table-layout: fixed; }
+.layout td { padding: 0 .75rem; }
 `;
 
 const STYLE_TAGS = { bold: 'strong', italic: 'em', superscript: 'sup' } as const;

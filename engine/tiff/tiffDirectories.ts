@@ -16,6 +16,11 @@ export const TIFF_TAGS = {
   planarConfiguration: 284,
 };
 
+/** The offsets and lengths of strips, and of tiles. */
+const PIXEL_DATA_TAGS = [
+  ['t273', 't279'],
+  ['t324', 't325'],
+];
 const DIRECTORY_ENTRY_BYTES = 12;
 /** Leaves room for a thumbnail beside each page. */
 const MAX_DIRECTORY_COUNT = 2 * MAX_PAGE_COUNT;
@@ -54,6 +59,19 @@ function checkDirectoryChain(view: DataView): void {
   } while (offset !== 0);
 }
 
+/** utif2 would fill in what is missing with black, or loop over a false length. */
+function checkPixelData(directory: UTIF.IFD, fileLength: number): void {
+  for (const [offsetsTag, lengthsTag] of PIXEL_DATA_TAGS) {
+    const [offsets = [], lengths = []] = [
+      directory[offsetsTag],
+      directory[lengthsTag],
+    ] as number[][];
+    if (offsets.some((offset, index) => offset + (lengths[index] ?? 0) > fileLength)) {
+      throw new RangeError(`Pixel data ends after fileLength=${fileLength}`);
+    }
+  }
+}
+
 /** Returns the image directories that are pages, without decoding their pixels. */
 export function readPageDirectories(buffer: ArrayBuffer): UTIF.IFD[] {
   checkDirectoryChain(new DataView(buffer));
@@ -61,6 +79,7 @@ export function readPageDirectories(buffer: ArrayBuffer): UTIF.IFD[] {
     (directory) => readTag(directory, TIFF_TAGS.width) && readTag(directory, TIFF_TAGS.height),
   );
   if (images.length === 0) throw new RangeError('No directory has a width and a height');
+  for (const directory of images) checkPixelData(directory, buffer.byteLength);
   const pages = images.filter(
     (directory) =>
       ((readTag(directory, TIFF_TAGS.subfileType) ?? 0) & NON_PAGE_SUBFILE_FLAGS) === 0,

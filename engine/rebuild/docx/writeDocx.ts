@@ -72,6 +72,7 @@ const DATA_TABLE_BORDERS = {
 function createRuns(
   run: OutlineRun & { direction: Direction },
   language: LanguageCode | null,
+  fontSize?: number,
 ): ParagraphChild[] {
   const officeLanguage = language && getOfficeLanguage(language);
   const properties = {
@@ -80,6 +81,7 @@ function createRuns(
     underline: run.underline ? {} : undefined,
     superScript: run.superscript || undefined,
     color: run.color,
+    size: fontSize && fontSize * 2,
     rightToLeft: run.direction === 'rtl' || undefined,
     language: officeLanguage
       ? { [LANGUAGE_ATTRIBUTES[officeLanguage.scriptGroup]]: officeLanguage.tag }
@@ -98,7 +100,7 @@ function createRuns(
 function createParagraph(
   paragraph: OutlineParagraph,
   numbering: ListNumbering,
-  baseStyle?: string,
+  { baseStyle, fontSize }: { baseStyle?: string; fontSize?: number } = {},
 ): Paragraph {
   const { headingLevel, list, runs, language } = paragraph;
   const definition = numbering.addItem(paragraph);
@@ -117,7 +119,7 @@ function createParagraph(
         }
       : undefined,
     children: splitRunsByDirection(runs, paragraph.direction).flatMap((run) =>
-      createRuns(run, language),
+      createRuns(run, language, fontSize),
     ),
   });
 }
@@ -141,9 +143,13 @@ function createCell(
 ): TableCell {
   const isFirstRow = cell.row === row;
   const mergeType = isFirstRow ? VerticalMergeType.RESTART : VerticalMergeType.CONTINUE;
+  const tableFontSize = style.getTableFontSize(table);
+  const fontSize = tableFontSize < style.TABLE_FONT_SIZE ? tableFontSize : undefined;
   const textStyle = table.role === 'data' ? TABLE_TEXT_STYLE : undefined;
   const paragraphs = isFirstRow
-    ? cell.paragraphs.map((paragraph) => createParagraph(paragraph, numbering, textStyle))
+    ? cell.paragraphs.map((paragraph) =>
+        createParagraph(paragraph, numbering, { baseStyle: textStyle, fontSize }),
+      )
     : [];
   return new TableCell({
     width: {
@@ -210,7 +216,7 @@ function createSection(
   /** A section without a header of its own would show the one before it. */
   function createMarginText(paragraphs: OutlineParagraph[]): { children: Paragraph[] } {
     const children = paragraphs.map((paragraph) =>
-      createParagraph(paragraph, numbering, MARGIN_TEXT_STYLE),
+      createParagraph(paragraph, numbering, { baseStyle: MARGIN_TEXT_STYLE }),
     );
     return {
       children: children.length > 0 ? children : [new Paragraph({ style: MARGIN_TEXT_STYLE })],

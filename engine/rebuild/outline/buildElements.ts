@@ -1,4 +1,4 @@
-import type { TableLayout } from '../../../src/domain/blocks';
+import type { Block, TableLayout } from '../../../src/domain/blocks';
 import { getDominantDirection } from '../../../src/domain/direction';
 import type { ExportContent } from '../../../src/domain/exports';
 import { buildParallelTable, buildTables } from './buildTables';
@@ -87,6 +87,27 @@ function createTables(blocks: PageBlock[], context: ElementContext): OutlineTabl
   });
 }
 
+function isSameHeadingLevel(first: Block, second: Block | undefined): boolean {
+  return (
+    first.kind === 'heading' &&
+    second?.kind === 'heading' &&
+    first.style.headingLevel === second.style.headingLevel
+  );
+}
+
+/** Three headings in a row, of one level and with nothing below them, are the bold lines of a form. */
+function demoteHeadingRuns(blocks: PageBlock[]): PageBlock[] {
+  const startsRun = (index: number): boolean =>
+    index >= 0 &&
+    [1, 2].every((offset) =>
+      isSameHeadingLevel(blocks[index].source, blocks[index + offset]?.source),
+    );
+  return blocks.map((block, index) => {
+    if (!block.source.bbox || ![0, 1, 2].some((offset) => startsRun(index - offset))) return block;
+    return { ...block, source: { ...block.source, kind: 'paragraph' } };
+  });
+}
+
 function createText(blocks: PageBlock[], context: ElementContext): OutlineElement[] {
   if (context.content !== 'sideBySide')
     return blocks.flatMap((block) => createParagraphs(block, context));
@@ -106,6 +127,6 @@ export function buildElements(
     if (group.type === 'image') return [group.image];
     return group.type === 'table'
       ? createTables(group.blocks, context)
-      : createText(group.blocks, context);
+      : createText(demoteHeadingRuns(group.blocks), context);
   });
 }

@@ -1,9 +1,11 @@
 import type { BlockKind, TranslatedPage } from '../../../src/domain/blocks';
 import { getDominantDirection } from '../../../src/domain/direction';
 import type { RebuildRequest } from '../../../src/domain/engine/rebuildApi';
+import { intersectsBox, mergeBoxes, type Box } from '../../../src/domain/geometry';
 import { detectLanguage } from '../../../src/domain/languageDetection';
 import { getLanguageDirection } from '../../../src/domain/languages';
 import { groupBy } from '../../layout/collections';
+import { arrangeColumns } from './arrangeColumns';
 import { buildElements, createParagraphs, type ElementContext } from './buildElements';
 import { cleanText } from './createParagraph';
 import { joinContinuations } from './joinContinuations';
@@ -19,6 +21,8 @@ export interface OutlineOptions {
   maxColumnCount: number;
   /** True for a format that puts each block where it stood. */
   keepsPositions?: boolean;
+  /** True for a format that can show blocks side by side. */
+  keepsColumns?: boolean;
 }
 
 function hasPositions(pages: TranslatedPage[]): boolean {
@@ -34,6 +38,18 @@ function listItems(page: TranslatedPage, images: PageImage[]): (PageBlock | Outl
     { ...pair, pageIndex: page.pageIndex },
   ]);
   return [...items, ...(imagesByBlockIndex.get(page.pairs.length) ?? [])];
+}
+
+function isMirrored({ content, sourceDirection, targetDirection }: ElementContext): boolean {
+  return content === 'translated' && targetDirection !== sourceDirection;
+}
+
+/** The columns of an article are one text, which is easier to edit in one piece. */
+function holdsRunningText(columns: Box[], blocks: PageBlock[]): boolean {
+  const area = mergeBoxes(columns);
+  return blocks.some(
+    ({ source }) => source.continuesPrevious && source.bbox && intersectsBox(area, source.bbox),
+  );
 }
 
 function buildSection(
@@ -60,16 +76,24 @@ function buildSection(
   const bodyItems = items.filter(
     (item) => 'image' in item || !['header', 'footer'].includes(item.source.kind),
   );
+  let elements = buildElements(options.keepsPositions ? bodyItems : joinContinuations(bodyItems), {
+    ...context,
+    tableLayouts: layout?.tables ?? [],
+  });
+  if (options.keepsColumns && context.content !== 'sideBySide') {
+    const direction = isMirrored(context) ? 'rtl' : 'ltr';
+    for (const columns of layout?.columnGroups ?? []) {
+      if (!holdsRunningText(columns, blocks))
+        elements = arrangeColumns(elements, columns, direction);
+    }
+  }
   return {
     width,
     height,
     label: label && cleanText(label),
     headers: createMarginParagraphs('header'),
     footers: createMarginParagraphs('footer'),
-    elements: buildElements(options.keepsPositions ? bodyItems : joinContinuations(bodyItems), {
-      ...context,
-      tableLayouts: layout?.tables ?? [],
-    }),
+    elements,
   };
 }
 
@@ -100,7 +124,7 @@ export function buildOutline(source: OutlineSource, options: OutlineOptions): Ou
     direction: isTranslated ? targetDirection : sourceDirection,
     language: isTranslated ? targetLanguage : sourceLanguage,
     sourceLanguage,
-    isMirrored: isTranslated && targetDirection !== sourceDirection,
+    isMirrored: isMirrored(context),
     sections: groupPages(pages).map((sectionPages) =>
       buildSection(sectionPages, source, context, options),
     ),

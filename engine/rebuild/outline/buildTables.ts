@@ -3,6 +3,7 @@ import { hasLetters } from '../../../src/domain/direction';
 import { mergeBoxes } from '../../../src/domain/geometry';
 import type { Direction } from '../../../src/domain/languages';
 import { groupBy } from '../../layout/collections';
+import { getMedian } from '../../layout/statistics';
 import { MAX_PORTRAIT_COLUMN_COUNT } from '../pageStyle';
 import {
   getParagraphText,
@@ -148,9 +149,9 @@ function buildTable(contents: CellContent[], options: TableOptions): OutlineTabl
     ...listIndexes((layout?.columnEdges.length ?? 1) - 1),
   ];
   const grid = buildGrid(contents, rowIndexes, columnIndexes);
-  const boxes = contents.flatMap(({ paragraphs }) =>
-    paragraphs.flatMap(({ bbox }) => (bbox ? [bbox] : [])),
-  );
+  const paragraphs = contents.flatMap((content) => content.paragraphs);
+  const boxes = paragraphs.flatMap(({ bbox }) => (bbox ? [bbox] : []));
+  const fontSizes = paragraphs.flatMap(({ bbox, origin }) => (bbox && origin.fontSize) || []);
   return {
     type: 'table',
     role: 'data',
@@ -158,6 +159,7 @@ function buildTable(contents: CellContent[], options: TableOptions): OutlineTabl
     grid,
     columnWidths: getColumnWidths(grid, options),
     hasHeaderRow: grid.length > 1 && isBoldRow(grid[0]) && !isBoldRow(grid[1]),
+    sourceFontSize: fontSizes.length > 0 ? getMedian(fontSizes) : undefined,
     bbox: layout?.bbox ?? (boxes.length > 0 ? mergeBoxes(boxes) : null),
   };
 }
@@ -190,7 +192,7 @@ export function buildParallelTable(rows: OutlineParagraph[][], direction: Direct
   );
   return {
     type: 'table',
-    role: 'parallel',
+    role: 'layout',
     direction,
     grid,
     columnWidths: [0.5, 0.5],

@@ -36,14 +36,16 @@ export interface OutlineCell {
 
 export interface OutlineTable {
   type: 'table';
-  /** `parallel` is an invisible table that holds each paragraph beside its translation. */
-  role: 'data' | 'parallel';
+  /** `layout` is an invisible table that holds columns, or paragraphs beside their translations. */
+  role: 'data' | 'layout';
   direction: Direction;
   /** The cell that covers each position, in reading order. A merged cell appears in each of its own. */
   grid: OutlineCell[][];
   /** Fractions of the table's width. */
   columnWidths: number[];
   hasHeaderRow: boolean;
+  /** The typical size of the text, for a table that stood on a page. */
+  sourceFontSize?: number;
   bbox: Box | null;
 }
 

@@ -32,7 +32,7 @@ interface CellLayout {
 /** A higher row is split, so that it does not leave most of a page blank. */
 const MAX_ROW_HEIGHT_FRACTION = 0.45;
 const MIN_ROW_HEIGHT_EM = 1.4;
-const PARALLEL_COLUMN_GAP = 20;
+const LAYOUT_COLUMN_GAP = 20;
 
 function toPdfColor(color: string): Color {
   const [red, green, blue] = getColorChannels(color).map((channel) => channel / 255);
@@ -49,7 +49,7 @@ async function layOutCell(
   const start = sumColumnWidths(table, 0, cell.col) * area.width;
   const width = sumColumnWidths(table, cell.col, cell.col + cell.colSpan) * area.width;
   const isData = table.role === 'data';
-  const textWidth = width - (isData ? 2 * CELL_PADDING.horizontal : PARALLEL_COLUMN_GAP / 2);
+  const textWidth = width - (isData ? 2 * CELL_PADDING.horizontal : LAYOUT_COLUMN_GAP / 2);
   const options = { width: textWidth, bodyFontSize: getTableFontSize(table), color: COLORS.text };
   const strips: Strip[][] = [];
   for (const paragraph of cell.row === row ? cell.paragraphs : []) {
@@ -122,7 +122,7 @@ function createDataRowStrip(
   };
 }
 
-function createParallelRowStrip(layouts: CellLayout[], partIndex: number): Strip {
+function createLayoutRowStrip(layouts: CellLayout[], partIndex: number): Strip {
   return {
     height: Math.max(...layouts.map(({ parts }) => sumHeights(parts[partIndex] ?? []))),
     keepsWithNext: layouts[0].cell.paragraphs.some((paragraph) => paragraph.headingLevel),
@@ -131,7 +131,7 @@ function createParallelRowStrip(layouts: CellLayout[], partIndex: number): Strip
         drawStrips(
           page,
           parts[partIndex] ?? [],
-          tableLeft + left + (left > 0 ? PARALLEL_COLUMN_GAP / 2 : 0),
+          tableLeft + left + (left > 0 ? LAYOUT_COLUMN_GAP / 2 : 0),
           top,
         );
       }
@@ -154,7 +154,7 @@ export async function createTableStrips(
       strips.push(
         table.role === 'data'
           ? createDataRowStrip(table, row, layouts, partIndex)
-          : createParallelRowStrip(layouts, partIndex),
+          : createLayoutRowStrip(layouts, partIndex),
       );
     }
   }

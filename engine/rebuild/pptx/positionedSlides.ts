@@ -7,7 +7,7 @@ import {
   type Box,
   type Size,
 } from '../../../src/domain/geometry';
-import { getMedian } from '../../layout/statistics';
+
 import type { CallContext } from '../../runtime';
 import type { Typesetter } from '../../typesetting/typesetter';
 import {
@@ -131,8 +131,7 @@ async function placeSection(
   async function placeTable(table: OutlineTable): Promise<SlideShape> {
     const box = placeBox(table.bbox!);
     const paragraphs = listParagraphs([table]);
-    const fontSize =
-      getMedian(paragraphs.map(({ origin }) => origin.fontSize ?? DEFAULT_FONT_SIZE)) * pageScale;
+    const fontSize = (table.sourceFontSize ?? DEFAULT_FONT_SIZE) * pageScale;
     const measure = (scale: number): Promise<number[]> =>
       measureRows(typesetter, table, getBoxWidth(box), fontSize * scale);
     const fit = await findFittingScale(

@@ -13,7 +13,7 @@ export const exportMessages = {
   approximatePreview: 'This preview shows the text. The file itself will look different.',
   sourceFormatNote: 'A copy of your own file, with its styles, and still editable.',
   rebuiltNote: 'It is rebuilt from the text, so fonts and positions will differ from the original.',
-  exactLayout: 'Exact layout · {{cost}}',
+  exactLayout: 'Exact-layout PDF · +{{cost}}',
   exactLayoutDescription:
     'Uploads this file to lay it out as Office does. The server deletes it afterwards.',
   exactLayoutOffline: 'Exact layout needs a connection. Turn it off to export offline.',

@@ -1,0 +1,77 @@
+import { describe, expect, test } from 'vitest';
+
+import { openTextFile, readTextMarkups, readTextPages } from '../../dev/testing/textFiles';
+
+const ENGLISH_TEXT = 'The tenant and the landlord have agreed to meet at the café in the morning.';
+
+describe('format', () => {
+  test.each([
+    ['{\\rtf1 Hello}', 'letter.txt', 'rtf'],
+    ['<!-- saved --><!DOCTYPE html><p>Hello', 'page.txt', 'html'],
+    ['<p>Hello</p>', 'fragment.html', 'html'],
+    ['<p>Hello</p>', 'notes.txt', 'txt'],
+    ['Hello', 'page.html', 'txt'],
+  ])('reads %s in %s as %s', async (content, fileName, format) => {
+    expect((await openTextFile(content, fileName)).info.format).toBe(format);
+  });
+
+  test('refuses binary data', async () => {
+    const bytes = Uint8Array.from(
+      { length: 4000 },
+      (_, index) => (index * index + 7 * index) % 251,
+    );
+    await expect(openTextFile(bytes)).rejects.toMatchObject({ code: 'unsupported_type' });
+  });
+
+  test.each([' \r\n\t', '<html><script>run()</script></html>', '{\\rtf1\\par}'])(
+    'reports %j as empty',
+    async (content) => {
+      await expect(openTextFile(content)).rejects.toMatchObject({ code: 'empty_file' });
+    },
+  );
+});
+
+describe('encoding', () => {
+  test.each([
+    ['UTF-8 with one accented letter', Buffer.from(ENGLISH_TEXT)],
+    ['UTF-8 with a byte order mark', Buffer.from(`\ufeff${ENGLISH_TEXT}`)],
+    ['UTF-16LE', Buffer.from(`\ufeff${ENGLISH_TEXT}`, 'utf16le')],
+    ['UTF-16BE', Buffer.from(`\ufeff${ENGLISH_TEXT}`, 'utf16le').swap16()],
+    ['Latin-1', Buffer.from(ENGLISH_TEXT, 'latin1')],
+  ])('decodes %s', async (_, bytes) => {
+    expect(await readTextMarkups(bytes)).toEqual([ENGLISH_TEXT]);
+  });
+
+  test('keeps the quotation marks and euro sign of windows-1252', async () => {
+    const bytes = Buffer.from(`${ENGLISH_TEXT} \x93\x805\x94`, 'latin1');
+    expect(await readTextMarkups(bytes)).toEqual([`${ENGLISH_TEXT} “€5”`]);
+  });
+
+  test('names an encoding that cannot be decoded', async () => {
+    const utf32Bytes = new Uint8Array(
+      Uint32Array.from('\ufeffHello', (character) => character.charCodeAt(0)).buffer,
+    );
+    await expect(openTextFile(utf32Bytes)).rejects.toMatchObject({ code: 'unknown_text_encoding' });
+  });
+});
+
+describe('pages', () => {
+  test('splits near 3,000 characters, between blocks', async () => {
+    const pages = await readTextPages(`${'word '.repeat(200)}\n\n`.repeat(7));
+    expect(pages.map((page) => page.blocks.length)).toEqual([3, 3, 1]);
+  });
+
+  test.each(['One\fTwo', '{\\rtf1 One\\par\\page Two}'])(
+    'splits %j at its page break',
+    async (content) => {
+      const pages = await readTextPages(content);
+      expect(pages.map((page) => page.blocks[0].text)).toEqual(['One', 'Two']);
+    },
+  );
+
+  test('keeps a table row on one page', async () => {
+    const row = `<tr><td>${'a '.repeat(500)}<td>${'b '.repeat(500)}`;
+    const pages = await readTextPages(`<html><table>${row.repeat(3)}`);
+    expect(pages.map((page) => page.blocks[0].tableRef?.col)).toEqual([0, 0]);
+  });
+});
