@@ -20,7 +20,6 @@ export interface GlyphCluster {
 }
 
 const MAX_CACHED_WORD_COUNT = 20_000;
-const MISSING_GLYPH_ID = 0;
 
 function groupByCluster(glyphs: ShapedGlyph[]): ShapedGlyph[][] {
   const groups: ShapedGlyph[][] = [];
@@ -30,10 +29,6 @@ function groupByCluster(glyphs: ShapedGlyph[]): ShapedGlyph[][] {
     else groups.push([glyph]);
   }
   return groups;
-}
-
-export function hasMissingGlyph(cluster: GlyphCluster): boolean {
-  return cluster.components.some(({ glyphId }) => glyphId === MISSING_GLYPH_ID);
 }
 
 /** Shapes words with one font. Equal clusters are the same object, so they can be map keys. */

@@ -1,4 +1,4 @@
-import { PDFDict, PDFName, type PDFPage } from 'pdf-lib';
+import { PDFArray, PDFDict, PDFName, type PDFPage } from 'pdf-lib';
 
 import type { Block } from '../../../src/domain/blocks';
 import {
@@ -135,6 +135,13 @@ export function updateAnnotations(
   }
 }
 
+/** Makes a new list, since pages may share theirs. */
+export function appendAnnotation({ pdfPage: { node } }: SourcePage, annotation: PDFDict): void {
+  const existing = node.lookup(PDFName.Annots);
+  const entries = existing instanceof PDFArray ? existing.asArray() : [];
+  node.set(PDFName.Annots, node.context.obj([...entries, node.context.register(annotation)]));
+}
+
 /** Adds a link at `box`, in display space, to the height `targetY` in the user space of `target`. */
 export function addPageLink(page: SourcePage, box: Box, target: PDFPage, targetY: number): void {
   const { context } = target.node;
@@ -145,5 +152,5 @@ export function addPageLink(page: SourcePage, box: Box, target: PDFPage, targetY
     Border: [0, 0, 0],
     Dest: [target.ref, 'XYZ', null, targetY, null],
   });
-  page.pdfPage.node.addAnnot(context.register(link));
+  appendAnnotation(page, link);
 }

@@ -4,7 +4,7 @@ import { mergeBoxes } from '../../../src/domain/geometry';
 import { deleteEntries } from '../objects/dictionaries';
 import { readPageContent } from '../objects/streams';
 import { transformBox } from '../read/matrix';
-import { listAnnotations, moveAnnotation, type Annotation } from './annotations';
+import { appendAnnotation, listAnnotations, moveAnnotation, type Annotation } from './annotations';
 import { formatNumbers, getLocalTransform } from './content/formatOperators';
 import { copyInheritedEntries, describePage } from './sourcePage';
 import { createTranslation, IDENTITY } from './transforms';
@@ -71,7 +71,7 @@ export function joinSideBySide(
   node.set(PDFName.Resources, context.obj({ XObject: forms }));
   for (const annotation of listAnnotations(describePage(original))) {
     moveAnnotation(page, annotation, shift);
-    node.addAnnot(context.register(annotation.dictionary));
+    appendAnnotation(page, annotation.dictionary);
   }
   const spread = transformBox(
     page.displayToUser,

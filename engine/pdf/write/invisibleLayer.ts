@@ -5,7 +5,7 @@ import type { Block } from '../../../src/domain/blocks';
 import { layOutLines } from '../../typesetting/lineLayout';
 import { multiplyMatrices, type Matrix } from '../read/matrix';
 import { withFrameSpace } from './drawBlock';
-import type { SourcePage } from './sourcePage';
+import type { PageSource } from './pageBackground';
 import { createTextFrame, type FrameLine, type TextFrame } from './textFrame';
 import type { WriterSession } from './writerSession';
 
@@ -43,11 +43,11 @@ function listLayerLines({ block, lines, markerBox }: TextFrame): LayerLine[] {
 /** `transform` is the move of the block's ink in display space. */
 export async function drawInvisibleText(
   { typesetter, painter }: WriterSession,
-  page: SourcePage,
+  { page, direction: pageDirection }: PageSource,
   block: Block,
   transform: Matrix,
 ): Promise<void> {
-  const frame = createTextFrame(block);
+  const frame = createTextFrame(block, pageDirection);
   if (!frame) return;
   const { direction, fontSize } = frame;
   const { pdfPage } = page;

@@ -1,5 +1,6 @@
 import type { Block, PageLayout } from '../../../src/domain/blocks';
 import type { Box } from '../../../src/domain/geometry';
+import type { Direction } from '../../../src/domain/languages';
 import type { Content, ContentItem, Glyph } from './content/contentItems';
 import type { PageMirror } from './pageMirror';
 import type { SourcePage } from './sourcePage';
@@ -12,6 +13,7 @@ export interface PageSource {
   items: ContentItem[];
   layout: PageLayout | null;
   blocks: Block[];
+  direction: Direction;
   replacedBlocks: Set<Block>;
   glyphOwners: Map<Glyph, Block>;
 }

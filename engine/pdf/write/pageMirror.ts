@@ -4,13 +4,15 @@
  * move to their reflected position without being flipped.
  */
 import type { Block } from '../../../src/domain/blocks';
-import { getFirstStrongDirection, hasLetters } from '../../../src/domain/direction';
+
 import { getBoxCenter, padBox, type Box } from '../../../src/domain/geometry';
 import type { Direction } from '../../../src/domain/languages';
 import { containsBox } from '../../layout/boxes';
+import { getDominantDirection } from '../../layout/segment';
 import { getWeightedMode } from '../../layout/statistics';
 import { transformPoint, type Matrix } from '../read/matrix';
 import { clusterBoxes } from './clusterBoxes';
+import { splitIntoWords } from './textFrame';
 import { createTranslation, IDENTITY } from './transforms';
 
 const REGION_TOLERANCE_POINTS = 2;
@@ -58,16 +60,13 @@ function getTextLength(block: Block): number {
   return block.text.length;
 }
 
-/** Returns the direction of most of the text, or null if `blocks` have no letters. */
-export function getSourceDirection(blocks: Block[]): Direction | null {
-  const textBlocks = blocks.filter((block) => hasLetters(block.text));
-  if (textBlocks.length === 0) return null;
-  return getWeightedMode(textBlocks, (block) => getFirstStrongDirection(block.text), getTextLength);
+export function getSourceDirection(blocks: Block[]): Direction {
+  return getDominantDirection(blocks.flatMap(splitIntoWords), 'ltr');
 }
 
 /** Returns the reflection of `area` along the reading direction, or the identity if that stays. */
 export function chooseReflection(blocks: Block[], targetDirection: Direction, area: Box): Matrix {
-  if ((getSourceDirection(blocks) ?? targetDirection) === targetDirection) return IDENTITY;
+  if (getSourceDirection(blocks) === targetDirection) return IDENTITY;
   const isSideways = getWeightedMode(
     blocks,
     (block) => (block.geometry?.angle ?? 0) % 180 === 90,

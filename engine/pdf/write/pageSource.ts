@@ -11,6 +11,7 @@ import {
 } from './content/contentItems';
 import { findGlyphOwners } from './content/glyphOwners';
 import type { PageSource } from './pageBackground';
+import { getSourceDirection } from './pageMirror';
 import { describePage, readPage } from './sourcePage';
 
 const MIN_SCAN_AREA_SHARE = 0.5;
@@ -28,7 +29,17 @@ export function readPageSource(
   const blocks = pairs.map((pair) => pair.source);
   const replacedBlocks = new Set(replacedPairs.map((pair) => pair.source));
   const glyphOwners = findGlyphOwners(items.filter(isText), blocks);
-  return { page, pageIndex, content, items, layout, blocks, replacedBlocks, glyphOwners };
+  return {
+    page,
+    pageIndex,
+    content,
+    items,
+    layout,
+    blocks,
+    direction: getSourceDirection(blocks),
+    replacedBlocks,
+    glyphOwners,
+  };
 }
 
 /** Leaves out an OCR layer, whether it is invisible or lies under the scanned image. */

@@ -27,6 +27,5 @@ export async function makeSearchable(
     placeArea: () => IDENTITY,
   });
   replaceContent(pdfPage, rewritten);
-  for (const block of recognizedBlocks)
-    await drawInvisibleText(session, source.page, block, IDENTITY);
+  for (const block of recognizedBlocks) await drawInvisibleText(session, source, block, IDENTITY);
 }

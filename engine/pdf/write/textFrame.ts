@@ -1,5 +1,5 @@
 import type { Block, BlockGeometry, BlockLine } from '../../../src/domain/blocks';
-import { getFirstStrongDirection } from '../../../src/domain/direction';
+
 import {
   getBoxCenter,
   getBoxHeight,
@@ -9,6 +9,7 @@ import {
 } from '../../../src/domain/geometry';
 import type { Direction } from '../../../src/domain/languages';
 import { isQuarterTurn } from '../../layout/frames';
+import { getBaseDirection } from '../../layout/segment';
 import { getMedian } from '../../layout/statistics';
 import { transformBox, transformPoint, type Matrix } from '../read/matrix';
 import { createRotation } from './transforms';
@@ -61,8 +62,12 @@ function estimateFontSize({ lines, angle }: BlockGeometry): number {
   return getMedian(heights) * FONT_SIZE_PER_LINE_HEIGHT;
 }
 
+export function splitIntoWords(block: Block): { text: string }[] {
+  return block.text.split(' ').map((text) => ({ text }));
+}
+
 /** Returns null for a block without a position. */
-export function createTextFrame(block: Block): TextFrame | null {
+export function createTextFrame(block: Block, pageDirection: Direction = 'ltr'): TextFrame | null {
   const { geometry } = block;
   if (!geometry || geometry.lines.length === 0) return null;
   const { angle } = geometry;
@@ -86,7 +91,7 @@ export function createTextFrame(block: Block): TextFrame | null {
     angle,
     displayToFrame,
     frameToDisplay: createRotation(angle),
-    direction: getFirstStrongDirection(block.text) ?? 'ltr',
+    direction: getBaseDirection(splitIntoWords(block), pageDirection),
     fontSize,
     lines,
     box,

@@ -4,7 +4,11 @@ import type { Block, BlockPair, TranslatedPage } from '../../../src/domain/block
 import { hasLetters } from '../../../src/domain/direction';
 import type { BlockReport } from '../../../src/domain/exports';
 import type { Box } from '../../../src/domain/geometry';
-import { getLanguageDirection, type LanguageCode } from '../../../src/domain/languages';
+import {
+  getLanguageDirection,
+  type Direction,
+  type LanguageCode,
+} from '../../../src/domain/languages';
 
 import { transformBox } from '../read/matrix';
 import { listAnnotations, updateAnnotations } from './annotations';
@@ -63,6 +67,7 @@ function reportBlock(
 
 async function createFlows(
   session: WriterSession,
+  pageDirection: Direction,
   pairs: BlockPair[],
   background: PageBackground,
   language: LanguageCode,
@@ -71,10 +76,15 @@ async function createFlows(
   for (const { source, translation } of pairs) {
     const color = source.style.color ?? background.inkColors.get(source);
     flows.push(
-      await createTextFlow(session.typesetter, createTextFrame(source)!, translation!, {
-        language,
-        color,
-      }),
+      await createTextFlow(
+        session.typesetter,
+        createTextFrame(source, pageDirection)!,
+        translation!,
+        {
+          language,
+          color,
+        },
+      ),
     );
   }
   return flows;
@@ -122,7 +132,13 @@ export async function translatePage(
     source,
   );
   const annotations = listAnnotations(page);
-  const flows = await createFlows(session, replacedPairs, background, target.language);
+  const flows = await createFlows(
+    session,
+    source.direction,
+    replacedPairs,
+    background,
+    target.language,
+  );
   const fittedBlocks = new Map(
     fitBlocks(flows, describeSurroundings(source, background, annotations)).map((fitted) => [
       fitted.slot.flow.frame.block,
@@ -143,7 +159,7 @@ export async function translatePage(
       blockBoxes[block.anchor] = getRunBounds(runs);
     } else {
       const transform = mirror.placeRigid(getBlockBox(block));
-      if (hasScan) await drawInvisibleText(session, page, block, transform);
+      if (hasScan) await drawInvisibleText(session, source, block, transform);
       blockBoxes[block.anchor] = transformBox(transform, getBlockBox(block));
     }
   }

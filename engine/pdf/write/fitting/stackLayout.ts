@@ -15,7 +15,7 @@ export interface SlotLayout {
 const DEFAULT_LINE_HEIGHT_EM = 1.25;
 const TIGHT_LINE_HEIGHT_EM = 1.15;
 /** Tight spacing keeps this share of the gaps between blocks. */
-const TIGHT_GAP_SHARE = 0.6;
+const TIGHT_GAP_SHARE = 0.7;
 const MIN_GAP_EM = 0.08;
 const TOLERANCE_POINTS = 0.05;
 const CENTERING_TOLERANCE_EM = 0.35;

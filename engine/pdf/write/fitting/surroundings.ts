@@ -1,5 +1,5 @@
 import type { Block } from '../../../../src/domain/blocks';
-import { mergeBoxes, type Box } from '../../../../src/domain/geometry';
+import { containsPoint, getBoxCenter, mergeBoxes, type Box } from '../../../../src/domain/geometry';
 import { isQuarterTurn } from '../../../layout/frames';
 import { transformBox } from '../../read/matrix';
 import { isObstacle, type Annotation } from '../annotations';
@@ -10,11 +10,21 @@ import type { Surroundings } from './stacks';
 /** Text may grow until it is this share of the page's shorter side away from the edge. */
 const PAGE_MARGIN_SHARE = 0.08;
 const FOOTER_CLEARANCE_POINTS = 6;
+const MIN_PROSE_LINE_COUNT = 3;
 
 function listUprightBoxes(blocks: Block[], kind: Block['kind']): Box[] {
   return blocks
     .filter((block) => block.kind === kind && block.geometry?.angle === 0)
     .map(getBlockBox);
+}
+
+/** Tells a column of running text from one of labels or values. */
+function holdsProse(column: Box, blocks: Block[]): boolean {
+  return blocks.some(
+    (block) =>
+      (block.geometry?.lines.length ?? 0) >= MIN_PROSE_LINE_COUNT &&
+      containsPoint(column, getBoxCenter(getBlockBox(block))),
+  );
 }
 
 /** Returns, in display space, what the translations of a page must keep clear of. */
@@ -45,6 +55,8 @@ export function describeSurroundings(
     ],
     bounds,
     bodyBounds: [bounds[0], bounds[1], bounds[2], Math.min(bounds[3], ...footerTops)],
-    columns: layout?.columnGroups.flat() ?? [],
+    columns: (layout?.columnGroups ?? [])
+      .filter((group) => group.every((column) => holdsProse(column, blocks)))
+      .flat(),
   };
 }

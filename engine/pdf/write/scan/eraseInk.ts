@@ -1,6 +1,7 @@
 /** Paints the letters of a scanned line over with the paper around them. Lengths are in pixels. */
 import type { Box, Size } from '../../../../src/domain/geometry';
 import type { RgbaImage } from '../../../../src/domain/images';
+import { getSpread } from '../../../layout/statistics';
 import { toPixelBox } from './pixelRegion';
 
 export type Rgb = [number, number, number];
@@ -25,6 +26,9 @@ const RULE_INK_SHARE = 0.92;
 /** Ink whose hue differs from the text's by more is a stamp or a signature. */
 const MAX_CHROMA_DIFFERENCE = 45;
 const HALO_RADIUS_PIXELS = 2;
+/** Dark ink with less color than this is black print, which blur makes look gray. */
+const MAX_BLACK_CHROMA = 40;
+const BLACK: Rgb = [0, 0, 0];
 
 function readPatch({ data, width: imageWidth }: RgbaImage, [left, top, right, bottom]: Box): Patch {
   const [width, height] = [right - left, bottom - top];
@@ -60,20 +64,22 @@ function getMedianColor({ data }: RgbaImage, offsets: Int32Array): Rgb {
 }
 
 function protectRules(classes: Uint8Array, { width, height }: Patch): void {
-  const rowCounts = new Uint32Array(height);
   const columnCounts = new Uint32Array(width);
-  for (let y = 0, index = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, index++) {
-      if (classes[index] === PAPER) continue;
-      rowCounts[y]++;
-      columnCounts[x]++;
+  let textRowCount = 0;
+  for (let y = 0; y < height; y++) {
+    const row = classes.subarray(y * width, (y + 1) * width);
+    let inkCount = 0;
+    for (let x = 0; x < width; x++) if (row[x] !== PAPER) inkCount++;
+    if (inkCount >= RULE_INK_SHARE * width) {
+      row.fill(PROTECTED);
+      continue;
     }
+    textRowCount++;
+    for (let x = 0; x < width; x++) if (row[x] !== PAPER) columnCounts[x]++;
   }
-  for (let y = 0, index = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, index++) {
-      if (rowCounts[y] >= RULE_INK_SHARE * width || columnCounts[x] >= RULE_INK_SHARE * height)
-        classes[index] = PROTECTED;
-    }
+  for (let x = 0; x < width; x++) {
+    if (columnCounts[x] < RULE_INK_SHARE * textRowCount) continue;
+    for (let index = x; index < classes.length; index += width) classes[index] = PROTECTED;
   }
 }
 
@@ -179,6 +185,10 @@ export function eraseInk(
     image,
     offsets.filter((_, index) => lumas[index] === paperLuma),
   );
+  // JPEG stores hue at a lower resolution, which mixes the hues of ink and paper along the strokes.
+  const chromaTolerance =
+    MAX_CHROMA_DIFFERENCE +
+    getSpread(inkColor.map((value, channel) => value - paperColor[channel]));
   const classes = new Uint8Array(lumas.length);
   for (let index = 0; index < classes.length; index++) {
     if (inkShares[index] < threshold) continue;
@@ -190,11 +200,11 @@ export function eraseInk(
         paperColor,
         inkColor,
         Math.min(1, inkShares[index]),
-      ) > MAX_CHROMA_DIFFERENCE;
+      ) > chromaTolerance;
     classes[index] = isForeignInk || protectedMask[offsets[index] >> 2] ? PROTECTED : INK;
   }
   protectRules(classes, patch);
   growInk(classes, patch);
   fillInk(image, patch, classes, paperColor);
-  return inkColor;
+  return contrast < 0 && getSpread(inkColor) <= MAX_BLACK_CHROMA ? BLACK : inkColor;
 }

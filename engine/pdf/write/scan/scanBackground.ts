@@ -33,17 +33,10 @@ import { choosePixelWidth, renderWithoutText } from './renderScan';
 const ERASE_PADDING_EM = 0.3;
 const KEPT_TEXT_PADDING_POINTS = 1.2;
 const RULE_PADDING_POINTS = 0.4;
-/** Ink that is darker and grayer than this is black print, as a camera sees it. */
-const MAX_BLACK_CHANNEL = 170;
-const MAX_BLACK_CHROMA = 40;
 const SCAN_RESOURCE_NAME = 'TwinleafScan';
 
 function formatInkColor(color: Rgb): string {
-  const lightest = Math.max(...color);
-  const isBlack =
-    lightest <= MAX_BLACK_CHANNEL && lightest - Math.min(...color) <= MAX_BLACK_CHROMA;
-  const channels = isBlack ? [0, 0, 0] : color;
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+  return `#${color.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 
 /** Returns the color of the block's ink. */

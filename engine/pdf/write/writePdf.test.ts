@@ -1,0 +1,319 @@
+import { degrees, PDFName, PDFString, type PDFPage } from 'pdf-lib';
+import { describe, expect, it } from 'vitest';
+
+import { nodeRuntime, silentCallContext } from '../../../dev/node/nodeRuntime';
+import { createTestPdf, readAllPages, showText } from '../../../dev/testing/handwrittenPdf';
+import { containsBox } from '../../layout/boxes';
+import { padBox } from '../../../src/domain/geometry';
+import { loadPdf } from '../objects/pdfFile';
+import { withPdfiumDocument } from '../read/pdfiumDocument';
+import { renderPage } from '../read/renderPage';
+import { listAnnotations } from './annotations';
+import { renderTranslatedPage } from './renderTranslatedPage';
+import { describePage } from './sourcePage';
+import { countChangedPixels } from './testing/changedPixels';
+import {
+  createTranslatedPages,
+  dumpObjects,
+  extractWithPoppler,
+  findCharacters,
+  findTextBox,
+  getDarkestValue,
+  renderWithPoppler,
+  writeTestPdf,
+} from './testing/writerFixtures';
+import { writePdf } from './writePdf';
+
+const NOTICE = showText('Notice', 100, 600, 'Regular', 12);
+
+function translateNotice(text: string): string | null {
+  return text === 'Notice' ? 'Hinweis' : null;
+}
+
+function addForm(page: PDFPage, content: string): void {
+  const { context } = page.doc;
+  const Font = page.node.normalizedEntries().Font;
+  const form = context.stream(content, {
+    Subtype: 'Form',
+    BBox: [0, 0, 600, 800],
+    Resources: { Font },
+  });
+  page.node.setXObject(PDFName.of('Form'), context.register(form));
+}
+
+function addLink(page: PDFPage, rectangle: number[]): void {
+  const { context } = page.doc;
+  const action = { S: 'URI', URI: PDFString.of('https://example.org/terms') };
+  page.node.addAnnot(
+    context.register(context.obj({ Subtype: 'Link', Rect: rectangle, A: action })),
+  );
+}
+
+describe('source text', () => {
+  it.each([
+    ['a string', NOTICE],
+    ['a kerned array', 'BT /Regular 12 Tf 100 600 Td [(No) 20 (ti) -15 (ce)] TJ ET'],
+    ['the next-line operator', "BT /Regular 12 Tf 14 TL 100 614 Td (Notice) ' ET"],
+    [
+      'scaled and spaced text',
+      'q 2 0 0 2 0 0 cm BT /Regular 6 Tf 150 Tz .3 Tc 50 300 Td (Notice) Tj ET Q',
+    ],
+    ['text with replacement text', `/Span <</ActualText (Notice)>> BDC ${NOTICE} EMC`],
+    ['a stream with unbalanced states', `Q q q 1 0 0 1 5 5 cm ${NOTICE}`],
+  ])('leaves the file when drawn as %s', async (_, content) => {
+    const { bytes } = await writeTestPdf(await createTestPdf({ content }), translateNotice);
+    expect(extractWithPoppler(bytes).trim()).toBe('Hinweis');
+    expect(await dumpObjects(bytes)).not.toContain('Notice');
+  });
+
+  it('leaves the file when drawn in a form', async () => {
+    const source = await createTestPdf({
+      content: '/Form Do',
+      customize: (page) => addForm(page, NOTICE),
+    });
+    const { bytes } = await writeTestPdf(source, translateNotice);
+    expect(await dumpObjects(bytes)).not.toContain('Notice');
+  });
+
+  it('stays on an unselected page that shares the form', async () => {
+    const document = await loadPdf(
+      await createTestPdf({ content: '/Form Do', customize: (page) => addForm(page, NOTICE) }),
+    );
+    const sharedEntries = document.getPage(0).node.entries();
+    const secondPage = document.addPage();
+    for (const [key, value] of sharedEntries) secondPage.node.set(key, value);
+    const source = await document.save();
+    const pages = (await readAllPages(source)).slice(0, 1);
+    const { bytes } = await writeTestPdf(source, translateNotice, { pages });
+    expect(extractWithPoppler(bytes).split(/\s+/).filter(Boolean)).toEqual(['Hinweis', 'Notice']);
+  });
+
+  it('keeps an untranslated part of the same operator in position', async () => {
+    const source = await createTestPdf({
+      content: 'BT /Regular 12 Tf 100 600 Td [(Notice) -20000 (1,250)] TJ (.00) Tj ET',
+    });
+    const { bytes } = await writeTestPdf(source, translateNotice);
+    const [before, after] = [
+      await findTextBox(source, '1,250.00'),
+      await findTextBox(bytes, '1,250.00'),
+    ];
+    after.forEach((edge, index) => expect(edge).toBeCloseTo(before[index], 2));
+  });
+
+  it('does not spread a fill that was clipped to its outlines', async () => {
+    const content = 'q BT 7 Tr /Regular 12 Tf 100 600 Td (Notice) Tj ET 0 0 600 400 re f Q';
+    const pages = await readAllPages(await createTestPdf({ content: NOTICE }));
+    const { bytes } = await writeTestPdf(await createTestPdf({ content }), translateNotice, {
+      pages,
+    });
+    expect(getDarkestValue(await renderWithPoppler(bytes), [0, 400, 600, 800])).toBe(255);
+  });
+
+  it('keeps a diagonal watermark that crosses it', async () => {
+    const pages = await readAllPages(await createTestPdf({ content: NOTICE }));
+    const watermark = 'BT /Bold 40 Tf .7 .7 -.7 .7 80 540 Tm (DRAFT) Tj ET';
+    const { bytes } = await writeTestPdf(
+      await createTestPdf({ content: NOTICE + watermark }),
+      translateNotice,
+      { pages },
+    );
+    expect(await findCharacters(bytes, 'DRAFT')).toHaveLength(5);
+  });
+});
+
+describe('a page whose direction stays', () => {
+  it('changes no pixel outside the text', async () => {
+    const drawing =
+      '0.2 0.4 0.9 rg 80 500 300 150 re f 1 0 0 RG 60 300 m 200 700 400 100 500 620 c S 0 g ';
+    const source = await createTestPdf({ content: drawing + NOTICE + showText('42', 300, 200) });
+    const { bytes } = await writeTestPdf(source, translateNotice);
+    const textBoxes = [await findTextBox(source, 'Notice'), await findTextBox(bytes, 'Hinweis')];
+    expect(
+      countChangedPixels(
+        await renderWithPoppler(source),
+        await renderWithPoppler(bytes),
+        textBoxes,
+      ),
+    ).toBe(0);
+  });
+
+  it('keeps the size, color and baseline of the text', async () => {
+    const { bytes } = await writeTestPdf(
+      await createTestPdf({ content: `1 0 0 rg ${NOTICE}` }),
+      translateNotice,
+    );
+    const [{ textObject, origin }] = await findCharacters(bytes, 'Hinweis');
+    expect(textObject).toMatchObject({ fontSize: 12, color: '#ff0000' });
+    expect(origin.map(Math.round)).toEqual([100, 200]);
+  });
+
+  it('moves a link and its underline to the translated words', async () => {
+    const content = `${showText('Read the terms', 100, 600)} 143 598 25.5 .5 re f`;
+    const source = await createTestPdf({
+      content,
+      customize: (page) => addLink(page, [143, 597, 169, 609]),
+    });
+    const { bytes } = await writeTestPdf(source, () => '<g1>Regeln</g1> lesen');
+    const [link] = listAnnotations(describePage((await loadPdf(bytes)).getPage(0)));
+    expect(containsBox(padBox(link.box, 0.5), await findTextBox(bytes, 'Regeln'))).toBe(true);
+    expect(link.box[2]).toBeLessThan(135);
+    const image = await renderWithPoppler(bytes);
+    expect(getDarkestValue(image, [102, 201, 110, 203])).toBeLessThan(200);
+    expect(getDarkestValue(image, [145, 201, 168, 203])).toBe(255);
+  });
+
+  it('refills the dots that lead to a page number', async () => {
+    const content = showText(`Notice ${'. '.repeat(50)}`, 100, 600) + showText('12', 412, 600);
+    const { bytes } = await writeTestPdf(await createTestPdf({ content }), translateNotice);
+    expect(extractWithPoppler(bytes).replace(/\s/g, '')).toMatch(/^Hinweis\.{40,}12$/);
+  });
+});
+
+describe('orientation', () => {
+  it.each([90, 180, 270])(
+    'follows a page rotated by %i degrees with an offset crop box',
+    async (angle) => {
+      const source = await createTestPdf({
+        content: NOTICE,
+        customize(page) {
+          page.setRotation(degrees(angle));
+          page.setCropBox(40, 70, 500, 650);
+        },
+      });
+      const [expected] = await findCharacters(source, 'Notice');
+      const [actual] = await findCharacters(
+        (await writeTestPdf(source, translateNotice)).bytes,
+        'Hinweis',
+      );
+      expect(actual.textObject.angle).toBe(angle);
+      expect(actual.origin.map(Math.round)).toEqual(expected.origin.map(Math.round));
+    },
+  );
+
+  it('translates text tilted by 15 degrees at the same tilt', async () => {
+    const source = await createTestPdf({
+      content: 'BT /Regular 12 Tf .9659 .2588 -.2588 .9659 100 600 Tm (Notice) Tj ET',
+    });
+    const { bytes } = await writeTestPdf(source, () => 'Info');
+    const [{ textObject, origin }] = await findCharacters(bytes, 'Info');
+    expect(textObject.angle).toBe(345);
+    expect(Math.hypot(origin[0] - 100, origin[1] - 200)).toBeLessThan(3);
+    expect(await dumpObjects(bytes)).not.toContain('Notice');
+  });
+});
+
+describe('the report', () => {
+  it.each([null, '', ' \n', '\u00ad'])(
+    'keeps and flags a block whose translation is %j',
+    async (translation) => {
+      const source = await createTestPdf({
+        content: NOTICE + showText('Other', 100, 300) + showText('42', 100, 200),
+      });
+      const { bytes, report } = await writeTestPdf(source, (text) =>
+        text === 'Notice' ? translation : 'Andere',
+      );
+      expect(report.map(({ outcome }) => outcome)).toEqual(['untranslated', 'fitted', 'kept']);
+      expect(extractWithPoppler(bytes)).toContain('Notice');
+    },
+  );
+});
+
+describe('the catalog', () => {
+  it.each([
+    ['ar', 'R2L'],
+    ['de', 'L2R'],
+  ] as const)('states the language %s and the direction %s', async (language, direction) => {
+    const { bytes } = await writeTestPdf(
+      await createTestPdf({ content: NOTICE }),
+      translateNotice,
+      { language },
+    );
+    const { catalog } = await loadPdf(bytes);
+    expect(catalog.lookup(PDFName.of('Lang'), PDFString).asString()).toBe(language);
+    expect(catalog.getViewerPreferences()?.getReadingDirection()).toBe(direction);
+  });
+
+  it('drops tags that hold the source text', async () => {
+    const source = await createTestPdf({
+      content: NOTICE,
+      customize({ doc }) {
+        const tree = doc.context.obj({ K: [{ S: 'P', ActualText: PDFString.of('Notice') }] });
+        doc.catalog.set(PDFName.of('StructTreeRoot'), doc.context.register(tree));
+      },
+    });
+    expect(await dumpObjects((await writeTestPdf(source, translateNotice)).bytes)).not.toContain(
+      'Notice',
+    );
+  });
+});
+
+describe('bilingual content', () => {
+  it('puts each original page before its translation', async () => {
+    const source = await createTestPdf(
+      { content: NOTICE },
+      { content: showText('Second', 100, 600) },
+    );
+    const { bytes } = await writeTestPdf(source, (text) => translateNotice(text) ?? 'Zweite', {
+      content: 'interleaved',
+    });
+    expect(
+      extractWithPoppler(bytes)
+        .split('\f')
+        .map((text) => text.trim()),
+    ).toEqual(['Notice', 'Hinweis', 'Second', 'Zweite', '']);
+  });
+
+  it.each([0, 90, 180, 270])(
+    'puts the original beside the translation at a rotation of %i',
+    async (angle) => {
+      const source = await createTestPdf({
+        content: NOTICE,
+        customize: (page) => page.setRotation(degrees(angle)),
+      });
+      const { bytes } = await writeTestPdf(source, translateNotice, { content: 'sideBySide' });
+      const [x, y] = (await findCharacters(source, 'Notice'))[0].origin;
+      const pageWidth = angle % 180 === 0 ? 600 : 800;
+      expect((await findCharacters(bytes, 'Notice'))[0].origin.map(Math.round)).toEqual([x, y]);
+      expect((await findCharacters(bytes, 'Hinweis'))[0].origin.map(Math.round)).toEqual([
+        x + pageWidth,
+        y,
+      ]);
+    },
+  );
+
+  it('keeps a link on both halves', async () => {
+    const source = await createTestPdf({
+      content: NOTICE,
+      customize: (page) => addLink(page, [300, 100, 350, 120]),
+    });
+    const { bytes } = await writeTestPdf(source, translateNotice, { content: 'sideBySide' });
+    const links = listAnnotations(describePage((await loadPdf(bytes)).getPage(0)));
+    expect(links.map(({ box }) => box[0])).toEqual([900, 300]);
+  });
+});
+
+describe('renderTranslatedPage', () => {
+  it('shows the page that is exported, with the position of each block', async () => {
+    const source = await createTestPdf(
+      { content: showText('First', 100, 600) },
+      { content: NOTICE },
+    );
+    const pages = createTranslatedPages(await readAllPages(source), translateNotice);
+    const options = { pages, content: 'translated', targetLanguage: 'ar' } as const;
+    const { bytes } = await writePdf(nodeRuntime, source, options, silentCallContext);
+    const preview = await renderTranslatedPage(nodeRuntime, source, {
+      page: pages[1],
+      targetLanguage: 'ar',
+      pixelWidth: 600,
+    });
+    const exported = await withPdfiumDocument(nodeRuntime, bytes, (document) =>
+      renderPage(document, 1, 600),
+    );
+    expect(preview.image.bytes).toEqual(
+      await nodeRuntime.imageCodec.encodeImage(exported, 'jpeg', 0.92),
+    );
+    expect(
+      containsBox(padBox(preview.blockBoxes.b0, 0.5), await findTextBox(bytes, 'Hinweis', 1)),
+    ).toBe(true);
+  });
+});
