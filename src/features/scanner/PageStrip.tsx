@@ -25,6 +25,7 @@ const LONG_PRESS_MS = 300;
 export const PAGE_STRIP_HEIGHT = THUMBNAIL.height + 2 * FRAME_WIDTH + 2 * SPACING.sm;
 
 interface Drag {
+  pageId: string;
   index: number;
   /** Along the reading direction, in items. */
   distance: number;
@@ -71,9 +72,21 @@ export function PageStrip({ pages, selectedPage, onSelect }: PageStripProps): Re
   const itemStep = useTheme().direction === 'rtl' ? -ITEM_WIDTH : ITEM_WIDTH;
   const scrollRef = useRef<ScrollView>(null);
   const [drag, setDrag] = useState<Drag | null>(null);
+  // A dropped page stays displaced until the list shows it in its new position.
+  if (drag && pages[drag.index]?.id !== drag.pageId) setDrag(null);
+
+  async function dropPage(page: PageRecord, targetIndex: number): Promise<void> {
+    try {
+      await moveScanPage(context, page, targetIndex);
+      if (targetIndex === page.index) setDrag(null);
+    } catch (error) {
+      setDrag(null);
+      showErrorToast(error);
+    }
+  }
 
   function createDragGesture(page: PageRecord): ReturnType<typeof Gesture.Pan> {
-    const { index } = page;
+    const { id: pageId, index } = page;
     const getDistance = (translationX: number): number =>
       Math.min(Math.max(translationX / itemStep, -index), pages.length - 1 - index);
     return Gesture.Pan()
@@ -81,13 +94,13 @@ export function PageStrip({ pages, selectedPage, onSelect }: PageStripProps): Re
       .activateAfterLongPress(LONG_PRESS_MS)
       .onStart(() => {
         playHaptic('longPress');
-        setDrag({ index, distance: 0 });
+        setDrag({ pageId, index, distance: 0 });
       })
-      .onUpdate(({ translationX }) => setDrag({ index, distance: getDistance(translationX) }))
+      .onUpdate(({ translationX }) =>
+        setDrag({ pageId, index, distance: getDistance(translationX) }),
+      )
       .onEnd(({ translationX }) => {
-        moveScanPage(context, page, index + Math.round(getDistance(translationX)))
-          .catch(showErrorToast)
-          .finally(() => setDrag(null));
+        void dropPage(page, index + Math.round(getDistance(translationX)));
       });
   }
 
