@@ -45,6 +45,12 @@ const EXTRA_SCALE_WORDS: Partial<Record<LanguageCode, WordTable>> = {
   ar: { 9: 'مليارات' },
 };
 
+const EXTRA_DAY_PERIODS: Partial<Record<LanguageCode, WordTable>> = { fa: { 12: 'بعد از ظهر' } };
+/** Chinese, Japanese and Korean write "a year" and "twice" with a digit. */
+const EXTRA_NUMBER_WORDS: Partial<Record<LanguageCode, WordTable>> = {
+  en: { 1: 'a|an|per|once', 2: 'twice' },
+};
+
 type Entry = [key: number | string, word: string];
 type RuleSets = Record<string, [base: string, rule: string][]>;
 
@@ -147,7 +153,7 @@ function listScaleWords(locale: string): Entry[] {
   });
 }
 
-/** Evaluates the subset of the rule-based number format syntax that integers up to 100 use. */
+/** Evaluates the subset of the rule-based number format syntax that integers below 1,000 use. */
 function spellNumber(ruleSets: RuleSets, ruleSetName: string, value: number): string {
   const rules = ruleSets[ruleSetName].filter(([base]) => /^\d+$/.test(base) && +base <= value);
   const [base, rule] = rules[rules.length - 1];
@@ -161,6 +167,11 @@ function spellNumber(ruleSets: RuleSets, ruleSetName: string, value: number): st
     .replace(/^'|[;\u00ad\u200b]/g, '');
 }
 
+function isOftenSpelled(value: number): boolean {
+  if (value > 100) return value % 100 === 0;
+  return value <= 31 || value % 5 === 0 || value % 12 === 0;
+}
+
 /** Small numbers come in every gender and case; larger ones only in their counting form. */
 function listNumberWords(language: LanguageCode): Entry[] {
   if (LANGUAGES_WITHOUT_NUMBER_WORDS.includes(language)) return [];
@@ -171,8 +182,8 @@ function listNumberWords(language: LanguageCode): Entry[] {
     .flatMap((name) =>
       createRange(1, 10).map((value): Entry => [value, spellNumber(ruleSets, name, value)]),
     );
-  const countingNumbers = createRange(0, 100)
-    .filter((value) => value <= 31 || value % 5 === 0 || value % 12 === 0)
+  const countingNumbers = createRange(0, 900)
+    .filter(isOftenSpelled)
     .map((value): Entry => [value, spellNumber(ruleSets, '%spellout-numbering', value)]);
   return [...smallNumbers, ...countingNumbers].filter(([, word]) => !/[=$]/.test(word));
 }
@@ -200,9 +211,9 @@ function createLocaleData(language: LanguageCode): LocaleData {
     persianMonthNames: createWordTable(
       language === 'fa' || language === 'en' ? listPersianMonthNames(language) : [],
     ),
-    dayPeriods: createWordTable(locales.flatMap(listDayPeriods)),
+    dayPeriods: createWordTable(locales.flatMap(listDayPeriods), EXTRA_DAY_PERIODS[language]),
     scaleWords: createWordTable(locales.flatMap(listScaleWords), EXTRA_SCALE_WORDS[language]),
-    numberWords: createWordTable(listNumberWords(language)),
+    numberWords: createWordTable(listNumberWords(language), EXTRA_NUMBER_WORDS[language]),
   };
 }
 

@@ -19,31 +19,46 @@ export interface LanguagePair {
 /** How many of the next unmatched target values are compared with each source value. */
 const PAIRING_WINDOW_SIZE = 16;
 
-const MAY_HOLD_VALUE_PATTERN = /\p{Nd}/u;
+function createPools(sourceValues: Value[], targetValues: Value[]): [ValuePool, ValuePool] {
+  const pools: [ValuePool, ValuePool] = [new ValuePool(sourceValues), new ValuePool(targetValues)];
+  removeEqualValues(pools[0], pools[1]);
+  return pools;
+}
 
-function isDate(value: Value): boolean {
-  return value.type === 'date';
+/** Removes the values of each text that the other text has in words. */
+function removeSpelledValues(
+  pools: [ValuePool, ValuePool],
+  wordPools: [ValuePool, ValuePool],
+): void {
+  removeEqualValues(pools[0], wordPools[1]);
+  removeEqualValues(pools[1], wordPools[0]);
 }
 
 /** Returns the values of each text that the other lacks. */
 function findUnmatchedValues(source: ScannedText, target: ScannedText): [Value[], Value[]] {
-  const pools: [ValuePool, ValuePool] = [
-    new ValuePool(source.values),
-    new ValuePool(target.values),
-  ];
-  removeEqualValues(pools[0], pools[1]);
+  const pools = createPools(source.values, target.values);
   removeSplitValues(pools[0], pools[1]);
   removeSplitValues(pools[1], pools[0]);
-  if (pools.every((pool) => pool.listValues().length === 0)) return [[], []];
+  const monthPools = createPools(source.monthNames, target.monthNames);
 
-  const [sourceWords, targetWords] = [source.findSpelledValues(), target.findSpelledValues()];
-  removeRegroupedDates(pools, [sourceWords.filter(isDate), targetWords.filter(isDate)]);
-  const wordPools = [new ValuePool(sourceWords), new ValuePool(targetWords)];
-  // In "thirty (30)", the word answers the other text's word, and cannot also answer its digits.
-  removeEqualValues(wordPools[0], wordPools[1]);
-  removeEqualValues(pools[0], wordPools[1]);
-  removeEqualValues(pools[1], wordPools[0]);
-  return [pools[0].listValues(), pools[1].listValues()];
+  if (pools.some((pool) => pool.listValues().length > 0)) {
+    // In "thirty (30)", the word matches the other text's word, and cannot also match its digits.
+    const wordPools = createPools(source.findNumberWords(), target.findNumberWords());
+    removeRegroupedDates(pools, [
+      [...source.monthNames, ...wordPools[0].listValues()],
+      [...target.monthNames, ...wordPools[1].listValues()],
+    ]);
+    removeSpelledValues(pools, wordPools);
+    removeSpelledValues(pools, monthPools);
+  }
+
+  // A month name alone may be another word, so it is reported only when another replaces it.
+  const monthCount = Math.min(...monthPools.map((pool) => pool.listValues().length));
+  const [missingValues, addedValues] = pools.map((pool, side) => [
+    ...pool.listValues(),
+    ...monthPools[side].listValues().slice(0, monthCount),
+  ]);
+  return [missingValues, addedValues];
 }
 
 /** Counts the characters that the most specific keys share at their start and at their end. */
@@ -78,7 +93,6 @@ export function checkValues(
   targetText: string,
   { sourceLanguage, targetLanguage }: LanguagePair,
 ): ValueWarning[] {
-  if (!MAY_HOLD_VALUE_PATTERN.test(sourceText + targetText)) return [];
   const source = scanText(sourceText, getLexicon(sourceLanguage, targetLanguage));
   const target = scanText(targetText, getLexicon(targetLanguage, sourceLanguage));
   const [missingValues, addedValues] = findUnmatchedValues(source, target);

@@ -32,7 +32,7 @@ const SMALL_CJK_NUMERAL = '\\d{1,2}|[一二三四五六七八九十]{1,3}';
 /** Month names that are also common English words. */
 const ENGLISH_HOMOGRAPHS = ['may', 'march', 'august'];
 
-function getDateKey({ year, month, day }: DateFields): string {
+export function getDateKey({ year, month, day }: DateFields): string {
   return `date:${year}-${month}-${day}`;
 }
 
@@ -81,6 +81,7 @@ function readNumericDate(match: RegExpExecArray, { lexicon }: FinderContext): Re
   const isDateShaped = first.length === 4 ? third.length <= 2 : third.length >= 2;
   // Clause numbers such as 4.2.10 have no padded field; Korean dates have spaces.
   const isClauseNumber = separator === '.' && second.length === 1 && !text.includes(' ');
+
   const isShortKoreanDate = lexicon.language === 'ko' && text.includes(' ');
   if (!isDateShaped && !isShortKoreanDate) return null;
 
@@ -168,7 +169,7 @@ export function createDateFinders(lexicon: Lexicon): Finder[] {
   const fullYear = '(?:19|20)\\d\\d';
   const sources: [string, Finder['read']][] = [
     [
-      `(?<!\\d[./-]?)(\\d{4}|\\d{1,2})([./-]) ?(\\d{1,2})\\2 ?(\\d{4}|\\d{1,2})(?!\\2?\\d)`,
+      `(?<!\\d[./-]?)(\\d{4}|\\d{1,2})([./-]) ?(\\d{1,2})\\2 ?(\\d{1,5})(?!\\2?\\d)`,
       readNumericDate,
     ],
     [`(?<!\\d)(?:${cjkYear})?(?<month>${SMALL_CJK_NUMERAL}) ?[月월](?:${cjkDay})?`, readCjkDate],

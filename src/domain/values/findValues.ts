@@ -2,22 +2,25 @@ import { createDateFinders } from './dateFinders';
 import { foldText } from './foldText';
 import type { Lexicon } from './lexicon';
 import { createNumberFinders } from './numberFinders';
-import { createSpelledFinders } from './spelledFinders';
+import { createMonthNameFinder, createNumberWordFinders } from './spelledFinders';
 import { createTimeFinders } from './timeFinders';
 import type { Finder, FinderContext, Value } from './value';
 
 export interface ScannedText {
   /** Values written with digits, in text order. */
   values: Value[];
-  /** Searches the rest of the text for values in words. It is slower, so it runs on demand. */
-  findSpelledValues(): Value[];
+  /** Month names without a day or a year. */
+  monthNames: Value[];
+  /** Searches the rest of the text for numbers in words. It is slower, so it runs on demand. */
+  findNumberWords(): Value[];
   /** Returns the text of `value` as written, and its offset in the original. */
   getExcerpt(value: Value): { text: string; start: number };
 }
 
 interface Finders {
   written: Finder[];
-  spelled: Finder[];
+  monthName: Finder;
+  numberWords: Finder[];
 }
 
 const findersByLexicon = new Map<Lexicon, Finders>();
@@ -27,7 +30,8 @@ function getFinders(lexicon: Lexicon): Finders {
     written: [createDateFinders, createTimeFinders, createNumberFinders].flatMap((create) =>
       create(lexicon),
     ),
-    spelled: createSpelledFinders(lexicon),
+    monthName: createMonthNameFinder(lexicon),
+    numberWords: createNumberWordFinders(lexicon),
   };
   findersByLexicon.set(lexicon, finders);
   return finders;
@@ -65,10 +69,16 @@ export function scanText(original: string, lexicon: Lexicon): ScannedText {
     lexicon,
     isUpperCaseAt: (offset) => /\p{Lu}/u.test(original[offsets[offset]]),
   };
-  const { values, remainingText } = applyFinders(text, finders.written, context);
+  const hasWrittenValues = /[\d月]/.test(text);
+  const { values, remainingText } = applyFinders(
+    text,
+    hasWrittenValues ? finders.written : [],
+    context,
+  );
   return {
     values,
-    findSpelledValues: () => applyFinders(remainingText, finders.spelled, context).values,
+    monthNames: applyFinders(remainingText, [finders.monthName], context).values,
+    findNumberWords: () => applyFinders(remainingText, finders.numberWords, context).values,
     getExcerpt: (value) => {
       // A dash that is not a minus sign belongs to the surrounding text.
       const hasJoiningDash = /[-–]/.test(text[value.start]) && !value.keys[0].includes(':-');

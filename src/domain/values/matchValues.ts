@@ -89,18 +89,19 @@ function listMissingFields(dates: Value[], otherDates: Value[], field: keyof Dat
  */
 export function removeRegroupedDates(
   pools: [ValuePool, ValuePool],
-  monthNames: [Value[], Value[]],
+  spelledValues: [Value[], Value[]],
 ): void {
   const dates = pools.map((pool) => pool.listValues().filter((value) => value.type === 'date'));
   const numbers = pools.map((pool, side) => {
     const otherDates = dates[1 - side];
-    const ownDates = [...dates[side], ...monthNames[side]];
+    const ownDates = [...dates[side], ...spelledValues[side]];
     const months = listMissingFields(otherDates, ownDates, 'month');
     // A month is a plain number only in a text that has no date at all, as in 12/03.
     if (months.length > 0 && dates[side].length > 0) return null;
     const days = listMissingFields(otherDates, ownDates, 'day');
     const years = listMissingFields(otherDates, ownDates, 'year');
-    return pool.findEach([...months, ...days, ...years].map(getNumberKey));
+    const candidates = new ValuePool([...pool.listValues(), ...spelledValues[side]]);
+    return candidates.findEach([...months, ...days, ...years].map(getNumberKey));
   });
   const [sourceNumbers, targetNumbers] = numbers;
   if (!sourceNumbers || !targetNumbers) return;

@@ -6,6 +6,7 @@ import {
   getIntegerKey,
   getLiteralKey,
   getNumberKey,
+  getSurroundings,
   getTimeKey,
   listPartKeys,
   WORD_END,
@@ -13,6 +14,7 @@ import {
   type Finder,
   type FinderContext,
   type Reading,
+  type Surroundings,
 } from './value';
 
 const GROUPED_BY_SPACES = "\\d{1,3}(?:[ ']\\d{3}(?!\\d))+(?:[.,]\\d+)?";
@@ -29,7 +31,6 @@ const REFERENCE_PATTERN = new RegExp(
     'ziffer|abschnitt|artikel|clausula|seccion|articulo|apartado|articolo|artigo|versao|madde|' +
     'пункт|статья|раздел|версия))\\.? ?$',
 );
-const CONTEXT_LENGTH = 24;
 
 /** Scale words up to this length, such as the m of 5m, are also units of measure. */
 const MAX_AMBIGUOUS_SCALE_LENGTH = 2;
@@ -59,36 +60,45 @@ export function scaleDecimal(decimal: string | number, exponent: number): number
   return Number(`${decimal}e${exponent}`);
 }
 
-/** Keys of what else a plain number can be: an hour, 14.30 as a time, or a Thai year. */
-function listAlternativeKeys(digits: string, lexicon: Lexicon): string[] {
+/** Keys of what else a plain number can be: an hour, 14.30 as a time, or a year in another form. */
+function listAlternativeKeys(
+  digits: string,
+  { before, after }: Surroundings,
+  lexicon: Lexicon,
+): string[] {
+  const century = /(?:^|\D)(19|20)\d\d[-–/]?$/.exec(before)?.[1];
+  if (century && digits.length === 2) return [getNumberKey(century + digits)];
   const time = /^([01]?\d|2[0-3])(?:\.([0-5]\d))?$/.exec(digits);
-  if (time) return [getTimeKey(Number(time[1]), Number(time[2] ?? 0))];
+  if (time) {
+    // In "2 to 4 PM", the time that an earlier finder has blanked out names the period of both.
+    const addedHours = /^\D{1,5}\0/.test(after) ? [0, 12] : [0];
+    return addedHours.map((hours) => getTimeKey(Number(time[1]) + hours, Number(time[2] ?? 0)));
+  }
   const isThaiYear = lexicon.language === 'th' && /^\d{4}$/.test(digits);
   return isThaiYear ? [getNumberKey(convertBuddhistYear(Number(digits)))] : [];
 }
 
-function readUnsignedNumber(digits: string, textBefore: string, lexicon: Lexicon): Reading {
+function readUnsignedNumber(digits: string, surroundings: Surroundings, lexicon: Lexicon): Reading {
   const literalKey = getLiteralKey(digits);
-  if (/^\d+\.\d+$/.test(digits) && REFERENCE_PATTERN.test(textBefore)) {
+  if (/^\d+\.\d+$/.test(digits) && REFERENCE_PATTERN.test(surroundings.before)) {
     return { type: 'number', keys: [literalKey] };
   }
   const valueKeys = /^\d+$/.test(digits)
     ? [getIntegerKey(digits)]
     : parseDecimals(digits, lexicon).map(getNumberKey);
-  // "100 200" and, where the comma is no decimal separator, "3,4" may be lists.
-  const isCommaList = valueKeys.length === 0 || !lexicon.decimalSeparators.includes(',');
-  const mayBeList = /^[\d ]+ \d+$/.test(digits) || (isCommaList && /^[\d,]+,\d+$/.test(digits));
+  // "100 200", "01.23.45.67" and, where the comma is no decimal separator, "3,4" may be lists.
+  const isCommaList = !lexicon.decimalSeparators.includes(',') && /^[\d,]+,\d+$/.test(digits);
+  const mayBeList = valueKeys.length === 0 || isCommaList || /^[\d ]+ \d+$/.test(digits);
   return {
     type: 'number',
-    keys: [literalKey, ...valueKeys, ...listAlternativeKeys(digits, lexicon)],
+    keys: [literalKey, ...valueKeys, ...listAlternativeKeys(digits, surroundings, lexicon)],
     partKeys: mayBeList ? listPartKeys(digits) : undefined,
   };
 }
 
 function readNumber(match: RegExpExecArray, { lexicon }: FinderContext): Reading {
   const { digits, scale, rangeScale } = match.groups ?? {};
-  const textBefore = match.input.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
-  const reading = readUnsignedNumber(digits, textBefore, lexicon);
+  const reading = readUnsignedNumber(digits, getSurroundings(match), lexicon);
   const scaleWord = scale ?? rangeScale;
   if (!scaleWord) return applySign(reading, match);
 
@@ -129,7 +139,7 @@ export function createNumberFinders(lexicon: Lexicon): Finder[] {
   const scale = `(?<scale>${scaleWords})(?:(?<=[^\\s\\d]{5})[a-zа-яا]{1,4})?${WORD_END}`;
   // In "5 to 10 million", the scale word applies to both numbers.
   const rangeScale = `(?=[^\\d.,;]{1,6}\\d[\\d.,]{0,8} ?(?<rangeScale>${scaleWords})${WORD_END})`;
-  const cjkAmount = `(?:${CJK_AMOUNT}(?: ?(?=${CJK_AMOUNT}))?){1,4}(?:\\d[\\d,]{0,4}(?!\\d))?`;
+  const cjkAmount = `(?:${CJK_AMOUNT}(?: ?(?=${CJK_AMOUNT}))?){1,4}(?:(?:(?:(?<=만) )?\\d,?\\d{3}|\\d{1,3})(?!\\d))?`;
   const sources: [string, Finder['read']][] = [
     [`(${ERA_PATTERN}) ?(\\d{1,3})(?= ?年)`, readEraYear],
     [`${SIGN_PATTERN}(?<![\\d,.])(?<digits>${cjkAmount})`, readCjkAmount],

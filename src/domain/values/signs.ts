@@ -1,24 +1,22 @@
-import type { Reading } from './value';
+import { getSurroundings, type Reading } from './value';
 
 /** A dash before a number, with any currency or percent sign between them. */
 export const SIGN_PATTERN = '(?:(?<sign>[-–▲△])(?:(?:r|us)?[$€£¥₹₺₩₪₽%] ?)?)?';
 
-const CONTEXT_LENGTH = 8;
-
 type Sign = 'positive' | 'negative' | 'unknown';
 
 function getSign(match: RegExpExecArray): Sign {
-  const end = match.index + match[0].length;
-  const before = match.input.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
-  const after = match.input.slice(end, end + CONTEXT_LENGTH);
+  const { before, after } = getSurroundings(match);
   if (!match.groups?.sign) {
     const hasTrailingMinus = /^-(?:$|[\s.,;)])/.test(after);
     const hasAccountingParentheses = /\([$€£]?$/.test(before) && /^ ?[$€£%]?\)/.test(after);
     return hasTrailingMinus || hasAccountingParentheses ? 'unknown' : 'positive';
   }
-  // After a number the dash may mark a range; in scripts without spaces it may join words.
-  if (/[\d\0] $|[\u0e00-\u0e7f\u3040-\ud7af]$/.test(before)) return 'unknown';
-  return /(?:^|[\s([:=$€£¥₹~≈,;])$/.test(before) ? 'negative' : 'positive';
+  // After a number the dash may mark a range. COVID-19 can become 新冠-19, which reads as negative.
+  if (/[\d\0](?: |[\u0e00-\u0e7f\u3040-\ud7af]{1,3})$|[a-z]$/.test(before)) return 'unknown';
+  return /(?:^|[\s([:=$€£¥₹~≈,;\u0e00-\u0e7f\u3040-\ud7af])$/.test(before)
+    ? 'negative'
+    : 'positive';
 }
 
 function negateKey(key: string): string {

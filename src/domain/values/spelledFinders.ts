@@ -1,6 +1,6 @@
-/** Finders of values in words. Such a value can match one in digits, but is never reported. */
+/** Finders of values in words. Such a value can match one in digits, but is not missed. */
 import { HAN_NUMERAL, parseCjkNumeral } from './cjkNumerals';
-import { isCertainMonthName } from './dateFinders';
+import { getDateKey, isCertainMonthName } from './dateFinders';
 import type { Lexicon } from './lexicon';
 import { scaleDecimal } from './numberFinders';
 import {
@@ -23,7 +23,7 @@ function createNumberReading(numbers: number[]): Reading {
 function readMonthName(match: RegExpExecArray, context: FinderContext): Reading | null {
   if (!isCertainMonthName(match[0], match.index, context)) return null;
   const dates = context.lexicon.monthNames.getNumbers(match[0]).map((month) => ({ month }));
-  return { type: 'date', keys: dates.map(({ month }) => `month:${month}`), dates };
+  return { type: 'date', keys: dates.map(getDateKey), dates };
 }
 
 function readNumberWord([, word, scale]: RegExpExecArray, { lexicon }: FinderContext): Reading {
@@ -45,10 +45,16 @@ function readRomanNumeral(match: RegExpExecArray, context: FinderContext): Readi
   return createNumberReading([terms.reduce((sum, term) => sum + term)]);
 }
 
-export function createSpelledFinders(lexicon: Lexicon): Finder[] {
-  const { monthNames, numberWords, scaleWords } = lexicon;
+export function createMonthNameFinder({ monthNames }: Lexicon): Finder {
+  return {
+    pattern: new RegExp(`${WORD_START}${monthNames.pattern}${WORD_END}`, 'g'),
+    read: readMonthName,
+  };
+}
+
+export function createNumberWordFinders(lexicon: Lexicon): Finder[] {
+  const { numberWords, scaleWords } = lexicon;
   const sources: [string, Finder['read']][] = [
-    [`${WORD_START}${monthNames.pattern}${WORD_END}`, readMonthName],
     [
       `${WORD_START}(${numberWords.pattern})(?: ?(${scaleWords.pattern}))?${WORD_END}`,
       readNumberWord,

@@ -70,3 +70,18 @@ export function getIntegerKey(digits: string): string {
 export function listPartKeys(text: string): string[] {
   return (text.match(/\d+/g) ?? []).map(getIntegerKey);
 }
+
+export interface Surroundings {
+  before: string;
+  after: string;
+}
+
+const SURROUNDINGS_LENGTH = 12;
+
+export function getSurroundings({ 0: text, index, input }: RegExpExecArray): Surroundings {
+  const end = index + text.length;
+  return {
+    before: input.slice(Math.max(0, index - SURROUNDINGS_LENGTH), index),
+    after: input.slice(end, end + SURROUNDINGS_LENGTH),
+  };
+}

@@ -6,6 +6,7 @@ import { MemoryFileStore } from '../../../dev/memory/memoryFileStore';
 import { MemoryNetworkMonitor } from '../../../dev/memory/memoryServices';
 import { createNodeWorkflowContext } from '../../../dev/node/nodeWorkflowContext';
 import { openSqlJsConnection } from '../../../dev/node/sqlJsConnection';
+import { interceptCalls } from '../../../dev/testing/interceptCalls';
 import {
   createParagraph,
   getBlockId,
@@ -69,25 +70,6 @@ async function installApp(): Promise<void> {
   files = new MemoryFileStore();
   context = await launchApp();
   documentId = await insertTextDocument(context, [PARAGRAPHS]);
-}
-
-/** Calls `onStep` before and after every call of `target`. It can throw to fail the call. */
-function interceptCalls<Target extends object>(
-  target: Target,
-  onStep: (call: unknown[]) => void,
-): Target {
-  return new Proxy(target, {
-    get(_, name) {
-      const method = Reflect.get(target, name);
-      if (typeof method !== 'function') return method;
-      return async (...parameters: unknown[]) => {
-        onStep([name, ...parameters]);
-        const result = await method.apply(target, parameters);
-        onStep([name, ...parameters]);
-        return result;
-      };
-    },
-  });
 }
 
 async function startJob(app: WorkflowContext = context): Promise<string> {
@@ -234,6 +216,12 @@ describe('a partial job', () => {
     expect(await getState()).toMatchObject(COMPLETED_STATE);
   });
 
+  it('is retried, and not replaced, when the user continues with the rest', async () => {
+    await translate();
+    expect(server.translationRequests.at(-1)).toMatchObject({ attempt: 2, missingBlockIds: ['1'] });
+    expect(await getState()).toMatchObject(COMPLETED_STATE);
+  });
+
   it('keeps edits through a retry, also of the block that was missing', async () => {
     const { translationId } = await getState();
     for (const index of [0, 1]) {
@@ -274,7 +262,7 @@ describe('a lost connection', () => {
   });
 
   it('charges once when any request or response times out', async () => {
-    for (let failingStep = 1; failingStep <= 8; failingStep++) {
+    for (let failingStep = 1; failingStep <= 10; failingStep++) {
       await installApp();
       let step = 0;
       const api = interceptCalls(server, () => {

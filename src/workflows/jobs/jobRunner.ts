@@ -1,7 +1,7 @@
 /** Drives a stored job to its settlement. All state is in the database, so it survives a restart. */
 import { AppError, hasErrorCode, toAppError } from '../../domain/errors';
 import { findJob, listUnsettledJobIds } from '../../storage/jobRepository';
-import type { JobRecord } from '../../storage/schema/jobs';
+import type { JobRecord, NewJob } from '../../storage/schema/jobs';
 import type { WorkflowContext } from '../context';
 import { ignoreConnectionError, syncCredits } from '../credits/syncCredits';
 import type { JobHandler } from './jobHandler';
@@ -54,7 +54,10 @@ async function driveJob<Request>(
       const advancedJob = await advanceJob(context, handler, job);
       failureCount = 0;
       if (advancedJob?.phase === 'settled') return advancedJob;
-      if (advancedJob?.phase === 'polling') await sleep(POLL_INTERVAL_MS);
+      if (advancedJob?.phase !== 'polling') continue;
+      // Shows the reservation in the balance.
+      if (job.phase === 'submitting') await syncCredits(context).catch(ignoreConnectionError);
+      await sleep(POLL_INTERVAL_MS);
     } catch (error) {
       const isTransient =
         hasErrorCode(error, 'server_unavailable', 'rate_limited') && !job.stallCode;
@@ -115,6 +118,17 @@ export async function cancelJob<Request>(
   return runJob(context, handler, jobId);
 }
 
+/** Returns the changes that start a new attempt of a settled job. */
+export function getNextAttempt({ attempt }: JobRecord): Partial<NewJob> {
+  return {
+    phase: 'submitting',
+    attempt: attempt + 1,
+    chunkStatuses: [],
+    failureCode: null,
+    refusal: null,
+  };
+}
+
 /** Settles the current attempt, then runs the items that are still missing as a new one. */
 export async function retryJob<Request>(
   context: WorkflowContext,
@@ -124,15 +138,7 @@ export async function retryJob<Request>(
   const job = await runJob(context, handler, jobId);
   if (job?.phase !== 'settled' || job.missingItemIds.length === 0) return job;
   await changeJob(context, handler, jobId, ({ attempt }) =>
-    attempt === job.attempt
-      ? {
-          phase: 'submitting',
-          attempt: attempt + 1,
-          chunkStatuses: [],
-          failureCode: null,
-          refusal: null,
-        }
-      : {},
+    attempt === job.attempt ? getNextAttempt(job) : {},
   );
   return runJob(context, handler, jobId);
 }

@@ -11,7 +11,7 @@ import {
 import { createSegments, type TranslationMemory } from '../../domain/segments/segments';
 import type { Session } from '../../storage/database';
 import { getDocument } from '../../storage/documentRepository';
-import { findLatestJob, insertJob } from '../../storage/jobRepository';
+import { findLatestJob, insertJob, updateJob } from '../../storage/jobRepository';
 import type { JobRecord } from '../../storage/schema/jobs';
 import type { TranslationRecord } from '../../storage/schema/translations';
 import {
@@ -22,7 +22,7 @@ import {
   updateTranslation,
 } from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
-import { assertJobDone, resumeJobs, retryJob, runJob } from '../jobs/jobRunner';
+import { assertJobDone, getNextAttempt, resumeJobs, retryJob, runJob } from '../jobs/jobRunner';
 import {
   translationHandler,
   updateDocumentStatus,
@@ -148,6 +148,46 @@ async function createTranslation(
   return getTranslation(session, id);
 }
 
+async function createJob(
+  session: Session,
+  id: string,
+  documentId: string,
+  request: TranslationJobRequest,
+  maxOpsCharged: number,
+): Promise<string> {
+  const itemIds = request.content.blocks.map((block) => block.id);
+  await insertJob(session, {
+    id,
+    kind: 'translation',
+    documentId,
+    translationId: request.translationId,
+    request,
+    maxOpsCharged,
+    itemCount: itemIds.length,
+    missingItemIds: itemIds,
+    createdAt: new Date().toISOString(),
+  });
+  return id;
+}
+
+/**
+ * Retries the settled `job` if it misses exactly what `request` asks for, and returns its id. A new
+ * job could cost one operation more, since each job is rounded up.
+ */
+async function restartJob(
+  session: Session,
+  job: JobRecord | null,
+  request: TranslationJobRequest,
+): Promise<string | null> {
+  if (!job || job.refusal) return null;
+  const { content } = job.request as TranslationJobRequest;
+  const missingTexts = job.missingItemIds.map((id) => content.blocks[Number(id)].text);
+  const requestedTexts = request.content.blocks.map((block) => block.text);
+  if (JSON.stringify(missingTexts) !== JSON.stringify(requestedTexts)) return null;
+  await updateJob(session, job.id, { ...getNextAttempt(job), request: { ...request, content } });
+  return job.id;
+}
+
 /**
  * Applies the translation memory and stores a job for the rest, for `runJob`. If the translation
  * already has an unsettled job, returns that one, so that nothing is charged twice.
@@ -174,21 +214,16 @@ export function startTranslation(
     const appliedRange = getAppliedRange(work.segments, range);
     await applyMemory(session, translation, appliedRange);
 
-    const jobId = plan.pieces.length > 0 ? context.createId() : null;
-    if (jobId) {
-      const content = createRequestContent(plan, settings);
-      const request: TranslationJobRequest = { translationId, content, ...appliedRange };
-      await insertJob(session, {
-        id: jobId,
-        kind: 'translation',
-        documentId,
-        translationId,
-        request,
-        maxOpsCharged: plan.operationCount,
-        itemCount: content.blocks.length,
-        missingItemIds: content.blocks.map((block) => block.id),
-        createdAt: new Date().toISOString(),
-      });
+    const request = {
+      translationId,
+      content: createRequestContent(plan, settings),
+      ...appliedRange,
+    };
+    let jobId: string | null = null;
+    if (plan.pieces.length > 0) {
+      jobId =
+        (await restartJob(session, latestJob, request)) ??
+        (await createJob(session, context.createId(), documentId, request, plan.operationCount));
     }
     const status = jobId ? 'queued' : 'done';
     await updateTranslation(session, translationId, {

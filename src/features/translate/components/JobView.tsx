@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../../../design/Badge';
 import { Button } from '../../../design/Button';
 import { Card } from '../../../design/Card';
 import { ActionBar, ScreenContent } from '../../../design/Screen';
 import { Text } from '../../../design/Text';
-import { createStyles, useTheme } from '../../../design/theme';
+import { createStyles } from '../../../design/theme';
 import { RADIUS, SPACING } from '../../../design/tokens';
 import { AppError } from '../../../domain/errors';
 import { getJobStatus, isRefundPending } from '../../../domain/jobs';
@@ -37,18 +37,13 @@ function getStopReason({ refusal, stallCode, failureCode }: TranslationJob): str
 }
 
 function RunningSummary({ job }: { job: TranslationJob }): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const language = t(`languages.${job.request.content.targetLang}`);
   return (
     <>
-      <View style={styles.titleRow}>
-        <ActivityIndicator aria-hidden color={colors.accent.base} />
-        <Text variant="headline" role="heading" align="center" style={styles.title}>
-          {t('translate.runningTitle', { language })}
-        </Text>
-      </View>
-      <ChunkProgress chunkStatuses={job.chunkStatuses} />
+      <Text variant="headline" role="heading" align="center">
+        {t('translate.runningTitle', { language })}
+      </Text>
+      <ChunkProgress chunkStatuses={job.chunkStatuses} isRunning />
       <Text variant="footnote" color="secondary" align="center">
         {t('translate.runningMessage')}
       </Text>
@@ -174,8 +169,6 @@ const useStyles = createStyles(({ shadows }) => ({
   content: { justifyContent: 'center', paddingBottom: SPACING.lg },
   card: { alignItems: 'center', gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADIUS.xxl },
   page: { boxShadow: shadows.medium },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
-  title: { flexShrink: 1 },
   texts: { alignSelf: 'stretch', gap: SPACING.xs },
   secondaryActions: { flexDirection: 'row', gap: SPACING.sm },
   secondaryAction: { flexGrow: 1, flexShrink: 1 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import RadioGroup from 'react-native-radio-buttons-group';
 
 import { playHaptic } from '../../../design/haptics';
@@ -19,6 +19,9 @@ const MODE_ICONS: Record<TranslationMode, IconName> = {
   custom: 'sliders',
 };
 
+/** Below this window width, the longest title fits beside its icon only in smaller type. */
+const MIN_REGULAR_WIDTH = 375;
+
 const MODES = Object.keys(MODE_ICONS) as TranslationMode[];
 
 function ModeLabel({
@@ -31,15 +34,20 @@ function ModeLabel({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
     <View style={styles.label}>
       <View style={styles.titleRow}>
         <Icon
           name={MODE_ICONS[mode]}
-          size={18}
+          size={isNarrow ? 14 : 18}
           color={isSelected ? colors.accent.text : colors.text}
         />
-        <Text variant="strong" color={isSelected ? 'accent' : 'primary'} style={styles.title}>
+        <Text
+          variant={isNarrow ? 'label' : 'strong'}
+          color={isSelected ? 'accent' : 'primary'}
+          style={styles.title}
+        >
           {t(`translate.mode_${mode}`)}
         </Text>
       </View>
@@ -92,7 +100,9 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     alignItems: 'flex-start',
     marginHorizontal: 0,
     marginVertical: 0,
-    padding: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.xs,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: colors.border,

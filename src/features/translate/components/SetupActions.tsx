@@ -28,10 +28,8 @@ function getStartButton(
   }
   if (!isOnline) return { label: t('common.needsConnection'), icon: 'offline', disabled: true };
   const cost = t('common.operationCount', { count: plan.operationCount });
-  return {
-    label: t(isContinuation ? 'translate.continue' : 'translate.start', { cost }),
-    icon: 'translate',
-  };
+  if (isContinuation) return { label: t('translate.continue', { cost }) };
+  return { label: t('translate.start', { cost }), icon: 'translate' };
 }
 
 interface SetupActionsProps {

@@ -96,6 +96,7 @@ export function useTranslationJob(documentId: string): TranslationJobControls {
       const { translationId, jobId } = await startTranslation(context, order);
       if (!jobId) return openTranslation(translationId);
       setWatchedJobId(jobId);
+      setDismissedJobId(null);
       const endedJob = await runJob(context, translationHandler, jobId);
       if (endedJob?.refusal) assertJobDone(endedJob);
     },

@@ -7,7 +7,7 @@ export const paywallMessages = {
   name_pro_monthly: 'شهري',
   name_pro_yearly: 'سنوي',
   terms_pro_monthly: 'في الشهر',
-  terms_pro_yearly: 'في السنة، مع {{allowance, number}} كل شهر',
+  terms_pro_yearly: 'في السنة\nمع {{allowance, number}} كل شهر',
   saving: 'وفّر {{percent, number}}٪',
   continue_pro_monthly: 'المتابعة بالخطة الشهرية',
   continue_pro_yearly: 'المتابعة بالخطة السنوية',

@@ -7,7 +7,7 @@ export const paywallMessages = {
   name_pro_monthly: 'Monthly',
   name_pro_yearly: 'Yearly',
   terms_pro_monthly: 'a month',
-  terms_pro_yearly: 'a year, still {{allowance, number}} every month',
+  terms_pro_yearly: 'a year\nStill {{allowance, number}} every month',
   saving: 'Save {{percent, number}}%',
   continue_pro_monthly: 'Continue with Monthly',
   continue_pro_yearly: 'Continue with Yearly',

@@ -37,7 +37,7 @@ export const translateMessages = {
   partOfPage_one: '{{page}}, {{count, number}} paragraph',
   partOfPage_other: '{{page}}, {{count, number}} paragraphs',
   selectAll: 'Select all',
-  rangeHint: 'To translate a part, tap the first one, then the last.',
+  rangeHint: 'To translate a part, tap where it starts, then where it ends.',
   cost: 'Cost',
   characterCount_one: '{{count, number}} character',
   characterCount_other: '{{count, number}} characters',

@@ -7,7 +7,7 @@ export const paywallMessages = {
   name_pro_monthly: 'Mensual',
   name_pro_yearly: 'Anual',
   terms_pro_monthly: 'al mes',
-  terms_pro_yearly: 'al año, con {{allowance, number}} cada mes',
+  terms_pro_yearly: 'al año\nCon {{allowance, number}} cada mes',
   saving: 'Ahorra un {{percent, number}} %',
   continue_pro_monthly: 'Continuar con el plan mensual',
   continue_pro_yearly: 'Continuar con el plan anual',

@@ -38,7 +38,7 @@ export const translateMessages = {
   partOfPage_many: '{{page}}, {{count, number}} párrafos',
   partOfPage_other: '{{page}}, {{count, number}} párrafos',
   selectAll: 'Seleccionar todo',
-  rangeHint: 'Para traducir una parte, toca la primera y luego la última.',
+  rangeHint: 'Para traducir una parte, toca dónde empieza y luego dónde termina.',
   cost: 'Coste',
   characterCount_one: '{{count, number}} carácter',
   characterCount_many: '{{count, number}} caracteres',

@@ -7,7 +7,7 @@ export const paywallMessages = {
   name_pro_monthly: 'ماهانه',
   name_pro_yearly: 'سالانه',
   terms_pro_monthly: 'در ماه',
-  terms_pro_yearly: 'در سال، با {{allowance, number}} در هر ماه',
+  terms_pro_yearly: 'در سال\nبا {{allowance, number}} در هر ماه',
   saving: '{{percent, number}}٪ صرفه‌جویی',
   continue_pro_monthly: 'ادامه با طرح ماهانه',
   continue_pro_yearly: 'ادامه با طرح سالانه',

@@ -7,7 +7,7 @@ export const paywallMessages = {
   name_pro_monthly: 'חודשי',
   name_pro_yearly: 'שנתי',
   terms_pro_monthly: 'לחודש',
-  terms_pro_yearly: 'לשנה, עם {{allowance, number}} בכל חודש',
+  terms_pro_yearly: 'לשנה\nעם {{allowance, number}} בכל חודש',
   saving: 'חיסכון של {{percent, number}}%',
   continue_pro_monthly: 'המשך במסלול החודשי',
   continue_pro_yearly: 'המשך במסלול השנתי',

@@ -7,7 +7,7 @@ export const paywallMessages = {
   name_pro_monthly: 'ماہانہ',
   name_pro_yearly: 'سالانہ',
   terms_pro_monthly: 'فی مہینہ',
-  terms_pro_yearly: 'فی سال، ہر مہینے {{allowance, number}} کے ساتھ',
+  terms_pro_yearly: 'فی سال\nہر مہینے {{allowance, number}} کے ساتھ',
   saving: '{{percent, number}}٪ بچت',
   continue_pro_monthly: 'ماہانہ پلان کے ساتھ جاری رکھیں',
   continue_pro_yearly: 'سالانہ پلان کے ساتھ جاری رکھیں',
