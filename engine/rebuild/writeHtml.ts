@@ -73,11 +73,13 @@ function createParagraphElement(paragraph: OutlineParagraph): HtmlElement {
   const styles = alignment === 'start' ? [] : [`text-align:${alignment}`];
   if (list && headingLevel) nodes.unshift(createText(`${list.marker} `));
   const isListItem = list !== null && !headingLevel;
-  if (isListItem && list.marker !== '•') {
+  const itemNumber = isListItem && /^(\d+)\.$/.exec(list.marker)?.[1];
+  if (isListItem && list.marker !== '•' && !itemNumber) {
     styles.push(`list-style-type:${JSON.stringify(list.marker && `${list.marker} `)}`);
   }
   const attributes = {
     dir: direction,
+    ...(itemNumber && { value: itemNumber }),
     ...(language && { lang: language }),
     ...(styles.length > 0 && { style: styles.join(';') }),
   };

@@ -78,6 +78,13 @@ function readInlineImage(element: HtmlElement, blockIndex: number): FlowImage | 
   return { blockIndex, bytes: toByteArray(base64), displayWidth };
 }
 
+function takeListMarker(item: HtmlElement, { list }: Scope): string {
+  if (!list?.isOrdered) return '•';
+  const number = Number.parseInt(getAttribute(item, 'value') ?? '', 10) || list.nextNumber;
+  list.nextNumber = number + 1;
+  return `${number}.`;
+}
+
 function getBlockFields(scope: Scope): Pick<Block, 'kind' | 'style'> {
   const { list, listItem, kind, style } = scope;
   if (scope.tableRef) return { kind: 'table_cell', style };
@@ -119,9 +126,7 @@ export function readHtmlSegments(root: HtmlElement): HtmlSegments {
         return { list: { level, isOrdered: tagName === 'ol', nextNumber } };
       }
       case 'li':
-        return {
-          listItem: { marker: scope.list?.isOrdered ? `${scope.list.nextNumber++}.` : '•' },
-        };
+        return { listItem: { marker: takeListMarker(element, scope) } };
       default:
         return {};
     }

@@ -1,0 +1,247 @@
+import { strFromU8, unzipSync } from 'fflate';
+import { PDFDocument } from 'pdf-lib';
+import { describe, expect, test } from 'vitest';
+
+import { nodeRuntime, silentCallContext } from '../../dev/node/nodeRuntime';
+import { readAllPages } from '../../dev/testing/handwrittenPdf';
+import { readTextBlocks } from '../../dev/testing/textFiles';
+import type { Block, BlockPair, PageLayout, TranslatedPage } from '../../src/domain/blocks';
+import type { RebuildRequest, RebuiltFormat } from '../../src/domain/engine/rebuildApi';
+import type { WrittenFile } from '../../src/domain/exports';
+import { A4_PAGE_SIZE } from '../../src/domain/geometry';
+import { createFlowBlock } from '../text/flowDocument';
+import { rebuildDocument } from './rebuildDocument';
+
+const EMPTY_LAYOUT: PageLayout = { columnGroups: [], tables: [], rules: [], graphics: [] };
+
+function createPair(
+  text: string,
+  translatedText: string | null,
+  fields: Partial<Block> = {},
+): BlockPair {
+  const source = createFlowBlock(text, { text, codes: [] }, { kind: 'paragraph', ...fields });
+  return {
+    source,
+    translation: translatedText === null ? null : { text: translatedText, codes: [] },
+  };
+}
+
+function createCell(
+  text: string,
+  translatedText: string | null,
+  row: number,
+  col: number,
+  spans = {},
+): BlockPair {
+  return createPair(text, translatedText, {
+    kind: 'table_cell',
+    tableRef: { table: 0, row, col, ...spans },
+  });
+}
+
+function createPage(pairs: BlockPair[], fields: Partial<TranslatedPage> = {}): TranslatedPage {
+  return {
+    ...A4_PAGE_SIZE,
+    pageIndex: 0,
+    label: null,
+    layout: null,
+    figures: [],
+    pairs,
+    ...fields,
+  };
+}
+
+const LEASE_PAGE = createPage([
+  createPair('Northgate', 'نورثغيت', { kind: 'header' }),
+  createPair('Lease', 'عقد', { kind: 'heading', style: { headingLevel: 2 } }),
+  createPair('Pay', 'ادفع', { kind: 'list_item', style: { listMarker: '3.' } }),
+  createPair('Call +49 30 1234', 'اتصل +49 30 1234', {
+    kind: 'list_item',
+    style: { listMarker: '4.' },
+  }),
+  createCell('Fees', 'رسوم', 0, 0, { colSpan: 2 }),
+  createCell('007', null, 1, 0),
+  createCell('1,250.00', null, 1, 1),
+  createPair('Copy', 'نسخة', { kind: 'footer' }),
+]);
+
+function rebuild(
+  format: RebuiltFormat,
+  pages: TranslatedPage[],
+  request: Partial<RebuildRequest> = {},
+): Promise<WrittenFile> {
+  const defaults = {
+    title: 'Lease',
+    content: 'translated',
+    sourceLanguage: 'en',
+    targetLanguage: 'ar',
+  } as const;
+  return rebuildDocument(
+    nodeRuntime,
+    { ...defaults, format, pages, ...request },
+    null,
+    silentCallContext,
+  );
+}
+
+async function rebuildParts(
+  ...parameters: Parameters<typeof rebuild>
+): Promise<Record<string, string>> {
+  const entries = Object.entries(unzipSync((await rebuild(...parameters)).bytes));
+  return Object.fromEntries(entries.map(([name, bytes]) => [name, strFromU8(bytes)]));
+}
+
+describe('Word', () => {
+  test('has heading styles, numbered lists, merged cells, a header and a footer', async () => {
+    const parts = await rebuildParts('docx', [LEASE_PAGE], { content: 'original' });
+    const body = parts['word/document.xml'];
+    expect(body).toContain('<w:pStyle w:val="Heading2"/>');
+    expect(body).toContain('<w:gridSpan w:val="2"/>');
+    expect(new Set(body.match(/<w:numId [^>]*>/g)).size).toBe(1);
+    expect(parts['word/numbering.xml']).toContain('<w:start w:val="3"/>');
+    expect(parts['word/header1.xml']).toContain('Northgate');
+    expect(parts['word/footer1.xml']).toContain('Copy');
+  });
+
+  test('runs right to left, with a phone number kept in order', async () => {
+    const body = (await rebuildParts('docx', [LEASE_PAGE]))['word/document.xml'];
+    expect(body).toContain('<w:bidiVisual/>');
+    expect(body.match(/<w:bidi\/>/g)).toHaveLength(6);
+    expect(body).toContain('>\u200e+49 30 1234<');
+  });
+
+  test('keeps two addresses side by side', async () => {
+    const pairs = [
+      createPair('Seller', null, { bbox: [50, 50, 120, 62] }),
+      createPair('Buyer', null, { bbox: [350, 50, 420, 62] }),
+    ];
+    const layout: PageLayout = {
+      ...EMPTY_LAYOUT,
+      columnGroups: [
+        [
+          [50, 40, 290, 80],
+          [310, 40, 545, 80],
+        ],
+      ],
+    };
+    const parts = await rebuildParts('docx', [createPage(pairs, { layout })], {
+      content: 'original',
+    });
+    expect(parts['word/document.xml']).toMatch(/Seller.*<\/w:tc><w:tc>.*Buyer/);
+  });
+
+  test('joins a sentence that a column break had split', async () => {
+    const pairs = [
+      createPair('The rent', null),
+      createPair('is due.', null, { continuesPrevious: true }),
+    ];
+    const parts = await rebuildParts('docx', [createPage(pairs)], { content: 'original' });
+    expect(parts['word/document.xml']).toContain('>The rent is due.<');
+  });
+});
+
+describe('Excel', () => {
+  test('has a right-to-left sheet for the table, with numbers as numbers and identifiers as text', async () => {
+    const parts = await rebuildParts('xlsx', [LEASE_PAGE]);
+    expect(parts['xl/workbook.xml'].match(/<sheet /g)).toHaveLength(2);
+    expect(parts['xl/worksheets/sheet1.xml']).toContain('rightToLeft="1"');
+    expect(parts['xl/worksheets/sheet1.xml']).toContain('<v>1250</v>');
+    expect(parts['xl/sharedStrings.xml']).toContain('>007<');
+  });
+
+  test('keeps text that looks like one of its escapes', async () => {
+    const parts = await rebuildParts('xlsx', [createPage([createPair('a_x0041_b', null)])]);
+    expect(parts['xl/sharedStrings.xml']).toContain('a_x005F_x0041_b');
+  });
+});
+
+describe('PowerPoint', () => {
+  const EMU_PER_POINT = 12700;
+  const createPositionedPage = (pageIndex: number, translatedText: string): TranslatedPage =>
+    createPage(
+      [createPair('Rent', translatedText, { bbox: [100, 200, 300, 214], style: { fontSize: 12 } })],
+      { pageIndex, layout: EMPTY_LAYOUT },
+    );
+
+  test('has a slide for each page, with text boxes in position', async () => {
+    const parts = await rebuildParts(
+      'pptx',
+      [0, 1].map((index) => createPositionedPage(index, 'إيجار')),
+      { content: 'original' },
+    );
+    expect(parts['ppt/slides/slide2.xml']).toContain(
+      `<a:off x="${100 * EMU_PER_POINT}" y="${200 * EMU_PER_POINT}"/>`,
+    );
+  });
+
+  test('mirrors the boxes of a right-to-left translation', async () => {
+    const slide = (await rebuildParts('pptx', [createPositionedPage(0, 'إيجار')]))[
+      'ppt/slides/slide1.xml'
+    ];
+    expect(slide).toContain(`<a:off x="${(A4_PAGE_SIZE.width - 300) * EMU_PER_POINT}"`);
+    expect(slide).toMatch(/<a:pPr rtl="1" +algn="r"/);
+  });
+
+  test('reports a translation that does not fit its box', async () => {
+    const { report } = await rebuild('pptx', [createPositionedPage(0, 'إيجار '.repeat(200))]);
+    expect(report).toMatchObject([{ outcome: 'overflowed' }]);
+  });
+
+  test('writes one set of properties for each paragraph, and right-to-left tables', async () => {
+    const slide = (await rebuildParts('pptx', [LEASE_PAGE]))['ppt/slides/slide1.xml'];
+    expect(slide).not.toContain('</a:r><a:pPr');
+    expect(slide).toContain('<a:tblPr rtl="1"/>');
+  });
+});
+
+describe('PDF', () => {
+  test('flows a cell that is higher than a page over several pages, losing nothing', async () => {
+    const words = Array.from({ length: 2500 }, (_, index) => `word${index}`);
+    const { bytes } = await rebuild(
+      'pdf',
+      [createPage([createCell(words.join(' '), null, 0, 0)])],
+      { content: 'original' },
+    );
+    const pages = await readAllPages(bytes);
+    expect(pages.length).toBeGreaterThan(2);
+    expect(
+      pages.flatMap((page) => page.blocks).flatMap((block) => block.text.split(/\s+/)),
+    ).toEqual(words);
+  });
+
+  test('has one page for a source without text', async () => {
+    const { bytes } = await rebuild('pdf', [createPage([])]);
+    expect((await PDFDocument.load(bytes)).getPageCount()).toBe(1);
+  });
+});
+
+test.each(['rtf', 'html'] as const)('%s keeps headings, list markers and cells', async (format) => {
+  const blocks = await readTextBlocks((await rebuild(format, [LEASE_PAGE])).bytes);
+  expect(blocks.find((block) => block.text === 'عقد')?.style.headingLevel).toBe(2);
+  expect(blocks.find((block) => block.text === 'ادفع')?.style.listMarker).toBe('3.');
+  expect(blocks.find((block) => block.text === '1,250.00')?.tableRef).toMatchObject({
+    row: 1,
+    col: 1,
+  });
+});
+
+test('HTML sets its direction and isolates a phone number', async () => {
+  const html = strFromU8((await rebuild('html', [LEASE_PAGE])).bytes);
+  expect(html).toContain('<html lang="ar" dir="rtl">');
+  expect(html).toMatch(/<bdi dir="ltr">\u200e?\+49 30 1234<\/bdi>/);
+});
+
+test('a link that could run code loses its target', async () => {
+  const codes = [
+    { id: 1, type: 'span', start: 0, end: 4, style: { linkUrl: 'javascript:run()' } } as const,
+  ];
+  const { bytes } = await rebuild('html', [createPage([createPair('Open', null, { codes })])]);
+  expect(strFromU8(bytes)).not.toContain('javascript');
+});
+
+test('a table with more columns than a page holds continues in further tables', async () => {
+  const cells = Array.from({ length: 70 }, (_, col) => createCell(`c${col}`, null, 0, col));
+  const body = (await rebuildParts('docx', [createPage(cells)]))['word/document.xml'];
+  expect(body.match(/<w:tbl>/g)).toHaveLength(5);
+  expect(body.match(/>c\d+</g)).toHaveLength(70);
+});
