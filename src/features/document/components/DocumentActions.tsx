@@ -72,6 +72,16 @@ export function DocumentActions({
     onPress: () => router.push({ pathname: '/documents/[id]/export', params }),
   } as const;
   const isFixed = hasFixedLayout(sourceKind);
+  if (!isFixed && !translationId) {
+    return (
+      <ActionBar>
+        <View style={styles.buttons}>
+          <Button {...exportFile} variant="secondary" style={styles.button} />
+          <Button {...translate} style={styles.button} />
+        </View>
+      </ActionBar>
+    );
+  }
   return (
     <ActionBar>
       <View style={styles.tools}>
@@ -105,6 +115,8 @@ export function DocumentActions({
 }
 
 const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: 10 },
+  button: { flex: 1 },
   tools: { flexDirection: 'row' },
   tool: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', gap: 3 },
 });

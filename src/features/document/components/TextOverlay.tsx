@@ -11,7 +11,7 @@ import { getBoxStyle, PageBox } from '../../../shared/PageBox';
 import type { StoredPair } from '../pageView';
 
 /** The average advance of a character in the interface's fonts, in ems. */
-const CHARACTER_WIDTH_EMS = 0.56;
+const CHARACTER_WIDTH_EMS = 0.5;
 const BOX_PADDING_POINTS = 2;
 
 interface OverlayProps {
@@ -30,7 +30,7 @@ function OverlayLine({
   const text = block.text.slice(start, line.words.at(-1)?.end);
   const height = getBoxHeight(line.bbox) * scale;
   const fittingSize = (getBoxWidth(line.bbox) * scale) / (text.length * CHARACTER_WIDTH_EMS);
-  const fontSize = Math.max(1, Math.min(height * 0.9, fittingSize * 1.08));
+  const fontSize = Math.max(1, Math.min(height, fittingSize));
   const highlights = line.words
     .filter(({ isUncertain }) => isUncertain)
     .map((word) => ({ start: word.start - start, end: word.end - start, style: styles.uncertain }));
@@ -40,7 +40,6 @@ function OverlayLine({
         richText={{ text, codes: [] }}
         direction={getFirstStrongDirection(block.text) ?? 'ltr'}
         highlights={highlights}
-        align="center"
         numberOfLines={1}
         ellipsizeMode="clip"
         adjustsFontSizeToFit
