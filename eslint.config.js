@@ -65,7 +65,7 @@ module.exports = defineConfig([
   {
     ignores: [
       'assets/generated',
-      'dist',
+      '**/dist',
       'output',
       'ios',
       'android',
