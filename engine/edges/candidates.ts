@@ -9,6 +9,7 @@ export interface Candidate {
   support: number;
   /** From 0 to 1: how much of the outline has the brighter side inside, as paper on a desk has. */
   brightSupport: number;
+  /** Sides that are a border of the image, because the page runs out of view. */
   borderSideCount: number;
   /** `support`, weighted by size so that the page wins over a box printed on it. */
   score: number;
@@ -31,8 +32,8 @@ const BORDER_COVERAGE = 0.5;
 const BORDER_APPROACH = { pixels: 24, coverage: 0.45 };
 /** An edge that continues over this range of pixels past a corner belongs to the background. */
 const OVERSHOOT = { start: 4, end: 18, penalty: 0.5 };
-const MIN_SIDE_COVERAGE = 0.2;
-const MIN_SUPPORT = 0.35;
+const MIN_SIDE_COVERAGE = 0.17;
+const MIN_SUPPORT = 0.28;
 const AREA_EXPONENT = 0.2;
 const MAX_CANDIDATE_COUNT = 24;
 const DUPLICATE_DISTANCE_PIXELS = 6;

@@ -30,13 +30,13 @@ const REFINEMENT_RADIUS_PIXELS = 3;
 /** Green level from which a uniform background is paper rather than a dark desk. */
 const MIN_FLAT_PAGE_LEVEL = 200;
 /** An outline this complete is a page even if it is blank. */
-const CLEAR_OUTLINE_SUPPORT = 0.65;
+const CLEAR_OUTLINE = { support: 0.55, brightSupport: 0.85 };
 /** A colored area that runs out of view is more often a part of the desk than a page. */
 const MAX_CUT_OFF_SATURATION = 0.3;
 const MIN_TEXT_CELL_COUNT = 12;
 const MIN_PAPER_SHARE = { clearOutline: 0.45, weakOutline: 0.6 };
 /** A weaker outline that leaves out this share of the text is a picture or a shadow on the page. */
-const MAX_EXCLUDED_TEXT_SHARE = 0.2;
+const MAX_EXCLUDED_TEXT_SHARE = 0.08;
 const EXCLUDED_TEXT_PENALTY = 0.8;
 
 function isFlatPage(image: RgbaImage): boolean {
@@ -48,16 +48,19 @@ function isFlatPage(image: RgbaImage): boolean {
   return cornerPixels.filter((pixel) => data[pixel * 4 + 1] >= MIN_FLAT_PAGE_LEVEL).length >= 2;
 }
 
-function isPage(candidate: Candidate, content: Content, needsText: boolean): boolean {
-  const { support, brightSupport, borderSideCount } = candidate;
-  if (
-    !needsText &&
+function hasClearOutline({ support, brightSupport, borderSideCount }: Candidate): boolean {
+  return (
     borderSideCount === 0 &&
-    Math.min(support, brightSupport) >= CLEAR_OUTLINE_SUPPORT
-  ) {
+    support >= CLEAR_OUTLINE.support &&
+    brightSupport >= CLEAR_OUTLINE.brightSupport
+  );
+}
+
+function isPage(candidate: Candidate, content: Content, needsText: boolean): boolean {
+  if (!needsText && hasClearOutline(candidate)) {
     return content.paperShare >= MIN_PAPER_SHARE.clearOutline;
   }
-  if (borderSideCount > 0 && content.saturation > MAX_CUT_OFF_SATURATION) return false;
+  if (candidate.borderSideCount > 0 && content.saturation > MAX_CUT_OFF_SATURATION) return false;
   return (
     content.paperShare >= MIN_PAPER_SHARE.weakOutline &&
     content.textCellCount >= MIN_TEXT_CELL_COUNT &&
@@ -107,7 +110,8 @@ export function detectCorners(image: RgbaImage): Quad | null {
   const paper = removeText(whiteness);
   const cells = describeCells({ channels, whiteness, paper });
   const pages = findPages(paper, cells, false);
-  if ((selectBest(pages)?.support ?? 0) < CLEAR_OUTLINE_SUPPORT) {
+  const brightest = selectBest(pages);
+  if (!brightest || !hasClearOutline(brightest)) {
     pages.push(...findPages(computeTint(channels), cells, true));
   }
   const best = selectBest(pages);

@@ -76,7 +76,8 @@ function sumRuns(edges: Float32Array, sign: 1 | -1): Float32Array {
       weights[position + 1] = Math.min(1, WEAK_EDGE_WEIGHT + strength * WEIGHT_PER_GRADIENT);
       runEnd = position + 1;
     } else if (strength < -MIN_GRADIENT || position - runEnd >= MAX_GAP_PIXELS) {
-      if (runEnd - runStart < MIN_RUN_PIXELS) weights.fill(0, runStart + 1, runEnd + 1);
+      const isShortRun = runEnd > runStart && runEnd - runStart < MIN_RUN_PIXELS;
+      if (isShortRun) weights.fill(0, runStart + 1, runEnd + 1);
       runStart = runEnd = position + 1;
     }
   }

@@ -7,9 +7,17 @@ export const CELL_PIXELS = 4;
 /** Shadows change the paper gradually from cell to cell; printed areas start with a step. */
 const MAX_PAPER_STEP = 0.13;
 /** Largest difference between the chromaticity of a paper cell and that of the whole sheet. */
-const MAX_PAPER_TINT = 0.05;
+const MAX_PAPER_TINT = { seed: 0.05, grown: 0.11 };
+/** A shadow has the color of the light that remains, and takes it on gradually too. */
+const MAX_TINT_STEP = 0.025;
 /** Darkest shadow, as a fraction of the lit paper. Anything darker is print. */
 const MIN_SHADOW_LEVEL = 0.25;
+/** A cell below this fraction of the paper that encloses it is part of a picture. */
+const MIN_ENCLOSED_LEVEL = 0.87;
+/** Column and row steps. */
+const DIRECTIONS = [-1, 0, 1]
+  .flatMap((x) => [-1, 0, 1].map((y) => [x, y]))
+  .filter(([x, y]) => x !== 0 || y !== 0);
 const MIN_PAPER_LUMINANCE = 50;
 /** With less paper than this, the image is a picture and keeps its lighting. */
 const MIN_PAPER_SHARE = 0.3;
@@ -62,6 +70,24 @@ function getTintDistance({ data }: Grid, firstCell: number, secondCell: number):
   );
 }
 
+/** Returns, for each cell, the level that every straight path from it to the border reaches. */
+function computeEnclosingLevels({ width, height }: Size, levels: number[]): Float32Array {
+  const enclosing = new Float32Array(levels.length).fill(Infinity);
+  for (const [stepX, stepY] of DIRECTIONS) {
+    const maxima = Float32Array.from(levels);
+    const step = stepY * width + stepX;
+    for (let index = 0; index < levels.length; index++) {
+      const cell = step < 0 ? index : levels.length - 1 - index;
+      const x = (cell % width) + stepX;
+      const y = Math.floor(cell / width) + stepY;
+      const hasNext = x >= 0 && x < width && y >= 0 && y < height;
+      if (hasNext) maxima[cell] = Math.max(maxima[cell], maxima[cell + step]);
+      enclosing[cell] = Math.min(enclosing[cell], maxima[cell]);
+    }
+  }
+  return enclosing;
+}
+
 /**
  * Grows the paper from its lit part and from the margins, which a cast shadow reaches and a
  * printed picture does not.
@@ -74,19 +100,24 @@ function findPaperCells(grid: Grid): Set<number> {
   const litLevel = levels[litCell];
   if (litLevel < MIN_PAPER_LUMINANCE) return new Set();
 
-  const isCandidate = cells.map(
-    (cell) =>
-      levels[cell] > litLevel * MIN_SHADOW_LEVEL &&
-      getTintDistance(grid, cell, litCell) < MAX_PAPER_TINT,
-  );
+  const enclosingLevels = computeEnclosingLevels(grid, levels);
+  const isPaperColor = (cell: number, maxTint: number): boolean =>
+    levels[cell] > litLevel * MIN_SHADOW_LEVEL &&
+    levels[cell] > enclosingLevels[cell] * MIN_ENCLOSED_LEVEL &&
+    getTintDistance(grid, cell, litCell) < maxTint;
+  const isGradual = (from: number, to: number): boolean =>
+    Math.abs(levels[to] / levels[from] - 1) < MAX_PAPER_STEP &&
+    getTintDistance(grid, from, to) < MAX_TINT_STEP;
   const isSeed = (cell: number): boolean =>
     levels[cell] >= litLevel || listNeighbors(grid, cell).length < 4;
-  const paperCells = new Set(cells.filter((cell) => isCandidate[cell] && isSeed(cell)));
+  const paperCells = new Set(
+    cells.filter((cell) => isSeed(cell) && isPaperColor(cell, MAX_PAPER_TINT.seed)),
+  );
   // Iteration over a Set also visits the cells that are added during it.
   for (const cell of paperCells) {
     for (const neighbor of listNeighbors(grid, cell)) {
-      const step = Math.abs(levels[neighbor] / levels[cell] - 1);
-      if (isCandidate[neighbor] && step < MAX_PAPER_STEP) paperCells.add(neighbor);
+      if (paperCells.has(neighbor) || !isGradual(cell, neighbor)) continue;
+      if (isPaperColor(neighbor, MAX_PAPER_TINT.grown)) paperCells.add(neighbor);
     }
   }
   return paperCells;
