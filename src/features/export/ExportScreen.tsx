@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { BadgeButton } from '../../design/Badge';
 import { Button } from '../../design/Button';
@@ -72,7 +73,9 @@ function LoadedExport({
     return (
       <Screen>
         <ScreenHeader title={t('export.readyTitle')} onBack={exporting.reset}>
-          <Button label={t('common.done')} size="small" variant="text" onPress={goBack} />
+          <View>
+            <Button label={t('common.done')} size="small" variant="text" onPress={goBack} />
+          </View>
         </ScreenHeader>
         <ExportedFiles
           sourceKind={document.sourceKind}

@@ -11,24 +11,20 @@ import { useTheme } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
 import { Touchable } from '../../../design/Touchable';
 import { getFirstStrongDirection } from '../../../domain/direction';
-import type { ReportedBlock } from '../../../workflows/export/exportDocument';
+import type { ExportException } from '../exportExceptions';
 
-/** The most serious first. */
-const EXCEPTION_OUTCOMES = ['overflowed', 'untranslated', 'scaled'] as const;
 const MAX_ROW_COUNT = 30;
 const MAX_EXCERPT_LENGTH = 120;
 
-type ExceptionOutcome = (typeof EXCEPTION_OUTCOMES)[number];
-
 interface ExceptionRowProps {
-  block: ReportedBlock;
-  outcome: ExceptionOutcome;
+  block: ExportException;
   onPress(): void;
 }
 
-function ExceptionRow({ block, outcome, onPress }: ExceptionRowProps): ReactElement {
+function ExceptionRow({ block, onPress }: ExceptionRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { outcome } = block;
   const excerpt = block.text.slice(0, MAX_EXCERPT_LENGTH);
   const reason = t(`export.outcomes.${outcome}`, { percent: Math.round((block.scale ?? 1) * 100) });
   const page = t('common.pageNumber', { number: block.pageIndex + 1 });
@@ -60,19 +56,15 @@ function ExceptionRow({ block, outcome, onPress }: ExceptionRowProps): ReactElem
 }
 
 interface ExceptionListProps {
-  report: ReportedBlock[];
+  exceptions: ExportException[];
   onOpenBlock(blockId: string): void;
 }
 
-/** The blocks that the export could not write as they were meant. */
-export function ExceptionList({ report, onOpenBlock }: ExceptionListProps): ReactElement | null {
+export function ExceptionList({
+  exceptions,
+  onOpenBlock,
+}: ExceptionListProps): ReactElement | null {
   const { t } = useTranslation();
-  const exceptions = EXCEPTION_OUTCOMES.flatMap((outcome) =>
-    report
-      .filter((block) => block.outcome === outcome)
-      .sort((first, second) => (first.scale ?? 1) - (second.scale ?? 1))
-      .map((block) => ({ block, outcome })),
-  );
   if (exceptions.length === 0) return null;
   const isCut = exceptions.length > MAX_ROW_COUNT;
   return (
@@ -85,11 +77,11 @@ export function ExceptionList({ report, onOpenBlock }: ExceptionListProps): Reac
       }
     >
       <ListGroup>
-        {exceptions.slice(0, MAX_ROW_COUNT).map(({ block, outcome }) => (
+        {exceptions.slice(0, MAX_ROW_COUNT).map((block) => (
           <ExceptionRow
             key={block.blockId}
             block={block}
-            outcome={outcome}
+
             onPress={() => onOpenBlock(block.blockId)}
           />
         ))}

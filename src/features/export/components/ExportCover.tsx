@@ -9,24 +9,31 @@ import type { SourceKind } from '../../../domain/documents';
 import type { ExportOptions } from '../../../workflows/export/exportPlan';
 import { useExportCover } from '../hooks/useExportCover';
 
-const PAGE_HEIGHT = 164;
+const PAGE_HEIGHTS = { small: 164, large: 300 };
 const A4_ASPECT_RATIO = 210 / 297;
 
 interface ExportCoverProps {
   sourceKind: SourceKind;
   options: ExportOptions;
+  size?: keyof typeof PAGE_HEIGHTS;
   /** Shown below the pages. */
   children: ReactNode;
 }
 
 /** A card with the first page of the export. */
-export function ExportCover({ sourceKind, options, children }: ExportCoverProps): ReactElement {
+export function ExportCover({
+  sourceKind,
+  options,
+  size = 'small',
+  children,
+}: ExportCoverProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const pageHeight = PAGE_HEIGHTS[size];
   const { data: pages, isPlaceholderData, isError } = useExportCover(sourceKind, options);
   const [stageWidth, setStageWidth] = useState(0);
   const totalAspectRatio = (pages ?? []).reduce((sum, page) => sum + page.aspectRatio, 0);
-  const height = Math.min(PAGE_HEIGHT, Math.max(stageWidth - 2 * SPACING.xl, 0) / totalAspectRatio);
+  const height = Math.min(pageHeight, Math.max(stageWidth - 2 * SPACING.xl, 0) / totalAspectRatio);
   return (
     <View style={styles.card}>
       <View
@@ -40,7 +47,7 @@ export function ExportCover({ sourceKind, options, children }: ExportCoverProps)
           </View>
         ))}
         {!pages && (
-          <View style={[styles.page, styles.blankPage]}>
+          <View style={[styles.page, styles.blankPage, { height: pageHeight }]}>
             {isError ? (
               <Icon name="file" size={32} color={PAPER_COLORS.faintInk} />
             ) : (
@@ -54,7 +61,7 @@ export function ExportCover({ sourceKind, options, children }: ExportCoverProps)
   );
 }
 
-const useStyles = createStyles(({ colors, shadows }) => ({
+const useStyles = createStyles(({ colors, shadows, direction }) => ({
   card: {
     overflow: 'hidden',
     borderRadius: RADIUS.xl,
@@ -65,18 +72,17 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   },
   stage: {
     // The pages keep the order that they have in the file.
-    direction: 'ltr',
-    flexDirection: 'row',
+    flexDirection: direction === 'rtl' ? 'row-reverse' : 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    height: PAGE_HEIGHT + 2 * SPACING.lg,
+    minHeight: PAGE_HEIGHTS.small + 2 * SPACING.lg,
+    paddingVertical: SPACING.lg,
     backgroundColor: colors.accent.tint,
   },
   joined: { gap: 1 },
   page: { backgroundColor: PAPER_COLORS.page, boxShadow: shadows.medium },
   blankPage: {
-    height: PAGE_HEIGHT,
     aspectRatio: A4_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',

@@ -16,6 +16,7 @@ import { formatFileSize } from '../../../i18n/format';
 import { useServices, useWorkflowContext } from '../../../shared/appContext';
 import { getShareableFile, type ExportResult } from '../../../workflows/export/exportDocument';
 import { isImageFormat, type ExportOptions } from '../../../workflows/export/exportPlan';
+import { listExceptions } from '../exportExceptions';
 import { FORMAT_ICONS } from '../formatIcons';
 import { ExceptionList } from './ExceptionList';
 import { ExportCover } from './ExportCover';
@@ -42,6 +43,7 @@ export function ExportedFiles({
   const context = useWorkflowContext();
   const { sharing, systemSettings } = useServices();
   const { files, baseName, report } = result;
+  const exceptions = listExceptions(report);
   const hasImages = isImageFormat(options.format);
 
   const delivery = useMutation({
@@ -76,7 +78,11 @@ export function ExportedFiles({
   return (
     <>
       <ScreenContent>
-        <ExportCover sourceKind={sourceKind} options={options}>
+        <ExportCover
+          sourceKind={sourceKind}
+          options={options}
+          size={exceptions.length > 0 ? 'small' : 'large'}
+        >
           <IconTile icon={FORMAT_ICONS[options.format]} />
           <View style={styles.file}>
             <Text variant="strong" numberOfLines={2}>
@@ -102,7 +108,7 @@ export function ExportedFiles({
             message={t(files.length > 1 ? 'export.readyImagesNote' : 'export.readyNote')}
           />
         )}
-        <ExceptionList report={report} onOpenBlock={onOpenBlock} />
+        <ExceptionList exceptions={exceptions} onOpenBlock={onOpenBlock} />
       </ScreenContent>
       <ActionBar>
         {hasImages && (

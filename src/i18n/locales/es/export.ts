@@ -13,7 +13,7 @@ export const exportMessages = {
   approximatePreview: 'Esta vista previa muestra el texto. El archivo tendrá otro aspecto.',
   sourceFormatNote: 'Una copia de tu archivo, con sus estilos y editable.',
   rebuiltNote: 'Se reconstruye a partir del texto: las fuentes y posiciones cambiarán.',
-  exactLayout: 'Diseño exacto · {{cost}}',
+  exactLayout: 'Diseño exacto · +{{cost}}',
   exactLayoutDescription:
     'Sube este archivo para maquetarlo como en Office. El servidor lo elimina después.',
   exactLayoutOffline: 'El diseño exacto necesita conexión. Desactívalo para exportar sin conexión.',

@@ -13,7 +13,7 @@ export const exportMessages = {
   approximatePreview: 'یہ پیش منظر متن دکھاتا ہے۔ اصل فائل مختلف نظر آئے گی۔',
   sourceFormatNote: 'آپ کی اپنی فائل کی نقل، اسی انداز میں اور قابلِ ترمیم۔',
   rebuiltNote: 'یہ متن سے دوبارہ بنتی ہے، اس لیے فونٹ اور جگہیں اصل سے مختلف ہوں گی۔',
-  exactLayout: 'ہو بہو لے آؤٹ · {{cost}}',
+  exactLayout: 'ہو بہو لے آؤٹ · +{{cost}}',
   exactLayoutDescription:
     'یہ فائل اپ لوڈ ہوتی ہے تاکہ Office جیسا لے آؤٹ بنے۔ سرور بعد میں اسے حذف کر دیتا ہے۔',
   exactLayoutOffline: 'ہو بہو لے آؤٹ کے لیے کنکشن چاہیے۔ آف لائن برآمد کے لیے اسے بند کریں۔',
