@@ -18,7 +18,7 @@ import { detectPageCorners } from '../../workflows/scan/photoPages';
 import { ActionTile } from './ActionTile';
 import { CropCanvas } from './CropCanvas';
 import { getCropBounds } from './cropGeometry';
-import { FittedBox } from './FittedBox';
+import { FittedBox } from '../../design/FittedBox';
 import { PagePlaceholder } from './PagePlaceholder';
 import { ScannerSurface } from './ScannerSurface';
 import { useScanPages } from './useScanPages';

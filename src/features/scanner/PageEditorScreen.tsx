@@ -20,7 +20,7 @@ import { rotatePageClockwise, setPagesFilter } from '../../workflows/scan/editPa
 import { deleteScanPages, moveScanPage } from '../../workflows/scan/scanPages';
 import { isAwaitingCrop } from '../../workflows/scan/scanRecords';
 import { ActionTile } from './ActionTile';
-import { FittedBox } from './FittedBox';
+import { FittedBox } from '../../design/FittedBox';
 import { PageMenuSheet } from './PageMenuSheet';
 import { PagePlaceholder } from './PagePlaceholder';
 import { PageStrip } from './PageStrip';

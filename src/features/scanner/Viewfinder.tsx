@@ -15,7 +15,7 @@ import type { CaptureState, CaptureStatus } from '../../domain/autoCapture';
 import { CAMERA_ASPECT_RATIO } from '../../services/camera';
 import { PhysicalLayer } from '../../shared/PageBox';
 import { EdgeOverlay } from './EdgeOverlay';
-import { FittedBox } from './FittedBox';
+import { FittedBox } from '../../design/FittedBox';
 
 const STATUS_COLORS: Record<CaptureStatus, string> = {
   searching: SCANNER_COLORS.hint,

@@ -9,17 +9,17 @@ import { ScreenHeader } from '../../../design/Screen';
 import { SegmentedControl } from '../../../design/SegmentedControl';
 import { useTheme } from '../../../design/theme';
 import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { DocumentSearchBar, MatchNavigator } from '../../../shared/DocumentSearchBar';
 import type { DocumentWithPages } from '../../../shared/useDocument';
+import { useDocumentSearch } from '../../../shared/useDocumentSearch';
 import type { TranslationSummary } from '../../../storage/documentSummaryRepository';
-import { useDocumentSearch } from '../hooks/useDocumentSearch';
 import { useOnChange } from '../hooks/useOnChange';
 import type { ViewMode } from '../pageView';
 import { DocumentActions } from './DocumentActions';
 import { DocumentMenu } from './DocumentMenu';
 import { DocumentNotice } from './DocumentNotice';
-import { PageNavigator } from './PageNavigator';
+import { PageNavigator } from '../../../shared/PageNavigator';
 import { PageViewer } from './PageViewer';
-import { MatchNavigator, SearchBar } from './SearchBar';
 import { WarningBadge } from './WarningBadge';
 
 const VIEW_MODES = ['original', 'translated', 'bilingual'] as const;
@@ -68,7 +68,7 @@ export function DocumentView({
   return (
     <>
       {isSearching ? (
-        <SearchBar search={search} />
+        <DocumentSearchBar search={search} />
       ) : (
         <ScreenHeader title={document.title}>
           <IconButton

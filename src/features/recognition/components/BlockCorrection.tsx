@@ -12,7 +12,7 @@ import { listUncertainWords } from '../../../domain/correction';
 import { PageCrop } from '../../../shared/PageCrop';
 import { useBlockOnPage, type BlockOnPage } from '../hooks/useBlockOnPage';
 import { useCorrection } from '../hooks/useCorrection';
-import { DiscardGuard } from './DiscardGuard';
+import { DiscardGuard } from '../../../shared/DiscardGuard';
 
 function BlockForm({ block, page, isTranslated }: BlockOnPage): ReactElement {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import type { Box } from '../../../domain/geometry';
 import { PageCrop } from '../../../shared/PageCrop';
 import type { BlockOnPage } from '../hooks/useBlockOnPage';
 import { useCorrection } from '../hooks/useCorrection';
-import { DiscardGuard } from './DiscardGuard';
+import { DiscardGuard } from '../../../shared/DiscardGuard';
 
 /** The crop shows this much of the line on each side of the number. */
 const CONTEXT_POINTS = 28;

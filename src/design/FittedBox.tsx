@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Size } from '../../domain/geometry';
+import type { Size } from '../domain/geometry';
 
 interface FittedBoxProps {
   aspectRatio: number;

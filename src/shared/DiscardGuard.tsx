@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../../design/ConfirmSheet';
+import { ConfirmSheet } from '../design/ConfirmSheet';
 
 /** Asks before the screen is left while it holds typed text that is not saved. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {

@@ -2,15 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { IconButton } from '../../../design/IconButton';
-import { Sheet } from '../../../design/Sheet';
-import { Text } from '../../../design/Text';
-import { createStyles } from '../../../design/theme';
-import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import { Touchable } from '../../../design/Touchable';
-import { formatNumber } from '../../../i18n/format';
-import { PageThumbnail } from '../../../shared/PageThumbnail';
-import type { PageRecord } from '../../../storage/schema/documents';
+import { IconButton } from '../design/IconButton';
+import { Sheet } from '../design/Sheet';
+import { Text } from '../design/Text';
+import { createStyles } from '../design/theme';
+import { SPACING, TOUCH_TARGET } from '../design/tokens';
+import { Touchable } from '../design/Touchable';
+import { formatNumber } from '../i18n/format';
+import { PageThumbnail } from './PageThumbnail';
+import type { PageRecord } from '../storage/schema/documents';
 
 const THUMBNAIL_WIDTH = 104;
 const ITEM_WIDTH = THUMBNAIL_WIDTH + SPACING.md;
