@@ -87,6 +87,7 @@ function subtractStyle(style: InlineStyle, base: InlineStyle): InlineStyle {
     ...(style.bold && !base.bold && { bold: true }),
     ...(style.italic && !base.italic && { italic: true }),
     ...(style.underline && { underline: true }),
+    ...(style.highlight && { highlight: style.highlight }),
     ...(style.superscript && { superscript: true }),
     ...(style.color && style.color !== base.color && { color: style.color }),
     ...(style.linkUrl && { linkUrl: style.linkUrl }),

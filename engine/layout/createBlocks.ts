@@ -92,6 +92,8 @@ function createBlock(scope: BlockScope, flow: Flow, paragraph: RankedParagraph):
       listLevel: paragraph.listLevel,
     }),
   };
+  const markerColor = marker?.words[0].style.color;
+  if (markerColor && markerColor !== style.color) style.listMarkerColor = markerColor;
   const textBox = getBounds(paragraph.lines);
   const freeBox = avoidObstacles(context, textBox, flow.container);
   const containerBox = toPageBox(frame, fitContainer(freeBox, textBox, style.alignment));

@@ -41,6 +41,8 @@ const SYNTHETIC_ITALIC_SKEW = 0.2;
 const SUPERSCRIPT_RISE_EM = 0.33;
 const UNDERLINE_OFFSET_EM = 0.17;
 const UNDERLINE_THICKNESS_EM = 0.05;
+const HIGHLIGHT_ASCENT_EM = 0.85;
+const HIGHLIGHT_DESCENT_EM = 0.2;
 
 function roundNumber(value: number): number {
   return Math.round(value * 1000) / 1000;
@@ -53,12 +55,29 @@ function parseColor(color = '#000000'): [number, number, number] {
   return [red, green, blue];
 }
 
+function createBar(dimensions: number[]): PDFOperator[] {
+  const [left, bottom, width, height] = dimensions.map(roundNumber);
+  return [rectangle(left, bottom, width, height), fill()];
+}
+
 function createUnderline(run: LineRun, fontSize: number, { x, y }: LinePlacement): PDFOperator[] {
-  const bottom = y - UNDERLINE_OFFSET_EM * fontSize;
-  const [left, width, height] = [x + run.x, run.width, UNDERLINE_THICKNESS_EM * fontSize].map(
-    roundNumber,
-  );
-  return [rectangle(left, roundNumber(bottom), width, height), fill()];
+  return createBar([
+    x + run.x,
+    y - UNDERLINE_OFFSET_EM * fontSize,
+    run.width,
+    UNDERLINE_THICKNESS_EM * fontSize,
+  ]);
+}
+
+function createHighlight(run: LineRun, line: TextLine, { x, y }: LinePlacement): PDFOperator[] {
+  const { highlight } = run.face.style;
+  if (!highlight) return [];
+  const descent = Math.max(line.descent, HIGHLIGHT_DESCENT_EM * line.fontSize);
+  const height = descent + Math.max(line.ascent, HIGHLIGHT_ASCENT_EM * line.fontSize);
+  return [
+    setFillingRgbColor(...parseColor(highlight)),
+    ...createBar([x + run.x, y - descent, run.width, height]),
+  ];
 }
 
 /** Draws lines in one PDF. Call `embedFonts` once, after the last line and before saving. */
@@ -70,7 +89,9 @@ export class TextPainter {
 
   drawLine(page: PDFPage, line: TextLine, placement: LinePlacement): void {
     page.pushOperators(pushGraphicsState());
-    for (const run of getLineRuns(line)) {
+    const runs = getLineRuns(line);
+    for (const run of runs) page.pushOperators(...createHighlight(run, line, placement));
+    for (const run of runs) {
       page.pushOperators(setFillingRgbColor(...parseColor(run.face.style.color)));
       this.drawRun(page, line, run, placement);
       if (run.face.style.underline && !placement.isInvisible) {

@@ -33,6 +33,8 @@ export interface BlockStyle {
   headingLevel?: number;
   /** The bullet or number of a list item, such as `•` or `2.`. It is not part of the text. */
   listMarker?: string;
+  /** `#rrggbb`; set if it differs from `color`. */
+  listMarkerColor?: string;
   /** 0 is the outermost. */
   listLevel?: number;
 }

@@ -6,6 +6,8 @@ export interface InlineStyle {
   superscript?: boolean;
   /** `#rrggbb`. */
   color?: string;
+  /** The color behind the text, as `#rrggbb`. */
+  highlight?: string;
   linkUrl?: string;
 }
 

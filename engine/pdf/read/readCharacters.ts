@@ -1,4 +1,5 @@
 import type { Box, Point } from '../../../src/domain/geometry';
+import { formatColor } from './colors';
 import { multiplyMatrices, transformBox, transformPoint, type Matrix } from './matrix';
 import {
   readDouble,
@@ -95,8 +96,7 @@ function readPaint(
     return { color: '#000000', opacity: 1 };
   }
   const [red, green, blue, alpha] = [0, 1, 2, 3].map((at) => readInteger(pdfium, buffer, at));
-  const rgb = (red << 16) | (green << 8) | blue;
-  return { color: `#${rgb.toString(16).padStart(6, '0')}`, opacity: alpha / 255 };
+  return { color: formatColor([red, green, blue]), opacity: alpha / 255 };
 }
 
 function readTextObject(textPage: TextPage, index: number, pointer: Pointer): TextObject {

@@ -1,5 +1,6 @@
 import { intersectsBox, mergeBoxes, padBox, type Box } from '../../../src/domain/geometry';
 import { getBoxArea, intersectBoxes } from '../../layout/boxes';
+import type { ColoredFill } from './highlights';
 import { multiplyMatrices, transformBox, type Matrix } from './matrix';
 import { readFloat, readString, withMemory, type Pointer } from './pdfium';
 import type { PdfiumPage } from './pdfiumDocument';
@@ -40,6 +41,7 @@ export interface PageGraphics extends Shapes {
   /** In drawing order. */
   textObjects: PlacedObject[];
   covers: Cover[];
+  coloredFills: ColoredFill[];
 }
 
 interface Traversal extends ObjectReader {
@@ -74,13 +76,15 @@ function addImage(traversal: Traversal, image: Pointer, placement: Placement): v
 }
 
 function addPath(traversal: Traversal, path: Pointer, placement: Placement): void {
-  const { shapes, filledRectangle } = readPath(traversal, path, placement.matrix);
+  const { shapes, filledRectangle, fillColor } = readPath(traversal, path, placement.matrix);
   const clipBox = placement.clip.box;
   for (const type of ['rules', 'fills', 'drawings'] as const) {
     for (const box of shapes[type]) {
       if (intersectsBox(box, clipBox)) traversal.graphics[type].push(intersectBoxes(box, clipBox));
     }
   }
+  if (filledRectangle && fillColor)
+    traversal.graphics.coloredFills.push({ box: filledRectangle, color: fillColor });
   if (filledRectangle && getBoxArea(filledRectangle) < MAX_COVER_PAGE_SHARE * traversal.pageArea) {
     addCover(traversal, filledRectangle, placement);
   }
@@ -135,6 +139,7 @@ export function readGraphics(page: PdfiumPage): PageGraphics {
     images: [],
     textObjects: [],
     covers: [],
+    coloredFills: [],
   };
   const clip: Clip = { box: [0, 0, width, height], isRectangle: true };
   const placement = { matrix: page.userToDisplay, clip, isOpaque: true };

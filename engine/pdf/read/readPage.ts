@@ -2,6 +2,7 @@ import type { ReadPage } from '../../../src/domain/engine/documentApi';
 import type { Box } from '../../../src/domain/geometry';
 import { analyzeLayout } from '../../layout/analyzeLayout';
 import { applyActualText } from './actualText';
+import { applyHighlights } from './highlights';
 import { needsOcr } from './needsOcr';
 import { withPage, type PdfiumDocument } from './pdfiumDocument';
 import { readAnnotations } from './readAnnotations';
@@ -25,7 +26,7 @@ export function readPage(document: PdfiumDocument, pageIndex: number): ReadPage 
     const content = analyzeLayout({
       width,
       height,
-      lines: createTextLines(visible, links),
+      lines: applyHighlights(createTextLines(visible, links), graphics.coloredFills),
       rules: graphics.rules,
       fills: graphics.fills,
       graphics: [...graphics.images, ...clusterDrawings(graphics.drawings), ...formFields],

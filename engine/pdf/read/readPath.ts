@@ -8,6 +8,7 @@ import {
   type Point,
 } from '../../../src/domain/geometry';
 import { intersectBoxes } from '../../layout/boxes';
+import { formatColor } from './colors';
 import { transformPoint, type Matrix } from './matrix';
 import { readFloat, readInteger, type Pdfium, type Pointer } from './pdfium';
 
@@ -17,6 +18,8 @@ const MAX_RULE_THICKNESS_POINTS = 3;
 const AXIS_TOLERANCE_POINTS = 0.5;
 const MIN_WHITE_LEVEL = 250;
 const STROKE_RADIUS_POINTS = 0.25;
+/** Stands for a gradient or a tiling, which has no single color. */
+const PATTERN_COLOR = '#cccccc';
 
 export interface Shapes {
   rules: Box[];
@@ -98,15 +101,18 @@ export function readClip(reader: ObjectReader, object: Pointer, matrix: Matrix, 
   return clip;
 }
 
-/** White and transparent paint draws nothing on a white page. */
-function isVisiblePaint(
+/** Returns null for white and transparent paint, which draws nothing on a white page. */
+function readVisibleColor(
   { pdfium, buffer }: ObjectReader,
   path: Pointer,
   getColor: Pdfium['FPDFPageObj_GetFillColor'],
-): boolean {
-  if (!getColor(path, buffer, buffer + 4, buffer + 8, buffer + 12)) return true;
+): string | null {
+  if (!getColor(path, buffer, buffer + 4, buffer + 8, buffer + 12)) return PATTERN_COLOR;
   const [red, green, blue, alpha] = [0, 1, 2, 3].map((index) => readInteger(pdfium, buffer, index));
-  return alpha > 0 && Math.min(red, green, blue) < MIN_WHITE_LEVEL;
+  if (alpha === 0 || Math.min(red, green, blue) >= MIN_WHITE_LEVEL) return null;
+  return formatColor(
+    [red, green, blue].map((value) => Math.round(255 - ((255 - value) * alpha) / 255)),
+  );
 }
 
 function getThickness(box: Box): number {
@@ -133,12 +139,16 @@ export function readPath(
   reader: ObjectReader,
   path: Pointer,
   matrix: Matrix,
-): { shapes: Shapes; filledRectangle: Box | null } {
+): { shapes: Shapes; filledRectangle: Box | null; fillColor: string | null } {
   const { pdfium, buffer } = reader;
   pdfium.FPDFPath_GetDrawMode(path, buffer, buffer + 4);
   const [hasFill, hasStroke] = [0, 1].map((index) => readInteger(pdfium, buffer, index) !== 0);
-  const isFilled = hasFill && isVisiblePaint(reader, path, pdfium.FPDFPageObj_GetFillColor);
-  const isStroked = hasStroke && isVisiblePaint(reader, path, pdfium.FPDFPageObj_GetStrokeColor);
+  const fillColor = hasFill
+    ? readVisibleColor(reader, path, pdfium.FPDFPageObj_GetFillColor)
+    : null;
+  const isFilled = fillColor !== null;
+  const isStroked =
+    hasStroke && readVisibleColor(reader, path, pdfium.FPDFPageObj_GetStrokeColor) !== null;
   const getSegment = (index: number): Pointer => pdfium.FPDFPath_GetPathSegment(path, index);
   const subpaths = readSubpaths(reader, pdfium.FPDFPath_CountSegments(path), getSegment, matrix);
   const shapes: Shapes = { rules: [], fills: [], drawings: [] };
@@ -149,5 +159,5 @@ export function readPath(
     hasFill &&
     isSingleRectangle(subpaths) &&
     getThickness(subpaths[0].bounds) > MAX_RULE_THICKNESS_POINTS;
-  return { shapes, filledRectangle: isFilledRectangle ? subpaths[0].bounds : null };
+  return { shapes, fillColor, filledRectangle: isFilledRectangle ? subpaths[0].bounds : null };
 }

@@ -1,4 +1,10 @@
-import { concatTransformationMatrix, popGraphicsState, pushGraphicsState } from 'pdf-lib';
+import {
+  concatTransformationMatrix,
+  popGraphicsState,
+  pushGraphicsState,
+  setGraphicsState,
+  type PDFPage,
+} from 'pdf-lib';
 
 import {
   getBoxCenter,
@@ -121,13 +127,21 @@ export function positionLines(block: FittedBlock, transform: Matrix): Positioned
   ];
 }
 
+function setOpacity(pdfPage: PDFPage, opacity: number): void {
+  const parameters = pdfPage.doc.context.obj({ ca: opacity, CA: opacity });
+  pdfPage.pushOperators(setGraphicsState(pdfPage.node.newExtGState('Opacity', parameters)));
+}
+
 export function drawLines(
   painter: TextPainter,
   page: SourcePage,
   frameToDisplay: Matrix,
   lines: PositionedLine[],
+  opacity: number | undefined,
 ): DrawnRun[] {
   withFrameSpace(page, frameToDisplay, () => {
+    if (opacity !== undefined) setOpacity(page.pdfPage, opacity);
+
     for (const { line, left, baseline } of lines)
       painter.drawLine(page.pdfPage, line, { x: left, y: -baseline });
   });

@@ -25,7 +25,6 @@ export interface Overflow {
   remainder: ShapedParagraph;
 }
 
-const MARKER_COLOR = '#1d4ed8';
 const MIN_ELLIPSIS_WIDTH_EM = 7;
 const MARGIN_POINTS = 56;
 const FONT_SIZE_POINTS = 11;
@@ -37,11 +36,9 @@ function shapeMarker(
   text: string,
   language: LanguageCode,
   direction: Direction,
+  color?: string,
 ): Promise<ShapedParagraph> {
-  return typesetter.shapeParagraph(
-    { text, codes: [] },
-    { language, direction, color: MARKER_COLOR },
-  );
+  return typesetter.shapeParagraph({ text, codes: [] }, { language, direction, color, bold: true });
 }
 
 /** Returns how many of `clusters` fit in `widthEm`, ending between words where there is a choice. */
@@ -69,7 +66,13 @@ export async function splitOverflow(
   const { fontSize, nextClusterIndex } = lines[lines.length - 1];
   const width = getBoxWidth(block.slot.area);
   const ellipsis = width >= MIN_ELLIPSIS_WIDTH_EM * fontSize ? '…' : '';
-  const marker = await shapeMarker(session, `${ellipsis}[${number}]`, language, direction);
+  const marker = await shapeMarker(
+    session,
+    `${ellipsis}[${number}]`,
+    language,
+    direction,
+    clusters[0].face.style.color,
+  );
   const start = lines.at(-2)?.nextClusterIndex ?? 0;
   const indent = lines.length === 1 ? firstLineIndent : 0;
   const freeWidthEm = (width - indent) / fontSize - getParagraphWidth(marker, 1);
@@ -97,7 +100,10 @@ export async function splitOverflow(
 /** Light text would vanish on the white page. */
 function removeColors({ clusters }: ShapedParagraph): TextCluster[] {
   const faces = new Map(
-    clusters.map(({ face }) => [face, { ...face, style: { ...face.style, color: undefined } }]),
+    clusters.map(({ face }) => [
+      face,
+      { ...face, style: { ...face.style, color: undefined, highlight: undefined } },
+    ]),
   );
   return clusters.map((cluster) => ({ ...cluster, face: faces.get(cluster.face)! }));
 }

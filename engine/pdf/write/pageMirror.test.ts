@@ -111,9 +111,41 @@ describe('a change to right-to-left', () => {
 
   it('moves a drawing without flipping it', async () => {
     const image = await renderWithPoppler(
-      await writeArabic(`${HEADING} 1 0 0 rg 400 600 m 400 660 l 460 660 l 420 640 l f`),
+      await writeArabic(
+        `${HEADING} 1 0 0 rg 400 600 m 400 660 l 460 660 l 420 640 420 640 400 600 c f`,
+      ),
     );
     expect([getPixel(image, 143, 190), getPixel(image, 197, 190)]).toEqual([RED, [255, 255, 255]]);
+  });
+
+  it('turns an arrow with the boxes that it connects', async () => {
+    const image = await renderWithPoppler(
+      await writeArabic(`${HEADING} 1 0 0 rg 400 600 m 420 610 l 400 620 l f`),
+    );
+    expect([getPixel(image, 198, 183), getPixel(image, 182, 183)]).toEqual([RED, [255, 255, 255]]);
+  });
+
+  it('keeps the axis labels of a plot in their order', async () => {
+    const plot = '100 550 m 100 400 l 300 400 l S 110 410 m 170 450 l 230 440 l 290 540 l S ';
+    const bytes = await writeArabic(
+      HEADING + plot + showText('2021', 100, 388) + showText('2024', 280, 388),
+    );
+    expect(
+      (await findTextBox(bytes, '2024'))[0] - (await findTextBox(bytes, '2021'))[0],
+    ).toBeCloseTo(180, 0);
+  });
+
+  it('moves a code made of rectangles without flipping it', async () => {
+    const tiles = Array.from(
+      { length: 40 },
+      (_, index) => `${400 + 4 * (index % 2) + (index === 0 ? 8 : 0)} ${600 + 2 * index} 4 4 re`,
+    );
+    const image = await renderWithPoppler(
+      await writeArabic(`${HEADING} 1 0 0 rg ${tiles.join(' ')} f`),
+    );
+    expect([getPixel(image, 190, 150), getPixel(image, 198, 150)].map((pixel) => pixel[1])).toEqual(
+      [0, 255],
+    );
   });
 
   it('moves a gradient with the shape that it fills', async () => {

@@ -1,6 +1,6 @@
 import type { PDFPage } from 'pdf-lib';
 
-import type { BlockPair, TranslatedPage } from '../../../src/domain/blocks';
+import type { Block, BlockPair, TranslatedPage } from '../../../src/domain/blocks';
 import { getBoxArea } from '../../layout/boxes';
 import {
   flattenItems,
@@ -62,5 +62,16 @@ export function isScanned(source: PageSource): boolean {
   return (
     glyphs.filter((glyph) => glyphOwners.has(glyph)).length <
     MIN_VISIBLE_GLYPH_SHARE * characterCount
+  );
+}
+
+/** Returns the opacity of each block that is not opaque, such as a watermark. */
+export function findTranslucentBlocks({ items, glyphOwners }: PageSource): Map<Block, number> {
+  const translucentText = items.filter(isText).filter(({ opacity }) => opacity > 0 && opacity < 1);
+  return new Map(
+    translucentText.flatMap(({ glyphs, opacity }) => {
+      const block = glyphOwners.get(glyphs[0]);
+      return block?.ocrSource === 'native' ? [[block, opacity] as const] : [];
+    }),
   );
 }

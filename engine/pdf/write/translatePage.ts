@@ -10,6 +10,8 @@ import {
   type LanguageCode,
 } from '../../../src/domain/languages';
 
+import { sortBy } from '../../layout/collections';
+import { isQuarterTurn } from '../../layout/frames';
 import { transformBox } from '../read/matrix';
 import { listAnnotations, updateAnnotations } from './annotations';
 import { drawLines, getRunBounds, positionLines, type DrawnRun } from './drawBlock';
@@ -20,7 +22,7 @@ import { drawInvisibleText } from './invisibleLayer';
 import { splitOverflow, type Overflow } from './overflow';
 import { getBlockBox, type PageBackground, type PageSource } from './pageBackground';
 import { chooseReflection, PageMirror } from './pageMirror';
-import { isScanned, readPageSource } from './pageSource';
+import { findTranslucentBlocks, isScanned, readPageSource } from './pageSource';
 import { createScanBackground } from './scan/scanBackground';
 import { makeSearchable } from './searchablePage';
 import { createTextFrame } from './textFrame';
@@ -94,14 +96,14 @@ async function drawBlock(
   session: WriterSession,
   { page }: PageSource,
   fitted: FittedBlock,
-  mirror: PageMirror,
+  { mirror, opacity }: { mirror: PageMirror; opacity: number | undefined },
   { language, overflows }: TranslationTarget,
 ): Promise<DrawnRun[]> {
   const { frame } = fitted.slot.flow;
   const number = overflows.length + 1;
   const split = fitted.hasOverflow ? await splitOverflow(session, fitted, number, language) : null;
   const lines = positionLines(split?.block ?? fitted, mirror.placeShape(getBlockBox(frame.block)));
-  const runs = drawLines(session.painter, page, frame.frameToDisplay, lines);
+  const runs = drawLines(session.painter, page, frame.frameToDisplay, lines, opacity);
   if (split) overflows.push({ number, page, box: getRunBounds(runs), remainder: split.remainder });
   return runs;
 }
@@ -151,10 +153,20 @@ export async function translatePage(
 
   const drawnRuns = new Map<Block, DrawnRun[]>();
   const blockBoxes: Record<string, Box> = {};
-  for (const block of blocks) {
+  const opacities = findTranslucentBlocks(source);
+  // Tilted text is a watermark or a stamp, which must not cover the other translations.
+  for (const block of sortBy(blocks, ({ geometry }) =>
+    Number(isQuarterTurn(geometry?.angle ?? 0)),
+  )) {
     const fitted = fittedBlocks.get(block);
     if (fitted) {
-      const runs = await drawBlock(session, source, fitted, mirror, target);
+      const runs = await drawBlock(
+        session,
+        source,
+        fitted,
+        { mirror, opacity: opacities.get(block) },
+        target,
+      );
       drawnRuns.set(block, runs);
       blockBoxes[block.anchor] = getRunBounds(runs);
     } else {

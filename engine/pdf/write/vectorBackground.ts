@@ -4,42 +4,27 @@ import {
   containsPoint,
   getBoxCenter,
   getBoxHeight,
-  getBoxWidth,
   padBox,
   type Box,
 } from '../../../src/domain/geometry';
 import { containsBox } from '../../layout/boxes';
-import { getSum } from '../../layout/statistics';
+
 import type { Matrix } from '../read/matrix';
 import { findBackdrops } from './backdrops';
 import { clusterBoxes } from './clusterBoxes';
-import {
-  isPaint,
-  isText,
-  type Glyph,
-  type PaintItem,
-  type PathItem,
-  type TextItem,
-} from './content/contentItems';
+import { isPaint, isText, type Glyph, type PaintItem, type TextItem } from './content/contentItems';
 import { rewriteContent } from './content/rewriteContent';
+import { extendFigures, findDrawings, isThin } from './figures';
 import { getBlockBox, type PageBackground, type PageSource } from './pageBackground';
 import type { PageMirror } from './pageMirror';
 import { replaceContent } from './sourcePage';
 
 import { IDENTITY } from './transforms';
-import { createUnderlineTest } from './underlines';
+import { createDecorationTest } from './decorations';
 import type { WriterSession } from './writerSession';
 
-const MAX_RULE_THICKNESS_POINTS = 3;
-const MIN_DRAWING_COMPLEXITY = 3;
-const DRAWING_REACH_PER_HEIGHT = 0.6;
-const MAX_DRAWING_REACH_POINTS = 6;
 const FORMULA_REACH_POINTS = 4;
 const GLYPH_RADIUS_EM = 0.4;
-
-function isThin(box: Box): boolean {
-  return Math.min(getBoxWidth(box), getBoxHeight(box)) <= MAX_RULE_THICKNESS_POINTS;
-}
 
 function listEdges([left, top, right, bottom]: Box): Box[] {
   return [
@@ -62,20 +47,6 @@ function clusterStrayGlyphs({ items, glyphOwners, page }: PageSource): Box[] {
     .filter(isText)
     .flatMap((item) => item.glyphs.filter(isStray).map((glyph) => getGlyphBox(glyph, item)));
   return clusterBoxes(boxes, (box) => getBoxHeight(box) / 2);
-}
-
-/** Logos, icons, signatures and outlined text. A shape that holds text is a panel instead. */
-function findDrawings(paths: PathItem[], holdsText: (box: Box) => boolean): Box[] {
-  const shapes = paths.filter(({ box, complexity }) => complexity > 0 && !holdsText(box));
-  const getReach = (box: Box): number =>
-    Math.min(MAX_DRAWING_REACH_POINTS, getBoxHeight(box) * DRAWING_REACH_PER_HEIGHT);
-  return clusterBoxes(
-    shapes.filter(({ box }) => !isThin(box)).map(({ box }) => box),
-    getReach,
-  ).filter((cluster) => {
-    const parts = shapes.filter(({ box }) => containsBox(cluster, box));
-    return getSum(parts.map((part) => part.complexity)) >= MIN_DRAWING_COMPLEXITY;
-  });
 }
 
 function listObstacles(paints: PaintItem[], holdsText: (box: Box) => boolean): Box[] {
@@ -136,10 +107,10 @@ export async function createVectorBackground(
     getBoxCenter(block.geometry?.lines[0]?.bbox ?? getBlockBox(block)),
   );
   const holdsText = (box: Box): boolean => textCenters.some((center) => containsPoint(box, center));
-  const isUnderline = createUnderlineTest(replacedBlocks);
+  const isDecoration = createDecorationTest(replacedBlocks);
   const allPaints = items.filter(isPaint).filter(({ box }) => box[0] <= box[2] && box[1] <= box[3]);
   const removedPaths = new Set(
-    allPaints.filter((item) => item.kind === 'path' && isUnderline(item.box)),
+    allPaints.filter((item) => item.kind === 'path' && isDecoration(item.box)),
   );
   const paints = allPaints.filter((item) => !removedPaths.has(item));
   const images = paints
@@ -148,17 +119,17 @@ export async function createVectorBackground(
   const formulas = blocks
     .filter((block) => !block.isTranslatable && !block.tableRef)
     .map(getBlockBox);
-  const graphics = layout?.graphics ?? [];
+  const paths = paints.filter((item) => item.kind === 'path');
   const backdrops = await findBackdrops(session, source, images);
   const strayClusters = clusterStrayGlyphs(source);
   return {
-    obstacles: [...graphics, ...strayClusters, ...listObstacles(paints, holdsText)],
+    obstacles: [...(layout?.graphics ?? []), ...strayClusters, ...listObstacles(paints, holdsText)],
     rigidBoxes: [
-      ...graphics,
       ...images.filter((image) => !backdrops.has(image)),
-      ...findDrawings(
-        paints.filter((item) => item.kind === 'path'),
-        holdsText,
+      ...extendFigures(
+        findDrawings(paths, holdsText),
+        paths.map(({ box }) => box),
+        blocks,
       ),
       ...clusterBoxes(formulas, () => FORMULA_REACH_POINTS),
     ],

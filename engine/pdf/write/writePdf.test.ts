@@ -2,7 +2,12 @@ import { degrees, PDFName, PDFString, type PDFPage } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 
 import { nodeRuntime, silentCallContext } from '../../../dev/node/nodeRuntime';
-import { createTestPdf, readAllPages, showText } from '../../../dev/testing/handwrittenPdf';
+import {
+  addMappedFont,
+  createTestPdf,
+  readAllPages,
+  showText,
+} from '../../../dev/testing/handwrittenPdf';
 import { containsBox } from '../../layout/boxes';
 import { padBox } from '../../../src/domain/geometry';
 import { loadPdf } from '../objects/pdfFile';
@@ -19,6 +24,7 @@ import {
   findCharacters,
   findTextBox,
   getDarkestValue,
+  getPixel,
   renderWithPoppler,
   writeTestPdf,
 } from './testing/writerFixtures';
@@ -162,6 +168,43 @@ describe('a page whose direction stays', () => {
     expect(getDarkestValue(image, [145, 201, 168, 203])).toBe(255);
   });
 
+  it('moves a highlight to the translated words', async () => {
+    const source = await createTestPdf({
+      content: `1 1 0 rg 143.5 597 25.5 12 re f 0 g ${showText('Read the terms', 100, 600)}`,
+    });
+    const image = await renderWithPoppler(
+      (await writeTestPdf(source, () => '<g1>nur</g1> lesen')).bytes,
+    );
+    expect([getPixel(image, 105, 192), getPixel(image, 160, 192)]).toEqual([
+      [255, 255, 0],
+      [255, 255, 255],
+    ]);
+  });
+
+  it('keeps the opacity of a watermark', async () => {
+    const source = await createTestPdf({
+      content: `/Faint gs ${NOTICE}`,
+      customize: ({ node }) =>
+        node.setExtGState(PDFName.of('Faint'), node.context.obj({ ca: 0.2 })),
+    });
+    const [{ textObject }] = await findCharacters(
+      (await writeTestPdf(source, translateNotice)).bytes,
+      'Hinweis',
+    );
+    expect(textObject.opacity).toBeCloseTo(0.2);
+  });
+
+  it('keeps the color of a list marker', async () => {
+    const items = [600, 586].map(
+      (y) => `1 0 0 rg ${showText('\\225', 100, y)} 0 g ${showText('Notice', 112, y)}`,
+    );
+    const { bytes } = await writeTestPdf(
+      await createTestPdf({ content: items.join('') }),
+      translateNotice,
+    );
+    expect((await findCharacters(bytes, '•'))[0].textObject.color).toBe('#ff0000');
+  });
+
   it('refills the dots that lead to a page number', async () => {
     const content = showText(`Notice ${'. '.repeat(50)}`, 100, 600) + showText('12', 412, 600);
     const { bytes } = await writeTestPdf(await createTestPdf({ content }), translateNotice);
@@ -189,6 +232,18 @@ describe('orientation', () => {
       expect(actual.origin.map(Math.round)).toEqual(expected.origin.map(Math.round));
     },
   );
+
+  it('removes vertical Chinese that is drawn glyph by glyph', async () => {
+    const source = await createTestPdf({
+      content: [...'abcde']
+        .map((code, index) => showText(code, 300, 600 - 12 * index, 'Mapped', 12))
+        .join(''),
+      customize: (page) => addMappedFont(page, { a: '合', b: '同', c: '条', d: '款', e: '文' }),
+    });
+    expect(extractWithPoppler((await writeTestPdf(source, () => 'Vertrag')).bytes).trim()).toBe(
+      'Vertrag',
+    );
+  });
 
   it('translates text tilted by 15 degrees at the same tilt', async () => {
     const source = await createTestPdf({

@@ -25,13 +25,19 @@ export interface PatternUse {
   operands: Operand[];
 }
 
+export interface Outline {
+  subpathCount: number;
+  curveCount: number;
+  /** Straight segments that are neither horizontal nor vertical. */
+  slantCount: number;
+}
+
 export interface PathItem extends ItemBase {
   kind: 'path';
   /** The byte offset of the path's first operator. */
   start: number;
   box: Box;
-  /** Zero for rectangles and rules; it grows with each curved or slanted segment. */
-  complexity: number;
+  outline: Outline;
   paint: 'none' | 'whiteFill' | 'visible';
   patterns: PatternUse[];
   /** The scope that the path opens, if it clips. */
@@ -68,6 +74,8 @@ export interface TextItem extends ItemBase {
   /** Clockwise, in degrees. */
   angle: number;
   renderMode: number;
+  /** From 0 to 1. */
+  opacity: number;
 }
 
 export interface FormItem extends ItemBase {

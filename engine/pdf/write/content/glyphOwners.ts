@@ -1,5 +1,6 @@
 import type { Block } from '../../../../src/domain/blocks';
 import { getBoxHeight, getBoxWidth, type Box, type Point } from '../../../../src/domain/geometry';
+import { isSpaceless } from '../../../layout/blockText';
 import { getAngleDifference } from '../transforms';
 import type { Glyph, TextItem } from './contentItems';
 
@@ -9,6 +10,8 @@ interface Target {
   angle: number;
   /** The height of the line, across its reading direction. */
   thickness: number;
+  /** True for a column of Chinese or Japanese, whose glyphs may be drawn upright, one by one. */
+  isVerticalScript: boolean;
 }
 
 const ROW_HEIGHT_POINTS = 16;
@@ -30,9 +33,16 @@ function listTargets(block: Block): Target[] {
   const { lines, markerBox, angle } = block.geometry;
   const boxes = [...lines.map((line) => line.bbox), ...(markerBox ? [markerBox] : [])];
   const isSideways = getAngleDifference(angle % 180, 90) < 45;
+  const isVerticalScript = angle === 90 && [...block.text].some(isSpaceless);
   return boxes.map((box) => {
     const extent = isSideways ? getBoxWidth(box) : getBoxHeight(box);
-    return { block, box, angle, thickness: Math.max(extent, block.style.fontSize ?? 0) };
+    return {
+      block,
+      box,
+      angle,
+      isVerticalScript,
+      thickness: Math.max(extent, block.style.fontSize ?? 0),
+    };
   });
 }
 
@@ -42,7 +52,9 @@ function getDistance(box: Box, [x, y]: Point): number {
 
 function canContain(target: Target, item: TextItem): boolean {
   const hasSameAngle =
-    item.isVertical || getAngleDifference(target.angle, item.angle) <= MAX_ANGLE_DIFFERENCE_DEGREES;
+    item.isVertical ||
+    (target.isVerticalScript && item.angle === 0) ||
+    getAngleDifference(target.angle, item.angle) <= MAX_ANGLE_DIFFERENCE_DEGREES;
   return hasSameAngle && item.fontSize <= target.thickness * MAX_FONT_SIZE_PER_THICKNESS;
 }
 

@@ -1,15 +1,14 @@
 import type { Box, Point } from '../../../../src/domain/geometry';
 import type { ContentOperation } from '../../objects/contentStream';
 import { transformPoint, type Matrix } from '../../read/matrix';
+import type { Outline } from './contentItems';
 
 const SLANT_TOLERANCE_POINTS = 1.5;
-/** Two slanted strokes already make a check mark, while one curve is only a rounded corner. */
-const SLANTED_SEGMENT_COMPLEXITY = 2;
 
 /** Measures the path under construction, in display space. */
 export class PathTracker {
   readonly box: Box = [Infinity, Infinity, -Infinity, -Infinity];
-  complexity = 0;
+  readonly outline: Outline = { subpathCount: 0, curveCount: 0, slantCount: 0 };
   isClip = false;
   private lastPoint: Point = [0, 0];
 
@@ -25,13 +24,13 @@ export class PathTracker {
     for (let index = 0; index + 1 < coordinates.length; index += 2) {
       this.addPoint(transformPoint(matrix, [coordinates[index], coordinates[index + 1]]));
     }
-    if ('cvy'.includes(operator)) this.complexity++;
+    if (operator === 'm' || operator === 're') this.outline.subpathCount++;
+    if ('cvy'.includes(operator)) this.outline.curveCount++;
     const shorterRun = Math.min(
       Math.abs(this.lastPoint[0] - previousPoint[0]),
       Math.abs(this.lastPoint[1] - previousPoint[1]),
     );
-    if (operator === 'l' && shorterRun > SLANT_TOLERANCE_POINTS)
-      this.complexity += SLANTED_SEGMENT_COMPLEXITY;
+    if (operator === 'l' && shorterRun > SLANT_TOLERANCE_POINTS) this.outline.slantCount++;
   }
 
   private addPoint(point: Point): void {

@@ -28,6 +28,9 @@ interface GraphicsState extends TextState {
   matrix: Matrix;
   clipBox: Box;
   scope: Scope | null;
+  fillOpacity: number;
+  /** The opacity of the enclosing transparency groups. */
+  groupOpacity: number;
   isFillWhite: boolean;
   fillPattern: PatternUse | null;
   strokePattern: PatternUse | null;
@@ -142,7 +145,7 @@ class ContentReader {
         if (this.path) this.path.isClip = true;
         break;
       case 'gs':
-        this.readSoftMask(operation);
+        this.readStateParameters(operation);
         break;
       case 'sh':
         this.items.push({
@@ -182,7 +185,12 @@ class ContentReader {
     }
     if (['Tj', 'TJ', "'", '"'].includes(operator)) {
       const shownText = cursor.showText(operands.slice(-1).flat(), state, state.matrix);
-      this.items.push({ kind: 'text', ...this.locateOperation(operation), ...shownText });
+      this.items.push({
+        kind: 'text',
+        ...this.locateOperation(operation),
+        ...shownText,
+        opacity: state.fillOpacity * state.groupOpacity,
+      });
     }
   }
 
@@ -202,7 +210,7 @@ class ContentReader {
       ...this.locateOperation(operation),
       start: path.start,
       box,
-      complexity: path.complexity,
+      outline: path.outline,
       paint: this.getPaint(operation.operator),
       patterns: [state.fillPattern, state.strokePattern].filter((pattern) => pattern !== null),
       ownScope,
@@ -210,11 +218,12 @@ class ContentReader {
     if (ownScope) Object.assign(state, { scope: ownScope, clipBox: box });
   }
 
-  private readSoftMask(operation: ContentOperation): void {
+  private readStateParameters(operation: ContentOperation): void {
     const parameters = lookUpDictionary(
       lookUpDictionary(this.resources, 'ExtGState'),
       String(operation.operands[0]),
     );
+    this.state.fillOpacity = lookUpNumber(parameters, 'ca') ?? this.state.fillOpacity;
     if (!lookUpDictionary(parameters, 'SMask')) return;
     const ownScope = { parent: this.state.scope, box: this.state.clipBox };
     this.items.push({ kind: 'softMask', ...this.locateOperation(operation), ownScope });
@@ -263,6 +272,11 @@ class ContentReader {
       fillPattern: null,
       strokePattern: null,
     };
+    if (lookUpDictionary(stream.dict, 'Group'))
+      Object.assign(formState, {
+        fillOpacity: 1,
+        groupOpacity: state.fillOpacity * state.groupOpacity,
+      });
     traversal.openForms.add(stream);
     const content = new ContentReader(resources, formState, traversal).readContent(
       decodeStream(stream),
@@ -288,6 +302,8 @@ export function readContent(
     matrix: userToDisplay,
     clipBox: pageBox,
     scope: null,
+    fillOpacity: 1,
+    groupOpacity: 1,
     isFillWhite: false,
     fillPattern: null,
     strokePattern: null,

@@ -11,7 +11,7 @@ export class ResourceEditor {
   constructor(private readonly source: PDFDict) {
     const { context } = source;
     this.resources = source.clone();
-    for (const category of ['Font', 'Pattern']) {
+    for (const category of ['Font', 'Pattern', 'ExtGState']) {
       const entries = lookUpDictionary(source, category)?.clone() ?? context.obj({});
       this.resources.set(PDFName.of(category), entries);
     }

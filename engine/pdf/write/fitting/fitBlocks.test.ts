@@ -113,6 +113,19 @@ describe('fitting', () => {
     expect(listAnnotations(describePage((await loadPdf(bytes)).getPage(0)))).toHaveLength(1);
   });
 
+  it('does not shrink other cells for one that overflows anyway', async () => {
+    const { report } = await writeTestPdf(
+      await createTestPdf({ content: createTable(10) }),
+      (text) => (text === 'Rent' ? createWords(60) : 'Kurz'),
+    );
+    expect(report.map(({ outcome }) => outcome)).toEqual([
+      'fitted',
+      'fitted',
+      'overflowed',
+      'fitted',
+    ]);
+  });
+
   it('keeps translations of any length inside their cells', async () => {
     const source = await createTestPdf({ content: createTable(10) });
     const lengths = fc.array(fc.integer({ min: 1, max: 25 }), { minLength: 4, maxLength: 4 });

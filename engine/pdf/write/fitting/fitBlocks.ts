@@ -12,7 +12,9 @@ export interface FittedBlock extends SlotLayout {
   hasOverflow: boolean;
 }
 
-const SCALE_STEPS = [1, 0.95, 0.9, 0.85, 0.8, 0.75, 0.7];
+const MIN_SCALE = 0.7;
+const SCALE_STEPS = [1, 0.95, 0.9, 0.85, 0.8, 0.75, MIN_SCALE];
+const MAX_LABEL_LINE_COUNT = 2;
 const MIN_FONT_SIZE_POINTS = 6;
 const TIGHTNESS_STEPS = [0, 0.25, 0.5, 0.75, 1];
 
@@ -22,13 +24,16 @@ function getStyleKey({ frame: { block, fontSize } }: TextFlow): string {
   return [role, block.tableRef?.table, Math.round(fontSize * 2), bold, italic, color].join();
 }
 
+function getSmallestScale({ frame }: TextFlow): number {
+  return Math.min(1, Math.max(MIN_SCALE, MIN_FONT_SIZE_POINTS / frame.fontSize));
+}
+
 /** The scale of each text style on a page. */
 class StyleScales {
   private readonly steps = new Map<string, number>();
 
   getScale(flow: TextFlow): number {
-    const floor = Math.min(1, MIN_FONT_SIZE_POINTS / flow.frame.fontSize);
-    return Math.max(floor, SCALE_STEPS[this.steps.get(getStyleKey(flow)) ?? 0]);
+    return Math.max(getSmallestScale(flow), SCALE_STEPS[this.steps.get(getStyleKey(flow)) ?? 0]);
   }
 
   /** Returns false if all of `flows` have reached their smallest size. */
@@ -104,14 +109,26 @@ function createPageStacks(flows: TextFlow[], surroundings: Surroundings): Stack[
   });
 }
 
+/** A label that overflows at any size gains nothing from shrinking the other text of its style. */
+function isOverflowingLabel({ slots }: Stack): boolean {
+  const isLabel = slots.length === 1 && slots[0].flow.frame.lines.length <= MAX_LABEL_LINE_COUNT;
+  return isLabel && truncateSlot(slots[0], getSmallestScale(slots[0].flow)).hasOverflow;
+}
+
 export function fitBlocks(flows: TextFlow[], surroundings: Surroundings): FittedBlock[] {
-  const stacks = createPageStacks(flows, surroundings);
   const scales = new StyleScales();
-  for (const stack of stacks) {
+  const overflowingLabels: FittedBlock[] = [];
+  const stacks: Stack[] = [];
+  for (const stack of createPageStacks(flows, surroundings)) {
     let crampedFlows = listCrampedFlows(stack, scales);
+    if (crampedFlows.length > 0 && isOverflowingLabel(stack)) {
+      overflowingLabels.push(truncateSlot(stack.slots[0], getSmallestScale(stack.slots[0].flow)));
+      continue;
+    }
     while (crampedFlows.length > 0 && scales.reduceScales(crampedFlows)) {
       crampedFlows = listCrampedFlows(stack, scales);
     }
+    stacks.push(stack);
   }
-  return stacks.flatMap((stack) => fitStack(stack, scales));
+  return [...stacks.flatMap((stack) => fitStack(stack, scales)), ...overflowingLabels];
 }

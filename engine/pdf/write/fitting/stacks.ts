@@ -23,7 +23,7 @@ export interface Slot {
   /** The limits of the ink, set by everything outside the stack. */
   top: number;
   bottom: number;
-  /** The cell or stack in which the text changes sides if its page is not mirrored. */
+  /** The bounds of the stack, in which the text changes sides if it is not mirrored. */
   column: Box;
 }
 
@@ -146,7 +146,7 @@ function createSlot(
   surroundings: Surroundings,
 ): Slot {
   const { flow, area } = member;
-  const { fontSize, block, container } = flow.frame;
+  const { fontSize, block } = flow.frame;
   const stackMembers = new Set<Obstacle>(stack);
   const isFirst = member === stack[0];
   let [, top, , bottom] = getOuterLimits(member, surroundings);
@@ -175,7 +175,7 @@ function createSlot(
     );
     top = Math.max(top, neighbor ? area[1] - portion : box[3] + portion);
   }
-  return { flow, area, top, bottom, column: block.tableRef ? container : getBounds(stack) };
+  return { flow, area, top, bottom, column: getBounds(stack) };
 }
 
 export function createStacks(flows: TextFlow[], surroundings: Surroundings): Stack[] {

@@ -1,12 +1,16 @@
 import type { BlockStyle } from '../../../../src/domain/blocks';
 import { getTranslationDirection } from '../../../../src/domain/direction';
-import { getLanguageDirection, type LanguageCode } from '../../../../src/domain/languages';
+import {
+  getLanguageDirection,
+  type Direction,
+  type LanguageCode,
+} from '../../../../src/domain/languages';
 import type { RichText } from '../../../../src/domain/richText';
 import { getSum } from '../../../layout/statistics';
 import type { ShapedParagraph, Typesetter } from '../../../typesetting/typesetter';
 import type { TextFrame } from '../textFrame';
 
-export type Side = 'left' | 'center' | 'right';
+type Side = 'left' | 'center' | 'right';
 
 /** A translation, shaped, with the frame of the text that it replaces. */
 export interface TextFlow {
@@ -25,8 +29,7 @@ export interface TextFlow {
 
 const MIN_INDENT_EM = 0.5;
 
-function getAnchoredSide({ block, direction }: TextFrame): Side {
-  const { alignment } = block.style;
+function getAnchoredSide(alignment: TextFlow['alignment'], direction: Direction): Side {
   if (alignment === 'center') return 'center';
   return (alignment === 'end') === (direction === 'ltr') ? 'right' : 'left';
 }
@@ -49,7 +52,8 @@ export async function createTextFlow(
   translation: RichText,
   { language, color }: { language: LanguageCode; color: string | undefined },
 ): Promise<TextFlow> {
-  const { bold, italic, listMarker, alignment = 'start' } = frame.block.style;
+  const { bold, italic, listMarker, listMarkerColor } = frame.block.style;
+  const alignment = frame.hasLeader ? 'start' : (frame.block.style.alignment ?? 'start');
   const textDirection = getTranslationDirection(translation.text, language);
   // A name or an address in the other script lines up with the text around it.
   const isLongText = frame.lines.length > 1 && !listMarker;
@@ -60,15 +64,15 @@ export async function createTextFlow(
     direction: textDirection,
   });
   const paragraph = { ...shaped, direction };
-  const shapeText = (text: string): Promise<ShapedParagraph> =>
-    typesetter.shapeParagraph({ text, codes: [] }, options);
+  const shapeText = (text: string, textColor = color): Promise<ShapedParagraph> =>
+    typesetter.shapeParagraph({ text, codes: [] }, { ...options, color: textColor });
   const firstLineIndent = getFirstLineIndent(frame);
   return {
     frame,
     paragraph,
-    marker: frame.markerBox && listMarker ? await shapeText(listMarker) : null,
+    marker: frame.markerBox && listMarker ? await shapeText(listMarker, listMarkerColor) : null,
     leader: frame.hasLeader ? await shapeText(' .') : null,
-    side: getAnchoredSide(frame),
+    side: getAnchoredSide(alignment, frame.direction),
     alignment,
     firstLineIndent,
     naturalWidth: getParagraphWidth(paragraph, frame.fontSize) + firstLineIndent,

@@ -4,7 +4,7 @@ import type { RgbaImage } from '../../../../src/domain/images';
 import { getSpread } from '../../../layout/statistics';
 import { toPixelBox } from './pixelRegion';
 
-export type Rgb = [number, number, number];
+type Rgb = [number, number, number];
 
 /** The pixels of one line, with the offset of each in the image. */
 interface Patch extends Size {

@@ -11,9 +11,11 @@ import {
 } from '../../../../src/domain/geometry';
 import type { RgbaImage } from '../../../../src/domain/images';
 import { lookUpDictionary } from '../../objects/dictionaries';
+import { formatColor } from '../../read/colors';
 import { multiplyMatrices } from '../../read/matrix';
 import { formatNumbers } from '../content/formatOperators';
 import { rewriteContent } from '../content/rewriteContent';
+import { extendFigures } from '../figures';
 import { embedJpeg, PAGE_JPEG_QUALITY } from '../imagePages';
 import { getBlockBox, type PageBackground, type PageSource } from '../pageBackground';
 import type { PageMirror } from '../pageMirror';
@@ -21,9 +23,9 @@ import { findVisibleText } from '../pageSource';
 import { replaceContent } from '../sourcePage';
 import { createTextFrame } from '../textFrame';
 import { IDENTITY } from '../transforms';
-import { createUnderlineTest } from '../underlines';
+import { createDecorationTest } from '../decorations';
 import type { WriterSession } from '../writerSession';
-import { eraseInk, type Rgb } from './eraseInk';
+import { eraseInk } from './eraseInk';
 import { findMarks } from './findMarks';
 import { flipPixels } from './flipPixels';
 import { createBoxMask } from './pixelRegion';
@@ -34,10 +36,6 @@ const ERASE_PADDING_EM = 0.3;
 const KEPT_TEXT_PADDING_POINTS = 1.2;
 const RULE_PADDING_POINTS = 0.4;
 const SCAN_RESOURCE_NAME = 'TwinleafScan';
-
-function formatInkColor(color: Rgb): string {
-  return `#${color.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
-}
 
 /** Returns the color of the block's ink. */
 function eraseBlock(
@@ -52,7 +50,7 @@ function eraseBlock(
   const colors = [...lines.map((line) => line.bbox), ...(markerBox ? [markerBox] : [])].map((box) =>
     eraseInk(image, scaleBox(padBox(box, padding), pixelsPerPoint), protectedMask, isMulticolored),
   );
-  return colors[0] ? formatInkColor(colors[0]) : null;
+  return colors[0] ? formatColor(colors[0]) : null;
 }
 
 function mirrorScan(
@@ -119,9 +117,9 @@ export async function createScanBackground(
     'graphics',
   );
   const pixelsPerPoint = image.width / page.width;
-  const isUnderline = createUnderlineTest(replacedBlocks);
+  const isDecoration = createDecorationTest(replacedBlocks);
   const rules = (layout?.rules ?? [])
-    .filter((rule) => !isUnderline(rule))
+    .filter((rule) => !isDecoration(rule))
     .map((rule) => padBox(rule, RULE_PADDING_POINTS));
   const keptBoxes = blocks
     .filter((block) => !replacedBlocks.has(block))
@@ -139,7 +137,7 @@ export async function createScanBackground(
   const { straightEdges, marks } = findMarks(image, page, keptBoxes);
   return {
     obstacles: [...rules, ...graphics, ...straightEdges, ...marks],
-    rigidBoxes: [...graphics, ...marks, ...keptBoxes],
+    rigidBoxes: [...extendFigures([...graphics, ...marks], straightEdges, blocks), ...keptBoxes],
     inkColors,
     write(mirror) {
       if (mirror.reflection !== IDENTITY) mirrorScan(image, mirror, rules, pixelsPerPoint);
