@@ -45,6 +45,7 @@ CREATE TABLE `pages` (
 	`width` real NOT NULL,
 	`height` real NOT NULL,
 	`recognitionStatus` text NOT NULL,
+	`isTextLayerUnread` integer DEFAULT false NOT NULL,
 	`recognitionSettings` text,
 	`layout` text,
 	`figures` text DEFAULT '[]' NOT NULL,

@@ -81,6 +81,8 @@ export const pages = sqliteTable(
     width: real().notNull(),
     height: real().notNull(),
     recognitionStatus: text().$type<RecognitionStatus>().notNull(),
+    /** True for a pending PDF page whose own text has not been looked at yet. */
+    isTextLayerUnread: integer({ mode: 'boolean' }).notNull().default(false),
     /** The user's choices for the pending OCR of this page. */
     recognitionSettings: text({ mode: 'json' }).$type<RecognitionSettings>(),
     layout: text({ mode: 'json' }).$type<PageLayout>(),
