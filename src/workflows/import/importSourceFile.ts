@@ -9,6 +9,8 @@ import type { ImportedContent, ImportProgress } from './importedContent';
 import { importPhotos } from './importPhotos';
 
 const PAGES_PER_CALL = 20;
+/** A longer PDF opens after its first page is read; `recognizeDocument` reads the rest. */
+const MAX_IMMEDIATE_PDF_PAGE_COUNT = 10;
 
 type OpenedFile = DocumentInfo & { handle: DocumentHandle };
 
@@ -18,17 +20,19 @@ export interface SourceFile {
   password?: string;
 }
 
-async function readAllPages(
+async function readInitialPages(
   context: WorkflowContext,
-  { handle, pages }: OpenedFile,
+  { handle, format, pages }: OpenedFile,
   { signal, onProgress }: ImportProgress,
 ): Promise<ReadPage[]> {
+  const isLongPdf = format === 'pdf' && pages.length > MAX_IMMEDIATE_PDF_PAGE_COUNT;
+  const allPageIndexes = isLongPdf ? [0] : [...pages.keys()];
   const readPages: ReadPage[] = [];
-  for (const pageIndexes of splitIntoBatches([...pages.keys()], PAGES_PER_CALL)) {
+  for (const pageIndexes of splitIntoBatches(allPageIndexes, PAGES_PER_CALL)) {
     readPages.push(
       ...(await context.engine.call('document.readPages', { handle, pageIndexes }, { signal })),
     );
-    onProgress?.(readPages.length / pages.length);
+    onProgress?.(readPages.length / allPageIndexes.length);
   }
   return readPages;
 }
@@ -41,19 +45,16 @@ function createRows(
 ): Pick<ImportedContent, 'pages' | 'blocks'> {
   const pages: NewPage[] = [];
   const blocks: BlockRecord[] = [];
-  for (const { pageIndex, layout, figures, needsOcr, blocks: pageBlocks } of readPages) {
+  for (const [pageIndex, pageInfo] of file.pages.entries()) {
     const pageId = context.createId();
-    const recognitionStatus = needsOcr ? 'pending' : 'done';
-    pages.push({
-      ...file.pages[pageIndex],
-      id: pageId,
-      documentId,
-      index: pageIndex,
-      layout,
-      figures,
-      recognitionStatus,
-    });
-    if (needsOcr) continue;
+    const page = { ...pageInfo, id: pageId, documentId, index: pageIndex };
+    const content = readPages.at(pageIndex);
+    if (!content || content.needsOcr) {
+      pages.push({ ...page, recognitionStatus: 'pending', isTextLayerUnread: !content });
+      continue;
+    }
+    const { layout, figures, blocks: pageBlocks } = content;
+    pages.push({ ...page, layout, figures, recognitionStatus: 'done' });
     const previousBlocks = readPages[pageIndex - 1]?.blocks ?? [];
     for (const [index, block] of markPageContinuation(previousBlocks, pageBlocks).entries()) {
       blocks.push(createBlockRecord(block, { id: context.createId(), pageId, index }));
@@ -96,7 +97,7 @@ export async function importSourceFile(
     );
   }
   try {
-    const readPages = await readAllPages(context, file, progress);
+    const readPages = await readInitialPages(context, file, progress);
     const bytes = file.wasEncrypted
       ? await engine.call('document.readDecryptedBytes', { handle })
       : source.bytes;

@@ -18,6 +18,7 @@ import {
 } from '../../storage/recognitionRepository';
 import type { DocumentRecord, PageRecord } from '../../storage/schema/documents';
 import type { WorkflowContext } from '../context';
+import { awaitsTextLayer, readTextLayers } from './readTextLayers';
 import { findUnchangedPage, recognizePage } from './recognizePage';
 
 /** One page at a time, so that documents take turns and only one page's pixels are in memory. */
@@ -88,7 +89,12 @@ async function processNextPage(context: WorkflowContext, run: Run): Promise<bool
     ]),
   );
   if (!document || document.isCapturing) return false;
-  if (page) await processPage(context, run, document, page);
+  if (page && awaitsTextLayer(page)) {
+    await readTextLayers(context, document);
+    await context.database.write((session) =>
+      finishRecognition(session, document.id, run.language),
+    );
+  } else if (page) await processPage(context, run, document, page);
   else if (document.status === 'draft') {
     await context.database.write((session) =>
       finishRecognition(session, document.id, run.language),
