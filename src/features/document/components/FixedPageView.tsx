@@ -8,13 +8,14 @@ import { ErrorState, LoadingState } from '../../../design/States';
 import { createStyles } from '../../../design/theme';
 import { RADIUS, SPACING } from '../../../design/tokens';
 import { padBox, type Box, type Size } from '../../../domain/geometry';
+import { getRangeBoxes } from '../../../domain/rangeBoxes';
 import { useWorkflowContext } from '../../../shared/appContext';
 import { PageBox, PhysicalLayer } from '../../../shared/PageBox';
 import { usePageImageUri } from '../../../shared/useImageUri';
 import type { DocumentMatch } from '../../../storage/documentSearchRepository';
 import type { TranslationRecord } from '../../../storage/schema/translations';
 import { getContentKey, getTranslatedPageRendering } from '../../../workflows/translatedPageImage';
-import { getRangeBoxes, type PageViewProps, type StoredPair } from '../pageView';
+import type { PageViewProps, StoredPair } from '../pageView';
 import { TextOverlay } from './TextOverlay';
 import { ZoomableView } from './ZoomableView';
 

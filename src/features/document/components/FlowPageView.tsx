@@ -6,9 +6,9 @@ import { ScrollView, View } from 'react-native';
 import { EmptyState } from '../../../design/States';
 import { createStyles, useTheme } from '../../../design/theme';
 import { RADIUS, SPACING } from '../../../design/tokens';
+import { createFlowItems, getItemPairs, type FlowItem } from '../../../domain/flowItems';
 import { getLanguageDirection } from '../../../domain/languages';
-import { createFlowItems, getItemPairs, type FlowItem } from '../flowItems';
-import type { PageViewProps } from '../pageView';
+import type { PageViewProps, StoredPair } from '../pageView';
 import { FlowBlock } from './FlowBlock';
 import { FlowFigure } from './FlowFigure';
 
@@ -21,7 +21,7 @@ export function FlowPageView(view: PageViewProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const { document, content, translation, mode, activeMatch } = view;
-  const list = useRef<FlashListRef<FlowItem>>(null);
+  const list = useRef<FlashListRef<FlowItem<StoredPair>>>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const items = useMemo(() => createFlowItems(content.pairs, content.figures), [content]);
 
@@ -43,7 +43,7 @@ export function FlowPageView(view: PageViewProps): ReactElement {
   const tableWidth =
     columnCount * MIN_COLUMN_WIDTHS[document.sourceKind === 'xlsx' ? 'sheet' : 'other'];
 
-  function renderItem({ item }: { item: FlowItem }): ReactElement {
+  function renderItem({ item }: { item: FlowItem<StoredPair> }): ReactElement {
     if (item.type === 'figure') return <FlowFigure figure={item.figure} view={view} />;
     if (item.type === 'block') {
       return (

@@ -1,24 +1,27 @@
-import type { Figure } from '../../domain/blocks';
-import type { StoredPair } from './pageView';
+import type { Block, Figure } from './blocks';
 
-export interface FlowCell {
-  pairs: StoredPair[];
+interface FlowPair {
+  source: Pick<Block, 'tableRef'>;
+}
+
+export interface FlowCell<Pair> {
+  pairs: Pair[];
   columnSpan: number;
 }
 
-export type FlowItem =
-  | { type: 'block'; pair: StoredPair }
+export type FlowItem<Pair> =
+  | { type: 'block'; pair: Pair }
   | { type: 'figure'; figure: Figure }
-  | { type: 'row'; cells: FlowCell[]; isFirstRow: boolean };
+  | { type: 'row'; cells: FlowCell<Pair>[]; isFirstRow: boolean };
 
-interface Row {
+interface Row<Pair> {
   table: number;
   row: number;
-  pairs: StoredPair[];
+  pairs: Pair[];
 }
 
 /** Returns, for each table, the columns in which a cell starts. Empty columns are left out. */
-function listUsedColumns(pairs: StoredPair[]): Map<number, number[]> {
+function listUsedColumns(pairs: FlowPair[]): Map<number, number[]> {
   const columnSets = new Map<number, Set<number>>();
   for (const { tableRef } of pairs.map(({ source }) => source)) {
     if (tableRef)
@@ -35,8 +38,8 @@ function listUsedColumns(pairs: StoredPair[]): Map<number, number[]> {
   );
 }
 
-function createCells(pairs: StoredPair[], columns: number[]): FlowCell[] {
-  const cells: FlowCell[] = [];
+function createCells<Pair extends FlowPair>(pairs: Pair[], columns: number[]): FlowCell<Pair>[] {
+  const cells: FlowCell<Pair>[] = [];
   let nextFreeColumn = 0;
   for (const column of columns) {
     if (column < nextFreeColumn) {
@@ -51,10 +54,13 @@ function createCells(pairs: StoredPair[], columns: number[]): FlowCell[] {
 }
 
 /** Groups a page's blocks into list items: paragraphs, pictures and table rows. */
-export function createFlowItems(pairs: StoredPair[], figures: Figure[]): FlowItem[] {
+export function createFlowItems<Pair extends FlowPair>(
+  pairs: Pair[],
+  figures: Figure[],
+): FlowItem<Pair>[] {
   const columnsByTable = listUsedColumns(pairs);
-  const items: FlowItem[] = [];
-  let openRow: Row | null = null;
+  const items: FlowItem<Pair>[] = [];
+  let openRow: Row<Pair> | null = null;
   let previousTable: number | null = null;
   let figureIndex = 0;
 
@@ -87,7 +93,7 @@ export function createFlowItems(pairs: StoredPair[], figures: Figure[]): FlowIte
   return items;
 }
 
-export function getItemPairs(item: FlowItem): StoredPair[] {
+export function getItemPairs<Pair>(item: FlowItem<Pair>): Pair[] {
   if (item.type === 'row') return item.cells.flatMap((cell) => cell.pairs);
   return item.type === 'block' ? [item.pair] : [];
 }

@@ -1,17 +1,19 @@
 import { describe, expect, it } from 'vitest';
 
-import type { TableRef } from '../../domain/blocks';
+import type { TableRef } from './blocks';
 import { createFlowItems, type FlowItem } from './flowItems';
-import type { StoredPair } from './pageView';
 
-function createPair(text: string, tableRef: Omit<TableRef, 'table'> | null = null): StoredPair {
-  return {
-    source: { text, tableRef: tableRef && { table: 0, ...tableRef } },
-    translation: null,
-  } as StoredPair;
+interface Pair {
+  source: { text: string; tableRef: TableRef | null };
 }
 
-function describeItem(item: FlowItem) {
+function createPair(text: string, tableRef: Omit<TableRef, 'table'> | null = null): Pair {
+  return {
+    source: { text, tableRef: tableRef && { table: 0, ...tableRef } },
+  };
+}
+
+function describeItem(item: FlowItem<Pair>) {
   if (item.type !== 'row') return item.type;
   return item.cells.map(
     ({ pairs, columnSpan }) => `${pairs.map(({ source }) => source.text).join('+')}:${columnSpan}`,

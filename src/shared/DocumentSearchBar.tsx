@@ -1,14 +1,20 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../design/IconButton';
-import { SearchField } from '../../../design/SearchField';
-import { Text } from '../../../design/Text';
-import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import type { DocumentSearch } from '../hooks/useDocumentSearch';
+import { IconButton } from '../design/IconButton';
+import { SearchField } from '../design/SearchField';
+import { Text } from '../design/Text';
+import { SPACING, TOUCH_TARGET } from '../design/tokens';
+import type { DocumentSearch } from './useDocumentSearch';
 
-export function SearchBar({ search }: { search: DocumentSearch }): ReactElement {
+interface DocumentSearchBarProps {
+  search: DocumentSearch;
+  /** Controls at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function DocumentSearchBar({ search, children }: DocumentSearchBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
@@ -25,6 +31,7 @@ export function SearchBar({ search }: { search: DocumentSearch }): ReactElement 
         onSubmitEditing={() => search.moveBy(1)}
         style={styles.field}
       />
+      {children}
     </View>
   );
 }

@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
-import { useDatabaseQuery } from '../../../shared/useDatabaseQuery';
-import { searchDocument, type DocumentMatch } from '../../../storage/documentSearchRepository';
-import { textBlocks } from '../../../storage/schema/documents';
-import { translatedBlocks } from '../../../storage/schema/translations';
+import { searchDocument, type DocumentMatch } from '../storage/documentSearchRepository';
+import { textBlocks } from '../storage/schema/documents';
+import { translatedBlocks } from '../storage/schema/translations';
+import { useDatabaseQuery } from './useDatabaseQuery';
 
 const SEARCH_DELAY_MS = 150;
 
@@ -23,6 +23,7 @@ export function useDocumentSearch(
   documentId: string,
   translationId: string | null,
   initialQuery: string | null,
+  isTranslationOnly = false,
 ): DocumentSearch {
   const [query, setQuery] = useState(initialQuery);
   const [stepCount, setStepCount] = useState(0);
@@ -33,7 +34,11 @@ export function useDocumentSearch(
     read: (session) => searchDocument(session, documentId, translationId, searchedText),
     isEnabled: searchedText !== '',
   });
-  const matches = query ? data : undefined;
+  const searchedSideMatches = useMemo(
+    () => (isTranslationOnly ? data?.filter(({ side }) => side === 'translated') : data),
+    [data, isTranslationOnly],
+  );
+  const matches = query ? searchedSideMatches : undefined;
   const matchCount = matches?.length || 1;
   const activeIndex = ((stepCount % matchCount) + matchCount) % matchCount;
   return {
