@@ -24,6 +24,13 @@ export type ErrorCode =
   /** The unpacked size, entry count, nesting depth or cell count is over its limit. */
   | 'file_too_complex'
   | 'invalid_page_range'
+  /** Values: `limit`. */
+  | 'glossary_too_large'
+  /** Values: `rowNumber`, `limit`. */
+  | 'glossary_term_too_long'
+  /** Values: `rowNumber`. */
+  | 'invalid_csv'
+  | 'no_glossary_terms'
   | 'network_unavailable'
   | 'server_unavailable'
   | 'rate_limited'

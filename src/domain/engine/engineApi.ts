@@ -4,9 +4,16 @@ import type { OcrApi } from './ocrApi';
 import type { PdfToolsApi } from './pdfToolsApi';
 import type { PdfWriterApi } from './pdfWriterApi';
 import type { RebuildApi } from './rebuildApi';
+import type { TextApi } from './textApi';
 
 /** Every engine method. Parameters and results are JSON values that may contain `Uint8Array`s. */
-export type EngineApi = DocumentApi & EdgesApi & OcrApi & PdfToolsApi & PdfWriterApi & RebuildApi;
+export type EngineApi = DocumentApi &
+  EdgesApi &
+  OcrApi &
+  PdfToolsApi &
+  PdfWriterApi &
+  RebuildApi &
+  TextApi;
 
 export type EngineMethod = keyof EngineApi;
 

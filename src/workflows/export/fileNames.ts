@@ -6,6 +6,7 @@ const MIME_TYPES: Partial<Record<string, string>> = {
   xlsx: `${OFFICE_MIME_PREFIX}.spreadsheetml.sheet`,
   pptx: `${OFFICE_MIME_PREFIX}.presentationml.presentation`,
   txt: 'text/plain',
+  csv: 'text/csv',
   rtf: 'application/rtf',
   html: 'text/html',
   jpg: 'image/jpeg',

@@ -29,6 +29,14 @@ export const errorsMessages = {
   file_too_complex:
     'This file holds too much data to open on a phone. Split it into smaller files.',
   invalid_page_range: 'Enter pages of this document, like 1-3, 5.',
+  glossary_too_large:
+    'A glossary holds at most {{limit, number}} terms. Split them into several glossaries.',
+  glossary_term_too_long:
+    'Row {{rowNumber, number}} has a term of more than {{limit, number}} characters. Shorten it and import the file again.',
+  invalid_csv:
+    'Row {{rowNumber, number}} has a quotation mark that isn’t closed properly. Fix it and import the file again.',
+  no_glossary_terms:
+    'No terms were found. Save the sheet as CSV, with the term in one column and its translation in the next.',
   network_unavailable: 'You’re offline. Connect to the internet and try again.',
   server_unavailable:
     'The translation service can’t be reached right now. Please try again in a moment.',

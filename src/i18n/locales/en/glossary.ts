@@ -1,1 +1,32 @@
-export const glossaryMessages = {};
+export const glossaryMessages = {
+  title: 'Glossaries',
+  emptyTitle: 'No glossaries yet',
+  emptyMessage:
+    'List the terms that must always be translated your way, then pick the glossary in Custom mode.',
+  create: 'New glossary',
+  name: 'Name',
+  nameRequired: 'Enter a name.',
+  searchGlossaries: 'Search names and terms',
+  searchTerms: 'Search terms',
+  noMatchMessage: 'Check the spelling, or try a shorter word.',
+  termCount_one: '{{count, number}} term',
+  termCount_other: '{{count, number}} terms',
+  capacity: 'Terms · {{part, number}} of {{total, number}}',
+  noTermsTitle: 'No terms yet',
+  noTermsMessage:
+    'Add terms one by one, or import a CSV file with a column of terms and a column of translations.',
+  addTerm: 'Add term',
+  editTerm: 'Edit term',
+  sourceTerm: 'Term',
+  targetTerm: 'Always translate as',
+  sourceRequired: 'Enter the term as the original has it.',
+  targetRequired: 'Enter its translation.',
+  duplicateTerm: 'This term is already in the glossary.',
+  importCsv: 'Import CSV',
+  exportCsv: 'Export CSV',
+  importedCount_one: '{{count, number}} term imported.',
+  importedCount_other: '{{count, number}} terms imported.',
+  skippedRows: 'Incomplete or repeated rows skipped: {{total, number}}.',
+  deleteTitle: 'Delete “{{name, isolate}}”?',
+  deleteMessage: 'Its terms are deleted for good. Translations that used it stay as they are.',
+};

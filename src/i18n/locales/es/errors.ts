@@ -28,6 +28,14 @@ export const errorsMessages = {
   file_too_complex:
     'Este archivo tiene demasiados datos para abrirlo en un teléfono. Divídelo en archivos más pequeños.',
   invalid_page_range: 'Escribe páginas de este documento, como 1-3, 5.',
+  glossary_too_large:
+    'Un glosario admite como máximo {{limit, number}} términos. Repártelos en varios glosarios.',
+  glossary_term_too_long:
+    'La fila {{rowNumber, number}} tiene un término de más de {{limit, number}} caracteres. Acórtalo y vuelve a importar el archivo.',
+  invalid_csv:
+    'La fila {{rowNumber, number}} tiene unas comillas mal cerradas. Corrígelas y vuelve a importar el archivo.',
+  no_glossary_terms:
+    'No se encontraron términos. Guarda la hoja como CSV, con el término en una columna y su traducción en la siguiente.',
   network_unavailable: 'No tienes conexión. Conéctate a internet e inténtalo de nuevo.',
   server_unavailable:
     'Ahora no se puede acceder al servicio de traducción. Inténtalo en un momento.',

@@ -1,1 +1,35 @@
-export const glossaryMessages = {};
+export const glossaryMessages = {
+  title: 'Glosarios',
+  emptyTitle: 'Aún no hay glosarios',
+  emptyMessage:
+    'Anota los términos que deben traducirse siempre a tu manera y elige el glosario en el modo Personalizado.',
+  create: 'Nuevo glosario',
+  name: 'Nombre',
+  nameRequired: 'Escribe un nombre.',
+  searchGlossaries: 'Buscar nombres y términos',
+  searchTerms: 'Buscar términos',
+  noMatchMessage: 'Revisa la ortografía o prueba una palabra más corta.',
+  termCount_one: '{{count, number}} término',
+  termCount_many: '{{count, number}} términos',
+  termCount_other: '{{count, number}} términos',
+  capacity: 'Términos · {{part, number}} de {{total, number}}',
+  noTermsTitle: 'Aún no hay términos',
+  noTermsMessage:
+    'Añade términos uno a uno o importa un CSV con una columna de términos y otra de traducciones.',
+  addTerm: 'Añadir término',
+  editTerm: 'Editar término',
+  sourceTerm: 'Término',
+  targetTerm: 'Traducir siempre como',
+  sourceRequired: 'Escribe el término como aparece en el original.',
+  targetRequired: 'Escribe su traducción.',
+  duplicateTerm: 'Este término ya está en el glosario.',
+  importCsv: 'Importar CSV',
+  exportCsv: 'Exportar CSV',
+  importedCount_one: '{{count, number}} término importado.',
+  importedCount_many: '{{count, number}} términos importados.',
+  importedCount_other: '{{count, number}} términos importados.',
+  skippedRows: 'Filas incompletas o repetidas omitidas: {{total, number}}.',
+  deleteTitle: '¿Eliminar «{{name, isolate}}»?',
+  deleteMessage:
+    'Sus términos se eliminan para siempre. Las traducciones que lo usaron no cambian.',
+};

@@ -1,1 +1,33 @@
-export const glossaryMessages = {};
+export const glossaryMessages = {
+  title: 'واژه‌نامه‌ها',
+  emptyTitle: 'هنوز واژه‌نامه‌ای نیست',
+  emptyMessage:
+    'اصطلاحاتی را که همیشه باید به روش شما ترجمه شوند فهرست کنید و واژه‌نامه را در حالت سفارشی برگزینید.',
+  create: 'واژه‌نامهٔ جدید',
+  name: 'نام',
+  nameRequired: 'نامی وارد کنید.',
+  searchGlossaries: 'جست‌وجوی نام‌ها و اصطلاحات',
+  searchTerms: 'جست‌وجوی اصطلاحات',
+  noMatchMessage: 'املا را بررسی کنید یا واژهٔ کوتاه‌تری بنویسید.',
+  termCount_one: '{{count, number}} اصطلاح',
+  termCount_other: '{{count, number}} اصطلاح',
+  capacity: 'اصطلاحات · {{part, number}} از {{total, number}}',
+  noTermsTitle: 'هنوز اصطلاحی نیست',
+  noTermsMessage:
+    'اصطلاحات را یکی‌یکی بیفزایید یا فایل CSV با یک ستون اصطلاح و یک ستون ترجمه وارد کنید.',
+  addTerm: 'افزودن اصطلاح',
+  editTerm: 'ویرایش اصطلاح',
+  sourceTerm: 'اصطلاح',
+  targetTerm: 'همیشه ترجمه شود به',
+  sourceRequired: 'اصطلاح را همان‌طور که در اصل آمده وارد کنید.',
+  targetRequired: 'ترجمهٔ آن را وارد کنید.',
+  duplicateTerm: 'این اصطلاح در واژه‌نامه هست.',
+  importCsv: 'وارد کردن CSV',
+  exportCsv: 'خروجی CSV',
+  importedCount_one: '{{count, number}} اصطلاح وارد شد.',
+  importedCount_other: '{{count, number}} اصطلاح وارد شد.',
+  skippedRows: 'ردیف‌های ناقص یا تکراری که رد شدند: {{total, number}}.',
+  deleteTitle: 'واژه‌نامهٔ «{{name, isolate}}» حذف شود؟',
+  deleteMessage:
+    'اصطلاحات آن برای همیشه حذف می‌شود. ترجمه‌هایی که از آن استفاده کرده‌اند تغییر نمی‌کنند.',
+};

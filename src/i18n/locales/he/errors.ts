@@ -21,6 +21,12 @@ export const errorsMessages = {
   too_many_pixels: 'התמונה גדולה מ־{{limitMegapixels, number}} מגה־פיקסל. השתמשו בעותק קטן יותר.',
   file_too_complex: 'בקובץ יש יותר מדי נתונים לפתיחה בטלפון. פצלו אותו לקבצים קטנים יותר.',
   invalid_page_range: 'הזינו עמודים מהמסמך, למשל ⁦1-3, 5⁩.',
+  glossary_too_large: 'מילון מונחים מכיל עד {{limit, number}} מונחים. אפשר לחלק אותם לכמה מילונים.',
+  glossary_term_too_long:
+    'בשורה {{rowNumber, number}} יש מונח של יותר מ־{{limit, number}} תווים. יש לקצר אותו ולייבא שוב.',
+  invalid_csv: 'בשורה {{rowNumber, number}} יש מירכאות שלא נסגרו כראוי. יש לתקן ולייבא שוב.',
+  no_glossary_terms:
+    'לא נמצאו מונחים. יש לשמור את הגיליון כ־CSV, עם המונח בעמודה אחת והתרגום בעמודה הבאה.',
   network_unavailable: 'אין חיבור. התחברו לאינטרנט ונסו שוב.',
   server_unavailable: 'שירות התרגום אינו זמין כרגע. נסו שוב בעוד רגע.',
   rate_limited: 'יש יותר מדי בקשות כרגע. המתינו מעט ונסו שוב.',

@@ -1,1 +1,33 @@
-export const glossaryMessages = {};
+export const glossaryMessages = {
+  title: 'فرہنگیں',
+  emptyTitle: 'ابھی کوئی فرہنگ نہیں',
+  emptyMessage:
+    'وہ اصطلاحات درج کریں جن کا ترجمہ ہمیشہ آپ کے طریقے سے ہو، پھر حسبِ ضرورت موڈ میں فرہنگ چنیں۔',
+  create: 'نئی فرہنگ',
+  name: 'نام',
+  nameRequired: 'نام درج کریں۔',
+  searchGlossaries: 'نام اور اصطلاحات تلاش کریں',
+  searchTerms: 'اصطلاحات تلاش کریں',
+  noMatchMessage: 'املا جانچیں یا کوئی مختصر لفظ آزمائیں۔',
+  termCount_one: '{{count, number}} اصطلاح',
+  termCount_other: '{{count, number}} اصطلاحات',
+  capacity: 'اصطلاحات · {{total, number}} میں سے {{part, number}}',
+  noTermsTitle: 'ابھی کوئی اصطلاح نہیں',
+  noTermsMessage:
+    'اصطلاحات ایک ایک کر کے شامل کریں، یا اصطلاحات اور ترجموں کے کالموں والی CSV فائل درآمد کریں۔',
+  addTerm: 'اصطلاح شامل کریں',
+  editTerm: 'اصطلاح میں ترمیم',
+  sourceTerm: 'اصطلاح',
+  targetTerm: 'ہمیشہ یہ ترجمہ کریں',
+  sourceRequired: 'اصطلاح ویسے درج کریں جیسے اصل میں ہے۔',
+  targetRequired: 'اس کا ترجمہ درج کریں۔',
+  duplicateTerm: 'یہ اصطلاح فرہنگ میں پہلے سے موجود ہے۔',
+  importCsv: 'درآمد CSV',
+  exportCsv: 'برآمد CSV',
+  importedCount_one: '{{count, number}} اصطلاح درآمد ہوئی۔',
+  importedCount_other: '{{count, number}} اصطلاحات درآمد ہوئیں۔',
+  skippedRows: 'نامکمل یا دہرائی گئی قطاریں جو چھوڑ دی گئیں: {{total, number}}۔',
+  deleteTitle: 'کیا ”{{name, isolate}}“ حذف کریں؟',
+  deleteMessage:
+    'اس کی اصطلاحات ہمیشہ کے لیے حذف ہو جائیں گی۔ اس سے کیے گئے ترجمے ویسے ہی رہیں گے۔',
+};

@@ -1,0 +1,112 @@
+import Papa from 'papaparse';
+
+import { AppError } from './errors';
+import { MAX_TERM_LENGTH, mergeEntries, normalizeTerm } from './glossary';
+import { findHeaderColumns, type TermColumns } from './glossaryHeader';
+import type { GlossaryEntry } from './translations';
+
+export interface ParsedGlossary {
+  entries: GlossaryEntry[];
+  /** Rows that lack one of the two terms, or whose source term a later row repeats. */
+  skippedRowCount: number;
+}
+
+interface CsvRow {
+  /** As a spreadsheet numbers it. */
+  rowNumber: number;
+  cells: string[];
+}
+
+interface CsvTable {
+  rows: CsvRow[];
+  errors: Papa.ParseError[];
+}
+
+/** Terms often contain commas, so a comma loses a tie. */
+const DELIMITERS = ['\t', ';', ',', '|'];
+/** How many leading rows are searched for a header. The rows above it are a title. */
+const HEADER_SEARCH_ROW_COUNT = 10;
+const BYTE_ORDER_MARK = '\ufeff';
+const COMMENT_ROW_PATTERN = /^(sep=|# )/;
+
+/** Cells that a spreadsheet would evaluate as a formula, or convert to a number, date or boolean. */
+const EVALUATED_CELL_PATTERN = /^'*(?:[=+\-@]|[\d.,(][\d\s.,:/%()e+-]*$|(?:true|false)$)/i;
+
+function readCell(cell: string): string {
+  const term = normalizeTerm(cell);
+  return term.startsWith("'") && EVALUATED_CELL_PATTERN.test(term) ? term.slice(1) : term;
+}
+
+function parseTable(text: string, delimiter: string): CsvTable {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const rows = data.map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(readCell) }));
+  return { rows: rows.filter(({ cells }) => cells.some(Boolean)), errors };
+}
+
+function hasTwoCells({ cells }: CsvRow): boolean {
+  return cells.filter(Boolean).length >= 2;
+}
+
+/** Papa's own guess compares field counts, which a title row or commas in the terms mislead. */
+function parseWithBestDelimiter(text: string): CsvTable {
+  const tables = DELIMITERS.map((delimiter) => parseTable(text, delimiter));
+  const rowCounts = tables.map(({ rows }) => rows.filter(hasTwoCells).length);
+  return tables[rowCounts.indexOf(Math.max(...rowCounts))];
+}
+
+/** Returns the first two columns that hold terms, after an empty column or one of row numbers. */
+function findUnlabeledColumns(rows: CsvRow[]): TermColumns {
+  const columnCount = rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+  const usedIndexes = Array.from({ length: columnCount }, (_, index) => index).filter((index) =>
+    rows.some(({ cells }) => cells[index]),
+  );
+  const isNumbered =
+    usedIndexes.length > 2 && rows.every(({ cells }) => /^\d+$/.test(cells[usedIndexes[0]]));
+  const [sourceIndex, targetIndex] = usedIndexes.slice(isNumbered ? 1 : 0);
+  return { sourceIndex, targetIndex };
+}
+
+function findTermRows(rows: CsvRow[]): { termRows: CsvRow[]; columns: TermColumns } {
+  for (const [index, { cells }] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
+    const columns = findHeaderColumns(cells);
+    if (columns) return { termRows: rows.slice(index + 1), columns };
+  }
+  const termRows = rows.filter(({ cells }) => !COMMENT_ROW_PATTERN.test(cells[0]));
+  return { termRows, columns: findUnlabeledColumns(termRows.filter(hasTwoCells)) };
+}
+
+function readEntry({ rowNumber, cells }: CsvRow, columns: TermColumns): GlossaryEntry | null {
+  const source = cells[columns.sourceIndex];
+  const target = cells[columns.targetIndex];
+  if (!source || !target) return null;
+  const termLength = Math.max(source.length, target.length);
+  if (termLength > MAX_TERM_LENGTH) {
+    const message = `rowNumber=${rowNumber} has termLength=${termLength}, over limit=${MAX_TERM_LENGTH}`;
+    throw new AppError('glossary_term_too_long', message, { rowNumber, limit: MAX_TERM_LENGTH });
+  }
+  return { source, target };
+}
+
+export function parseGlossaryCsv(text: string): ParsedGlossary {
+  const { rows, errors } = parseWithBestDelimiter(text.replace(/\r\n?/g, '\n'));
+  if (errors.length > 0) {
+    const rowNumber = (errors[0].row ?? 0) + 1;
+    throw new AppError('invalid_csv', `${errors[0].code} at rowNumber=${rowNumber}`, { rowNumber });
+  }
+  const { termRows, columns } = findTermRows(rows);
+  const entries = mergeEntries(
+    [],
+    termRows.flatMap((row) => readEntry(row, columns) ?? []),
+  );
+  if (entries.length === 0) {
+    throw new AppError('no_glossary_terms', `None of rowCount=${rows.length} rows has two terms`);
+  }
+  return { entries, skippedRowCount: termRows.length - entries.length };
+}
+
+/** Excel reads the file as UTF-8 only with a byte order mark. */
+export function formatGlossaryCsv(entries: GlossaryEntry[]): string {
+  const rows = [['source', 'target'], ...entries.map(({ source, target }) => [source, target])];
+  const csv = Papa.unparse(rows, { quotes: true, escapeFormulae: EVALUATED_CELL_PATTERN });
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+}
