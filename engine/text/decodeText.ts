@@ -1,9 +1,13 @@
 import { analyse } from 'chardet';
 
 import { AppError } from '../../src/domain/errors';
+import { decodeByteString, encodeByteString } from './byteStrings';
 
 /** chardet's rating of valid UTF-8 with few non-ASCII letters. Latin-1 can outscore it. */
 const VALID_UTF8_CONFIDENCE = 80;
+
+/** Lines or tags with bytes outside ASCII. More would take long and decide nothing. */
+const MAX_SAMPLE_PART_COUNT = 2000;
 
 /** The share of control characters above which data is not text. */
 const MAX_CONTROL_CHARACTER_RATIO = 0.02;
@@ -18,8 +22,16 @@ export function decodeBytes(bytes: Uint8Array, encoding: string): string {
   return decoder.decode(bytes, { stream: true }) + decoder.decode();
 }
 
+/** chardet counts letter sequences, so in a web page the English of tags and styles would decide. */
+function selectSample(bytes: Uint8Array): Uint8Array {
+  const parts = decodeByteString(bytes)
+    .split(/(?=[<\n])/)
+    .filter((part) => /[^\t-\r -~]/.test(part));
+  return encodeByteString(parts.slice(0, MAX_SAMPLE_PART_COUNT).join(''));
+}
+
 function detectEncoding(bytes: Uint8Array): string {
-  const matches = analyse(bytes);
+  const matches = analyse(selectSample(bytes));
   const utf8Match = matches.find(
     ({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE,
   );

@@ -47,6 +47,17 @@ describe('encoding', () => {
     expect(await readTextMarkups(bytes)).toEqual([`${ENGLISH_TEXT} “€5”`]);
   });
 
+  test('decodes a web page in a legacy code page, however much English its markup has', async () => {
+    const text = 'арендатор платит арендную плату в первый день каждого месяца';
+    const letters = [...text].map((letter) =>
+      letter === ' ' ? 0x20 : letter.charCodeAt(0) - 0x350,
+    );
+    const markup = `<html><style>${'.content { font-family: the standard font }\n'.repeat(50)}</style><p>`;
+    expect(
+      await readTextMarkups(Buffer.concat([Buffer.from(markup), Buffer.from(letters)])),
+    ).toEqual([text]);
+  });
+
   test('names an encoding that cannot be decoded', async () => {
     const utf32Bytes = new Uint8Array(
       Uint32Array.from('\ufeffHello', (character) => character.charCodeAt(0)).buffer,
@@ -68,6 +79,12 @@ describe('pages', () => {
       expect(pages.map((page) => page.blocks[0].text)).toEqual(['One', 'Two']);
     },
   );
+
+  test('refuses text for more pages than the limit', async () => {
+    await expect(openTextFile('word '.repeat(1_300_000))).rejects.toMatchObject({
+      code: 'too_many_pages',
+    });
+  });
 
   test('keeps a table row on one page', async () => {
     const row = `<tr><td>${'a '.repeat(500)}<td>${'b '.repeat(500)}`;

@@ -1,8 +1,10 @@
 import type { TableRef } from '../../../src/domain/blocks';
+import { AppError } from '../../../src/domain/errors';
 import { getAttribute, isElement, type HtmlElement } from './htmlTree';
 
 /** Far above real tables, and low enough that a row's cost stays small. */
 const MAX_COLUMN_SPAN = 100;
+const MAX_COLUMN_COUNT = 2000;
 
 function getChildElements(element: HtmlElement, tagNames: string[]): HtmlElement[] {
   return element.childNodes.filter(isElement).filter((child) => tagNames.includes(child.tagName));
@@ -24,6 +26,8 @@ export function locateCells(tableElement: HtmlElement, table: number): Map<HtmlE
     let col = 0;
     for (const cell of getChildElements(rowElement, ['td', 'th'])) {
       while (firstFreeRowByColumn[col] > row) col++;
+      if (col >= MAX_COLUMN_COUNT)
+        throw new AppError('file_too_complex', `A table has over ${MAX_COLUMN_COUNT} columns`);
       const rowSpan = readSpan(cell, 'rowspan', rows.length - row);
       const colSpan = readSpan(cell, 'colspan', MAX_COLUMN_SPAN);
       tableRefs.set(cell, {

@@ -1,18 +1,11 @@
 import type { Block, BlockKind, BlockStyle } from '../../../src/domain/blocks';
 import { TWIPS_PER_POINT } from '../../office/word/wordSchema';
+import { decodeByteString, encodeByteString } from '../byteStrings';
 import { createFlowBlock, type FlowContent, type FlowImage } from '../flowDocument';
 import { readRtfBody } from './readRtfBody';
 import { readRtfHeader, type RtfHeader } from './rtfHeader';
 import type { RtfParagraph } from './rtfStory';
-import {
-  decodeByteString,
-  encodeByteString,
-  findControl,
-  getOwnText,
-  parseRtfTree,
-  serializeRtfTree,
-  type RtfGroup,
-} from './rtfTree';
+import { findControl, getOwnText, parseRtfTree, serializeRtfTree, type RtfGroup } from './rtfTree';
 import { planRtfReplacements } from './writeRtfTranslation';
 
 const DEFAULT_FONT_SIZE_HALF_POINTS = 24;

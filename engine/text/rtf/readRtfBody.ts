@@ -75,7 +75,13 @@ export function readRtfBody(root: RtfGroup, header: RtfHeader): RtfBody {
       return addObject(story, node, state, '');
     }
     story.nodes.push(node);
-    story.items.push({ type: 'text', text, format: getRunFormat(state, header) });
+    const previous = story.items.at(-1);
+    const hasSameFormat =
+      previous?.type === 'text' &&
+      previous.format.character === state.character &&
+      previous.format.link === state.link;
+    if (hasSameFormat) previous.text += text;
+    else story.items.push({ type: 'text', text, format: getRunFormat(state, header) });
   }
 
   function readControl(story: RtfStory, control: RtfControl, state: RtfState): void {

@@ -1,13 +1,8 @@
+import { encodeByteString } from '../byteStrings';
 import { decodeBytes } from '../decodeText';
 import type { RtfHeader } from './rtfHeader';
 import { applyFormatControl, type RtfState } from './rtfState';
-import {
-  encodeByteString,
-  getDestination,
-  unescapeRtfText,
-  type RtfGroup,
-  type RtfNode,
-} from './rtfTree';
+import { getDestination, unescapeRtfText, type RtfGroup, type RtfNode } from './rtfTree';
 
 const SPECIAL_CHARACTERS = new Map(
   Object.entries({

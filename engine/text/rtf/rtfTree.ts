@@ -27,21 +27,6 @@ export type RtfReplacements = Map<RtfNode, (string | RtfNode)[]>;
 
 const TOKEN_PATTERN =
   /([^\\{}]+|\\'[\da-f]{2}|\\[\\{}])|\\([a-z]{1,32})(-?\d{1,10})? ?|\\([^])|[{}]/giy;
-const CHUNK_BYTES = 8192;
-
-export function decodeByteString(bytes: Uint8Array): string {
-  let text = '';
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    text += String.fromCharCode(...bytes.subarray(offset, offset + CHUNK_BYTES));
-  }
-  return text;
-}
-
-export function encodeByteString(text: string): Uint8Array {
-  const bytes = new Uint8Array(text.length);
-  for (let index = 0; index < text.length; index++) bytes[index] = text.charCodeAt(index);
-  return bytes;
-}
 
 function appendText(children: RtfNode[], source: string): void {
   const previous = children.at(-1);

@@ -1,8 +1,12 @@
 import { getTranslationDirection } from '../../../src/domain/direction';
+import { AppError } from '../../../src/domain/errors';
+import { FLOW_PAGE_CHARACTER_COUNT, MAX_PAGE_COUNT } from '../../../src/domain/limits';
 import { addDirectionMarks } from '../../office/text/directionRuns';
 import type { FlowContent, FlowTranslation } from '../flowDocument';
 import { encodePlainText, markLineDirection } from './plainText';
 import { readTxtBlocks, type TxtBlock } from './readTxtBlocks';
+
+const MAX_TEXT_LENGTH = MAX_PAGE_COUNT * FLOW_PAGE_CHARACTER_COUNT;
 
 /** Groups the blocks that start on one line: the cells of a row, or the parts of a long line. */
 function groupByLine(txtBlocks: TxtBlock[]): TxtBlock[][] {
@@ -63,6 +67,11 @@ function writeTxtTranslation(
 }
 
 export function parseTxt(text: string): FlowContent {
+  if (text.length > MAX_TEXT_LENGTH) {
+    throw new AppError('too_many_pages', `textLength=${text.length} exceeds ${MAX_TEXT_LENGTH}`, {
+      limit: MAX_PAGE_COUNT,
+    });
+  }
   const txtBlocks = readTxtBlocks(text);
   return {
     format: 'txt',
