@@ -1,10 +1,13 @@
 import type { OcrApi, RecognizedPage } from '../../src/domain/engine/ocrApi';
 import { rotateBox, scaleBox } from '../../src/domain/geometry';
+import { analyzeLayout } from '../layout/analyzeLayout';
 import type { CallContext, EngineRuntime } from '../runtime';
-import { buildPageContent, loadPageSource } from './pageSource';
+import { loadPageSource } from './pageSource';
 import type { ReadLine } from './reading/lineWord';
 import { checkPlatformLine, getUnreadShare } from './reading/platformLines';
+import { skewBox } from './segmentation/skew';
 import { loadLineReader } from './tesseract/tesseract';
+import { toLayoutInput } from './toLayoutInput';
 
 const MAX_UNREAD_SHARE = 0.5;
 
@@ -24,13 +27,18 @@ export async function analyzePlatformLines(
     await reportProgress(index / platformLines.length);
     const words = line.words.map(({ text, bbox }) => ({
       text,
-      bbox: rotateBox(scaleBox(bbox, source.scale), source.pixels, rotation),
+      bbox: skewBox(
+        rotateBox(scaleBox(bbox, source.scale), source.pixels, rotation),
+        page.image,
+        -page.skew,
+      ),
     }));
     lines.push(await checkPlatformLine(lineReader, page, { ...line, words }));
   }
 
+  const readPage = { ...page, lines, source: source.pixels, rotation, hasConfidence: false };
   return {
-    ...buildPageContent(source, parameters, rotation, { ...page, lines, hasConfidence: false }),
+    ...analyzeLayout(toLayoutInput(readPage, parameters)),
     language: lines.length > 0 ? language : null,
     rotation,
     confidence: null,

@@ -1,12 +1,6 @@
-import type { PageContent } from '../../src/domain/blocks';
-import type { PageImage } from '../../src/domain/engine/ocrApi';
-import { invertRotation, rotateSize, type Rotation } from '../../src/domain/geometry';
 import type { RgbaImage } from '../../src/domain/images';
-import { analyzeLayout } from '../layout/analyzeLayout';
 import type { EngineRuntime } from '../runtime';
-import { estimateLineStyles } from './lineStyle';
 import { createPageSegmenter, type PageSegmenter } from './segmentation/pageSegmenter';
-import { createPageTransform, toLayoutInput, type ReadPage } from './toLayoutInput';
 
 /** A4 at 300 dpi has 8.7 megapixels. More costs time and memory, and reads no better. */
 const MAX_PIXEL_COUNT = 9_000_000;
@@ -31,20 +25,4 @@ export async function loadPageSource(
   };
   const pixels = scale < 1 ? await imageCodec.resizeImage(decoded, size) : decoded;
   return { pixels, scale, segmenter: createPageSegmenter(pixels) };
-}
-
-/** Turns lines that were read on the image rotated by `rotation` into blocks. */
-export function buildPageContent(
-  { pixels }: PageSource,
-  { pageSize, keepsOrientation }: PageImage,
-  rotation: Rotation,
-  page: Omit<ReadPage, 'styles'>,
-): PageContent {
-  const transform = createPageTransform(
-    rotateSize(pixels, rotation),
-    rotateSize(pageSize, keepsOrientation ? 0 : rotation),
-    keepsOrientation ? invertRotation(rotation) : 0,
-  );
-  const styles = estimateLineStyles(page.lines, pixels, rotation);
-  return analyzeLayout(toLayoutInput({ ...page, styles }, transform));
 }

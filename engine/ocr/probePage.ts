@@ -12,7 +12,7 @@ import {
 } from '../../src/domain/languageDetection';
 import { LANGUAGES, type LanguageCode } from '../../src/domain/languages';
 import { isPlatformScript } from '../../src/domain/recognition';
-import { getMeanConfidence, hasDigits, type LineWord } from './reading/lineWord';
+import { getMeanConfidence, hasDigits, joinWords, type LineWord } from './reading/lineWord';
 import { rotateGrayImage } from './segmentation/grayImage';
 import type { PageSegmenter } from './segmentation/pageSegmenter';
 import type { SegmentedPage } from './segmentation/segmentPage';
@@ -79,10 +79,6 @@ async function readSamples(
     words.push(...(await lineReader.readLine(image, language)));
   }
   return words;
-}
-
-function joinWords(words: LineWord[]): string {
-  return words.map(({ text }) => text).join(' ');
 }
 
 async function runTrial(

@@ -1,22 +1,17 @@
-import { hasLetters } from '../../src/domain/direction';
 import type { PageImage, ProbeOptions, RecognizedPage } from '../../src/domain/engine/ocrApi';
-import { getBoxHeight, getBoxWidth } from '../../src/domain/geometry';
+import { analyzeLayout } from '../layout/analyzeLayout';
 import type { CallContext, EngineRuntime } from '../runtime';
 import { loadNumberReader } from './numbers/numberReader';
-import { buildPageContent, loadPageSource } from './pageSource';
+import { loadPageSource } from './pageSource';
 import { probePage } from './probePage';
-import { getMeanConfidence, hasDigits, type ReadLine } from './reading/lineWord';
+import { isText } from './reading/isText';
+import { getMeanConfidence, type ReadLine } from './reading/lineWord';
 import { readLine } from './reading/readLine';
 import { loadLineReader } from './tesseract/tesseract';
+import { toLayoutInput } from './toLayoutInput';
 
 /** Printed pages score 80 or more; Nastaliq and handwriting about 55. */
 const MIN_READABLE_CONFIDENCE = 68;
-
-/** Logos, signatures and dirt are short and read badly. Widths are in line heights. */
-const MAX_DRAWING_WIDTH = 5;
-const MAX_DRAWING_CONFIDENCE = 35;
-const MAX_SPECK_WIDTH = 1.2;
-const MAX_SPECK_CONFIDENCE = 60;
 
 const PROBE_PROGRESS = 0.2;
 
@@ -29,18 +24,6 @@ const EMPTY_PAGE: RecognizedPage = {
   confidence: null,
   isUnreadable: false,
 };
-
-function isText({ line, words }: ReadLine): boolean {
-  const width = getBoxWidth(line.bbox) / getBoxHeight(line.bbox);
-  const confidence = getMeanConfidence(words);
-  const text = words.map((word) => word.text).join('');
-  if (words.length === 0) return false;
-  if (width <= MAX_SPECK_WIDTH) {
-    const isStroke = !hasLetters(text) && !hasDigits(text) && width < 0.5;
-    return confidence > MAX_SPECK_CONFIDENCE && !isStroke;
-  }
-  return width > MAX_DRAWING_WIDTH || confidence > MAX_DRAWING_CONFIDENCE;
-}
 
 export async function recognizePage(
   runtime: EngineRuntime,
@@ -57,7 +40,8 @@ export async function recognizePage(
   if (!probe) return EMPTY_PAGE;
 
   const { language, rotation } = probe;
-  const { image, lines, rules, graphics } = segmenter.segmentPage(rotation);
+  const page = segmenter.segmentPage(rotation);
+  const { image, lines, textHeight } = page;
   const context = { image, language, lineReader, numberReader: await loadNumberReader(runtime) };
   const readLines: ReadLine[] = [];
   for (const [index, line] of lines.entries()) {
@@ -65,14 +49,20 @@ export async function recognizePage(
     readLines.push(await readLine(context, line));
   }
 
-  const textLines = readLines.filter(isText);
-  const drawings = readLines.filter((line) => !isText(line)).map(({ line }) => line.bbox);
-  const content = buildPageContent(source, parameters, rotation, {
+  const textLines = readLines.filter((line) => isText(line, textHeight));
+  const drawings = readLines
+    .filter((line) => !textLines.includes(line))
+    .map(({ line }) => line.bbox);
+  const graphics = [...page.graphics, ...drawings];
+  const readPage = {
+    ...page,
     lines: textLines,
-    rules,
-    graphics: [...graphics, ...drawings],
+    graphics,
+    source: source.pixels,
+    rotation,
     hasConfidence: true,
-  });
+  };
+  const content = analyzeLayout(toLayoutInput(readPage, parameters));
   if (textLines.length === 0) return { ...EMPTY_PAGE, ...content, rotation };
   const confidence = Math.round(getMeanConfidence(textLines.flatMap(({ words }) => words)));
   const isUnreadable = confidence < MIN_READABLE_CONFIDENCE;

@@ -1,17 +1,21 @@
+import type { PageImage } from '../../src/domain/engine/ocrApi';
 import {
+  invertRotation,
   mergeBoxes,
   rotateBox,
   rotateSize,
   scaleBox,
   type Box,
   type Rotation,
-  type Size,
 } from '../../src/domain/geometry';
+import type { RgbaImage } from '../../src/domain/images';
 import type { InputLine, InputWord, LayoutInput } from '../layout/layoutInput';
-import type { LineStyle } from './lineStyle';
 import { hasDigits, type LineWord, type ReadLine } from './reading/lineWord';
 import type { SegmentedPage } from './segmentation/segmentPage';
-import type { TextLine } from './segmentation/textLine';
+import { skewBox } from './segmentation/skew';
+import { measureFontSizes } from './style/fontSize';
+import { detectBoldWords } from './style/fontWeight';
+import { measureInkColor } from './style/inkColor';
 
 /** A number that only one model has read is trusted from this confidence. */
 const MIN_CERTAIN_NUMBER_CONFIDENCE = 80;
@@ -20,64 +24,81 @@ const MIN_CERTAIN_NUMBER_CONFIDENCE = 80;
 const MIN_ASCENT = 0.75;
 const MIN_DESCENT = 0.2;
 
-export interface ReadPage extends Pick<SegmentedPage, 'rules' | 'graphics'> {
+export interface ReadPage extends Omit<SegmentedPage, 'lines'> {
   lines: ReadLine[];
-  /** One for each line. */
-  styles: LineStyle[];
+  /** The image as it was passed, and the rotation that made it upright. */
+  source: RgbaImage;
+  rotation: Rotation;
   hasConfidence: boolean;
 }
 
-/** Maps the pixels of the upright page to the points of the page as it is displayed. */
-export interface PageTransform {
+/** Maps the pixels of the segmented page to the points of the page as it is displayed. */
+interface PageTransform {
   scale: number;
-  rotation: Rotation;
-  size: Size;
+  angle: Rotation;
   mapBox(box: Box): Box;
 }
 
-export function createPageTransform(
-  pixelSize: Size,
-  displayedSize: Size,
-  rotation: Rotation,
+/** `fontSize` is in pixels. */
+interface LineStyle {
+  fontSize: number;
+  boldWords: boolean[];
+  color: string | undefined;
+}
+
+function createPageTransform(
+  { image, skew, rotation }: ReadPage,
+  { pageSize, keepsOrientation }: PageImage,
 ): PageTransform {
-  const uprightSize = rotateSize(displayedSize, rotation);
-  const scaleX = uprightSize.width / pixelSize.width;
-  const scaleY = uprightSize.height / pixelSize.height;
+  const uprightSize = rotateSize(pageSize, rotation);
+  const scaleX = uprightSize.width / image.width;
+  const scaleY = uprightSize.height / image.height;
+  const angle = keepsOrientation ? invertRotation(rotation) : 0;
+  const clipBox = (box: Box): Box =>
+    box.map((value, side) =>
+      Math.max(0, Math.min(value, side % 2 ? image.height : image.width)),
+    ) as Box;
   return {
     scale: scaleY,
-    rotation,
-    size: displayedSize,
-    mapBox([left, top, right, bottom]) {
-      const clipped: Box = [left, Math.max(0, top), right, Math.min(pixelSize.height, bottom)];
-      return rotateBox(scaleBox(clipped, scaleX, scaleY), uprightSize, rotation);
-    },
+    angle,
+    mapBox: (box) =>
+      rotateBox(scaleBox(clipBox(skewBox(box, image, skew)), scaleX, scaleY), uprightSize, angle),
   };
+}
+
+function estimateLineStyles({ image, lines, source, skew, rotation }: ReadPage): LineStyle[] {
+  const fontSizes = measureFontSizes(lines);
+  const boldWords = detectBoldWords(image, lines, fontSizes);
+  const toSourceBox = (box: Box): Box =>
+    rotateBox(skewBox(box, image, skew), image, invertRotation(rotation));
+  return lines.map(({ line }, index) => ({
+    fontSize: fontSizes[index],
+    boldWords: boldWords[index],
+    color: measureInkColor(image, line, source, toSourceBox),
+  }));
 }
 
 function isUncertainNumber({ isUncertain, text, confidence }: LineWord): boolean {
   return isUncertain ?? (hasDigits(text) && confidence < MIN_CERTAIN_NUMBER_CONFIDENCE);
 }
 
-function getLevelExtent(line: TextLine, fontSize: number): [number, number] {
-  return [
-    Math.min(line.top, line.baseline - MIN_ASCENT * fontSize),
-    Math.max(line.bottom, line.baseline + MIN_DESCENT * fontSize),
-  ];
-}
-
-function toInputLine(page: ReadPage, index: number, transform: PageTransform): InputLine {
-  const { line, words } = page.lines[index];
-  const { fontSize, style } = page.styles[index];
-  const [top, bottom] = getLevelExtent(line, fontSize);
-  const inputWords = words.map((word): InputWord => {
+function toInputLine(
+  { line, words }: ReadLine,
+  { fontSize, boldWords, color }: LineStyle,
+  transform: PageTransform,
+  hasConfidence: boolean,
+): InputLine {
+  const top = Math.min(line.top, line.baseline - MIN_ASCENT * fontSize);
+  const bottom = Math.max(line.bottom, line.baseline + MIN_DESCENT * fontSize);
+  const inputWords = words.map((word, index): InputWord => {
     const shift = (line.slope * (word.left + word.right)) / 2;
     return {
       text: word.text,
       bbox: transform.mapBox([word.left, top + shift, word.right, bottom + shift]),
       hasSpaceAfter: word.hasSpaceAfter,
-      fontSize: Math.round(2 * fontSize * transform.scale) / 2,
-      style,
-      confidence: page.hasConfidence ? word.confidence : null,
+      fontSize: Math.max(1, Math.round(2 * fontSize * transform.scale) / 2),
+      style: { ...(boldWords[index] && { bold: true }), ...(color && { color }) },
+      confidence: hasConfidence ? word.confidence : null,
       ...(isUncertainNumber(word) && { isUncertain: true }),
     };
   });
@@ -85,14 +106,18 @@ function toInputLine(page: ReadPage, index: number, transform: PageTransform): I
     words: inputWords,
     bbox: mergeBoxes(inputWords.map(({ bbox }) => bbox)),
     ascent: (line.baseline - top) * transform.scale,
-    angle: transform.rotation,
+    angle: transform.angle,
   };
 }
 
-export function toLayoutInput(page: ReadPage, transform: PageTransform): LayoutInput {
+export function toLayoutInput(page: ReadPage, pageImage: PageImage): LayoutInput {
+  const transform = createPageTransform(page, pageImage);
+  const styles = estimateLineStyles(page);
   return {
-    ...transform.size,
-    lines: page.lines.map((_, index) => toInputLine(page, index, transform)),
+    ...rotateSize(pageImage.pageSize, pageImage.keepsOrientation ? 0 : page.rotation),
+    lines: page.lines.map((line, index) =>
+      toInputLine(line, styles[index], transform, page.hasConfidence),
+    ),
     rules: page.rules.map(transform.mapBox),
     fills: [],
     graphics: page.graphics.map(transform.mapBox),

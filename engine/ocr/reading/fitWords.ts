@@ -1,12 +1,12 @@
+import { hasLetters } from '../../../src/domain/direction';
 import { findBest, getOverlap } from '../segmentation/statistics';
 import type { TextLine } from '../segmentation/textLine';
 import type { LineWord } from './lineWord';
 
 type Interval = [number, number];
 
-/** A gap is worth this much less, for each pixel that it lies from the reported boundary. */
-const DISTANCE_PENALTY = 0.12;
-const UNSPACED_DISTANCE_PENALTY = 2;
+/** A gap away from the reported boundary must be this much wider to be taken instead. */
+const DISTANT_GAP_WIDTH_RATIO = 1.5;
 const MIN_INK_WIDTH_PIXELS = 3;
 
 /** Returns the ranges of columns without ink between the first and last ink of `line`. */
@@ -26,10 +26,11 @@ function findBoundary(gaps: Interval[], first: LineWord, second: LineWord): Inte
   const reportedStart = Math.min(first.right, second.left);
   const candidates = gaps.filter(([left, right]) => left > first.left && right < second.right);
   if (candidates.length === 0) return [reportedStart, second.left];
-  const penalty = first.hasSpaceAfter ? DISTANCE_PENALTY : UNSPACED_DISTANCE_PENALTY;
   return findBest(candidates, ([left, right]) => {
+    const width = right - left;
     const distance = Math.max(0, -getOverlap(left, right, reportedStart, second.left));
-    return right - left - penalty * distance;
+    if (!first.hasSpaceAfter) return -distance;
+    return Math.max(width - distance / 4, width / DISTANT_GAP_WIDTH_RATIO);
   });
 }
 
@@ -45,7 +46,10 @@ function hasInk({ components }: TextLine, { left, right }: LineWord): boolean {
  * edges are approximate, and leave out the characters that it skipped.
  */
 export function fitWordsToInk(line: TextLine, words: LineWord[]): LineWord[] {
-  const inkedWords = words.filter((word) => hasInk(line, word));
+  const inkedWords = words.filter(
+    (word, index) =>
+      (index > 0 && index < words.length - 1) || hasLetters(word.text) || hasInk(line, word),
+  );
   const gaps = findGaps(line);
   let left = line.bbox[0];
   return inkedWords.map((word, index) => {

@@ -42,3 +42,7 @@ export function findOverlappedWords(words: LineWord[], { left, right }: LineWord
       Math.min(word.right - word.left, right - left) / 2,
   );
 }
+
+export function joinWords(words: LineWord[]): string {
+  return words.map(({ text }) => text).join(' ');
+}

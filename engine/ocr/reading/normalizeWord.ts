@@ -1,14 +1,31 @@
-import type { Script } from '../../../src/domain/languages';
+import type { LanguageCode } from '../../../src/domain/languages';
 
-/** Characters that a model writes in place of the right ones. */
-const REPLACEMENTS: Partial<Record<Script, [RegExp, string][]>> = {
-  arabic: [[/(\p{Script=Arabic}),$/u, '$1،']],
-  greek: [[/µ/g, 'μ']],
+type Replacement = [RegExp, string];
+
+const ARABIC_COMMA: Replacement = [/(\p{Script=Arabic}),$/u, '$1،'];
+const PERSIAN_LETTERS: Replacement[] = [
+  [/[يى]/g, 'ی'],
+  [/ك/g, 'ک'],
+];
+
+/** Characters that a model writes in place of the identical ones that the language uses. */
+const REPLACEMENTS: Partial<Record<LanguageCode, Replacement[]>> = {
+  ar: [ARABIC_COMMA],
+  fa: [ARABIC_COMMA, ...PERSIAN_LETTERS],
+  ur: [ARABIC_COMMA, ...PERSIAN_LETTERS],
+  // The Greek model mixes ancient accents into modern text, which has only the acute.
+  el: [
+    [/µ/g, 'μ'],
+    [/\u0375/g, ','],
+    [/[\u0300\u0301\u0313\u0314\u0342]+/g, '\u0301'],
+    [/^(και)\u0301/i, '$1'],
+  ],
 };
 
-export function normalizeWord(text: string, script: Script): string {
-  return (REPLACEMENTS[script] ?? []).reduce(
+export function normalizeWord(text: string, language: LanguageCode): string {
+  const replaced = (REPLACEMENTS[language] ?? []).reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.normalize('NFC'),
+    language === 'el' ? text.normalize('NFD') : text,
   );
+  return replaced.normalize('NFC');
 }

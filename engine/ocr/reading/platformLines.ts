@@ -27,12 +27,12 @@ function isInsideFrame(frame: Box, { bbox }: Component): boolean {
   return containsPoint([left, top - tolerance, right, bottom + tolerance], getBoxCenter(bbox));
 }
 
-function findTextLine(page: SegmentedPage, glyphs: Component[], frames: Box[]): TextLine {
+function findTextLine(glyphs: Component[], frames: Box[]): TextLine {
   const bbox = mergeBoxes(frames);
   const components = glyphs.filter(
     (glyph) => isInsideFrame(bbox, glyph) && frames.some((frame) => isInsideFrame(frame, glyph)),
   );
-  if (components.length > 0) return createTextLine(components, page.slope);
+  if (components.length > 0) return createTextLine(components);
   // The recognizer also finds text inside pictures, where the segmentation has no glyphs.
   return { components, bbox, slope: 0, top: bbox[1], baseline: bbox[3], bottom: bbox[3] };
 }
@@ -80,7 +80,6 @@ export async function checkPlatformLine(
 ): Promise<ReadLine> {
   const glyphs = page.lines.flatMap(({ components }) => components);
   const line = findTextLine(
-    page,
     glyphs,
     platformLine.words.map(({ bbox }) => bbox),
   );

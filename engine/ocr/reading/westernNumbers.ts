@@ -10,7 +10,7 @@ const MIN_PREFIXED_CONFIDENCE = 50;
 
 const MIN_CONFIDENCE_OVER_DIGITS = 50;
 const MIN_CONFIDENCE_OVER_LETTERS = 85;
-const MIN_DIGIT_COUNT_OVER_LETTERS = 2;
+const MIN_GAIN_OVER_LETTERS = 20;
 /** A number that no other reading shares is shown to the user below this confidence. */
 const MIN_UNCONFIRMED_CONFIDENCE = 90;
 
@@ -31,8 +31,14 @@ function replacesOriginals(number: LineWord, originals: LineWord[], isConfirmed:
       number.confidence >= Math.max(MIN_CONFIDENCE_OVER_DIGITS, originalConfidence - 10)
     );
   }
-  const isLongEnough = getNumberText([number]).length >= MIN_DIGIT_COUNT_OVER_LETTERS;
-  return isLongEnough && (isConfirmed || number.confidence >= MIN_CONFIDENCE_OVER_LETTERS);
+  const isClearlyBetter =
+    number.confidence >= MIN_CONFIDENCE_OVER_LETTERS &&
+    number.confidence - originalConfidence >= MIN_GAIN_OVER_LETTERS;
+  // One digit that replaces a longer word is a misread letter.
+  const digitCount = getNumberText([number]).length;
+  return digitCount > 1
+    ? isConfirmed || isClearlyBetter
+    : isClearlyBetter && originalText.length <= 1;
 }
 
 /** Returns the numbers that replace words of the first reading, `words`. */

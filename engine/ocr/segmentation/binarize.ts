@@ -1,64 +1,111 @@
+import { getSum } from '../../layout/statistics';
 import { createGrayImage, WHITE, type GrayImage } from './grayImage';
-import { getWeightedQuantile } from './statistics';
 
-/** The background is estimated on a grid of cells, each about as large as a letter. */
-const CELLS_PER_LONG_SIDE = 120;
+/** The background is estimated on a coarse grid, by removing everything narrower than a window. */
+const CELL_SIZE_PIXELS = 4;
+const WINDOWS_PER_LONG_SIDE = 70;
+const MIN_WINDOW_RADIUS_CELLS = 3;
 
 /** Areas darker than this share of the paper are ink, not shadow or shading. */
-const MIN_BACKGROUND_SHARE = 0.5;
+const MIN_BACKGROUND_SHARE = 0.55;
+const PAPER_QUANTILE = 0.75;
 
-/** On a blank page Otsu's method splits the noise; ink is at least this dark. */
-const MAX_INK_THRESHOLD = 200;
+/** Light enough for gray print and thin rules, and dark enough to ignore the reverse side. */
+const MAX_INK_THRESHOLD = 185;
+/** Ink is this many times as far from white as typical paper grain is. */
+const MIN_INK_TO_GRAIN_RATIO = 3.5;
+const MIN_INK_THRESHOLD = 110;
 
-function getCellMaximums({ data, width, height }: GrayImage, cellSize: number): GrayImage {
+const MIN_DARK_PAGE_SHARE = 0.65;
+
+/** A prime, so that the sampled pixels do not line up in columns. */
+const HISTOGRAM_STRIDE = 7;
+
+function countLevels({ data }: GrayImage): number[] {
+  const histogram = new Uint32Array(WHITE + 1);
+  for (let index = 0; index < data.length; index += HISTOGRAM_STRIDE) histogram[data[index]]++;
+  return [...histogram];
+}
+
+function getLevelQuantile(image: GrayImage, fraction: number): number {
+  const histogram = countLevels(image);
+  let remainingCount = getSum(histogram) * fraction;
+  return histogram.findIndex((count) => (remainingCount -= count) <= 0);
+}
+
+function getCellMaximums({ data, width, height }: GrayImage): GrayImage {
   const cells = createGrayImage({
-    width: Math.ceil(width / cellSize),
-    height: Math.ceil(height / cellSize),
+    width: Math.ceil(width / CELL_SIZE_PIXELS),
+    height: Math.ceil(height / CELL_SIZE_PIXELS),
   });
   for (let y = 0; y < height; y += 2) {
-    const rowOffset = Math.floor(y / cellSize) * cells.width;
+    const rowOffset = Math.floor(y / CELL_SIZE_PIXELS) * cells.width;
     for (let x = 0; x < width; x += 2) {
-      const cell = rowOffset + Math.floor(x / cellSize);
-      if (data[y * width + x] > cells.data[cell]) cells.data[cell] = data[y * width + x];
+      const cell = rowOffset + Math.floor(x / CELL_SIZE_PIXELS);
+      cells.data[cell] = Math.max(cells.data[cell], data[y * width + x]);
     }
   }
   return cells;
 }
 
+/** Takes the maximum along each row, and transposes, so that two calls cover both axes. */
+function dilateRows({ data, width, height }: GrayImage, radius: number): GrayImage {
+  const result = createGrayImage({ width: height, height: width });
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const end = y * width + Math.min(width, x + radius + 1);
+      let maximum = 0;
+      for (let index = y * width + Math.max(0, x - radius); index < end; index++) {
+        maximum = Math.max(maximum, data[index]);
+      }
+      result.data[x * height + y] = maximum;
+    }
+  }
+  return result;
+}
+
+function invertImage(image: GrayImage): GrayImage {
+  const { data } = image;
+  for (let index = 0; index < data.length; index++) data[index] = WHITE - data[index];
+  return image;
+}
+
+/** A morphological closing: strokes vanish, while the edges of shaded areas stay where they are. */
+function estimateBackground(image: GrayImage): GrayImage {
+  const windowSize = Math.max(image.width, image.height) / WINDOWS_PER_LONG_SIDE;
+  const radius = Math.max(MIN_WINDOW_RADIUS_CELLS, Math.round(windowSize / CELL_SIZE_PIXELS / 2));
+  const dilate = (cells: GrayImage): GrayImage => dilateRows(dilateRows(cells, radius), radius);
+  return invertImage(dilate(invertImage(dilate(getCellMaximums(image)))));
+}
+
 /** Divides `image`, in place, by its local paper brightness: shadows and shading become white. */
 export function whitenBackground(image: GrayImage): void {
   const { data, width, height } = image;
-  const cellSize = Math.max(16, Math.round(Math.max(width, height) / CELLS_PER_LONG_SIDE));
-  const cells = getCellMaximums(image, cellSize);
-  const paperLevel = getWeightedQuantile([...cells.data], 0.75, Number, () => 1);
-  const gains = Float32Array.from(cells.data, (level) =>
-    level < paperLevel * MIN_BACKGROUND_SHARE ? WHITE / paperLevel : WHITE / Math.max(level, 1),
+  const background = estimateBackground(image);
+  const paperLevel = Math.max(1, getLevelQuantile(background, PAPER_QUANTILE));
+  const gains = Float32Array.from({ length: WHITE + 1 }, (_, level) =>
+    level < paperLevel * MIN_BACKGROUND_SHARE ? WHITE / paperLevel : WHITE / level,
   );
   for (let y = 0; y < height; y++) {
-    const rowOffset = Math.floor(y / cellSize) * cells.width;
+    const rowOffset = Math.floor(y / CELL_SIZE_PIXELS) * background.width;
     for (let x = 0; x < width; x++) {
-      const gain = gains[rowOffset + Math.floor(x / cellSize)];
+      const gain = gains[background.data[rowOffset + Math.floor(x / CELL_SIZE_PIXELS)]];
       data[y * width + x] = Math.min(WHITE, data[y * width + x] * gain);
     }
   }
 }
 
-/** Otsu's method: the level that maximizes the variance between ink and paper. */
-export function findInkThreshold({ data }: GrayImage): number {
-  const histogram = new Float64Array(256);
-  for (let index = 0; index < data.length; index++) histogram[data[index]]++;
-  const totalSum = histogram.reduce((sum, count, level) => sum + count * level, 0);
-  let inkCount = 0;
-  let inkSum = 0;
-  let bestVariance = 0;
-  let threshold = 0;
-  for (let level = 0; level < MAX_INK_THRESHOLD; level++) {
-    inkCount += histogram[level];
-    inkSum += histogram[level] * level;
-    const paperCount = data.length - inkCount;
-    const meanDifference = (totalSum - inkSum) / paperCount - inkSum / inkCount;
-    const variance = inkCount * paperCount * meanDifference ** 2;
-    if (variance >= bestVariance) [bestVariance, threshold] = [variance, level];
-  }
-  return threshold;
+/** Inverts `image`, in place, if most of it is one dark level, as in a dark-mode screenshot. */
+export function invertDarkPage(image: GrayImage): void {
+  const histogram = countLevels(image);
+  const mode = histogram.indexOf(Math.max(...histogram));
+  const modeCount = getSum(histogram.slice(Math.max(0, mode - 2), mode + 3));
+  if (mode < WHITE / 2 && modeCount >= getSum(histogram) * MIN_DARK_PAGE_SHARE) invertImage(image);
+}
+
+/** Returns the lightest level that counts as ink in an image with a whitened background. */
+export function findInkThreshold(image: GrayImage): number {
+  const grain = WHITE - getLevelQuantile(image, 0.5);
+  const threshold = Math.min(MAX_INK_THRESHOLD, WHITE - MIN_INK_TO_GRAIN_RATIO * grain);
+  return Math.max(MIN_INK_THRESHOLD, threshold);
 }

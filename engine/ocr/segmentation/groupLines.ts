@@ -26,16 +26,10 @@ const MAX_ACCENT_DISTANCE = 0.7;
 const MIN_SMALL_PRINT_HEIGHT_PIXELS = 7;
 const MIN_SMALL_PRINT_LETTER_COUNT = 4;
 
-/** A component with its box in the deskewed page. */
-interface Glyph {
-  component: Component;
-  box: Box;
-}
-
 interface Chain {
   /** Ordered by their left edge. */
-  letters: Glyph[];
-  marks: Glyph[];
+  letters: Component[];
+  marks: Component[];
   box: Box;
 }
 
@@ -44,22 +38,16 @@ interface Band {
   bottom: number;
 }
 
-function createGlyph(component: Component, slope: number): Glyph {
-  const [left, top, right, bottom] = component.bbox;
-  const shift = (slope * (left + right)) / 2;
-  return { component, box: [left, top - shift, right, bottom - shift] };
-}
-
 /** The mean extent of `letters`. It follows a curved line, and one tall letter cannot derail it. */
-function getBand(letters: Glyph[]): Band {
-  const totalArea = getSum(letters.map(({ component }) => component.area));
+function getBand(letters: Component[]): Band {
+  const totalArea = getSum(letters.map(({ area }) => area));
   const getMean = (side: number): number =>
-    getSum(letters.map(({ box, component }) => box[side] * component.area)) / totalArea;
+    getSum(letters.map(({ bbox, area }) => bbox[side] * area)) / totalArea;
   return { top: getMean(1), bottom: getMean(3) };
 }
 
 function getBandNear({ letters }: Chain, x: number): Band {
-  const nextIndex = letters.findIndex(({ box }) => box[0] >= x);
+  const nextIndex = letters.findIndex(({ bbox }) => bbox[0] >= x);
   const centerIndex = nextIndex < 0 ? letters.length : nextIndex;
   const start = Math.max(0, centerIndex - BAND_LETTER_COUNT / 2);
   return getBand(letters.slice(start, start + BAND_LETTER_COUNT));
@@ -88,22 +76,22 @@ function scoreContinuation(chain: Chain, box: Box, textHeight: number): number {
   return isContinuation ? overlap / largerHeight : 0;
 }
 
-function chainLetters(letters: Glyph[], textHeight: number, rules: Box[]): Chain[] {
+function chainLetters(letters: Component[], textHeight: number, rules: Box[]): Chain[] {
   const chains: Chain[] = [];
-  for (const letter of [...letters].sort((first, second) => first.box[0] - second.box[0])) {
+  for (const letter of [...letters].sort((first, second) => first.bbox[0] - second.bbox[0])) {
     let bestChain: Chain | null = null;
     let bestScore = 0;
     for (const chain of chains) {
-      const score = scoreContinuation(chain, letter.box, textHeight);
-      if (score > bestScore && !isSeparatedByRule(chain.box, letter.box, rules)) {
+      const score = scoreContinuation(chain, letter.bbox, textHeight);
+      if (score > bestScore && !isSeparatedByRule(chain.box, letter.bbox, rules)) {
         [bestChain, bestScore] = [chain, score];
       }
     }
     if (bestChain) {
       bestChain.letters.push(letter);
-      bestChain.box = mergeBoxes([bestChain.box, letter.box]);
+      bestChain.box = mergeBoxes([bestChain.box, letter.bbox]);
     } else {
-      chains.push({ letters: [letter], marks: [], box: [...letter.box] });
+      chains.push({ letters: [letter], marks: [], box: [...letter.bbox] });
     }
   }
   return chains;
@@ -132,7 +120,7 @@ function findHost(chains: Chain[], box: Box, maxDistance: number, rules: Box[]):
 }
 
 function getInkArea({ letters }: Chain): number {
-  return getSum(letters.map(({ component }) => component.area));
+  return getSum(letters.map(({ area }) => area));
 }
 
 function isAccentRow(chain: Chain, host: Chain): boolean {
@@ -143,7 +131,7 @@ function isAccentRow(chain: Chain, host: Chain): boolean {
 }
 
 function absorbChain(host: Chain, chain: Chain): void {
-  host.letters = [...host.letters, ...chain.letters].sort((a, b) => a.box[0] - b.box[0]);
+  host.letters = [...host.letters, ...chain.letters].sort((a, b) => a.bbox[0] - b.bbox[0]);
   host.marks.push(...chain.marks);
   host.box = mergeBoxes([host.box, chain.box]);
 }
@@ -166,20 +154,21 @@ function mergeChains(chains: Chain[], rules: Box[]): Chain[] {
 }
 
 function buildChains(
-  glyphs: Glyph[],
+  glyphs: Component[],
   textHeight: number,
   rules: Box[],
-): { chains: Chain[]; remaining: Glyph[] } {
-  const isLetter = ({ box }: Glyph): boolean => getBoxHeight(box) >= MIN_LETTER_HEIGHT * textHeight;
+): { chains: Chain[]; remaining: Component[] } {
+  const isLetter = ({ bbox }: Component): boolean =>
+    getBoxHeight(bbox) >= MIN_LETTER_HEIGHT * textHeight;
   const letterChains = mergeChains(chainLetters(glyphs.filter(isLetter), textHeight, rules), rules);
-  const remaining: Glyph[] = [];
+  const remaining: Component[] = [];
   for (const mark of glyphs.filter((glyph) => !isLetter(glyph))) {
-    const host = findHost(letterChains, mark.box, MAX_MARK_DISTANCE, rules);
+    const host = findHost(letterChains, mark.bbox, MAX_MARK_DISTANCE, rules);
     if (host) {
       host.marks.push(mark);
       // Marks such as the Arabic zero, a dot, bridge the gap between two pieces of a line.
-      host.box[0] = Math.min(host.box[0], mark.box[0]);
-      host.box[2] = Math.max(host.box[2], mark.box[2]);
+      host.box[0] = Math.min(host.box[0], mark.bbox[0]);
+      host.box[2] = Math.max(host.box[2], mark.bbox[2]);
     } else {
       remaining.push(mark);
     }
@@ -187,23 +176,18 @@ function buildChains(
   return { chains: mergeChains(letterChains, rules), remaining };
 }
 
-function buildSmallPrintChains(glyphs: Glyph[], rules: Box[]): Chain[] {
-  const textHeight = estimateTextHeight(glyphs.map(({ component }) => component));
+function buildSmallPrintChains(glyphs: Component[], rules: Box[]): Chain[] {
+  const textHeight = estimateTextHeight(glyphs);
   if (textHeight < MIN_SMALL_PRINT_HEIGHT_PIXELS) return [];
   return buildChains(glyphs, textHeight, rules).chains.filter(
     ({ letters }) => letters.length >= MIN_SMALL_PRINT_LETTER_COUNT,
   );
 }
 
-/** Returns the components of each line. Specks that belong to no line are left out. */
-export function groupLines(
-  components: Component[],
-  { textHeight, slope, rules }: { textHeight: number; slope: number; rules: Box[] },
-): Component[][] {
-  const glyphs = components.map((component) => createGlyph(component, slope));
+/** Returns the glyphs of each line. Specks that belong to no line are left out. */
+export function groupLines(glyphs: Component[], textHeight: number, rules: Box[]): Component[][] {
   const verticalRules = rules.filter((rule) => getBoxHeight(rule) > getBoxWidth(rule));
   const { chains, remaining } = buildChains(glyphs, textHeight, verticalRules);
-  return [...chains, ...buildSmallPrintChains(remaining, verticalRules)].map(({ letters, marks }) =>
-    [...letters, ...marks].map(({ component }) => component),
-  );
+  const smallPrintChains = buildSmallPrintChains(remaining, verticalRules);
+  return [...chains, ...smallPrintChains].map(({ letters, marks }) => [...letters, ...marks]);
 }

@@ -1,6 +1,6 @@
 import type { Rotation } from '../../../src/domain/geometry';
 import type { RgbaImage } from '../../../src/domain/images';
-import { findInkThreshold, whitenBackground } from './binarize';
+import { findInkThreshold, invertDarkPage, whitenBackground } from './binarize';
 import { findComponents, type Component } from './components';
 import { convertToGray, rotateGrayImage } from './grayImage';
 import { segmentPage, type SegmentedPage } from './segmentPage';
@@ -14,6 +14,7 @@ export interface PageSegmenter {
 
 export function createPageSegmenter(source: RgbaImage): PageSegmenter {
   const image = convertToGray(source);
+  invertDarkPage(image);
   whitenBackground(image);
   const threshold = findInkThreshold(image);
   let last: { rotation: Rotation; page: SegmentedPage } | null = null;

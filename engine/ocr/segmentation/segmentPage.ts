@@ -3,65 +3,60 @@ import {
   getBoxCenter,
   getBoxHeight,
   getBoxWidth,
+  mergeBoxes,
   type Box,
+  type Size,
 } from '../../../src/domain/geometry';
 import { estimateTextHeight, findComponents, getDensity, type Component } from './components';
-import type { GrayImage } from './grayImage';
+import { invertDarkPanels } from './darkPanels';
+import { findDottedRules } from './dottedRules';
+import { WHITE, type GrayImage } from './grayImage';
 import { groupLines } from './groupLines';
 import { extractRules } from './rules';
-import { findSlope } from './slope';
+import { findSkew, levelImage } from './skew';
 import { createTextLine, type TextLine } from './textLine';
 
-/** The ink of a page, in pixels, before any of it is read. */
+/** The ink of a page, before any of it is read. Everything is in the pixels of `image`. */
 export interface SegmentedPage {
-  /** Dark text on white, without the rules. */
+  /** Level, dark on white, and without the rules. */
   image: GrayImage;
+  /** The clockwise angle by which the source differs from `image`, in radians. */
+  skew: number;
+  /** The height of a typical letter. */
+  textHeight: number;
+  /** From top to bottom. */
   lines: TextLine[];
   rules: Box[];
   graphics: Box[];
-  slope: number;
 }
 
 /** Multiples of the page's text height. */
 const MAX_LETTER_HEIGHT = 7;
 const BORDER_WIDTH = 0.25;
 
+/** Rules are often fainter than text: their threshold lies this share of the way to white. */
+const FAINT_RULE_SHARE = 0.4;
+
 /** What lies inside a graphic of this density is part of the picture, not text. */
 const MIN_PICTURE_DENSITY = 0.3;
 
-/** Covers a skew of about 7 degrees in either direction. */
-const COARSE_SLOPE_STEP = 0.008;
-const COARSE_SLOPE_STEP_COUNT = 15;
-const FINE_SLOPE_STEP = 0.001;
-const FINE_SLOPE_STEP_COUNT = 6;
+/** The densest newspaper page has about 20,000. More is a texture, which takes minutes to read. */
+const MAX_GLYPH_COUNT = 40_000;
 
 /** Slivers of the desk remain along the edges of a cropped photo. */
-function isBorderSliver({ bbox }: Component, image: GrayImage, textHeight: number): boolean {
+function isBorderSliver({ bbox }: Component, { width, height }: Size, textHeight: number): boolean {
   const margin = BORDER_WIDTH * textHeight;
-  const touchesSide = bbox[0] === 0 || bbox[2] === image.width;
-  const touchesEnd = bbox[1] === 0 || bbox[3] === image.height;
+  const touchesSide = bbox[0] === 0 || bbox[2] === width;
+  const touchesEnd = bbox[1] === 0 || bbox[3] === height;
   return (
     (touchesSide && getBoxWidth(bbox) <= margin) || (touchesEnd && getBoxHeight(bbox) <= margin)
   );
 }
 
-function findPageSlope(components: Component[]): number {
-  const runs = components.flatMap((component) => component.runs);
-  const coarseSlope = findSlope(runs, 0, COARSE_SLOPE_STEP, COARSE_SLOPE_STEP_COUNT);
-  return findSlope(runs, coarseSlope, FINE_SLOPE_STEP, FINE_SLOPE_STEP_COUNT);
-}
-
-/** Finds the horizontal lines of text. `source` is not changed. */
-export function segmentPage(source: GrayImage, threshold: number): SegmentedPage {
-  const image = { ...source, data: source.data.slice() };
-  const allComponents = findComponents(image, threshold);
-  const textHeight = estimateTextHeight(allComponents);
-  if (textHeight === 0) return { image, lines: [], rules: [], graphics: [], slope: 0 };
-
-  const rules = extractRules(image, allComponents, textHeight);
-  const components = (rules.length > 0 ? findComponents(image, threshold) : allComponents).filter(
-    (component) => !isBorderSliver(component, image, textHeight),
-  );
+function separateGraphics(
+  components: Component[],
+  textHeight: number,
+): { glyphs: Component[]; graphics: Box[] } {
   const isGraphic = ({ bbox }: Component): boolean =>
     getBoxHeight(bbox) > MAX_LETTER_HEIGHT * textHeight;
   const graphics = components.filter(isGraphic);
@@ -71,10 +66,42 @@ export function segmentPage(source: GrayImage, threshold: number): SegmentedPage
       !isGraphic(component) &&
       !pictures.some(({ bbox }) => containsPoint(bbox, getBoxCenter(component.bbox))),
   );
+  return { glyphs, graphics: graphics.map(({ bbox }) => bbox) };
+}
 
-  const slope = findPageSlope(glyphs);
-  const lines = groupLines(glyphs, { textHeight, slope, rules })
-    .map((lineComponents) => createTextLine(lineComponents, slope))
+/** Finds the horizontal lines of text in `source`, which is not changed. */
+export function segmentPage(source: GrayImage, threshold: number): SegmentedPage {
+  let components = findComponents(source, threshold);
+  const textHeight = estimateTextHeight(components);
+  if (textHeight === 0)
+    return { image: source, skew: 0, textHeight, lines: [], rules: [], graphics: [] };
+
+  const skew = findSkew(separateGraphics(components, textHeight).glyphs);
+  const image = levelImage(source, skew);
+  if (skew !== 0) components = findComponents(image, threshold);
+  invertDarkPanels(image, components, textHeight);
+  const ruleThreshold = threshold + (WHITE - threshold) * FAINT_RULE_SHARE;
+  const solidRules = extractRules(image, findComponents(image, ruleThreshold), textHeight);
+  components = findComponents(image, threshold);
+
+  const { glyphs, graphics } = separateGraphics(
+    components.filter((component) => !isBorderSliver(component, image, textHeight)),
+    textHeight,
+  );
+  if (glyphs.length > MAX_GLYPH_COUNT)
+    return { image, skew, textHeight, lines: [], rules: [], graphics };
+  const dottedRules = findDottedRules(glyphs, textHeight);
+  const dots = new Set(dottedRules.flat());
+  const rules = [
+    ...solidRules,
+    ...dottedRules.map((rule) => mergeBoxes(rule.map(({ bbox }) => bbox))),
+  ];
+  const lines = groupLines(
+    glyphs.filter((glyph) => !dots.has(glyph)),
+    textHeight,
+    rules,
+  )
+    .map(createTextLine)
     .sort((first, second) => first.baseline - second.baseline);
-  return { image, lines, rules, graphics: graphics.map(({ bbox }) => bbox), slope };
+  return { image, skew, textHeight, lines, rules, graphics };
 }

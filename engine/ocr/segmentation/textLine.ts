@@ -22,7 +22,7 @@ export interface LineImage extends GrayImage {
   inkBox: Box;
 }
 
-/** Shorter lines are too short to measure, and take the slope of the page. */
+/** Shorter lines are too short to measure, and are taken as level. */
 const MIN_ELONGATION_FOR_OWN_SLOPE = 8;
 const SLOPE_STEP = 0.002;
 const SLOPE_STEP_COUNT = 8;
@@ -30,6 +30,9 @@ const SLOPE_STEP_COUNT = 8;
 /** Shares of the line's height. */
 const VERTICAL_PADDING = 0.12;
 const HORIZONTAL_PADDING = 0.06;
+/** The models misread a few characters that fill the whole image, such as a lone digit in a cell. */
+const SHORT_LINE_PADDING = 0.25;
+const MAX_SHORT_LINE_WIDTH = 2;
 const HALO = 0.06;
 
 /** The baseline is where the amount of ink drops most, in the lower half of the line. */
@@ -44,11 +47,11 @@ function findBaselineIndex(counts: Float64Array): number {
   return baselineIndex;
 }
 
-export function createTextLine(components: Component[], pageSlope: number): TextLine {
+export function createTextLine(components: Component[]): TextLine {
   const bbox = mergeBoxes(components.map((component) => component.bbox));
   const runs = components.flatMap((component) => component.runs);
   const isLong = getBoxWidth(bbox) >= MIN_ELONGATION_FOR_OWN_SLOPE * getBoxHeight(bbox);
-  const slope = isLong ? findSlope(runs, pageSlope, SLOPE_STEP, SLOPE_STEP_COUNT) : pageSlope;
+  const slope = isLong ? findSlope(runs, 0, SLOPE_STEP, SLOPE_STEP_COUNT) : 0;
   const { top, counts } = getRowProfile(runs, slope);
   const baseline = top + findBaselineIndex(counts);
   return { components, bbox, slope, top, baseline, bottom: top + counts.length };
@@ -57,8 +60,9 @@ export function createTextLine(components: Component[], pageSlope: number): Text
 /** Copies the line's ink, with the gray halo around it that thresholding left out. */
 export function renderLine(page: GrayImage, line: TextLine): LineImage {
   const height = line.bottom - line.top;
-  const paddingX = Math.ceil(height * HORIZONTAL_PADDING);
-  const paddingY = Math.ceil(height * VERTICAL_PADDING);
+  const isShort = getBoxWidth(line.bbox) <= MAX_SHORT_LINE_WIDTH * height;
+  const paddingX = Math.ceil(height * (isShort ? SHORT_LINE_PADDING : HORIZONTAL_PADDING));
+  const paddingY = Math.ceil(height * (isShort ? SHORT_LINE_PADDING : VERTICAL_PADDING));
   const halo = Math.min(paddingX, paddingY, Math.max(2, Math.round(height * HALO)));
   const size = { width: getBoxWidth(line.bbox) + 2 * paddingX, height: height + 2 * paddingY };
   const inkBox: Box = [paddingX, paddingY, size.width - paddingX, size.height - paddingY];

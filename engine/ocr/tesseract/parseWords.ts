@@ -2,6 +2,8 @@ import { hasLetters } from '../../../src/domain/direction';
 import { hasDigits, type LineWord } from '../reading/lineWord';
 
 const TSV_WORD_LEVEL = '5';
+/** Tesseract gives many one-letter words a width of one pixel. */
+const MIN_WORD_WIDTH_PIXELS = 6;
 const BIDI_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e]/g;
 
 /** Chinese, Japanese and Thai have no spaces; their characters are joined up to this length. */
@@ -20,7 +22,7 @@ function parseFragments(tsv: string, lineText: string | null, pageLeft: number):
     fragments.push({
       text,
       left: pageLeft + Number(left),
-      right: pageLeft + Number(left) + Number(width),
+      right: pageLeft + Number(left) + Math.max(Number(width), MIN_WORD_WIDTH_PIXELS),
       confidence: Number(confidence),
       hasSpaceAfter: /\s/.test(plainText[offset] ?? ' '),
     });

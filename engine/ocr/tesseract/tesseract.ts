@@ -29,12 +29,6 @@ const MAX_LOADED_MODEL_COUNT = 4;
 /** Tesseract reports the characters of these scripts as separate words. */
 const FRAGMENTED_SCRIPTS: Script[] = ['thai', 'han', 'japanese', 'korean'];
 
-/** The Greek model mixes these into modern text, which has only one accent. */
-const POLYTONIC_GREEK = String.fromCharCode(
-  0x375,
-  ...Array.from({ length: 0x100 }, (_, index) => 0x1f00 + index),
-);
-
 async function loadModule(runtime: EngineRuntime): Promise<TesseractModule> {
   const [createModule, assetName] = (await supportsSimd())
     ? [createSimdModule, 'tesseract-core-simd-lstm.wasm']
@@ -53,7 +47,6 @@ function createApi(module: TesseractModule, model: string, modelBytes: Uint8Arra
   api.SetPageSegMode(RAW_LINE_SEGMENTATION_MODE);
   // Line images are always dark on light, so the second, inverted pass only costs time.
   api.SetVariable('tessedit_do_invert', '0');
-  if (model === LANGUAGES.el.ocrModel) api.SetVariable('tessedit_char_blacklist', POLYTONIC_GREEK);
   api.SetVariable('preserve_interword_spaces', '1');
   return api;
 }
