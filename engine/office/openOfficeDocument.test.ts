@@ -5,9 +5,18 @@ import { describe, expect, it } from 'vitest';
 import { nodeRuntime, silentCallContext } from '../../dev/node/nodeRuntime';
 import { AppError } from '../../src/domain/errors';
 import { rejectCompoundFile } from './openOfficeDocument';
-import { MAX_ENTRY_COUNT, MAX_UNPACKED_BYTES, MAX_XML_DEPTH } from './package/limits';
+import {
+  MAX_ENTRY_COUNT,
+  MAX_TAG_COUNT,
+  MAX_UNPACKED_BYTES,
+  MAX_XML_DEPTH,
+} from './package/limits';
 import { createXlsx } from './testing/excelFixtures';
-import { readOfficeFile, readZipEntry, translateOfficeFile } from './testing/officeTestDriver';
+import {
+  readOfficeFile,
+  readZipEntry,
+  translateOfficeFile,
+} from '../../dev/testing/officeTestDriver';
 import { createPackage, createRoot, OFFICE_CONTENT_TYPE } from './testing/packageFixtures';
 import { createPptx, createShape } from './testing/slideFixtures';
 import { translatePages } from './testing/translatePages';
@@ -28,13 +37,11 @@ async function replaceEntry(
   content: string | Uint8Array,
 ): Promise<Uint8Array> {
   const archive = await JSZip.loadAsync(await source);
-  return archive
-    .file(name, content)
-    .generateAsync({
-      type: 'uint8array',
-      compression: 'DEFLATE',
-      compressionOptions: { level: 1 },
-    });
+  return archive.file(name, content).generateAsync({
+    type: 'uint8array',
+    compression: 'DEFLATE',
+    compressionOptions: { level: 1 },
+  });
 }
 
 function expectErrorCode(bytes: Uint8Array | Promise<Uint8Array>, code: string): Promise<void> {
@@ -111,6 +118,7 @@ describe('writing', () => {
     } as const;
     const first = await document.writeTranslation(translation, silentCallContext);
     expect(await document.writeTranslation(translation, silentCallContext)).toEqual(first);
+    expect(await document.readPages([0], silentCallContext)).toEqual(pages);
   });
 
   it('does not write a translation whose source text is not at its anchor', async () => {
@@ -156,6 +164,10 @@ describe('refusing', () => {
       createDocx('<w:sdt>'.repeat(MAX_XML_DEPTH) + '</w:sdt>'.repeat(MAX_XML_DEPTH)),
       'file_too_complex',
     );
+  });
+
+  it('refuses too many tags', async () => {
+    await expectErrorCode(createDocx('<a/>'.repeat(MAX_TAG_COUNT)), 'file_too_complex');
   });
 
   it('refuses too many entries', async () => {

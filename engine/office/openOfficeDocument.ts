@@ -107,7 +107,9 @@ export async function openOfficeDocument(
   if (!officeFormat) {
     throw new AppError('unsupported_type', `The main part has root=${mainPart.root.name}`);
   }
-  const { pages, hasTrackedChanges } = officeFormat.readContent(mainPart);
+  const officeContent = officeFormat.readContent(mainPart);
+  const { pages, hasTrackedChanges } = officeContent;
+  let isEdited = false;
   return {
     info: {
       format: officeFormat.format,
@@ -118,12 +120,14 @@ export async function openOfficeDocument(
     bytes,
     readPages: async (pageIndexes) => pageIndexes.map((pageIndex) => readPage(pages, pageIndex)),
     readFigure: (anchor) => readPicture(runtime, officePackage, anchor),
-    writeTranslation(translation, context) {
-      const workingPart = readPart(officePackage.createWorkingCopy(), mainPart.name);
-      const officeContent = officeFormat.readContent(workingPart);
+    async writeTranslation(translation, context) {
+      // Writing edits the trees but not the blocks that were read, so only a second write reads again.
+      const part = isEdited ? readPart(officePackage.reopen(), mainPart.name) : mainPart;
+      const content = isEdited ? officeFormat.readContent(part) : officeContent;
+      isEdited = true;
       return writeTranslation(
         runtime,
-        { mainPart: workingPart, officeContent },
+        { mainPart: part, officeContent: content },
         translation,
         context,
       );

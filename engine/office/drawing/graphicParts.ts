@@ -45,11 +45,12 @@ function readChart(chart: Part): GraphicText {
     containers
       .filter(({ name }) => (name === 'c:strLit') === isLiteral)
       .flatMap((container) => findDescendants(container, 'c:v'));
-  const seriesNames = findDescendants(chart.root, 'c:tx').flatMap(
-    (text) => findChild(text, 'c:v') ?? [],
-  );
+  const typedNames = findDescendants(chart.root, 'c:tx', 'cx:txData')
+    .filter((text) => !findChild(text, 'cx:f'))
+    .flatMap((text) => findChild(text, 'c:v') ?? findChild(text, 'cx:v') ?? []);
+  const labels = readLabels(chart, [...typedNames, ...getValues(true)]);
   return {
-    units: [...units, ...readLabels(chart, [...seriesNames, ...getValues(true)])],
+    units: [...units, ...attachDuplicates(units, labels)],
     cachedLabels: readLabels(chart, getValues(false)),
     frames: [],
   };
@@ -82,11 +83,16 @@ function readDiagram(owner: Part, data: Part): GraphicText {
 
 /** Reads the charts and diagrams that `container`, an element of `owner`, refers to. */
 export function readGraphics(owner: Part, container: XmlElement): GraphicText {
-  const graphics = findDescendants(container, 'c:chart', 'dgm:relIds').flatMap((reference) => {
-    const part = readPartById(owner, reference.attributes['r:id'] ?? reference.attributes['r:dm']);
-    if (!part) return [];
-    return reference.name === 'c:chart' ? readChart(part) : readDiagram(owner, part);
-  });
+  const graphics = findDescendants(container, 'c:chart', 'cx:chart', 'dgm:relIds').flatMap(
+    (reference) => {
+      const part = readPartById(
+        owner,
+        reference.attributes['r:id'] ?? reference.attributes['r:dm'],
+      );
+      if (!part) return [];
+      return reference.name === 'dgm:relIds' ? readDiagram(owner, part) : readChart(part);
+    },
+  );
   return {
     units: graphics.flatMap(({ units }) => units),
     cachedLabels: graphics.flatMap(({ cachedLabels }) => cachedLabels),

@@ -1,6 +1,7 @@
 /** A cell cuts its text off at the next cell with a value, so longer text shrinks or wraps. */
 import type { Outcome } from '../officeContent';
 import { findChild, getChildren, getNumber, type XmlElement } from '../xml/xmlElement';
+import { COLUMN_COUNT } from './cellRanges';
 import type { CellStyles } from './cellStyles';
 import type { CellUnit } from './cellUnits';
 import type { Worksheet } from './worksheet';
@@ -8,7 +9,7 @@ import type { Worksheet } from './worksheet';
 /** Column widths count digits of the default font, which is 11 points in size. */
 const DEFAULT_COLUMN_WIDTH = 8.43;
 const DEFAULT_FONT_SIZE = 11;
-const MAX_COLUMN_COUNT = 16_384;
+
 /** Empty cells beyond this many give all the room that text can use. */
 const MAX_SPILL_COLUMN_COUNT = 32;
 const MIN_SHRINK_SCALE = 0.7;
@@ -38,7 +39,7 @@ export class CellFitter {
     this.defaultColumnWidth =
       getNumber(findChild(root, 'x:sheetFormatPr'), 'defaultColWidth') ?? DEFAULT_COLUMN_WIDTH;
     for (const columns of getChildren(findChild(root, 'x:cols'))) {
-      const end = Math.min(getNumber(columns, 'max') ?? 0, MAX_COLUMN_COUNT);
+      const end = Math.min(getNumber(columns, 'max') ?? 0, COLUMN_COUNT);
       for (
         let column = Math.max(getNumber(columns, 'min') ?? 1, 1) - 1;
         column < end;

@@ -1,5 +1,7 @@
 import { addA1RangeBounds, parseA1Range, type RangeA1 } from '@borgar/fx';
 
+export const COLUMN_COUNT = 16_384;
+
 /** Zero-based and inclusive. */
 export interface CellRange {
   top: number;

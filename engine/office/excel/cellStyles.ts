@@ -1,6 +1,7 @@
 import { format as formatNumber, isDateFormat, isValidFormat } from 'numfmt';
 
 import type { BlockStyle } from '../../../src/domain/blocks';
+import type { Direction } from '../../../src/domain/languages';
 import type { Part } from '../package/relationships';
 import {
   cloneElement,
@@ -15,6 +16,9 @@ import {
 import { hasFontSwitch } from './cellText';
 
 const GENERAL_FORMAT = 'General';
+const GENERAL_FORMAT_ID = '0';
+/** The General format shows such a number as it is, and most cells hold one. */
+const SHORT_NUMBER_PATTERN = /^-?[\d.]{1,10}$/;
 
 /** Formats that a file names only by id. Dates that follow the system locale are shown as ISO. */
 const BUILT_IN_FORMATS: Record<string, string | undefined> = {
@@ -58,8 +62,6 @@ const ALIGNMENTS: Record<string, BlockStyle['alignment']> = {
   justify: 'justify',
 };
 
-const OPPOSITE_ALIGNMENTS: Record<string, string | undefined> = { left: 'right', right: 'left' };
-
 export class CellStyles {
   private readonly formatList: XmlElement | undefined;
   private readonly formats: XmlElement[];
@@ -85,7 +87,8 @@ export class CellStyles {
 
   /** Returns `value` as a cell of style `styleIndex` shows it. */
   formatValue(value: number, styleIndex: number): string {
-    const id = this.formats[styleIndex]?.attributes.numFmtId ?? '0';
+    const id = this.formats[styleIndex]?.attributes.numFmtId ?? GENERAL_FORMAT_ID;
+    if (id === GENERAL_FORMAT_ID && SHORT_NUMBER_PATTERN.test(String(value))) return String(value);
     const builtInFormat = BUILT_IN_FORMATS[REGIONAL_DATE_ID_PATTERN.test(id) ? '14' : id];
     const pattern = this.numberFormats.get(id) ?? builtInFormat ?? GENERAL_FORMAT;
     if (!isValidFormat(pattern)) return formatNumber(GENERAL_FORMAT, value);
@@ -124,12 +127,18 @@ export class CellStyles {
     };
   }
 
-  /** Returns the index of a style like `styleIndex` for a sheet of the opposite direction. */
-  getMirroredIndex(styleIndex: number): number {
+  /**
+   * Returns the index of a style like `styleIndex` for a sheet that changes to `direction`. Text at
+   * the end of its cell stays there, since it usually heads numbers, which stay at the right.
+   */
+  getMirroredIndex(styleIndex: number, direction: Direction): number {
     const { horizontal, readingOrder = '0' } = this.getAlignment(styleIndex);
-    const opposite = OPPOSITE_ALIGNMENTS[horizontal ?? ''];
-    if (!opposite && readingOrder === '0') return styleIndex;
-    return this.deriveStyle(styleIndex, { horizontal: opposite ?? horizontal, readingOrder: '0' });
+    const [oldStart, newStart] = direction === 'rtl' ? ['left', 'right'] : ['right', 'left'];
+    if (horizontal !== oldStart && readingOrder === '0') return styleIndex;
+    return this.deriveStyle(styleIndex, {
+      horizontal: horizontal === oldStart ? newStart : horizontal,
+      readingOrder: '0',
+    });
   }
 
   /** Returns the index of a style with changed `alignment`, or `styleIndex` if no such style exists. */

@@ -2,7 +2,7 @@ import type { BlockStyle, TableRef } from '../../../src/domain/blocks';
 import type { RichText } from '../../../src/domain/richText';
 import type { TextUnit } from '../officeContent';
 import { findChild, getChildren, getNumber, getText, isTrue } from '../xml/xmlElement';
-import { parseCellRanges, type CellRange } from './cellRanges';
+import { COLUMN_COUNT, parseCellRanges, type CellRange } from './cellRanges';
 import type { CellStyles } from './cellStyles';
 import type { CellWriter } from './cellWriter';
 import { toComparisonKey } from './dependencyCollector';
@@ -81,11 +81,12 @@ function hasValue({ text, element }: Cell): boolean {
   return (text ? text.richText.text : getText(findChild(element, 'x:v'))) !== '';
 }
 
-function readMergedRanges(sheet: Worksheet): Map<string, CellRange> {
+/** The keys count cells row by row. */
+function readMergedRanges(sheet: Worksheet): Map<number, CellRange> {
   const ranges = getChildren(findChild(sheet.part.root, 'x:mergeCells')).flatMap(({ attributes }) =>
     parseCellRanges(attributes.ref),
   );
-  return new Map(ranges.map((range) => [`${range.top} ${range.left}`, range]));
+  return new Map(ranges.map((range) => [range.top * COLUMN_COUNT + range.left, range]));
 }
 
 export function createCellUnits(sheet: Worksheet, context: CellContext): CellUnit[] {
@@ -99,7 +100,7 @@ export function createCellUnits(sheet: Worksheet, context: CellContext): CellUni
       row: rows.getIndex(cell.row),
       col: columns.getIndex(cell.column),
     };
-    const merge = mergedRanges.get(`${cell.row} ${cell.column}`);
+    const merge = mergedRanges.get(cell.row * COLUMN_COUNT + cell.column);
     if (merge) {
       tableRef.rowSpan = rows.getSpan(merge.top, merge.bottom);
       tableRef.colSpan = columns.getSpan(merge.left, merge.right);

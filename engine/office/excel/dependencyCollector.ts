@@ -55,7 +55,9 @@ export class DependencyCollector {
   private readonly rangesBySheet: Map<Worksheet, CellRange[]>;
   private readonly sheetIndexes: Map<string, number>;
   private readonly tablesByName = new Map<string, { sheet: Worksheet; table: SheetTable }>();
-  private readonly definedNames: XmlElement[];
+  /** The formulas of each lower-case name. Several sheets may define the same name. */
+  private readonly definedNames = new Map<string, string[]>();
+  private hasFollowedAllNames = false;
   private readonly followedNames = new Set<string>();
 
   constructor(
@@ -64,7 +66,7 @@ export class DependencyCollector {
   ) {
     this.rangesBySheet = new Map(sheets.map((sheet) => [sheet, []]));
     this.sheetIndexes = new Map(sheets.map(({ name }, index) => [name.toLowerCase(), index]));
-    this.definedNames = findDescendants(workbookRoot, 'x:definedName');
+
     for (const sheet of sheets) {
       for (const table of sheet.tables) {
         this.tablesByName.set(table.part.root.attributes.displayName?.toLowerCase() ?? '', {
@@ -73,8 +75,15 @@ export class DependencyCollector {
         });
       }
     }
-    // A column that any formula names cannot be renamed, even if the formula is never used.
-    for (const definedName of this.definedNames) this.addColumnNames(getText(definedName));
+    for (const definedName of findDescendants(workbookRoot, 'x:definedName')) {
+      const [key, formula] = [
+        definedName.attributes.name?.toLowerCase() ?? '',
+        getText(definedName),
+      ];
+      this.definedNames.set(key, [...(this.definedNames.get(key) ?? []), formula]);
+      // A column that any formula names cannot be renamed, even if the formula is never used.
+      this.addColumnNames(formula);
+    }
   }
 
   addText(text: string | undefined): void {
@@ -122,8 +131,10 @@ export class DependencyCollector {
       this.addText(text);
       this.addReference(text, sheet, undefined, false);
     }
-    for (const { attributes } of this.definedNames) {
-      if (!attributes.name?.startsWith('_xlnm.')) this.addName(attributes.name ?? '', sheet);
+    if (this.hasFollowedAllNames) return;
+    this.hasFollowedAllNames = true;
+    for (const name of this.definedNames.keys()) {
+      if (!name.startsWith('_xlnm.')) this.addName(name, sheet);
     }
   }
 
@@ -162,10 +173,7 @@ export class DependencyCollector {
     if (this.followedNames.has(key)) return;
     this.followedNames.add(key);
     this.addTableReference({ table: name }, sheet);
-    for (const definedName of this.definedNames) {
-      if (definedName.attributes.name?.toLowerCase() === key)
-        this.addFormula(getText(definedName), sheet);
-    }
+    for (const formula of this.definedNames.get(key) ?? []) this.addFormula(formula, sheet);
   }
 
   private addTableReference(reference: ReferenceStruct, sheet: Worksheet): void {

@@ -6,7 +6,7 @@ import {
   type SheetFixture,
   type WorkbookFixture,
 } from '../testing/excelFixtures';
-import { readOfficeFile, translateOfficeFile } from '../testing/officeTestDriver';
+import { readOfficeFile, translateOfficeFile } from '../../../dev/testing/officeTestDriver';
 import { createRoot } from '../testing/packageFixtures';
 
 const DATA_SHEET: SheetFixture = {

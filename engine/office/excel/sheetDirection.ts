@@ -1,12 +1,5 @@
 import type { Direction } from '../../../src/domain/languages';
-import {
-  defineSchemaOrder,
-  ensureChild,
-  findChild,
-  findDescendants,
-  getChildren,
-  getNumber,
-} from '../xml/xmlElement';
+import { defineSchemaOrder, ensureChild, getChildren, getNumber } from '../xml/xmlElement';
 import type { CellStyles } from './cellStyles';
 import type { Worksheet } from './worksheet';
 
@@ -26,8 +19,9 @@ export function setSheetDirection(
   for (const view of getChildren(views, 'x:sheetView')) {
     view.attributes.rightToLeft = direction === 'rtl' ? '1' : undefined;
   }
-  for (const cell of findDescendants(findChild(root, 'x:sheetData'), 'x:c')) {
-    const styleIndex = getNumber(cell, 's');
-    if (styleIndex !== undefined) cell.attributes.s = String(styles.getMirroredIndex(styleIndex));
+  for (const { element, text } of sheet.cells) {
+    const styleIndex = getNumber(element, 's');
+    if (!text || styleIndex === undefined) continue;
+    element.attributes.s = String(styles.getMirroredIndex(styleIndex, direction));
   }
 }

@@ -2,8 +2,8 @@ import type JSZip from 'jszip';
 
 import { AppError } from '../../../src/domain/errors';
 import { parseXml, serializeXml } from '../xml/xmlCodec';
-import { cloneElement, type XmlElement } from '../xml/xmlElement';
-import { MAX_UNPACKED_BYTES } from './limits';
+import type { XmlElement } from '../xml/xmlElement';
+import { MAX_TAG_COUNT, MAX_UNPACKED_BYTES } from './limits';
 import { decodeXmlBytes, loadArchive, unpackEntry, unpackXmlEntries } from './zipArchive';
 
 export const CONTENT_TYPES_PART_NAME = '[Content_Types].xml';
@@ -11,18 +11,26 @@ export const CONTENT_TYPES_PART_NAME = '[Content_Types].xml';
 /** The date that Office gives every entry. Equal content then makes equal bytes. */
 const ENTRY_DATE = new Date(Date.UTC(1980, 0, 1));
 
-/** What a package shares with its working copies, and never changes. */
+/** The level that Office uses as well. It is several times faster than the default. */
+const COMPRESSION_LEVEL = 1;
+
+/** The file as it was opened. */
 interface PackageSource {
   bytes: Uint8Array;
   archive: JSZip;
   xmlEntries: Map<string, Uint8Array>;
   /** Entry names by lower-case part name, since part names are case-insensitive. */
   entryNames: Map<string, string>;
-  roots: Map<string, XmlElement>;
 }
 
 function normalizePartName(name: string): string {
   return name.replaceAll('\\', '/').replaceAll('%20', ' ').toLowerCase();
+}
+
+function countTags(xml: string): number {
+  let count = 0;
+  for (let index = xml.indexOf('<'); index >= 0; index = xml.indexOf('<', index + 1)) count += 1;
+  return count;
 }
 
 /** The parts of an OOXML file. Part names have no leading slash. */
@@ -30,10 +38,11 @@ export class OfficePackage {
   private readonly changedPartNames = new Set<string>();
   private readonly addedBinaryParts = new Map<string, Uint8Array>();
 
-  private constructor(
-    private readonly source: PackageSource,
-    private readonly roots: Map<string, XmlElement>,
-  ) {}
+  private readonly roots = new Map<string, XmlElement>();
+
+  private tagCount = 0;
+
+  private constructor(private readonly source: PackageSource) {}
 
   static async open(bytes: Uint8Array): Promise<OfficePackage> {
     const archive = await loadArchive(bytes);
@@ -44,13 +53,12 @@ export class OfficePackage {
       throw new AppError('unsupported_type', `The ZIP archive has no ${CONTENT_TYPES_PART_NAME}`);
     }
     const xmlEntries = await unpackXmlEntries(archive);
-    const roots = new Map<string, XmlElement>();
-    return new OfficePackage({ bytes, archive, xmlEntries, entryNames, roots }, roots);
+    return new OfficePackage({ bytes, archive, xmlEntries, entryNames });
   }
 
-  /** Returns a package whose trees can be edited without changing this one. */
-  createWorkingCopy(): OfficePackage {
-    return new OfficePackage(this.source, new Map());
+  /** Returns the same file without the edits that were made to this package. */
+  reopen(): OfficePackage {
+    return new OfficePackage(this.source);
   }
 
   hasPart(partName: string): boolean {
@@ -112,7 +120,11 @@ export class OfficePackage {
       archive.file(entryName, bytes, options);
     }
     for (const [partName, bytes] of this.addedBinaryParts) archive.file(partName, bytes, options);
-    return archive.generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
+    return archive.generateAsync({
+      type: 'uint8array',
+      compression: 'DEFLATE',
+      compressionOptions: { level: COMPRESSION_LEVEL },
+    });
   }
 
   private getEntryName(partName: string): string {
@@ -120,11 +132,13 @@ export class OfficePackage {
   }
 
   private loadRoot(entryName: string): XmlElement {
-    const { xmlEntries, roots: sourceRoots } = this.source;
-    const bytes = xmlEntries.get(entryName);
+    const bytes = this.source.xmlEntries.get(entryName);
     if (!bytes) throw new AppError('damaged_file', `partName=${entryName} does not exist`);
-    const root = sourceRoots.get(entryName) ?? parseXml(decodeXmlBytes(bytes), entryName);
-    sourceRoots.set(entryName, root);
-    return this.roots === sourceRoots ? root : cloneElement(root);
+    const xml = decodeXmlBytes(bytes);
+    this.tagCount += countTags(xml);
+    if (this.tagCount > MAX_TAG_COUNT) {
+      throw new AppError('file_too_complex', `tagCount=${this.tagCount} exceeds ${MAX_TAG_COUNT}`);
+    }
+    return parseXml(xml, entryName);
   }
 }

@@ -63,6 +63,10 @@ function findAncestorShapes(
   return [layoutShape, findTemplateShape(master, hasSameType)].flatMap((shape) => shape ?? []);
 }
 
+export function getDefaultListStyles({ presentation }: SlideTemplates): XmlElement[] {
+  return [...getChildren(presentation, 'p:defaultTextStyle'), SHAPE_DEFAULT_STYLE];
+}
+
 export function resolveInheritance(shape: XmlElement, templates: SlideTemplates): ShapeInheritance {
   const placeholder = findPlaceholder(shape);
   const ancestors = placeholder ? findAncestorShapes(placeholder, templates) : [];
@@ -78,8 +82,7 @@ export function resolveInheritance(shape: XmlElement, templates: SlideTemplates)
     listStyles: [
       ...findInShapes(ancestors, 'p:txBody', 'a:lstStyle'),
       ...(masterStyle ? [masterStyle] : []),
-      ...getChildren(templates.presentation, 'p:defaultTextStyle'),
-      SHAPE_DEFAULT_STYLE,
+      ...getDefaultListStyles(templates),
     ],
   };
 }

@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { readOfficeFile, readZipEntry, translateOfficeFile } from '../testing/officeTestDriver';
+import {
+  readOfficeFile,
+  readZipEntry,
+  translateOfficeFile,
+} from '../../../dev/testing/officeTestDriver';
 import { createRoot } from '../testing/packageFixtures';
 import {
   createPptx,

@@ -9,6 +9,7 @@ import { attachDuplicates } from '../text/textUnits';
 import { findChild, findDescendants, getChildren, type XmlElement } from '../xml/xmlElement';
 import {
   findPlaceholder,
+  getDefaultListStyles,
   isMarginType,
   isTitleType,
   resolveInheritance,
@@ -64,7 +65,6 @@ function readTextShape(
 
 function readGraphicFrame(
   element: XmlElement,
-  { listStyles }: ShapeInheritance,
   box: Box | undefined,
   context: ShapeContext,
 ): SlideShape {
@@ -73,7 +73,7 @@ function readGraphicFrame(
   if (tableElement) {
     const frameBox: Box = box ?? [0, 0, 0, 0];
     // A table ignores the text styles of the placeholder that holds it.
-    const options = { part, listStyles: listStyles.slice(-2), frameBox };
+    const options = { part, listStyles: getDefaultListStyles(context.templates), frameBox };
     const table = readSlideTable(tableElement, { ...options, table: context.createTableId() });
     const bodies = table.cells.map(({ body }) => body);
     return { units: bodies.flatMap(({ units }) => units), box, bodies, table };
@@ -104,8 +104,7 @@ function readShape(element: XmlElement, context: ShapeContext): SlideShape | Sli
   if (context.isTemplate && findPlaceholder(element)) return [];
   const inheritance = resolveInheritance(element, context.templates);
   const box = getShapeBox(inheritance.transform, context.mapBox);
-  if (element.name === 'p:graphicFrame')
-    return readGraphicFrame(element, inheritance, box, context);
+  if (element.name === 'p:graphicFrame') return readGraphicFrame(element, box, context);
   if (element.name === 'p:pic') {
     return { units: [], box, picturePartName: findPicturePartName(context.part, element) };
   }

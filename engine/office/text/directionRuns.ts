@@ -13,7 +13,8 @@ export interface DirectionRun {
 
 const LEFT_TO_RIGHT_MARK = '\u200e';
 
-/** The bidi algorithm already keeps these in order. */
+/** An amount or a time keeps its order as it is. A date needs its own run in Word, but no marks. */
+const AMOUNT_PATTERN = /^\d+([.,:]\d+)*$/;
 const PLAIN_NUMBER_PATTERN = /^\d+([.,:/]\d+)*$/;
 
 function addMarks(text: string): string {
@@ -27,7 +28,9 @@ function addMarks(text: string): string {
 export function splitByDirection(texts: string[], paragraphDirection: Direction): DirectionRun[][] {
   const paragraphText = texts.join('');
   const isUniform = paragraphDirection === 'ltr' && !hasRtlLetters(paragraphText);
-  const ranges = isUniform ? [] : findIsolatedRanges(paragraphText, paragraphDirection);
+  const ranges = (isUniform ? [] : findIsolatedRanges(paragraphText, paragraphDirection)).filter(
+    ({ start, end }) => !AMOUNT_PATTERN.test(paragraphText.slice(start, end)),
+  );
   let rangeIndex = 0;
   let offset = 0;
   return texts.map((text) => {

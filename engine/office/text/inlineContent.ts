@@ -10,6 +10,8 @@ export interface RunFormat {
   /** Equal for runs that look the same. Adjacent runs with equal keys merge. */
   key: string;
   style: InlineStyle;
+  /** True inside a container, such as a content control, whose bounds must not move. */
+  isEnclosed?: boolean;
 }
 
 export interface TextItem<Format> {
@@ -71,7 +73,8 @@ export function toTextColor(hexDigits: string | undefined): string | undefined {
 function canJoinText(first: TextItem<RunFormat>, second: TextItem<RunFormat>): boolean {
   if (first.format.key === second.format.key) return true;
   const isDecorated = [first, second].some(
-    ({ format }) => format.style.underline || format.style.linkUrl !== undefined,
+    ({ format }) =>
+      format.isEnclosed || format.style.underline || format.style.linkUrl !== undefined,
   );
   return second.text === ' ' && !isDecorated;
 }

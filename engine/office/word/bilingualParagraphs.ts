@@ -85,7 +85,14 @@ export function createCompanionParagraph(source: WordParagraph): WordParagraph {
       'w:firstLine': '0',
     };
   }
-  return { ...source, element: createElement('w:p', {}, [properties]) };
+  // Comment threads refer to the id of a comment's last paragraph, which the companion becomes.
+  const element = createElement('w:p', source.element.attributes, [properties]);
+  source.element.attributes = {
+    ...element.attributes,
+    'w14:paraId': undefined,
+    'w14:textId': undefined,
+  };
+  return { ...source, element };
 }
 
 /** Moves the section or page break that ends the source paragraph to after its translation. */

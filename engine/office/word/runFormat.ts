@@ -35,16 +35,22 @@ export interface WordFormat extends RunFormat {
   wrappers: Wrapper[];
 }
 
-/** Word stores these twice: the name for most scripts, and with `Cs` for complex ones. */
-const PAIRED_PROPERTIES = ['w:b', 'w:i', 'w:sz'];
+/** Word stores these twice: once for most scripts, and once for complex ones. */
+const COMPLEX_PROPERTY_NAMES: Record<string, string> = {
+  'w:b': 'w:bCs',
+  'w:i': 'w:iCs',
+  'w:sz': 'w:szCs',
+};
 
 /** Properties that do not set two runs apart, or that `key` holds in resolved form. */
 const UNCOMPARED_PROPERTY_PATTERN = /^w:((b|i|sz)(Cs)?|rtl|cs|lang|noProof|rFonts|spacing|kern|w)$/;
 
+const LANGUAGE_ATTRIBUTES = { latin: 'w:val', complex: 'w:bidi', eastAsian: 'w:eastAsia' };
+
 export const HALF_POINTS_PER_POINT = 2;
 
 function getPairedName(name: string, isComplex: boolean): string {
-  return isComplex ? `${name}Cs` : name;
+  return isComplex ? COMPLEX_PROPERTY_NAMES[name] : name;
 }
 
 export function getRunFont({ run, inheritedChain }: WordFormat): string | undefined {
@@ -71,11 +77,14 @@ export function readRunFormat(
   };
   const size = findPropertyValue(chain, getPairedName('w:sz', isComplex));
   const font = findChild(properties, 'w:rFonts')?.attributes['w:ascii'];
+  const directSwitches = ['w:b', 'w:i'].map((name) =>
+    isSwitchedOn(findChild(properties, getPairedName(name, isComplex))),
+  );
   const otherKeys = getChildren(properties)
     .filter(({ name }) => !UNCOMPARED_PROPERTY_PATTERN.test(name))
     .map(getElementKey);
   return {
-    key: [style.bold, style.italic, size, font, ...otherKeys].join(),
+    key: [style.bold, style.italic, ...directSwitches, size, font, ...otherKeys].join(),
     style,
     run,
     inheritedChain,
@@ -89,7 +98,7 @@ export function withWrappers(format: WordFormat, wrappers: Wrapper[]): WordForma
   if (wrappers.length === 0) return format;
   const linkUrl = wrappers.find((wrapper) => wrapper.linkUrl !== undefined)?.linkUrl;
   const key = `${format.key}@${wrappers.map(({ id }) => id).join()}`;
-  return { ...format, key, wrappers, style: { ...format.style, linkUrl } };
+  return { ...format, key, wrappers, isEnclosed: true, style: { ...format.style, linkUrl } };
 }
 
 /** Carries bold, italic and size over when text moves into or out of a complex script. */
@@ -99,7 +108,7 @@ export function copyPairedProperties(
   isComplex: boolean,
 ): void {
   const chain = [properties, ...format.inheritedChain];
-  for (const name of PAIRED_PROPERTIES) {
+  for (const name in COMPLEX_PROPERTY_NAMES) {
     const source = findProperty(chain, getPairedName(name, format.isComplex));
     const targetName = getPairedName(name, isComplex);
     if (source) {
@@ -137,7 +146,8 @@ export function createRunProperties(
 
   // These squeeze or stretch text of the source's length.
   removeChildren(properties, 'w:fitText', 'w:eastAsianLayout');
-  for (const [name, isOn] of Object.entries({ 'w:rtl': isRtl, 'w:cs': isIndicOrThai })) {
+  for (const name of ['w:rtl', 'w:cs']) {
+    const isOn = name === 'w:rtl' ? isRtl : isIndicOrThai;
     const isInherited = isSwitchedOn(findProperty(format.inheritedChain, name));
     setSwitch(properties, name, RUN_PROPERTY_ORDER, { isOn, isInherited });
   }
@@ -151,9 +161,8 @@ export function createRunProperties(
   const needsFont = scriptGroup === 'complex' ? isComplex : scriptGroup === 'eastAsian';
   if (needsFont) setScriptFont(properties, format, language);
 
-  const languageAttribute = { latin: 'w:val', complex: 'w:bidi', eastAsian: 'w:eastAsia' }[
-    scriptGroup
-  ];
-  ensureChild(properties, 'w:lang', RUN_PROPERTY_ORDER).attributes[languageAttribute] = tag;
+  ensureChild(properties, 'w:lang', RUN_PROPERTY_ORDER).attributes[
+    LANGUAGE_ATTRIBUTES[scriptGroup]
+  ] = tag;
   return properties;
 }

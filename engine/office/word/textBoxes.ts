@@ -71,7 +71,8 @@ function getMetrics(paragraph: LocatedParagraph): ParagraphMetrics {
     isBold: Boolean(content.baseFormat.style.bold),
     indent: readPoints(findProperty(chain, 'w:ind') ?? paragraph.listItem?.indentation, 'w:left'),
     lineSpacing: lineSpacing / SINGLE_SPACING_UNITS,
-    spacing: readPoints(spacing, 'w:before') + readPoints(spacing, 'w:after'),
+    spacing:
+      (readPoints(spacing, 'w:before') + readPoints(spacing, 'w:after')) * (isBilingual ? 2 : 1),
   };
 }
 

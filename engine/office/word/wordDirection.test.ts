@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import type { LanguageCode } from '../../../src/domain/languages';
-import { translateOfficeFile } from '../testing/officeTestDriver';
+import { translateOfficeFile } from '../../../dev/testing/officeTestDriver';
 import { createRoot } from '../testing/packageFixtures';
 import { createDocx, createParagraph, createRun, createTable } from '../testing/wordFixtures';
 
@@ -15,7 +15,7 @@ async function translateBody(
 }
 
 function listRuns(xml: string): [text: string, isRtl: boolean][] {
-  return [...xml.matchAll(/<w:r>(.*?)<w:t [^>]*>([^<]*)/g)].map((match) => [
+  return [...xml.matchAll(/<w:r>(.*?)<w:t\b[^>]*>([^<]*)/g)].map((match) => [
     match[2],
     match[1].includes('<w:rtl/>'),
   ]);

@@ -61,11 +61,11 @@ function getHeadingLevel(styleName: string, chain: PropertyChain): number | unde
 }
 
 /** Text outside every span may lie only in the wrappers that surround all of the text. */
-function chooseBaseFormat(items: WordItem[], plainFormat: WordFormat): WordFormat {
+function chooseBaseFormat(items: WordItem[], readFormat: WordParagraph['readFormat']): WordFormat {
   const textItems = items.filter(isTextItem).filter(({ text }) => text.trim() !== '');
   const wrappers = getCommonWrappers(textItems.map(({ format }) => format));
   const candidates = textItems.filter(({ format }) => format.wrappers.length === wrappers.length);
-  return findDominantFormat(candidates) ?? withWrappers(plainFormat, wrappers);
+  return findDominantFormat(candidates) ?? withWrappers(readFormat(createElement('w:r')), wrappers);
 }
 
 export function readWordParagraph(element: XmlElement, context: ParagraphContext): WordParagraph {
@@ -81,7 +81,7 @@ export function readWordParagraph(element: XmlElement, context: ParagraphContext
   const atoms = readAtoms(element, [], { part, readFormat, createWrapperId, countNoteReference });
   const items = groupFields(atoms, createWrapperId);
 
-  const baseFormat = chooseBaseFormat(items, readFormat(createElement('w:r')));
+  const baseFormat = chooseBaseFormat(items, readFormat);
 
   const listItem = context.numbering.countItem(chain);
   const headingLevel = getHeadingLevel(styles.getStyleName(styleId), chain);

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { readOfficeFile } from '../testing/officeTestDriver';
+import { readOfficeFile } from '../../../dev/testing/officeTestDriver';
 import { createRoot } from '../testing/packageFixtures';
 import { createDocx, createParagraph, createRun, createTable } from '../testing/wordFixtures';
 

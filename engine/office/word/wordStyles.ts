@@ -44,6 +44,7 @@ export class WordStyles {
   }
 
   getStyleChain(styleId: string | undefined, name: string): PropertyChain {
+    if (styleId === undefined) return [];
     const key = `${name} ${styleId}`;
     const chain =
       this.chainCache.get(key) ??
@@ -52,9 +53,9 @@ export class WordStyles {
     return chain;
   }
 
-  private getAncestry(styleId: string | undefined): XmlElement[] {
+  private getAncestry(styleId: string): XmlElement[] {
     const ancestry = new Set<XmlElement>();
-    let style = styleId === undefined ? undefined : this.stylesById.get(styleId);
+    let style = this.stylesById.get(styleId);
     while (style && !ancestry.has(style)) {
       ancestry.add(style);
       style = this.stylesById.get(getValue(style, 'w:basedOn') ?? '');

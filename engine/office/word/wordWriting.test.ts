@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { readOfficeFile, translateOfficeFile } from '../testing/officeTestDriver';
+import { readOfficeFile, translateOfficeFile } from '../../../dev/testing/officeTestDriver';
 import { createRoot } from '../testing/packageFixtures';
 import {
   createDocx,

@@ -18,7 +18,8 @@ export function createTextRun(
     .map((segment) => {
       if (segment === '\t') return createElement('w:tab');
       if (segment === '\n') return createElement('w:br');
-      return createElement('w:t', { 'xml:space': 'preserve' }, [segment]);
+      const hasOuterSpace = segment.trim() !== segment;
+      return createElement('w:t', hasOuterSpace ? { 'xml:space': 'preserve' } : {}, [segment]);
     });
   return createElement('w:r', sourceRun.attributes, [...properties, ...content]);
 }

@@ -22,7 +22,11 @@ const MAX_CODE_POINT = 0x10ffff;
 const ILLEGAL_CHARACTER_PATTERN = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 const REFERENCE_PATTERN = /&(?:(amp|lt|gt|quot|apos)|#(\d+)|#x([\da-fA-F]+));/g;
 
+/** Matches whatever may need escaping or dropping. Most values have no match. */
+const SPECIAL_CHARACTER_PATTERN = /[^ !#-%'-;=?-\ud7ff]/;
+
 function escapeCharacters(value: string, pattern: RegExp): string {
+  if (!SPECIAL_CHARACTER_PATTERN.test(value)) return value;
   return value
     .replace(ILLEGAL_CHARACTER_PATTERN, '')
     .replace(pattern, (character) => ESCAPES[character]);

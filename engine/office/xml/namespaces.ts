@@ -16,6 +16,7 @@ const CANONICAL_PREFIXES: Record<string, RegExp> = {
   rel: /package\/2006\/relationships$/,
   ct: /package\/2006\/content-types$/,
   v: /^urn:schemas-microsoft-com:vml$/,
+  cx: /office\/drawing\/2014\/chartex$/,
   dsp: /office\/drawing\/2008\/diagram$/,
   w14: /office\/word\/2010\/wordml$/,
   wps: /office\/word\/2010\/wordprocessingShape$/,
@@ -44,8 +45,8 @@ function replacePrefix(name: string, prefixes: Map<string, string>): string {
 function createRenamer(prefixes: Map<string, string>): (name: string) => string {
   const cache = new Map<string, string>();
   return (name) => {
-    const renamed = cache.get(name) ?? replacePrefix(name, prefixes);
-    cache.set(name, renamed);
+    let renamed = cache.get(name);
+    if (renamed === undefined) cache.set(name, (renamed = replacePrefix(name, prefixes)));
     return renamed;
   };
 }

@@ -62,17 +62,20 @@ function fromOrderedNode(node: OrderedNode, parentScope: NamespaceScope): XmlNod
 function toOrderedNode(node: XmlNode, parentScope: NamespaceScope): OrderedNode {
   if (typeof node === 'string') return { [TEXT_KEY]: escapeXmlText(node) };
   const scope = parentScope.enterElement(node.attributes);
-  const fileAttributes: Record<string, string> = {};
+  let fileAttributes: Record<string, string> | undefined;
   for (const attribute in node.attributes) {
     const value = node.attributes[attribute];
     if (value === undefined) continue;
     const key = attribute.includes(':') ? scope.toFileName(attribute) : attribute;
-    fileAttributes[key] = escapeXmlAttribute(value);
+    (fileAttributes ??= {})[key] = escapeXmlAttribute(value);
   }
-  return {
-    [scope.toFileName(node.name)]: node.children.map((child) => toOrderedNode(child, scope)),
-    [ATTRIBUTES_KEY]: fileAttributes,
-  };
+  // Assignments are several times faster than computed keys in an object literal.
+  const orderedNode: OrderedNode = {};
+  orderedNode[scope.toFileName(node.name)] = node.children.map((child) =>
+    toOrderedNode(child, scope),
+  );
+  if (fileAttributes) orderedNode[ATTRIBUTES_KEY] = fileAttributes;
+  return orderedNode;
 }
 
 function parseOrderedNodes(xml: string, partName: string): OrderedNode[] {

@@ -35,17 +35,20 @@ export function getChildren(parent: XmlElement | undefined, name?: string): XmlE
   );
 }
 
+function findDirectChild(parent: XmlElement, name: string): XmlElement | undefined {
+  for (const child of parent.children) {
+    if (typeof child !== 'string' && child.name === name) return child;
+  }
+  return undefined;
+}
+
 /** Follows `path` from `parent`, taking the first child of each name. */
 export function findChild(
   parent: XmlElement | undefined,
   ...path: string[]
 ): XmlElement | undefined {
   let element = parent;
-  for (const name of path) {
-    element = element?.children.find(
-      (child): child is XmlElement => typeof child !== 'string' && child.name === name,
-    );
-  }
+  for (const name of path) element = element && findDirectChild(element, name);
   return element;
 }
 
@@ -78,7 +81,7 @@ export function isTrue(value: string | undefined): boolean {
 }
 
 export function removeChildren(parent: XmlElement | undefined, ...names: string[]): void {
-  if (!parent) return;
+  if (!parent || !names.some((name) => findDirectChild(parent, name))) return;
   parent.children = parent.children.filter(
     (child) => typeof child === 'string' || !names.includes(child.name),
   );
@@ -91,11 +94,12 @@ export function removeChildren(parent: XmlElement | undefined, ...names: string[
 export function setChild(parent: XmlElement, child: XmlElement, schemaOrder: string[]): XmlElement {
   removeChildren(parent, child.name);
   const rank = schemaOrder.indexOf(child.name);
-  const precedingNames = schemaOrder.slice(0, rank);
+
   let index = parent.children.length;
   while (index > 0) {
     const previous = parent.children[index - 1];
-    if (typeof previous !== 'string' && precedingNames.includes(previous.name)) break;
+    const previousRank = typeof previous === 'string' ? -1 : schemaOrder.indexOf(previous.name);
+    if (previousRank >= 0 && previousRank < rank) break;
     index -= 1;
   }
   parent.children.splice(index, 0, child);

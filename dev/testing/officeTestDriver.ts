@@ -1,18 +1,18 @@
 import JSZip from 'jszip';
 
-import { nodeRuntime, silentCallContext } from '../../../dev/node/nodeRuntime';
-import type { Block } from '../../../src/domain/blocks';
+import { nodeRuntime, silentCallContext } from '../node/nodeRuntime';
+import type { Block } from '../../src/domain/blocks';
 import type {
   DocumentInfo,
   ReadPage,
   SourceTranslation,
-} from '../../../src/domain/engine/documentApi';
-import type { BlockReport } from '../../../src/domain/exports';
-import type { LanguageCode } from '../../../src/domain/languages';
-import { formatMarkup } from '../../../src/domain/markup';
-import type { OpenedDocument } from '../../document/openedDocument';
-import { openOfficeDocument } from '../openOfficeDocument';
-import { translatePages } from './translatePages';
+} from '../../src/domain/engine/documentApi';
+import type { BlockReport } from '../../src/domain/exports';
+import type { LanguageCode } from '../../src/domain/languages';
+import { formatMarkup } from '../../src/domain/markup';
+import type { OpenedDocument } from '../../engine/document/openedDocument';
+import { openOfficeDocument } from '../../engine/office/openOfficeDocument';
+import { translatePages } from '../../engine/office/testing/translatePages';
 
 export interface ReadFile {
   document: Required<OpenedDocument>;
