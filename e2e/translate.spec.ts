@@ -61,7 +61,9 @@ test('a server that dies during a job leaves it partial, refunds the rest and al
   try {
     await expect(page.getByRole('heading', { name: 'Partly translated' })).toBeVisible();
     await expect(page.getByText('Refund pending', { exact: true })).toBeVisible();
-    await page.reload();
+    await launchApp(page);
+    await getButton(page, /^Lease terms/).click();
+    await getButton(page, 'Translate').click();
     await expect(getButton(page, 'Retry')).toBeEnabled();
   } finally {
     backend.fakeModel.setBehavior({});

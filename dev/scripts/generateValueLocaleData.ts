@@ -3,12 +3,14 @@
  * read it at run time. Usage: npx tsx dev/scripts/generateValueLocaleData.ts
  */
 import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
 
 import { LANGUAGE_CODES, type LanguageCode } from '../../src/domain/languages';
 import type { FieldOrder, LocaleData, WordTable } from '../../src/domain/values/lexicon';
 
 const OUTPUT_PATH = 'src/domain/values/localeData.json';
+const RBNF_DIRECTORY = path.join(path.dirname(require.resolve('cldr-rbnf/package.json')), 'rbnf');
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Han numerals are parsed, not looked up, and CLDR has no spell-out rules for Urdu. */
@@ -175,7 +177,7 @@ function isOftenSpelled(value: number): boolean {
 /** Small numbers come in every gender and case; larger ones only in their counting form. */
 function listNumberWords(language: LanguageCode): Entry[] {
   if (LANGUAGES_WITHOUT_NUMBER_WORDS.includes(language)) return [];
-  const file = JSON.parse(readFileSync(`node_modules/cldr-rbnf/rbnf/${language}.json`, 'utf8'));
+  const file = JSON.parse(readFileSync(`${RBNF_DIRECTORY}/${language}.json`, 'utf8'));
   const ruleSets: RuleSets = file.rbnf.rbnf.SpelloutRules;
   const smallNumbers = Object.keys(ruleSets)
     .filter((name) => /^%spellout-(cardinal|ordinal)/.test(name))

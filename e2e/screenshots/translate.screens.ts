@@ -35,9 +35,6 @@ captureScreens('Translate, Paywall and the plan', async (page, capture, backend)
   await chooseTargetLanguage(page, 'es');
   await expect(getStartButton(page, 1)).toBeEnabled();
   await capture('translate');
-  await pressButton(page, t('translate.seeWhatIsSent'));
-  await capture('translate-sent-text');
-  await pressButton(page, t('common.close'));
   await chooseTargetLanguage(page, 'he');
   await capture('translate-over-cap');
   await getBalanceChip(page, 'free', 5).click();
@@ -67,10 +64,19 @@ captureScreens('Translate, Paywall and the plan', async (page, capture, backend)
   await capture('translate-office');
   await page.getByRole('radio', { name: t('translate.mode_custom') }).click();
   await capture('translate-custom');
+  await page
+    .getByRole('button', { name: t('translate.glossary') })
+    .last()
+    .click();
+  await capture('translate-glossary');
+  await pressButton(page, t('common.close'));
   await returnToTabs(page);
 
   await importFile(page, createLongTextFile(8));
   await openTranslateSetup(page, 'es');
+  await pressButton(page, t('translate.seeWhatIsSent'));
+  await capture('translate-sent-text');
+  await pressButton(page, t('common.close'));
   backend.fakeModel.setBehavior({ stallsAfterRequestCount: 3 });
   await getStartButton(page, 4).click();
   await expect(page.getByText(t('translate.chunkProgress', { part: 3, total: 8 }))).toBeVisible();

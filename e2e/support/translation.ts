@@ -13,7 +13,8 @@ export function createLongTextFile(paragraphCount: number): FilePayload {
   const paragraphs = Array.from({ length: paragraphCount }, (_, index) =>
     createParagraph(index + 1, 1400),
   );
-  return createFilePayload('Lease terms.txt', Buffer.from(paragraphs.join('\n\n')));
+  const text = paragraphs.join('\n\n').replace('the tenant', 'anna@example.com');
+  return createFilePayload('Lease terms.txt', Buffer.from(text));
 }
 
 export function getBalanceChip(page: Page, plan: 'free' | 'pro', balance: number): Locator {

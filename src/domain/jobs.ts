@@ -15,7 +15,7 @@ export type JobFailureCode =
   | 'cancelled'
   | 'results_expired';
 
-export type JobStatus = 'running' | 'done' | 'partial';
+type JobStatus = 'running' | 'done' | 'partial';
 
 interface JobProgress {
   phase: JobPhase;

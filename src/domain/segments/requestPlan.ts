@@ -9,7 +9,7 @@ import {
   type TranslationMemory,
 } from './segments';
 
-export type PagedSegment = Segment<SourceBlock & { pageIndex: number }>;
+type PagedSegment = Segment<SourceBlock & { pageIndex: number }>;
 
 /** Both page indexes are included. */
 export interface PageRange {

@@ -1,4 +1,4 @@
-export interface FoldedText {
+interface FoldedText {
   /** Lowercase, with ASCII digits and without diacritics or invisible characters. */
   text: string;
   /** For each code unit of `text`, its offset in the original. */

@@ -9,7 +9,7 @@ import { scheduleRetry } from '../jobs/scheduleRetry';
 import { ignoreConnectionError, syncCredits, updateCredits } from './syncCredits';
 
 /** `pending` is a purchase that the server has not confirmed yet. */
-export type PurchaseOutcome = 'active' | 'pending' | 'none';
+type PurchaseOutcome = 'active' | 'pending' | 'none';
 
 /** A purchase token gives access to the subscription, so it is kept in the secure store. */
 const PENDING_PURCHASES_KEY = 'pendingPurchases';

@@ -6,7 +6,7 @@ import type { WorkflowContext } from '../context';
 import { getSubmissionFields, type JobHandler } from './jobHandler';
 import { assertJobDone, resumeJobs, runJob } from './jobRunner';
 
-export interface OfficeFile {
+interface OfficeFile {
   documentId: string;
   format: Schemas['OfficeFormat'];
   bytes: Uint8Array;

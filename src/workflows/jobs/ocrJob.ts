@@ -17,7 +17,7 @@ export interface OcrJobRequest {
 }
 
 /** `page.id` is the page's id. It can be called twice for one page after a crash. */
-export type StoreRecognizedPage = (
+type StoreRecognizedPage = (
   context: WorkflowContext,
   page: Schemas['RecognizedPage'],
 ) => Promise<void>;

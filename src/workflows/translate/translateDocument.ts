@@ -44,13 +44,13 @@ import {
   type TranslationSettings,
 } from './translationSettings';
 
-export interface TranslationSource {
+interface TranslationSource {
   segments: StoredSegment[];
   detectedLanguage: LanguageCode | null;
 }
 
 /** What remains to be translated with some settings. */
-export interface RemainingWork {
+interface RemainingWork {
   /** The translation that a request with these settings extends. */
   translation: TranslationRecord | null;
   segments: StoredSegment[];
@@ -67,7 +67,7 @@ export interface TranslationOrder {
   usesExactLayout?: boolean;
 }
 
-export interface StartedTranslation {
+interface StartedTranslation {
   translationId: string;
   /** Null if the memory held everything. */
   jobId: string | null;

@@ -13,6 +13,7 @@ import { AppError } from '../../../domain/errors';
 import { getJobStatus, isRefundPending } from '../../../domain/jobs';
 import { getErrorMessage } from '../../../i18n/errorMessage';
 import { PageThumbnail } from '../../../shared/PageThumbnail';
+import { getRetryLabel } from '../../../shared/retryLabel';
 import { useIsOnline } from '../../../shared/useIsOnline';
 import type { PageRecord } from '../../../storage/schema/documents';
 import type { TranslationJob, TranslationJobControls } from '../hooks/useTranslationJob';
@@ -79,14 +80,6 @@ function PartialSummary({ job }: { job: TranslationJob }): ReactElement {
       )}
     </>
   );
-}
-
-function getRetryLabel(job: TranslationJob, isOnline: boolean): string {
-  if (!isOnline) return t('common.needsConnection');
-  if (isRefundPending(job)) return t('translate.retry');
-  const count = job.maxOpsCharged - job.opsCharged;
-  const cost = count > 0 ? t('common.operationCount', { count }) : t('translate.noCharge');
-  return t('translate.retryWithCost', { cost });
 }
 
 function PartialActions({

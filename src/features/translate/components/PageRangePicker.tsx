@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { playHaptic } from '../../../design/haptics';
 import { Icon } from '../../../design/Icon';
@@ -92,12 +91,14 @@ export function PageRangePicker(props: PageRangePickerProps): ReactElement {
           </Touchable>
         )}
       </View>
-      <FlashList
+      <FlatList
         horizontal
         data={pages}
         keyExtractor={(page) => page.id}
         renderItem={renderPage}
         showsHorizontalScrollIndicator={false}
+        initialNumToRender={6}
+        windowSize={3}
       />
       {pages.length > 1 && (
         <Text variant="footnote" color="secondary" style={styles.hint}>

@@ -28,7 +28,9 @@ function getStartButton(
   }
   if (!isOnline) return { label: t('common.needsConnection'), icon: 'offline', disabled: true };
   const cost = t('common.operationCount', { count: plan.operationCount });
-  if (isContinuation) return { label: t('translate.continue', { cost }) };
+  // The longer label wraps on a narrow phone, and the cost should stay on one line.
+  const unbrokenCost = cost.replaceAll(' ', '\u00a0');
+  if (isContinuation) return { label: t('translate.continue', { cost: unbrokenCost }) };
   return { label: t('translate.start', { cost }), icon: 'translate' };
 }
 

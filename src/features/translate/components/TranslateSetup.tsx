@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { hasFixedLayout } from '../../../domain/documents';
 import { useDatabaseQuery } from '../../../shared/useDatabaseQuery';
 import type { DocumentWithPages } from '../../../shared/useDocument';
 import { useDefaultTargetLanguage, usePreferences } from '../../../shared/usePreferences';
+import { listGlossaries } from '../../../storage/glossaryRepository';
 import { textBlocks } from '../../../storage/schema/documents';
 import { glossaries } from '../../../storage/schema/glossaries';
 import { translations } from '../../../storage/schema/translations';
@@ -46,6 +47,7 @@ export function TranslateSetup({
   pages,
   translationJob,
 }: DocumentWithPages & { translationJob: TranslationJobControls }): ReactElement {
+  const { translationId } = useLocalSearchParams<{ translationId?: string }>();
   const preferences = usePreferences();
   const deviceLanguage = useDefaultTargetLanguage();
   const source = useDatabaseQuery({
@@ -59,7 +61,7 @@ export function TranslateSetup({
     tables: [translations, glossaries],
     read: async (session) => ({
       translations: await listTranslations(session, document.id),
-      glossaries: await session.select().from(glossaries).orderBy(glossaries.name),
+      glossaries: await listGlossaries(session),
     }),
   });
 
@@ -71,7 +73,10 @@ export function TranslateSetup({
   const { segments, detectedLanguage } = source.data;
   if (segments.length === 0) return <NoTextState document={document} pages={pages} />;
 
-  const [latestTranslation] = choices.data.translations;
+  // Review names the translation to continue.
+  const latestTranslation =
+    choices.data.translations.find(({ id }) => id === translationId) ??
+    choices.data.translations.at(0);
   return (
     <SetupForm
       document={document}
