@@ -19,7 +19,7 @@ import { EmptyLibrary } from './components/EmptyLibrary';
 import { LibrarySkeleton } from './components/LibrarySkeleton';
 
 /** The list loads this many documents at first, and twice as many each time its end is reached. */
-const INITIAL_ITEM_COUNT = 15;
+const INITIAL_ITEM_COUNT = 10;
 const SEARCH_DELAY_MS = 150;
 
 export function LibraryScreen(): ReactElement {
