@@ -34,7 +34,9 @@ async function writeBytes(
     case 'rtf':
       return { bytes: writeRtf(buildOutline(source, PAGED)) };
     case 'xlsx':
-      return { bytes: await writeXlsx(buildOutline(source, SCROLLING)) };
+      return {
+        bytes: await writeXlsx(buildOutline(source, { ...SCROLLING, hasSheetNames: true })),
+      };
     case 'html':
       return { bytes: writeHtml(buildOutline(source, SCROLLING)) };
     case 'txt':

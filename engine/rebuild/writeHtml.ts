@@ -109,9 +109,13 @@ function createTableElement(table: OutlineTable): HtmlElement {
   return createElement('div', { class: 'table', dir: table.direction }, [element]);
 }
 
-function createImageElement({ image, width }: OutlineImage): HtmlElement {
+function createImageElement({ image, width, isCentered }: OutlineImage): HtmlElement {
   const src = `data:image/${image.format};base64,${fromByteArray(image.bytes)}`;
-  return createElement('img', { src, alt: '', style: `width:${Math.round(width)}pt` });
+  return createElement('img', {
+    src,
+    alt: '',
+    style: `width:${Math.round(width)}pt${isCentered ? ';margin-inline:auto' : ''}`,
+  });
 }
 
 /** Puts list items in lists, each level inside the last item of the level above. */
@@ -142,13 +146,13 @@ function createBlockElements(elements: OutlineElement[]): HtmlElement[] {
   return blocks;
 }
 
-function createSectionElement({ label, headers, elements, footers }: OutlineSection): HtmlElement {
+function createSectionElement({ headers, elements, footers }: OutlineSection): HtmlElement {
   const createMargin = (tagName: string, paragraphs: OutlineParagraph[]): HtmlElement[] =>
     paragraphs.length > 0 ? [createElement(tagName, {}, createBlockElements(paragraphs))] : [];
-  const heading = label ? [createElement('h2', { dir: 'auto' }, [createText(label)])] : [];
+
   const blocks = [
     ...createMargin('header', headers),
-    ...heading,
+
     ...createBlockElements(elements),
     ...createMargin('footer', footers),
   ];

@@ -66,7 +66,7 @@ function formatImage(element: OutlineImage, area: Size, direction: Direction): s
   const sizeWords = `\\picw${width}\\pich${height}\\picwgoal${toTwips(size.width)}\\pichgoal${toTwips(size.height)}`;
   const data = Array.from(bytes, toHex).join('');
   const directionWords = direction === 'rtl' ? '\\rtlpar\\qr' : '';
-  return `\\pard${directionWords}\\sa${toTwips(style.PARAGRAPH_SPACING)}{\\pict\\${format}blip${sizeWords}\n${data}}\\par\n`;
+  return `\\pard${directionWords}${element.isCentered ? '\\qc' : ''}\\sa${toTwips(style.PARAGRAPH_SPACING)}{\\pict\\${format}blip${sizeWords}\n${data}}\\par\n`;
 }
 
 class RtfWriter {

@@ -46,9 +46,8 @@ function formatElements(elements: OutlineElement[]): string {
 }
 
 export function writeTxt({ sections }: Outline): Uint8Array {
-  const texts = sections.map(
-    ({ label, headers, elements, footers }) =>
-      (label ? `${label}\n\n` : '') + formatElements([...headers, ...elements, ...footers]),
+  const texts = sections.map(({ headers, elements, footers }) =>
+    formatElements([...headers, ...elements, ...footers]),
   );
   return encodePlainText(`${texts.join('').trimEnd()}\n`);
 }

@@ -124,14 +124,25 @@ function createParagraph(
   });
 }
 
-function createImage(element: OutlineImage, area: Size, direction: Direction): Paragraph {
+function createImage(
+  element: OutlineImage,
+  area: Size,
+  direction: Direction,
+  id: number,
+): Paragraph {
   const { width, height } = style.fitSize(element, area);
   const image = new ImageRun({
     type: element.image.format === 'png' ? 'png' : 'jpg',
     data: element.image.bytes,
+    // The library would give every picture the same id.
+    altText: { id: String(id), name: String(id) },
     transformation: { width: width / POINTS_PER_PIXEL, height: height / POINTS_PER_PIXEL },
   });
-  return new Paragraph({ bidirectional: direction === 'rtl', children: [image] });
+  return new Paragraph({
+    bidirectional: direction === 'rtl',
+    alignment: element.isCentered ? 'center' : undefined,
+    children: [image],
+  });
 }
 
 function createCell(
@@ -198,6 +209,7 @@ function createSection(
   section: OutlineSection,
   direction: Direction,
   numbering: ListNumbering,
+  imageIds: Map<OutlineElement, number>,
 ): ISectionOptions {
   const paper = style.getPaperSize(section);
   const area = style.getTextArea(paper);
@@ -205,7 +217,8 @@ function createSection(
 
   function createElement(element: OutlineElement): (Paragraph | Table)[] {
     if (element.type === 'paragraph') return [createParagraph(element, numbering)];
-    if (element.type === 'image') return [createImage(element, area, direction)];
+    if (element.type === 'image')
+      return [createImage(element, area, direction, imageIds.get(element)!)];
     // Word joins two tables that no paragraph separates.
     return [
       createTable(element, area.width, numbering),
@@ -251,8 +264,12 @@ function createSection(
 
 export async function writeDocx({ title, direction, sections }: Outline): Promise<Uint8Array> {
   const numbering = new ListNumbering();
-  const docxSections = sections.map((section) => createSection(section, direction, numbering));
-  const paragraphs = listParagraphs(sections.flatMap((section) => section.elements));
+  const elements = sections.flatMap((section) => section.elements);
+  const imageIds = new Map(elements.map((element, index) => [element, index + 1]));
+  const docxSections = sections.map((section) =>
+    createSection(section, direction, numbering, imageIds),
+  );
+  const paragraphs = listParagraphs(elements);
   const document = new Document({
     title,
     creator: style.APPLICATION_NAME,

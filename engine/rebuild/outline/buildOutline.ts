@@ -5,6 +5,7 @@ import { intersectsBox, mergeBoxes, type Box } from '../../../src/domain/geometr
 import { detectLanguage } from '../../../src/domain/languageDetection';
 import { getLanguageDirection } from '../../../src/domain/languages';
 import { groupBy } from '../../layout/collections';
+import { createFlowBlock } from '../../text/flowDocument';
 import { arrangeColumns } from './arrangeColumns';
 import { buildElements, createParagraphs, type ElementContext } from './buildElements';
 import { cleanText } from './createParagraph';
@@ -23,6 +24,8 @@ export interface OutlineOptions {
   keepsPositions?: boolean;
   /** True for a format that can show blocks side by side. */
   keepsColumns?: boolean;
+  /** True for a format that shows the name of a sheet by itself. Others get it as a heading. */
+  hasSheetNames?: boolean;
 }
 
 function hasPositions(pages: TranslatedPage[]): boolean {
@@ -50,6 +53,19 @@ function holdsRunningText(columns: Box[], blocks: PageBlock[]): boolean {
   return blocks.some(
     ({ source }) => source.continuesPrevious && source.bbox && intersectsBox(area, source.bbox),
   );
+}
+
+function createLabelHeading(
+  label: string,
+  pageIndex: number,
+  context: ElementContext,
+): OutlineParagraph {
+  const source = createFlowBlock(
+    'label',
+    { text: label, codes: [] },
+    { kind: 'heading', style: { headingLevel: 2 } },
+  );
+  return createParagraphs({ source, translation: null, pageIndex }, context)[0];
 }
 
 function buildSection(
@@ -87,6 +103,8 @@ function buildSection(
         elements = arrangeColumns(elements, columns, direction);
     }
   }
+  if (label && !options.hasSheetNames)
+    elements.unshift(createLabelHeading(label, pages[0].pageIndex, context));
   return {
     width,
     height,

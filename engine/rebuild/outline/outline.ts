@@ -52,6 +52,7 @@ export interface OutlineTable {
 export interface OutlineImage extends Size {
   type: 'image';
   image: EncodedImage;
+  isCentered?: boolean;
   bbox: Box | null;
 }
 

@@ -4,6 +4,7 @@ import {
   getBoxCenter,
   getBoxHeight,
   getBoxWidth,
+  intersectsBox,
   scaleBox,
   type Box,
 } from '../../../src/domain/geometry';
@@ -19,6 +20,8 @@ export interface PageImage extends OutlineImage {
 
 /** In points. Smaller graphics are bullets, check boxes and rules. */
 const MIN_GRAPHIC_SIDE = 28;
+const MAX_CAPTION_DISTANCE = 48;
+const MAX_CENTERING_ERROR = 36;
 const MAX_GRAPHIC_COUNT = 24;
 const PAGE_RENDER_WIDTH_PIXELS = 1500;
 
@@ -56,7 +59,9 @@ function findFollowingBlock({ pairs }: TranslatedPage, box: Box): number {
     .filter(
       ({ kind, bbox }) => bbox && bbox[1] >= box[1] && kind !== 'header' && kind !== 'footer',
     );
-  const inColumn = candidates.find(({ bbox }) => bbox![0] < box[2] && bbox![2] > box[0]);
+  const inColumn = candidates.find(({ bbox }) =>
+    intersectsBox(bbox!, [box[0], box[1], box[2], box[3] + MAX_CAPTION_DISTANCE]),
+  );
   return (inColumn ?? candidates[0])?.index ?? pairs.length;
 }
 
@@ -89,6 +94,7 @@ async function cropPictures(
       width: getBoxWidth(bbox),
       height: getBoxHeight(bbox),
       bbox,
+      isCentered: Math.abs(getBoxCenter(bbox)[0] - page.width / 2) <= MAX_CENTERING_ERROR,
       blockIndex: findFollowingBlock(page, bbox),
     });
   }

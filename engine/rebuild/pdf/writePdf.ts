@@ -56,7 +56,8 @@ async function createImageStrips(
   const bytes = element.image.bytes.slice();
   const image = await (format === 'png' ? document.embedPng(bytes) : document.embedJpg(bytes));
   const size = fitSize(element, area);
-  const offset = direction === 'rtl' ? area.width - size.width : 0;
+  const startShare = direction === 'rtl' ? 1 : 0;
+  const offset = (area.width - size.width) * (element.isCentered ? 0.5 : startShare);
   return [
     {
       height: size.height,
