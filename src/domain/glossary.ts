@@ -46,3 +46,8 @@ export function filterEntries(entries: GlossaryEntry[], query: string): Glossary
     [source, target].some((term) => normalizeForSearch(term).includes(searchText)),
   );
 }
+
+export function sortEntries(entries: GlossaryEntry[]): GlossaryEntry[] {
+  const collator = new Intl.Collator();
+  return [...entries].sort((first, second) => collator.compare(first.source, second.source));
+}

@@ -3,44 +3,42 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../design/Button';
-import { Card } from '../../design/Card';
-import { ActionBar, Screen, ScreenContent, ScreenHeader } from '../../design/Screen';
-import { Text } from '../../design/Text';
-import { useDatabaseQuery } from '../../shared/useDatabaseQuery';
-import { listPages } from '../../storage/pageRepository';
-import { translatedBlocks } from '../../storage/schema/translations';
-import { getTranslatedPage } from '../../storage/translatedPageRepository';
+import { Screen, ScreenHeader } from '../../design/Screen';
+import { EmptyState, ErrorState, LoadingState } from '../../design/States';
+import { ReviewView } from './components/ReviewView';
+import { useReviewSubject } from './hooks/useReviewSubject';
 
 export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { id, translationId } = useLocalSearchParams<{ id: string; translationId: string }>();
-  const { data } = useDatabaseQuery({
-    key: ['review', translationId],
-    tables: [translatedBlocks],
-    read: async (session) =>
-      getTranslatedPage(session, (await listPages(session, id))[0], translationId),
-  });
+  const { id, translationId, blockId } = useLocalSearchParams<{
+    id: string;
+    translationId?: string;
+    blockId?: string;
+  }>();
+  const { data: subject, error, isPending } = useReviewSubject(id, translationId);
+
+  if (subject && !error) {
+    return (
+      <Screen>
+        <ReviewView key={subject.translation.id} {...subject} initialBlockId={blockId ?? null} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <ScreenHeader title={t('common.review')} />
-      <ScreenContent>
-        {data?.pairs.map(({ source, translation }) => (
-          <Card key={source.id}>
-            <Text color="secondary">{source.text}</Text>
-            <Text>{translation?.text}</Text>
-          </Card>
-        ))}
-      </ScreenContent>
-      <ActionBar>
-        <Button
-          label={t('common.export')}
-          icon="export"
-          onPress={() =>
-            router.push({ pathname: '/documents/[id]/export', params: { id, translationId } })
-          }
-        />
-      </ActionBar>
+      {error && <ErrorState error={error} />}
+      {isPending && <LoadingState />}
+      {!error && !isPending && (
+        <EmptyState icon="review" title={t('review.emptyTitle')} message={t('review.emptyMessage')}>
+          <Button
+            label={t('common.translate')}
+            icon="translate"
+            onPress={() => router.replace(`/documents/${id}/translate`)}
+          />
+        </EmptyState>
+      )}
     </Screen>
   );
 }

@@ -14,15 +14,36 @@ export async function createGlossary(
   return id;
 }
 
-/** Removes the entry of `removedSource` and adds `addedEntries`, in one transaction. */
-export function updateGlossaryEntries(
+function updateEntries(
   { database }: WorkflowContext,
   glossaryId: string,
-  { removedSource, addedEntries = [] }: { removedSource?: string; addedEntries?: GlossaryEntry[] },
+  createEntries: (entries: GlossaryEntry[]) => GlossaryEntry[],
 ): Promise<void> {
   return database.write(async (session) => {
     const { entries } = await getGlossary(session, glossaryId);
-    const keptEntries = entries.filter(({ source }) => source !== removedSource);
-    await updateGlossary(session, glossaryId, { entries: mergeEntries(keptEntries, addedEntries) });
+    await updateGlossary(session, glossaryId, { entries: createEntries(entries) });
   });
+}
+
+export function addGlossaryEntries(
+  context: WorkflowContext,
+  glossaryId: string,
+  newEntries: GlossaryEntry[],
+): Promise<void> {
+  return updateEntries(context, glossaryId, (entries) => mergeEntries(entries, newEntries));
+}
+
+/** A null `oldEntry` adds an entry, and a null `newEntry` deletes one. */
+export function replaceGlossaryEntry(
+  context: WorkflowContext,
+  glossaryId: string,
+  oldEntry: GlossaryEntry | null,
+  newEntry: GlossaryEntry | null,
+): Promise<void> {
+  return updateEntries(context, glossaryId, (entries) =>
+    mergeEntries(
+      entries.filter(({ source }) => source !== oldEntry?.source),
+      newEntry ? [newEntry] : [],
+    ),
+  );
 }

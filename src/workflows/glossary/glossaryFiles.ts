@@ -11,9 +11,9 @@ import { TEMPORARY_DIRECTORY } from '../../storage/fileStore';
 import type { GlossaryRecord } from '../../storage/schema/glossaries';
 import type { WorkflowContext } from '../context';
 import { createBaseName, getMimeType } from '../export/fileNames';
-import { createGlossary, updateGlossaryEntries } from './editGlossary';
+import { addGlossaryEntries, createGlossary } from './editGlossary';
 
-export interface GlossaryImport extends ParsedGlossary {
+interface GlossaryImport extends ParsedGlossary {
   glossaryId: string;
 }
 
@@ -32,8 +32,6 @@ async function readGlossaryFile(
   } catch (error) {
     if (!hasErrorCode(error, 'unsupported_type')) throw error;
     throw new AppError('no_glossary_terms', 'The file holds binary data instead of CSV text');
-  } finally {
-    file.release();
   }
 }
 
@@ -53,7 +51,7 @@ export async function importGlossaryFile(
     const createdId = await createGlossary(context, getGlossaryName(file), parsed.entries);
     return { ...parsed, glossaryId: createdId };
   }
-  await updateGlossaryEntries(context, glossaryId, { addedEntries: parsed.entries });
+  await addGlossaryEntries(context, glossaryId, parsed.entries);
   return { ...parsed, glossaryId };
 }
 

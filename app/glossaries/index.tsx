@@ -1,0 +1,1 @@
+export { GlossaryListScreen as default } from '../../src/features/glossary/GlossaryListScreen';

@@ -1,0 +1,59 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+import { useStore } from 'zustand';
+
+import { PlainInput } from '../../../design/TextField';
+import { showErrorToast } from '../../../design/Toast';
+import { getTranslationDirection } from '../../../domain/direction';
+import { useReview } from '../reviewContext';
+import type { ReviewBlock } from '../reviewItems';
+
+/** Typing is stored after a pause, and during continuous typing, at an interval. */
+const SAVE_DELAY_MS = 400;
+const MAX_SAVE_INTERVAL_MS = 2000;
+
+/** Edits the plain text. The store moves the inline codes with it. */
+export function BlockEditor({ block }: { block: ReviewBlock }): ReactElement {
+  const { t } = useTranslation();
+  const { editor, translation } = useReview();
+  const { draft, retranslatingBlockId, changeText, changeSelection, saveDraft } = useStore(editor);
+  const [contentHeight, setContentHeight] = useState(0);
+  const scheduleSave = useDebouncedCallback(
+    () => saveDraft().catch(showErrorToast),
+    SAVE_DELAY_MS,
+    {
+      maxWait: MAX_SAVE_INTERVAL_MS,
+    },
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => scheduleSave.flush());
+    return () => {
+      subscription.remove();
+      void scheduleSave.flush();
+    };
+  }, [scheduleSave]);
+
+  const storedText = block.translation ?? block.source;
+  const { text } = draft ?? storedText;
+  return (
+    <PlainInput
+      label={t('review.translationField')}
+      value={text}
+      direction={getTranslationDirection(text, translation.targetLang)}
+      multiline
+      autoFocus
+      scrollEnabled={false}
+      readOnly={retranslatingBlockId === block.source.id}
+      onChangeText={(newText) => {
+        changeText(storedText, newText);
+        void scheduleSave();
+      }}
+      onSelectionChange={({ nativeEvent }) => changeSelection(nativeEvent.selection)}
+      onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+      style={{ minHeight: contentHeight }}
+    />
+  );
+}

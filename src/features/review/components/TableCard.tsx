@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Card } from '../../../design/Card';
+import { Text } from '../../../design/Text';
+import { createStyles, useTheme } from '../../../design/theme';
+import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { useReview } from '../reviewContext';
+import type { ReviewBlock, TableRow } from '../reviewItems';
+import { BlockText } from './BlockText';
+import { EditTarget } from './EditTarget';
+
+/** A table that needs more than the screen's width scrolls sideways. */
+const MIN_COLUMN_WIDTH = 88;
+/** The list's gutters and the card's borders. */
+const HORIZONTAL_INSET = 2 * (SPACING.lg + 1);
+
+function CellBlock({ block }: { block: ReviewBlock }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { mode, editor } = useReview();
+  const isActive = useStore(editor, (state) => state.activeBlockId === block.source.id);
+  const isChanged = block.translation !== null && block.translation.text !== block.source.text;
+  const side = mode === 'original' ? 'original' : 'translated';
+  const isMarked = block.isUntranslated && mode !== 'original';
+  return (
+    <EditTarget block={block} style={[styles.block, isActive && styles.activeBlock]}>
+      {mode === 'bilingual' && isChanged && (
+        <BlockText block={block} side="original" isCompact isMuted />
+      )}
+      <BlockText block={block} side={side} isCompact isMuted={isMarked} />
+      {isMarked && (
+        <Text variant="badge" color="secondary">
+          {t('review.notTranslated')}
+        </Text>
+      )}
+    </EditTarget>
+  );
+}
+
+/** The columns are in the order that Export gives them: that of the language on screen. */
+export function TableCard({ rows }: { rows: TableRow[] }): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { mode, directions } = useReview();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isReversed =
+    directions[mode === 'translated' ? 'translated' : 'original'] !== theme.direction;
+  const columnCount = rows[0].cells.reduce((count, { columnSpan }) => count + columnSpan, 0);
+  const availableWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - HORIZONTAL_INSET;
+  const columnWidth = Math.max(MIN_COLUMN_WIDTH * fontScale, availableWidth / columnCount);
+  return (
+    <Card style={styles.card}>
+      <ScrollView horizontal tabIndex={0} keyboardShouldPersistTaps="handled">
+        <View style={styles.grid}>
+          {rows.map(({ cells, isFirstRow }, rowIndex) => (
+            <View
+              key={rowIndex}
+              style={[isReversed ? styles.reversedRow : styles.row, isFirstRow && styles.firstRow]}
+            >
+              {cells.map(({ pairs, columnSpan }, cellIndex) => (
+                <View key={cellIndex} style={[styles.cell, { width: columnWidth * columnSpan }]}>
+                  {pairs.map((block) => (
+                    <CellBlock key={block.source.id} block={block} />
+                  ))}
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { padding: 0, overflow: 'hidden' },
+  // The card's border takes the place of the outer cell borders.
+  grid: { marginTop: -1, marginStart: -1 },
+  row: { flexDirection: 'row' },
+  reversedRow: { flexDirection: 'row-reverse' },
+  firstRow: { backgroundColor: colors.input },
+  cell: { borderTopWidth: 1, borderStartWidth: 1, borderColor: colors.border },
+  block: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    gap: 2,
+    padding: SPACING.sm,
+  },
+  activeBlock: { backgroundColor: colors.accent.tint },
+}));

@@ -1,0 +1,149 @@
+/** The changes that Review makes. Each returns a `Revision`, which `undoRevision` takes back. */
+import { AppError } from '../../domain/errors';
+import type { RichText } from '../../domain/richText';
+import { removeEmptySpans, replaceRanges } from '../../domain/richTextEditing';
+import { findMatches, type TextRange } from '../../domain/search';
+import type { ValueWarning } from '../../domain/translations';
+import { restoreOriginalValue } from '../../domain/warningResolution';
+import type { Session } from '../../storage/database';
+import { findBlock } from '../../storage/recognitionRepository';
+import { listMatchingBlockIds } from '../../storage/reviewRepository';
+import type { TranslatedBlockRecord } from '../../storage/schema/translations';
+import {
+  createTranslatedBlockRecord,
+  findTranslatedBlocks,
+  replaceTranslatedBlock,
+} from '../../storage/translationRepository';
+import type { WorkflowContext } from '../context';
+import { storeTranslationEdit, type TranslatedBlockId } from '../translate/editTranslation';
+import { retranslateSelection, type RetranslationOrder } from '../translate/retranslateSelection';
+
+/** The changed blocks as they were before the change. Empty if nothing changed. */
+export type Revision = TranslatedBlockRecord[];
+
+export interface Replacement {
+  query: string;
+  replacementText: string;
+}
+
+/** A block that is kept as it is, such as an amount, has no row and reads as its source. */
+async function loadRecord(
+  session: Session,
+  { translationId, blockId }: TranslatedBlockId,
+): Promise<TranslatedBlockRecord> {
+  const [record] = await findTranslatedBlocks(session, translationId, [blockId]);
+  if (record) return record;
+  const source = await findBlock(session, blockId);
+  if (!source) throw new AppError('not_found', `No block has id=${blockId}`);
+  return createTranslatedBlockRecord({ translationId, blockId }, source, [], false);
+}
+
+async function reviseText(
+  session: Session,
+  { translationId, blockId }: TranslatedBlockId,
+  createText: (record: TranslatedBlockRecord) => RichText,
+): Promise<Revision> {
+  const record = await loadRecord(session, { translationId, blockId });
+  const { text, codes } = createText(record);
+  if (text === record.text && JSON.stringify(codes) === JSON.stringify(record.codes)) return [];
+  await storeTranslationEdit(session, { translationId, blockId }, { text, codes });
+  return [record];
+}
+
+/** Finds `warning` among the stored ones, whose offsets an edit may have moved since it was shown. */
+function findStoredWarning(
+  { warnings }: TranslatedBlockRecord,
+  { type, source, target, sourceStart }: ValueWarning,
+): ValueWarning | undefined {
+  const candidates = warnings.filter(
+    (warning) => warning.type === type && warning.source === source && warning.target === target,
+  );
+  return candidates.find((warning) => warning.sourceStart === sourceStart) ?? candidates.at(0);
+}
+
+export function saveTypedText(
+  { database }: WorkflowContext,
+  id: TranslatedBlockId,
+  typedText: RichText,
+): Promise<Revision> {
+  return database.write((session) => reviseText(session, id, () => removeEmptySpans(typedText)));
+}
+
+export function applyOriginalValue(
+  { database }: WorkflowContext,
+  id: TranslatedBlockId,
+  warning: ValueWarning,
+): Promise<Revision> {
+  return database.write((session) =>
+    reviseText(session, id, (record) => {
+      const storedWarning = findStoredWarning(record, warning);
+      return storedWarning ? restoreOriginalValue(record, storedWarning) : record;
+    }),
+  );
+}
+
+export function dismissWarning(
+  { database }: WorkflowContext,
+  id: TranslatedBlockId,
+  warning: ValueWarning,
+): Promise<Revision> {
+  return database.write(async (session) => {
+    const record = await loadRecord(session, id);
+    const storedWarning = findStoredWarning(record, warning);
+    if (!storedWarning) return [];
+    const warnings = record.warnings.filter((other) => other !== storedWarning);
+    await replaceTranslatedBlock(session, { ...record, warnings });
+    return [record];
+  });
+}
+
+/** Replaces the match at `range`, if the block still has one there. */
+export function replaceMatch(
+  { database }: WorkflowContext,
+  id: TranslatedBlockId,
+  range: TextRange,
+  { query, replacementText }: Replacement,
+): Promise<Revision> {
+  return database.write((session) =>
+    reviseText(session, id, (record) => {
+      const ranges = findMatches(record.text, query).filter(({ start }) => start === range.start);
+      return replaceRanges(record, ranges, replacementText);
+    }),
+  );
+}
+
+export function replaceAllMatches(
+  { database }: WorkflowContext,
+  translationId: string,
+  { query, replacementText }: Replacement,
+): Promise<Revision> {
+  return database.write(async (session) => {
+    const revision: Revision = [];
+    for (const blockId of await listMatchingBlockIds(session, translationId, query)) {
+      const records = await reviseText(session, { translationId, blockId }, (record) =>
+        replaceRanges(record, findMatches(record.text, query), replacementText),
+      );
+      revision.push(...records);
+    }
+    return revision;
+  });
+}
+
+export async function retranslateWithRevision(
+  context: WorkflowContext,
+  order: RetranslationOrder,
+): Promise<Revision> {
+  const record = await context.database.read((session) => loadRecord(session, order));
+  await retranslateSelection(context, order);
+  return [record];
+}
+
+export function undoRevision({ database }: WorkflowContext, revision: Revision): Promise<void> {
+  return database.write(async (session) => {
+    for (const record of revision) {
+      // The edit restores the translation memory; the row then gets its own warnings back.
+      await reviseText(session, record, () => record);
+      await replaceTranslatedBlock(session, record);
+    }
+  });
+}
