@@ -1,6 +1,8 @@
 import type { Size } from '../domain/geometry';
 import type { EncodedImage, ImageFormat, RgbaImage } from '../domain/images';
+import type { Drawing } from '../domain/strokes';
 import { drawPage, type PageEdits } from './drawPage';
+import { drawStrokes } from './drawStrokes';
 import { scaleSize } from './pageGeometry';
 import { encodeImage, getPixelSize, readImagePixels, SkiaScope, type SkiaApi } from './skiaScope';
 
@@ -25,6 +27,8 @@ export interface Imaging {
   renderPage(bytes: Uint8Array, options: RenderPageOptions): Promise<EncodedImage>;
   /** Returns a JPEG that is at most `pixelWidth` wide. */
   createThumbnail(bytes: Uint8Array, pixelWidth: number): Promise<EncodedImage>;
+  /** Returns a transparent PNG that is cropped to the ink. */
+  renderDrawing(drawing: Drawing): Promise<EncodedImage>;
 }
 
 function fitSize(size: Size, maxWidth: number, maxHeight: number): Size {
@@ -56,6 +60,8 @@ export function createImaging(skia: SkiaApi): Imaging {
       runInScope((scope) =>
         encodeImage(drawPage(scope, scope.decodeImage(bytes), edits, maxPixelCount), format),
       ),
+    renderDrawing: (drawing) =>
+      runInScope((scope) => encodeImage(drawStrokes(scope, drawing), 'png')),
     createThumbnail: (bytes, pixelWidth) =>
       runInScope((scope) => {
         const image = scope.decodeImage(bytes);

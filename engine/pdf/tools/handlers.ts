@@ -1,10 +1,53 @@
+import type { DocumentHandle } from '../../../src/domain/engine/documentApi';
 import type { PdfToolsApi } from '../../../src/domain/engine/pdfToolsApi';
 import type { DocumentStore } from '../../document/documentStore';
+import type { OpenedDocument } from '../../document/openedDocument';
 import type { EngineRuntime, Handlers } from '../../runtime';
+import { lookUp, lookUpDictionary } from '../objects/dictionaries';
+import { addImage } from './addImage';
+import { assemblePdf, type PageSelection } from './assemble/assemblePdf';
+import { loadSourcePdf, type SourcePdf } from './assemble/sourcePdf';
+import { compressPdf } from './compressPdf';
+import { addWatermark, renderWatermarkText } from './watermark';
+
+function hasCertificateSignature({ fields }: SourcePdf): boolean {
+  return fields.some((field) => lookUp(lookUpDictionary(field, 'V'), 'ByteRange'));
+}
 
 export function createPdfToolsHandlers(
   runtime: EngineRuntime,
   store: DocumentStore,
 ): Handlers<PdfToolsApi> {
-  return {};
+  /** Kept while the handle is open, so that a split parses its file once. */
+  const parsedSources = new WeakMap<OpenedDocument, SourcePdf>();
+
+  async function getSource(handle: DocumentHandle): Promise<SourcePdf> {
+    const document = store.getDocument(handle);
+    const source = parsedSources.get(document) ?? (await loadSourcePdf(document.bytes));
+    parsedSources.set(document, source);
+    return source;
+  }
+
+  return {
+    'tools.assemble': async ({ sources }) => {
+      const selections: PageSelection[] = [];
+      for (const { handle, pages } of sources)
+        selections.push({ source: await getSource(handle), pages });
+      return assemblePdf(selections);
+    },
+    'tools.compress': async ({ handle, level }, context) => {
+      const { bytes } = store.getDocument(handle);
+      return {
+        bytes: await compressPdf(runtime, bytes, level, context),
+        originalSizeBytes: bytes.length,
+      };
+    },
+    'tools.addWatermark': async ({ handle, watermark }, context) =>
+      addWatermark(runtime, store.getDocument(handle).bytes, watermark, context),
+    'tools.renderWatermarkText': (text) => renderWatermarkText(runtime, text),
+    'tools.addImage': async ({ handle, pngBytes, placement }) =>
+      addImage(store.getDocument(handle).bytes, pngBytes, placement),
+    'tools.hasCertificateSignature': async ({ handle }) =>
+      hasCertificateSignature(await getSource(handle)),
+  };
 }

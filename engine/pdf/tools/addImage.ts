@@ -1,0 +1,23 @@
+import { drawObject } from 'pdf-lib';
+
+import type { ImagePlacement } from '../../../src/domain/engine/pdfToolsApi';
+import { loadPdf, savePdf } from '../objects/pdfFile';
+import { describePage } from '../write/sourcePage';
+import { getPdfPage } from '../write/writePdf';
+import { drawOverlay } from './pageOverlay';
+
+export async function addImage(
+  bytes: Uint8Array,
+  pngBytes: Uint8Array,
+  { pageIndex, box: [left, top, right, bottom] }: ImagePlacement,
+): Promise<Uint8Array> {
+  const document = await loadPdf(bytes);
+  // pdf-lib ignores the byte offset of a view.
+  const image = await document.embedPng(new Uint8Array(pngBytes));
+  const page = describePage(getPdfPage(document.getPages(), pageIndex));
+  drawOverlay(page, [right - left, 0, 0, top - bottom, left, bottom], (pdfPage) => {
+    const name = pdfPage.node.newXObject('Signature', image.ref);
+    pdfPage.pushOperators(drawObject(name));
+  });
+  return savePdf(document);
+}

@@ -1,0 +1,128 @@
+/** Makes recognized text and translations follow their pages into a tool's result. */
+import { AppError } from '../../domain/errors';
+import { rotateSize } from '../../domain/geometry';
+import { rotateBlock, rotateLayout } from '../../domain/rotateContent';
+import type { Session } from '../../storage/database';
+import { copyPageBlocks, createTranslationCopy } from '../../storage/pageCopy';
+import { findPage, insertPages } from '../../storage/pageRepository';
+import type { BlockRecord, NewPage, PageRecord } from '../../storage/schema/documents';
+import type { TranslationRecord } from '../../storage/schema/translations';
+import {
+  deleteTranslation,
+  hasTranslatedBlocks,
+  insertTranslation,
+  listTranslations,
+} from '../../storage/translationRepository';
+import type { WorkflowContext } from '../context';
+import type { EditedPage } from './editedPdf';
+
+export interface CopiedContent {
+  hasPendingPages: boolean;
+  hasTranslations: boolean;
+}
+
+/**
+ * Returns the id of each translation's copy. The newest translations of the sources into one
+ * language become one translation, and so do the second newest.
+ */
+async function copyTranslations(
+  { createId }: WorkflowContext,
+  session: Session,
+  sourceIds: Set<string>,
+  documentId: string,
+): Promise<Map<string, string>> {
+  const copies = new Map<string, TranslationRecord>();
+  const copyIds = new Map<string, string>();
+  for (const sourceId of sourceIds) {
+    const translations = await listTranslations(session, sourceId);
+    for (const translation of translations) {
+      const { id, sourceLang, targetLang } = translation;
+      const rank = translations
+        .filter((other) => other.targetLang === targetLang)
+        .indexOf(translation);
+      const key = `${targetLang} ${rank}`;
+      const copy = copies.get(key) ?? createTranslationCopy(translation, createId(), documentId);
+      copies.set(key, copy.sourceLang === sourceLang ? copy : { ...copy, sourceLang: 'auto' });
+      copyIds.set(id, copy.id);
+    }
+  }
+  for (const copy of copies.values()) await insertTranslation(session, copy);
+  return copyIds;
+}
+
+/** A translation of pages that were all left out has no blocks. Returns true if another remains. */
+async function deleteEmptyTranslations(
+  session: Session,
+  translationIds: Set<string>,
+): Promise<boolean> {
+  let hasTranslations = false;
+  for (const id of translationIds) {
+    if (await hasTranslatedBlocks(session, id)) hasTranslations = true;
+    else await deleteTranslation(session, id);
+  }
+  return hasTranslations;
+}
+
+function describeContent(
+  { layout, recognitionStatus, recognitionSettings }: PageRecord,
+  { source, rotation, imageBox }: EditedPage,
+): Pick<NewPage, 'layout' | 'recognitionStatus' | 'recognitionSettings'> {
+  const graphics = [...(layout?.graphics ?? []), ...(imageBox ? [imageBox] : [])];
+  return {
+    layout: layout && rotateLayout({ ...layout, graphics }, source, rotation),
+    recognitionStatus,
+    recognitionSettings,
+  };
+}
+
+/** Only the first body block of a page can continue the page before it. */
+function createBlockTransform(
+  { source, rotation }: EditedPage,
+  previous: PageRecord | undefined,
+): (block: BlockRecord) => BlockRecord {
+  let isAfterGap =
+    previous?.documentId !== source.documentId || previous.index !== source.index - 1;
+  return (block) => {
+    const continuesPrevious = block.continuesPrevious && !isAfterGap;
+    if (block.kind !== 'header' && block.kind !== 'footer') isAfterGap = false;
+    return { ...rotateBlock(block, source, rotation), continuesPrevious };
+  };
+}
+
+/** Inserts the pages of the inserted document `documentId`, with their blocks and translations. */
+export async function copyPageContent(
+  context: WorkflowContext,
+  session: Session,
+  documentId: string,
+  pages: EditedPage[],
+): Promise<CopiedContent> {
+  const { createId } = context;
+  const sourceIds = new Set(pages.map(({ source }) => source.documentId));
+  const translationIds = await copyTranslations(context, session, sourceIds, documentId);
+  let hasPendingPages = false;
+  for (const [index, page] of pages.entries()) {
+    const { source, rotation } = page;
+    const current = await findPage(session, source.id);
+    if (!current) throw new AppError('not_found', `No page has id=${source.id}`);
+    // OCR may have turned a scanned page upright since the PDF was made from its earlier image.
+    const hasSameImage = current.imagePath === source.imagePath;
+    const content = hasSameImage
+      ? describeContent(current, page)
+      : { recognitionStatus: 'pending' as const };
+    const id = createId();
+    await insertPages(session, [
+      { id, documentId, index, ...rotateSize(source, rotation), ...content },
+    ]);
+    hasPendingPages ||= content.recognitionStatus === 'pending';
+    if (!hasSameImage) continue;
+    await copyPageBlocks(session, {
+      sourcePageId: source.id,
+      targetPageId: id,
+      translationIds,
+      createId,
+      transformBlock: createBlockTransform(page, pages[index - 1]?.source),
+    });
+  }
+  const hasTranslations = await deleteEmptyTranslations(session, new Set(translationIds.values()));
+  return { hasPendingPages, hasTranslations };
+}

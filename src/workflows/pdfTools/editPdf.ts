@@ -1,0 +1,134 @@
+/** The tools. Each returns a new PDF and stores nothing; `saveEditedPdf.ts` does that. */
+import type { DocumentHandle } from '../../domain/engine/documentApi';
+import type { CallOptions } from '../../domain/engine/engineApi';
+import type {
+  CompressionLevel,
+  ImagePlacement,
+  SelectedPage,
+} from '../../domain/engine/pdfToolsApi';
+import type { Watermark } from '../../domain/watermark';
+import { getDocument } from '../../storage/documentRepository';
+import { listPages } from '../../storage/pageRepository';
+import type { DocumentRecord, PageRecord } from '../../storage/schema/documents';
+import type { SignatureRecord } from '../../storage/schema/signatures';
+import type { WorkflowContext } from '../context';
+import { withDocumentHandle } from '../documentPdf';
+import { listUnchangedPages, type EditedPdf } from './editedPdf';
+
+export interface OpenPdf {
+  handle: DocumentHandle;
+  pages: PageRecord[];
+}
+
+export interface CompressedPdf extends EditedPdf {
+  /** Of the PDF before compression. For a scan it differs from the size of the stored photos. */
+  originalSizeBytes: number;
+}
+
+export async function withOpenPdf<Result>(
+  context: WorkflowContext,
+  documentId: string,
+  callback: (pdf: OpenPdf) => Promise<Result>,
+): Promise<Result> {
+  const { document, pages } = await context.database.read(async (session) => ({
+    document: await getDocument(session, documentId),
+    pages: await listPages(session, documentId),
+  }));
+  return withDocumentHandle(context, document, pages, (handle) => callback({ handle, pages }));
+}
+
+export async function selectPages(
+  { engine }: WorkflowContext,
+  { handle, pages }: OpenPdf,
+  selectedPages: SelectedPage[],
+): Promise<EditedPdf> {
+  return {
+    bytes: await engine.call('tools.assemble', { sources: [{ handle, pages: selectedPages }] }),
+    pages: selectedPages.map(({ pageIndex, rotation }) => ({ source: pages[pageIndex], rotation })),
+  };
+}
+
+export function selectUnrotated(pageIndexes: number[]): SelectedPage[] {
+  return pageIndexes.map((pageIndex) => ({ pageIndex, rotation: 0 }));
+}
+
+/** Reorders, rotates, deletes and extracts: the result has `selectedPages` and nothing else. */
+export function arrangePages(
+  context: WorkflowContext,
+  documentId: string,
+  selectedPages: SelectedPage[],
+): Promise<EditedPdf> {
+  return withOpenPdf(context, documentId, (pdf) => selectPages(context, pdf, selectedPages));
+}
+
+export function mergeDocuments(
+  context: WorkflowContext,
+  documentIds: string[],
+): Promise<EditedPdf> {
+  async function openRemaining(openPdfs: OpenPdf[]): Promise<EditedPdf> {
+    const nextId = documentIds[openPdfs.length];
+    if (nextId) return withOpenPdf(context, nextId, (pdf) => openRemaining([...openPdfs, pdf]));
+    const sources = openPdfs.map(({ handle, pages }) => ({
+      handle,
+      pages: selectUnrotated([...pages.keys()]),
+    }));
+    return {
+      bytes: await context.engine.call('tools.assemble', { sources }),
+      pages: listUnchangedPages(openPdfs.flatMap(({ pages }) => pages)),
+    };
+  }
+  return openRemaining([]);
+}
+
+export function compressDocument(
+  context: WorkflowContext,
+  documentId: string,
+  level: CompressionLevel,
+  options?: CallOptions,
+): Promise<CompressedPdf> {
+  return withOpenPdf(context, documentId, async ({ handle, pages }) => ({
+    ...(await context.engine.call('tools.compress', { handle, level }, options)),
+    pages: listUnchangedPages(pages),
+  }));
+}
+
+export function watermarkDocument(
+  context: WorkflowContext,
+  documentId: string,
+  watermark: Watermark,
+): Promise<EditedPdf> {
+  return withOpenPdf(context, documentId, async ({ handle, pages }) => ({
+    bytes: await context.engine.call('tools.addWatermark', { handle, watermark }),
+    pages: listUnchangedPages(pages),
+  }));
+}
+
+export async function signDocument(
+  context: WorkflowContext,
+  documentId: string,
+  signature: SignatureRecord,
+  placement: ImagePlacement,
+): Promise<EditedPdf> {
+  const pngBytes = await context.files.readFile(signature.imagePath);
+  return withOpenPdf(context, documentId, async ({ handle, pages }) => ({
+    bytes: await context.engine.call('tools.addImage', { handle, pngBytes, placement }),
+    pages: listUnchangedPages(pages).map((page, index) =>
+      index === placement.pageIndex ? { ...page, imageBox: placement.box } : page,
+    ),
+  }));
+}
+
+/** Returns true if any edit would make a certificate-based signature of one of `documents` invalid. */
+export async function hasCertificateSignature(
+  { engine, engineDocuments }: WorkflowContext,
+  documents: DocumentRecord[],
+): Promise<boolean> {
+  for (const { sourceFilePath } of documents) {
+    if (!sourceFilePath) continue;
+    const isSigned = await engineDocuments.withFile(sourceFilePath, (handle) =>
+      engine.call('tools.hasCertificateSignature', { handle }),
+    );
+    if (isSigned) return true;
+  }
+  return false;
+}
