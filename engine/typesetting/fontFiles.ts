@@ -22,11 +22,12 @@ export const FONT_FILES = {
   NotoSansKR_400Regular: 'noto-sans-kr/400Regular',
   NotoSansMath_400Regular: 'noto-sans-math/400Regular',
   NotoSansSymbols2_400Regular: 'noto-sans-symbols-2/400Regular',
+  NotoEmoji_400Regular: 'noto-emoji/400Regular',
 } as const;
 
 export type FontFileName = keyof typeof FONT_FILES;
 
-export type TypefaceName = FontFamily | 'math' | 'symbols';
+export type TypefaceName = FontFamily | 'math' | 'symbols' | 'emoji';
 
 export interface Typeface {
   regular: FontFileName;
@@ -53,6 +54,7 @@ export const TYPEFACES: Record<TypefaceName, Typeface> = {
   japanese: { regular: 'NotoSansJP_400Regular' },
   korean: { regular: 'NotoSansKR_400Regular' },
   math: { regular: 'NotoSansMath_400Regular' },
+  emoji: { regular: 'NotoEmoji_400Regular' },
   symbols: { regular: 'NotoSansSymbols2_400Regular' },
 };
 

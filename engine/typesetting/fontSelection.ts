@@ -14,7 +14,7 @@ const CJK_TYPEFACES: TypefaceName[] = [
   'traditionalChinese',
   'korean',
 ];
-const SYMBOL_TYPEFACES: TypefaceName[] = ['sans', 'symbols', 'math', 'japanese'];
+const SYMBOL_TYPEFACES: TypefaceName[] = ['sans', 'symbols', 'math', 'emoji', 'japanese'];
 
 const SCRIPT_TYPEFACES: [RegExp, TypefaceName[]][] = [
   [/[0-9\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}]/u, ['sans', 'math', 'japanese']],
@@ -37,7 +37,11 @@ export function listTypefaces(
   previousTypeface: TypefaceName,
 ): TypefaceName[] {
   const scriptTypefaces = SCRIPT_TYPEFACES.find(([pattern]) => pattern.test(character))?.[1];
-  if (!scriptTypefaces) return [previousTypeface, ...SYMBOL_TYPEFACES];
+  if (!scriptTypefaces) {
+    // A symbol font has spaces and punctuation of its own, in the wrong widths.
+    const isTextTypeface = !['symbols', 'math', 'emoji'].includes(previousTypeface);
+    return isTextTypeface ? [previousTypeface, ...SYMBOL_TYPEFACES] : SYMBOL_TYPEFACES;
+  }
   const languageTypeface = LANGUAGES[language].font;
   const isLanguageScript =
     scriptTypefaces.includes(languageTypeface) && scriptTypefaces[0] !== 'sans';

@@ -59,7 +59,7 @@ describe.each(LANGUAGE_CODES)('text in %s', (language) => {
 
   it('has a glyph for every character', async () => {
     expect(
-      listGlyphIds(await shapeText(`${text} 0123 €%«»“”–… → ≤ ✓ ☐ ●`, language)),
+      listGlyphIds(await shapeText(`${text} 0123 €%«»“”–… → ≤ ✓ ☐ ● ✅ 📞`, language)),
     ).not.toContain(MISSING_GLYPH_ID);
   });
 

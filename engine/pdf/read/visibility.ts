@@ -25,6 +25,19 @@ function isCovered(ink: Box, covers: Box[]): boolean {
   return covers.some((cover) => getBoxArea(intersectBoxes(cover, ink)) >= minArea);
 }
 
+/** Drops the odd descender that sticks out from under the cover of a hidden line. */
+function dropProtrusions(visible: PdfCharacter[], all: PdfCharacter[]): PdfCharacter[] {
+  if (visible.length === all.length) return visible;
+  const visibleSet = new Set(visible);
+  const isHiddenAt = (index: number): boolean => index in all && !visibleSet.has(all[index]);
+  return all.filter((character, index) => {
+    const isInsideHiddenText = [index - 1, index + 1].every(
+      (neighbor) => isHiddenAt(neighbor) && all[neighbor].origin[1] === character.origin[1],
+    );
+    return visibleSet.has(character) && !isInsideHiddenText;
+  });
+}
+
 export function filterVisible(
   characters: PdfCharacter[],
   { textObjects, covers }: PageGraphics,
@@ -38,7 +51,7 @@ export function filterVisible(
       return [object.pointer, { ...object, laterCovers: later.map(({ box }) => box) }];
     }),
   );
-  return characters.filter(({ box, textObject }) => {
+  const visible = characters.filter(({ box, textObject }) => {
     if (!isPainted(textObject) || !containsPoint(pageBox, getBoxCenter(box))) return false;
     const placement = placements.get(textObject.pointer);
     const ink = padBox(box, INK_PADDING_POINTS);
@@ -46,4 +59,5 @@ export function filterVisible(
       !placement || (intersectsBox(placement.clip, ink) && !isCovered(ink, placement.laterCovers))
     );
   });
+  return dropProtrusions(visible, characters);
 }

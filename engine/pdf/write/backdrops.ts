@@ -13,7 +13,7 @@ import { toPixelBox } from './scan/pixelRegion';
 import { renderWithoutText } from './scan/renderScan';
 import type { WriterSession } from './writerSession';
 
-const MIN_BACKDROP_WIDTH_SHARE = 0.7;
+export const MIN_BACKDROP_WIDTH_SHARE = 0.7;
 const SAMPLE_PIXEL_WIDTH = 300;
 /** Of 255. A faint watermark or a gradient stays below it; a logo does not. */
 const MAX_LUMA_DIFFERENCE = 70;

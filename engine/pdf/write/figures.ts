@@ -105,7 +105,9 @@ export function extendFigures(drawings: Box[], parts: Box[], blocks: Block[]): B
       if (countProse(grown) <= 1) figure = grown;
     }
     if (Math.min(getBoxWidth(figure), getBoxHeight(figure)) < MIN_CHART_SIZE_POINTS) return drawing;
-    const reach = padBox(figure, LABEL_REACH_POINTS);
+    const [left, , right, bottom] = padBox(figure, LABEL_REACH_POINTS);
+    // A short line above is more often the end of the text before the figure.
+    const reach: Box = [left, figure[1] - PART_REACH_POINTS, right, bottom];
     return mergeBoxes([figure, ...labelBoxes.filter((box) => intersectsBox(box, reach))]);
   });
 }

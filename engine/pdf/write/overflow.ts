@@ -26,6 +26,7 @@ export interface Overflow {
 }
 
 const MIN_ELLIPSIS_WIDTH_EM = 7;
+const MAX_REPEATED_CLUSTER_COUNT = 80;
 const MARGIN_POINTS = 56;
 const FONT_SIZE_POINTS = 11;
 const ENTRY_GAP_POINTS = 5;
@@ -87,8 +88,8 @@ export async function splitOverflow(
     alignment,
     firstLineIndent: indent,
   });
-  // A word that the marker cuts is repeated whole.
-  let remainderStart = end;
+  // The rest of a short label would make no sense alone, and nor would the rest of a word.
+  let remainderStart = clusters.length <= MAX_REPEATED_CLUSTER_COUNT ? 0 : end;
   while (remainderStart > 0 && clusters[remainderStart - 1].breakAfter === 'never')
     remainderStart--;
   return {
@@ -155,7 +156,7 @@ export async function appendContinuationPages(
     );
     for (const { number, box, remainder } of pageOverflows) {
       const { direction } = remainder;
-      const marker = await shapeMarker(session, `[${number}] …`, language, direction);
+      const marker = await shapeMarker(session, `[${number}] `, language, direction);
       const entry = { direction, clusters: [...marker.clusters, ...removeColors(remainder)] };
       const start = writer.writeParagraph(entry, ENTRY_GAP_POINTS);
       addPageLink(page, box, start.page, start.y);

@@ -15,6 +15,8 @@ export interface PageSource {
   blocks: Block[];
   direction: Direction;
   replacedBlocks: Set<Block>;
+  /** The other blocks, each with the box that it moves with. */
+  keptBoxes: Map<Block, Box>;
   glyphOwners: Map<Glyph, Block>;
 }
 

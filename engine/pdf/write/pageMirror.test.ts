@@ -72,6 +72,19 @@ describe('a change to right-to-left', () => {
     expect((await findTextBox(bytes, '1,250.00'))[2]).toBeCloseTo(396, -0.5);
   });
 
+  it('keeps the digits of a column of amounts in line', async () => {
+    const grid = [0, 1, 2].map(
+      (row) =>
+        `100 ${600 + 20 * row} 100 20 re 200 ${600 + 20 * row} 100 20 re S ${showText('Rent', 104, 606 + 20 * row)}`,
+    );
+    const amounts =
+      showText('1250', 273.76, 646) + showText('87', 284.88, 626) + showText('364', 279.32, 606);
+    const bytes = await writeArabic(grid.join('') + amounts);
+    const [wide, narrow] = [await findTextBox(bytes, '1250'), await findTextBox(bytes, '87')];
+    expect(narrow[2]).toBeCloseTo(wide[2], 0);
+    expect(wide[0]).toBeCloseTo(305, -0.5);
+  });
+
   it('swaps text columns', async () => {
     const createColumn = (word: string, x: number): string =>
       showLines(

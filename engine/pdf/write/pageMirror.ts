@@ -20,7 +20,6 @@ const REGION_OVERLAP_POINTS = -0.5;
 
 export class PageMirror {
   readonly rigidRegions: Box[];
-  private readonly regionTransforms: Matrix[];
 
   /** With the identity as `reflection`, nothing moves. */
   constructor(
@@ -28,24 +27,23 @@ export class PageMirror {
     rigidBoxes: Box[],
   ) {
     this.rigidRegions = clusterBoxes(rigidBoxes, () => REGION_OVERLAP_POINTS);
-    this.regionTransforms = this.rigidRegions.map((region) => this.createMove(region));
   }
 
   /** For rules, fills and translations, which are reflected unless they are part of a picture. */
   placeShape(box: Box): Matrix {
-    return this.findRegionTransform(box) ?? this.reflection;
+    const region = this.findRegion(box);
+    return region ? this.createMove(region) : this.reflection;
   }
 
   /** For anything that must not be flipped. */
   placeRigid(box: Box): Matrix {
-    return this.findRegionTransform(box) ?? this.createMove(box);
+    return this.createMove(this.findRegion(box) ?? box);
   }
 
-  private findRegionTransform(box: Box): Matrix | undefined {
+  /** Returns the rigid region that holds `box`. */
+  findRegion(box: Box): Box | undefined {
     const inner = padBox(box, -REGION_TOLERANCE_POINTS);
-    return this.regionTransforms[
-      this.rigidRegions.findIndex((region) => containsBox(region, inner))
-    ];
+    return this.rigidRegions.find((region) => containsBox(region, inner));
   }
 
   private createMove(box: Box): Matrix {

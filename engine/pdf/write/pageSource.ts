@@ -10,6 +10,7 @@ import {
   type TextItem,
 } from './content/contentItems';
 import { findGlyphOwners } from './content/glyphOwners';
+import { getKeptBoxes } from './keptBoxes';
 import type { PageSource } from './pageBackground';
 import { getSourceDirection } from './pageMirror';
 import { describePage, readPage } from './sourcePage';
@@ -38,6 +39,7 @@ export function readPageSource(
     blocks,
     direction: getSourceDirection(blocks),
     replacedBlocks,
+    keptBoxes: getKeptBoxes(blocks.filter((block) => !replacedBlocks.has(block))),
     glyphOwners,
   };
 }
@@ -67,7 +69,7 @@ export function isScanned(source: PageSource): boolean {
 
 /** Returns the opacity of each block that is not opaque, such as a watermark. */
 export function findTranslucentBlocks({ items, glyphOwners }: PageSource): Map<Block, number> {
-  const translucentText = items.filter(isText).filter(({ opacity }) => opacity > 0 && opacity < 1);
+  const translucentText = items.filter(isText).filter(({ opacity }) => opacity < 1);
   return new Map(
     translucentText.flatMap(({ glyphs, opacity }) => {
       const block = glyphOwners.get(glyphs[0]);

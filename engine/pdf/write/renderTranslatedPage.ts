@@ -11,7 +11,7 @@ import { renderPage } from '../read/renderPage';
 import { copyInheritedEntries } from './sourcePage';
 import { translatePage } from './translatePage';
 import { getPdfPage } from './writePdf';
-import { withWriterSession } from './writerSession';
+import { withWriterSession, type SourcePdf } from './writerSession';
 
 const PREVIEW_JPEG_QUALITY = 0.92;
 
@@ -26,14 +26,14 @@ function isolatePage({ catalog, context }: PDFDocument, pdfPage: PDFPage): void 
 
 export async function renderTranslatedPage(
   runtime: EngineRuntime,
-  bytes: Uint8Array,
+  source: SourcePdf,
   {
     page,
     targetLanguage,
     pixelWidth,
   }: { page: TranslatedPage; targetLanguage: LanguageCode; pixelWidth: number },
 ): Promise<TranslatedPageImage> {
-  return withWriterSession(runtime, bytes, async (session) => {
+  return withWriterSession(runtime, source, async (session) => {
     const pdfPage = getPdfPage(session.document.getPages(), page.pageIndex);
     const translation = await translatePage(session, pdfPage, page, {
       language: targetLanguage,

@@ -14,7 +14,7 @@ import { sortBy } from '../../layout/collections';
 import { isQuarterTurn } from '../../layout/frames';
 import { transformBox } from '../read/matrix';
 import { listAnnotations, updateAnnotations } from './annotations';
-import { drawLines, getRunBounds, positionLines, type DrawnRun } from './drawBlock';
+import { drawLines, getRunBounds, type DrawnRun } from './drawBlock';
 import { fitBlocks, type FittedBlock } from './fitting/fitBlocks';
 import { describeSurroundings } from './fitting/surroundings';
 import { createTextFlow, type TextFlow } from './fitting/textFlow';
@@ -23,6 +23,7 @@ import { splitOverflow, type Overflow } from './overflow';
 import { getBlockBox, type PageBackground, type PageSource } from './pageBackground';
 import { chooseReflection, PageMirror } from './pageMirror';
 import { findTranslucentBlocks, isScanned, readPageSource } from './pageSource';
+import { positionLines } from './positionLines';
 import { createScanBackground } from './scan/scanBackground';
 import { makeSearchable } from './searchablePage';
 import { createTextFrame } from './textFrame';
@@ -102,7 +103,7 @@ async function drawBlock(
   const { frame } = fitted.slot.flow;
   const number = overflows.length + 1;
   const split = fitted.hasOverflow ? await splitOverflow(session, fitted, number, language) : null;
-  const lines = positionLines(split?.block ?? fitted, mirror.placeShape(getBlockBox(frame.block)));
+  const lines = positionLines(split?.block ?? fitted, mirror, page.box);
   const runs = drawLines(session.painter, page, frame.frameToDisplay, lines, opacity);
   if (split) overflows.push({ number, page, box: getRunBounds(runs), remainder: split.remainder });
   return runs;
@@ -170,7 +171,7 @@ export async function translatePage(
       drawnRuns.set(block, runs);
       blockBoxes[block.anchor] = getRunBounds(runs);
     } else {
-      const transform = mirror.placeRigid(getBlockBox(block));
+      const transform = mirror.placeRigid(source.keptBoxes.get(block)!);
       if (hasScan) await drawInvisibleText(session, source, block, transform);
       blockBoxes[block.anchor] = transformBox(transform, getBlockBox(block));
     }

@@ -1,5 +1,5 @@
 /** The background of a born-digital page: its own content, without the translated glyphs. */
-import type { Block } from '../../../src/domain/blocks';
+
 import {
   containsPoint,
   getBoxCenter,
@@ -9,7 +9,6 @@ import {
 } from '../../../src/domain/geometry';
 import { containsBox } from '../../layout/boxes';
 
-import type { Matrix } from '../read/matrix';
 import { findBackdrops } from './backdrops';
 import { clusterBoxes } from './clusterBoxes';
 import { isPaint, isText, type Glyph, type PaintItem, type TextItem } from './content/contentItems';
@@ -66,14 +65,11 @@ function writeVectorBackground(
   strayClusters: Box[],
   mirror: PageMirror,
 ): void {
-  const { glyphOwners, replacedBlocks } = source;
+  const { glyphOwners } = source;
 
   const strayTransforms = strayClusters.map((cluster) => mirror.placeRigid(cluster));
-  const blockTransforms = new Map<Block, Matrix | null>(
-    source.blocks.map((block) => [
-      block,
-      replacedBlocks.has(block) ? null : mirror.placeRigid(getBlockBox(block)),
-    ]),
+  const blockTransforms = new Map(
+    [...source.keptBoxes].map(([block, box]) => [block, mirror.placeRigid(box)]),
   );
   const rewritten = rewriteContent(source.content, {
     pageTransform: mirror.reflection,

@@ -1,4 +1,4 @@
-import { degrees, PDFName, PDFString, type PDFPage } from 'pdf-lib';
+import { degrees, PDFName, PDFRawStream, PDFString, type PDFPage } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 
 import { nodeRuntime, silentCallContext } from '../../../dev/node/nodeRuntime';
@@ -194,6 +194,26 @@ describe('a page whose direction stays', () => {
     expect(textObject.opacity).toBeCloseTo(0.2);
   });
 
+  it('does not reveal text of a hidden layer', async () => {
+    const source = await createTestPdf({
+      content: `/OC /Draft BDC ${NOTICE} EMC`,
+      customize({ node, doc }) {
+        const layer = doc.context.register(
+          doc.context.obj({ Type: 'OCG', Name: PDFString.of('Draft') }),
+        );
+        node
+          .normalizedEntries()
+          .Resources.set(PDFName.of('Properties'), doc.context.obj({ Draft: layer }));
+        doc.catalog.set(
+          PDFName.of('OCProperties'),
+          doc.context.obj({ OCGs: [layer], D: { OFF: [layer] } }),
+        );
+      },
+    });
+    const image = await renderWithPoppler((await writeTestPdf(source, translateNotice)).bytes);
+    expect(getDarkestValue(image, [90, 180, 200, 210])).toBe(255);
+  });
+
   it('keeps the color of a list marker', async () => {
     const items = [600, 586].map(
       (y) => `1 0 0 rg ${showText('\\225', 100, y)} 0 g ${showText('Notice', 112, y)}`,
@@ -254,6 +274,31 @@ describe('orientation', () => {
     expect(textObject.angle).toBe(345);
     expect(Math.hypot(origin[0] - 100, origin[1] - 200)).toBeLessThan(3);
     expect(await dumpObjects(bytes)).not.toContain('Notice');
+  });
+});
+
+describe('a damaged file that viewers still open', () => {
+  it('is written despite a truncated content stream', async () => {
+    const source = await createTestPdf({
+      content: NOTICE,
+      customize({ node }) {
+        const { dict, contents } = node.context.flateStream(showText('42', 100, 200).repeat(50));
+        node.addContentStream(node.context.register(PDFRawStream.of(dict, contents.slice(0, 12))));
+      },
+    });
+    expect(extractWithPoppler((await writeTestPdf(source, translateNotice)).bytes)).toContain(
+      'Hinweis',
+    );
+  });
+
+  it('is written despite an unfinished object after its end', async () => {
+    const source = Buffer.concat([
+      await createTestPdf({ content: NOTICE }),
+      Buffer.from('\n99 0 obj << /Length 5 >> stream\nab'),
+    ]);
+    expect(extractWithPoppler((await writeTestPdf(source, translateNotice)).bytes)).toContain(
+      'Hinweis',
+    );
   });
 });
 
@@ -355,12 +400,21 @@ describe('renderTranslatedPage', () => {
     );
     const pages = createTranslatedPages(await readAllPages(source), translateNotice);
     const options = { pages, content: 'translated', targetLanguage: 'ar' } as const;
-    const { bytes } = await writePdf(nodeRuntime, source, options, silentCallContext);
-    const preview = await renderTranslatedPage(nodeRuntime, source, {
-      page: pages[1],
-      targetLanguage: 'ar',
-      pixelWidth: 600,
-    });
+    const { bytes } = await writePdf(
+      nodeRuntime,
+      { bytes: source, pageCount: 2 },
+      options,
+      silentCallContext,
+    );
+    const preview = await renderTranslatedPage(
+      nodeRuntime,
+      { bytes: source, pageCount: 2 },
+      {
+        page: pages[1],
+        targetLanguage: 'ar',
+        pixelWidth: 600,
+      },
+    );
     const exported = await withPdfiumDocument(nodeRuntime, bytes, (document) =>
       renderPage(document, 1, 600),
     );

@@ -14,7 +14,7 @@ import { appendContinuationPages } from './overflow';
 import { getSourceDirection } from './pageMirror';
 import { makeSearchable } from './searchablePage';
 import { translatePage, type TranslationTarget } from './translatePage';
-import { withWriterSession, type WriterSession } from './writerSession';
+import { withWriterSession, type SourcePdf, type WriterSession } from './writerSession';
 
 export interface PdfWriteOptions {
   pages: TranslatedPage[];
@@ -90,12 +90,12 @@ async function writeOriginal(
 
 export function writePdf(
   runtime: EngineRuntime,
-  bytes: Uint8Array,
+  source: SourcePdf,
   options: PdfWriteOptions,
   context: CallContext,
 ): Promise<WrittenFile> {
   const { pages, content, targetLanguage } = options;
-  return withWriterSession(runtime, bytes, async (session) => {
+  return withWriterSession(runtime, source, async (session) => {
     const report =
       content === 'original' || targetLanguage === null
         ? await writeOriginal(session, pages, context)

@@ -74,7 +74,7 @@ export interface TextItem extends ItemBase {
   /** Clockwise, in degrees. */
   angle: number;
   renderMode: number;
-  /** From 0 to 1. */
+  /** From 0 to 1; 0 also for text on a hidden layer. */
   opacity: number;
 }
 

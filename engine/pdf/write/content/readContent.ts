@@ -21,6 +21,7 @@ import { multiplyMatrices, transformBox, type Matrix } from '../../read/matrix';
 import { IDENTITY, toMatrix } from '../transforms';
 import type { Content, ContentItem, PathItem, PatternUse, Scope } from './contentItems';
 import { readFont } from './fontMetrics';
+import { isLayerHidden } from './optionalContent';
 import { PathTracker } from './pathTracker';
 import { TextCursor, type TextState } from './textCursor';
 
@@ -77,6 +78,8 @@ class ContentReader {
   private readonly items: ContentItem[] = [];
   private readonly savedStates: GraphicsState[] = [];
   private readonly cursor = new TextCursor();
+  /** For each open marked-content sequence, whether it is a layer that is switched off. */
+  private readonly hiddenMarks: boolean[] = [];
   private path: PathTracker | null = null;
 
   constructor(
@@ -120,10 +123,30 @@ class ContentReader {
       state.isFillWhite = isWhite(operands);
     } else if (STROKE_COLOR_OPERATORS.has(operator)) state.strokePattern = readPattern(operation);
     else if (STRUCTURE_OPERATORS.has(operator)) {
-      if (operator === 'BT') this.cursor.setMatrix(IDENTITY);
-      this.items.push({ kind: 'structure', ...this.locateOperation(operation) });
+      this.readStructure(operation);
     } else if (/^[T'"]/.test(operator)) this.readTextOperation(operation);
     else this.readGraphicsOperation(operation);
+  }
+
+  private readStructure(operation: ContentOperation): void {
+    const {
+      operator,
+      operands: [tag, name],
+    } = operation;
+    if (operator === 'BT') this.cursor.setMatrix(IDENTITY);
+    if (operator === 'EMC') this.hiddenMarks.pop();
+    if (operator === 'BMC' || operator === 'BDC') {
+      const layer =
+        tag === 'OC'
+          ? lookUp(lookUpDictionary(this.resources, 'Properties'), String(name))
+          : undefined;
+      this.hiddenMarks.push(isLayerHidden(layer));
+    }
+    this.items.push({ kind: 'structure', ...this.locateOperation(operation) });
+  }
+
+  private getOpacity(): number {
+    return this.hiddenMarks.includes(true) ? 0 : this.state.fillOpacity * this.state.groupOpacity;
   }
 
   private readGraphicsOperation(operation: ContentOperation): void {
@@ -189,7 +212,7 @@ class ContentReader {
         kind: 'text',
         ...this.locateOperation(operation),
         ...shownText,
-        opacity: state.fillOpacity * state.groupOpacity,
+        opacity: this.getOpacity(),
       });
     }
   }
@@ -272,11 +295,9 @@ class ContentReader {
       fillPattern: null,
       strokePattern: null,
     };
-    if (lookUpDictionary(stream.dict, 'Group'))
-      Object.assign(formState, {
-        fillOpacity: 1,
-        groupOpacity: state.fillOpacity * state.groupOpacity,
-      });
+    const opacity = isLayerHidden(lookUp(stream.dict, 'OC')) ? 0 : this.getOpacity();
+    if (opacity === 0 || lookUpDictionary(stream.dict, 'Group'))
+      Object.assign(formState, { fillOpacity: 1, groupOpacity: opacity });
     traversal.openForms.add(stream);
     const content = new ContentReader(resources, formState, traversal).readContent(
       decodeStream(stream),

@@ -37,8 +37,13 @@ function getUsableGap(
   const usableGap = Math.max(0, gap - CLEARANCE_EM * flow.frame.fontSize);
   const isApproaching = neighbor && neighbor.side !== (neighborSide === 'left' ? 'right' : 'left');
   if (!isApproaching) return usableGap;
-  const totalExcess = getExcessWidth(flow) + getExcessWidth(neighbor);
-  return totalExcess > 0 ? (usableGap * getExcessWidth(flow)) / totalExcess : 0;
+  const { box, container } = neighbor.frame;
+  const neighborRoom =
+    CELL_PADDING_POINTS + (neighborSide === 'left' ? container[2] - box[2] : box[0] - container[0]);
+  const neighborExcess = getExcessWidth(neighbor);
+  const neighborShare =
+    neighborExcess > 0 ? (usableGap * neighborExcess) / (neighborExcess + getExcessWidth(flow)) : 0;
+  return usableGap - Math.min(neighborShare, neighborExcess, Math.max(0, neighborRoom));
 }
 
 /** A cell gives up its padding before a word is broken, or if its font is too small to shrink. */

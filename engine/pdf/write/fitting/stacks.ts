@@ -150,7 +150,9 @@ function createSlot(
   const stackMembers = new Set<Obstacle>(stack);
   const isFirst = member === stack[0];
   let [, top, , bottom] = getOuterLimits(member, surroundings);
-  if (isFirst && !block.tableRef) top = Math.max(top, area[1] - fontSize);
+  // A column keeps its top edge, while a lone label may rise by a line to center on its row.
+  const maxRise = stack.length > 1 || flow.frame.lines.length > 1 ? fontSize / 3 : fontSize;
+  if (isFirst && !block.tableRef) top = Math.max(top, area[1] - maxRise);
   for (const obstacle of obstacles) {
     const { box, flow: neighbor } = obstacle;
     if (isBelow(obstacle, member) && !stackMembers.has(obstacle)) {

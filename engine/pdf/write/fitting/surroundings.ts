@@ -33,9 +33,8 @@ export function describeSurroundings(
   background: PageBackground,
   annotations: Annotation[],
 ): Surroundings {
-  const { page, blocks, replacedBlocks, layout } = source;
-  const keptBoxes = blocks
-    .filter((block) => !replacedBlocks.has(block))
+  const { page, blocks, layout } = source;
+  const keptBoxes = [...source.keptBoxes.keys()]
     .flatMap((block) => createTextFrame(block) ?? [])
     .filter((frame) => isQuarterTurn(frame.angle))
     .map((frame) => transformBox(frame.frameToDisplay, frame.box));

@@ -17,7 +17,7 @@ import { formatNumbers } from '../content/formatOperators';
 import { rewriteContent } from '../content/rewriteContent';
 import { extendFigures } from '../figures';
 import { embedJpeg, PAGE_JPEG_QUALITY } from '../imagePages';
-import { getBlockBox, type PageBackground, type PageSource } from '../pageBackground';
+import type { PageBackground, PageSource } from '../pageBackground';
 import type { PageMirror } from '../pageMirror';
 import { findVisibleText } from '../pageSource';
 import { replaceContent } from '../sourcePage';
@@ -121,9 +121,9 @@ export async function createScanBackground(
   const rules = (layout?.rules ?? [])
     .filter((rule) => !isDecoration(rule))
     .map((rule) => padBox(rule, RULE_PADDING_POINTS));
-  const keptBoxes = blocks
-    .filter((block) => !replacedBlocks.has(block))
-    .map((block) => padBox(getBlockBox(block), KEPT_TEXT_PADDING_POINTS));
+  const keptBoxes = [...source.keptBoxes.values()].map((box) =>
+    padBox(box, KEPT_TEXT_PADDING_POINTS),
+  );
   const graphics = layout?.graphics ?? [];
   const protectedMask = createBoxMask(
     [...rules, ...keptBoxes].map((box) => scaleBox(box, pixelsPerPoint)),

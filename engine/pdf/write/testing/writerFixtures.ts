@@ -55,9 +55,10 @@ export async function writeTestPdf(
 ): Promise<WrittenFile> {
   const { language = 'de', content = 'translated' } = options;
   const pages = createTranslatedPages(options.pages ?? (await readAllPages(bytes)), translate);
+  const pageCount = await withPdfiumDocument(nodeRuntime, bytes, (document) => document.pageCount);
   return writePdf(
     nodeRuntime,
-    bytes,
+    { bytes, pageCount },
     { pages, content, targetLanguage: language },
     silentCallContext,
   );
