@@ -100,8 +100,11 @@ export function createEditorStore(
         await releaseDraft();
         const revision = get().revisions.at(-1);
         if (!revision) return undefined;
-        await undoRevision(context, revision);
-        set({ revisions: get().revisions.filter((other) => other !== revision) });
+        set({ revisions: get().revisions.slice(0, -1) });
+        await undoRevision(context, revision).catch((error: unknown) => {
+          addRevision(revision);
+          throw error;
+        });
         return revision[0].blockId;
       },
     };
