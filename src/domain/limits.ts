@@ -2,6 +2,8 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_PAGE_COUNT = 2000;
 
+export const MAX_TITLE_LENGTH = 200;
+
 export const MAX_IMAGE_MEGAPIXELS = 110;
 
 /** Length at which formats without page breaks are split into pages, at a block boundary. */

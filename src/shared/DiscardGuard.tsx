@@ -5,8 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../design/ConfirmSheet';
 
-/** Asks before the screen is left while it holds typed text that is not saved. */
-export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  /** Says what would be lost. */
+  message: string;
+}
+
+/** Asks before the screen is left while it holds work that is not saved. */
+export function DiscardGuard({ hasChanges, message }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
@@ -15,7 +21,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
     <ConfirmSheet
       isVisible={leaveAction !== null}
       title={t('recognition.discardTitle')}
-      message={t('recognition.discardMessage')}
+      message={message}
       confirmLabel={t('recognition.discard')}
       isDestructive
       onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../design/Button';
 import { Sheet } from '../design/Sheet';
 import { TextField } from '../design/TextField';
+import { MAX_TITLE_LENGTH } from '../domain/limits';
 import { getErrorMessage } from '../i18n/errorMessage';
 import { updateDocument } from '../storage/documentRepository';
 import type { DocumentRecord } from '../storage/schema/documents';
 import { useWorkflowContext } from './appContext';
-
-const MAX_TITLE_LENGTH = 200;
 
 interface RenameSheetProps {
   isVisible: boolean;

@@ -16,6 +16,11 @@ import {
 import type { WorkflowContext } from '../context';
 import type { EditedPage } from './editedPdf';
 
+type PageContentColumns = Pick<
+  NewPage,
+  'layout' | 'recognitionStatus' | 'recognitionSettings' | 'isTextLayerUnread'
+>;
+
 export interface CopiedContent {
   hasPendingPages: boolean;
   hasTranslations: boolean;
@@ -64,14 +69,15 @@ async function deleteEmptyTranslations(
 }
 
 function describeContent(
-  { layout, recognitionStatus, recognitionSettings }: PageRecord,
+  { layout, recognitionStatus, recognitionSettings, isTextLayerUnread }: PageRecord,
   { source, rotation, imageBox }: EditedPage,
-): Pick<NewPage, 'layout' | 'recognitionStatus' | 'recognitionSettings'> {
+): PageContentColumns {
   const graphics = [...(layout?.graphics ?? []), ...(imageBox ? [imageBox] : [])];
   return {
     layout: layout && rotateLayout({ ...layout, graphics }, source, rotation),
     recognitionStatus,
     recognitionSettings,
+    isTextLayerUnread,
   };
 }
 

@@ -66,7 +66,10 @@ function BlockForm({ block, page, isTranslated }: BlockOnPage): ReactElement {
           onPress={() => saveText(newText)}
         />
       </ActionBar>
-      <DiscardGuard hasChanges={isChanged && !isSuccess} />
+      <DiscardGuard
+        hasChanges={isChanged && !isSuccess}
+        message={t('recognition.discardMessage')}
+      />
     </>
   );
 }

@@ -96,7 +96,7 @@ export function NumberForm({ block, page, isTranslated, onSkip }: NumberFormProp
           />
         </View>
       </ActionBar>
-      <DiscardGuard hasChanges={isChanged} />
+      <DiscardGuard hasChanges={isChanged} message={t('recognition.discardMessage')} />
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { DocumentToolsScreen as default } from '../../../src/features/pdf-tools/DocumentToolsScreen';

@@ -1,0 +1,1 @@
+export { SignaturesScreen as default } from '../src/features/pdf-tools/SignaturesScreen';

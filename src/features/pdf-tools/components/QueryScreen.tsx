@@ -1,0 +1,31 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { Screen, ScreenHeader } from '../../../design/Screen';
+import { ErrorState, LoadingState } from '../../../design/States';
+
+interface QueryScreenProps<Data> {
+  title: string;
+  query: UseQueryResult<Data>;
+  /** Returns the whole screen, header included. */
+  children(data: Data): ReactElement;
+}
+
+/** Shows the loading and error states of `query` under `title`. */
+export function QueryScreen<Data>({
+  title,
+  query,
+  children,
+}: QueryScreenProps<Data>): ReactElement {
+  if (query.isSuccess) return children(query.data);
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      {query.isError ? (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}

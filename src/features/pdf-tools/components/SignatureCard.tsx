@@ -1,0 +1,80 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../design/Card';
+import { PAPER_COLORS } from '../../../design/colors';
+import { ConfirmSheet } from '../../../design/ConfirmSheet';
+import { IconButton } from '../../../design/IconButton';
+import { useTheme } from '../../../design/theme';
+import { showErrorToast } from '../../../design/Toast';
+import { RADIUS, SPACING } from '../../../design/tokens';
+import { Touchable } from '../../../design/Touchable';
+import { formatDate } from '../../../i18n/format';
+import { useWorkflowContext } from '../../../shared/appContext';
+import { useFileUri } from '../../../shared/useImageUri';
+import type { SignatureRecord } from '../../../storage/schema/signatures';
+import { deleteSignature } from '../../../workflows/pdfTools/signatures';
+
+interface SignatureCardProps {
+  signature: SignatureRecord;
+  onPick?(signature: SignatureRecord): void;
+}
+
+export function SignatureCard({ signature, onPick }: SignatureCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const context = useWorkflowContext();
+  const uri = useFileUri(signature.imagePath);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useMutation({
+    mutationFn: () => deleteSignature(context, signature),
+    onError: showErrorToast,
+  });
+  const label = t('tools.signatureLabel', { date: formatDate(signature.createdAt) });
+  const image = uri && (
+    <Image aria-hidden source={{ uri }} resizeMode="contain" style={styles.image} />
+  );
+  return (
+    <Card style={styles.card}>
+      {onPick ? (
+        <Touchable label={label} style={styles.paper} onPress={() => onPick(signature)}>
+          {image}
+        </Touchable>
+      ) : (
+        <View accessible role="img" aria-label={label} style={styles.paper}>
+          {image}
+        </View>
+      )}
+      <IconButton
+        icon="delete"
+        size={20}
+        color={colors.secondaryText}
+        label={t('tools.deleteSignature')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t('tools.deleteSignature')}
+        message={t('tools.deleteSignatureMessage')}
+        confirmLabel={t('common.delete')}
+        isDestructive
+        onConfirm={deletion.mutate}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
+  paper: {
+    flex: 1,
+    height: 76,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.md,
+    backgroundColor: PAPER_COLORS.page,
+  },
+  image: { flex: 1 },
+});
