@@ -7,6 +7,7 @@ import type { ValueWarning } from '../domain/translations';
 import type { Session } from './database';
 import { pages, textBlocks, type BlockRecord } from './schema/documents';
 import { translatedBlocks, type TranslationRecord } from './schema/translations';
+import { SOURCE_BLOCK_COLUMNS } from './translationRepository';
 
 type TranslationKey = Pick<TranslationRecord, 'id' | 'documentId'>;
 
@@ -29,15 +30,6 @@ export interface WarningLocation extends BlockPosition {
 
 const POSITION_COLUMNS = { pageIndex: pages.index, blockIndex: textBlocks.index };
 
-const SOURCE_COLUMNS = {
-  id: textBlocks.id,
-  text: textBlocks.text,
-  codes: textBlocks.codes,
-  kind: textBlocks.kind,
-  isTranslatable: textBlocks.isTranslatable,
-  continuesPrevious: textBlocks.continuesPrevious,
-};
-
 /** With the unique `rowid`, SQLite reads both indexes in order and stops at the limit. */
 const READING_ORDER = [pages.index, sql`${pages}.rowid`, textBlocks.index];
 
@@ -59,7 +51,7 @@ export function listReviewPairs(
     .select({
       ...POSITION_COLUMNS,
       pageLabel: pages.label,
-      source: { ...SOURCE_COLUMNS, tableRef: textBlocks.tableRef, style: textBlocks.style },
+      source: { ...SOURCE_BLOCK_COLUMNS, tableRef: textBlocks.tableRef, style: textBlocks.style },
       translation: { text, codes, warnings, edited },
     })
     .from(pages)
@@ -116,7 +108,7 @@ export function listUntranslatedBlocks(
   { id, documentId }: TranslationKey,
 ): Promise<SourceBlock[]> {
   return session
-    .select(SOURCE_COLUMNS)
+    .select(SOURCE_BLOCK_COLUMNS)
     .from(pages)
     .innerJoin(textBlocks, eq(textBlocks.pageId, pages.id))
     .leftJoin(translatedBlocks, isTranslationOfBlock(id))

@@ -23,6 +23,16 @@ export interface StoredSourceBlock extends SourceBlock {
   pageIndex: number;
 }
 
+/** Leaves out the large columns, which translation does not need. */
+export const SOURCE_BLOCK_COLUMNS = {
+  id: textBlocks.id,
+  text: textBlocks.text,
+  codes: textBlocks.codes,
+  kind: textBlocks.kind,
+  isTranslatable: textBlocks.isTranslatable,
+  continuesPrevious: textBlocks.continuesPrevious,
+};
+
 /** Returns the newest first. */
 export function listTranslations(
   session: Session,
@@ -66,30 +76,32 @@ export async function deleteTranslation(session: Session, translationId: string)
   await session.delete(translations).where(eq(translations.id, translationId));
 }
 
-/** Returns blocks in reading order, without the large columns that translation does not need. */
+/** Returns blocks in reading order. */
 export function listSourceBlocks(
   session: Session,
   documentId: string,
   range?: PageRange,
 ): Promise<StoredSourceBlock[]> {
-  const { id, text, codes, kind, isTranslatable, continuesPrevious } = textBlocks;
   const isInRange = range && between(pages.index, range.firstPageIndex, range.lastPageIndex);
   return session
-    .select({ id, text, codes, kind, isTranslatable, continuesPrevious, pageIndex: pages.index })
+    .select({ ...SOURCE_BLOCK_COLUMNS, pageIndex: pages.index })
     .from(textBlocks)
     .innerJoin(pages, eq(pages.id, textBlocks.pageId))
     .where(and(eq(pages.documentId, documentId), isInRange))
     .orderBy(pages.index, textBlocks.index);
 }
 
-export async function getBlockPageIndex(session: Session, blockId: string): Promise<number> {
-  const [row] = await session
-    .select({ pageIndex: pages.index })
+export async function getSourceBlock(
+  session: Session,
+  blockId: string,
+): Promise<StoredSourceBlock> {
+  const [block] = await session
+    .select({ ...SOURCE_BLOCK_COLUMNS, pageIndex: pages.index })
     .from(textBlocks)
     .innerJoin(pages, eq(pages.id, textBlocks.pageId))
     .where(eq(textBlocks.id, blockId));
-  if (!row) throw new AppError('not_found', `No block has id=${blockId}`);
-  return row.pageIndex;
+  if (!block) throw new AppError('not_found', `No block has id=${blockId}`);
+  return block;
 }
 
 export async function listTranslatedBlockIds(

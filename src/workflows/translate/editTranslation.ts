@@ -16,7 +16,7 @@ import { replaceMemoryEntry } from '../../storage/translationMemoryRepository';
 import {
   createTranslatedBlockRecord,
   findTranslatedBlocks,
-  getBlockPageIndex,
+  getSourceBlock,
   getTranslation,
   listSourceBlocks,
   replaceTranslatedBlock,
@@ -42,16 +42,26 @@ interface Paragraph {
 /** How many pages on either side of a block are searched for the rest of its paragraph. */
 const PARAGRAPH_PAGE_RADIUS = 2;
 
+async function listNearbyBlocks(
+  session: Session,
+  documentId: string,
+  blockId: string,
+): Promise<StoredSourceBlock[]> {
+  const block = await getSourceBlock(session, blockId);
+  // A cell is never continued, and its sheet can hold many thousands of others.
+  if (block.kind === 'table_cell') return [block];
+  return listSourceBlocks(session, documentId, {
+    firstPageIndex: block.pageIndex - PARAGRAPH_PAGE_RADIUS,
+    lastPageIndex: block.pageIndex + PARAGRAPH_PAGE_RADIUS,
+  });
+}
+
 export async function loadParagraph(
   session: Session,
   { translationId, blockId }: TranslatedBlockId,
 ): Promise<Paragraph> {
   const translation = await getTranslation(session, translationId);
-  const pageIndex = await getBlockPageIndex(session, blockId);
-  const blocks = await listSourceBlocks(session, translation.documentId, {
-    firstPageIndex: pageIndex - PARAGRAPH_PAGE_RADIUS,
-    lastPageIndex: pageIndex + PARAGRAPH_PAGE_RADIUS,
-  });
+  const blocks = await listNearbyBlocks(session, translation.documentId, blockId);
   const sources = groupContinuedBlocks(blocks).find((group) =>
     group.some(({ id }) => id === blockId),
   );
