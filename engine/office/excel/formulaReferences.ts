@@ -7,7 +7,7 @@ import {
   type Token,
 } from '@borgar/fx';
 
-export interface FormulaReference {
+interface FormulaReference {
   /** As written, such as `'Q1'!A1:B2`, `Rates` or `Sales[Region]`. */
   value: string;
   /** False where only numbers, positions or emptiness matter, as in `SUM(A:A)`. */

@@ -124,7 +124,7 @@ function createCopyNames(
   );
 }
 
-export interface SheetPairing {
+interface SheetPairing {
   sheets: Worksheet[];
   translatedSheets: Worksheet[];
   /** Parts whose edits the copies need, and which leave the originals as they were. */

@@ -30,7 +30,7 @@ export interface SlideShape {
   picturePartName?: string;
 }
 
-export interface ShapeContext {
+interface ShapeContext {
   part: Part;
   templates: SlideTemplates;
   mapBox: BoxMapper;

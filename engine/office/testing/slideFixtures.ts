@@ -8,7 +8,7 @@ import {
   type PartFixtures,
 } from './packageFixtures';
 
-export interface SlideFixture {
+interface SlideFixture {
   shapes: string;
   relationships?: PartFixture['relationships'];
 }

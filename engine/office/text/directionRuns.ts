@@ -6,7 +6,7 @@ import { findIsolatedRanges } from '../../../src/domain/bidiIsolation';
 import { hasRtlLetters } from '../../../src/domain/direction';
 import type { Direction } from '../../../src/domain/languages';
 
-export interface DirectionRun {
+interface DirectionRun {
   text: string;
   direction: Direction;
 }

@@ -20,7 +20,7 @@ export interface TextItem<Format> {
   format: Format;
 }
 
-export interface ObjectItem<Content> {
+interface ObjectItem<Content> {
   type: 'object';
   contents: Content[];
   /** Undefined for a marker, such as a bookmark, that reads as nothing. */

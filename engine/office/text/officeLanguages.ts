@@ -1,9 +1,9 @@
 import { LANGUAGES, type LanguageCode, type Script } from '../../../src/domain/languages';
 
 /** Office keeps a font and a language for each of three groups of scripts. */
-export type ScriptGroup = 'latin' | 'complex' | 'eastAsian';
+type ScriptGroup = 'latin' | 'complex' | 'eastAsian';
 
-export interface OfficeLanguage {
+interface OfficeLanguage {
   /** Proofing tools need the region. */
   tag: string;
   scriptGroup: ScriptGroup;

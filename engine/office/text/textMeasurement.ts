@@ -34,7 +34,7 @@ export interface TextMeasurers {
   measureTranslation(scale: number): TextExtent;
 }
 
-export interface Fit {
+interface Fit {
   scale: number;
   isOverflowing: boolean;
 }

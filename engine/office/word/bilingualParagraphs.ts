@@ -17,7 +17,7 @@ import { createValue, isSwitchedOn, PARAGRAPH_PROPERTY_ORDER, setSwitch } from '
 import { isPageBreak } from './wordSections';
 import { findProperty } from './wordStyles';
 
-export interface ParagraphPair {
+interface ParagraphPair {
   source: XmlElement;
   translation: XmlElement;
 }

@@ -14,21 +14,21 @@ import { isComputedField } from './fields';
 import { getRunFont, type WordFormat, type Wrapper } from './runFormat';
 import type { WrappedElement } from './wrappedElements';
 
-export interface TextAtom {
+interface TextAtom {
   type: 'text';
   text: string;
   format: WordFormat;
   wrappers: Wrapper[];
 }
 
-export interface ObjectAtom extends WrappedElement {
+interface ObjectAtom extends WrappedElement {
   type: 'object';
   displayText?: string;
 }
 
 export type Atom = TextAtom | ObjectAtom;
 
-export interface AtomContext {
+interface AtomContext {
   part: Part;
   readFormat(run: XmlElement): WordFormat;
   createWrapperId(): number;

@@ -43,7 +43,7 @@ function mirrorAlignment(paragraph: WordParagraph, isStrict: boolean): void {
   setChild(properties, createValue('w:jc', alignment), PARAGRAPH_PROPERTY_ORDER);
 }
 
-export interface DirectionChange {
+interface DirectionChange {
   /** The direction of the paragraph's new text. */
   textDirection: Direction;
   documentDirection: Direction;

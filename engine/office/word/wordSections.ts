@@ -51,7 +51,7 @@ export function startsOnNewPage(section: XmlElement | undefined): boolean {
   return !['continuous', 'nextColumn'].includes(getValue(section, 'w:type') ?? 'nextPage');
 }
 
-export interface SectionContent {
+interface SectionContent {
   section: XmlElement | undefined;
   elements: XmlElement[];
 }
