@@ -90,6 +90,7 @@ captureScreens('Translate, Paywall and the plan', async (page, capture, backend)
   backend.fakeModel.setBehavior({});
   await capture('translate-partial');
   await pressButton(page, t('translate.changeSettings'));
+  await expect(page.getByText(t('translate.reusedParagraphs', { count: 3 }))).toBeVisible();
   await capture('translate-continue');
   await getBalanceChip(page, 'pro', 98).click();
   await expect(page.getByText(t('plan.reason_refund'), { exact: true })).toBeVisible();

@@ -53,7 +53,7 @@ export function useRequestPreview(
   range: TranslationRange,
 ): RequestPreview | null {
   const [debouncedSettings] = useDebounce(currentSettings, SETTINGS_DEBOUNCE_MS, { leading: true });
-  const { data: work } = useDatabaseQuery({
+  const { data, isFetching, isFetchedAfterMount, isPlaceholderData } = useDatabaseQuery({
     key: [
       'remainingWork',
       documentId,
@@ -68,6 +68,9 @@ export function useRequestPreview(
       },
     keepsPreviousResult: true,
   });
+  // A result that was cached before the last job would show that job's cost again.
+  const isOutdated = isFetching && !isFetchedAfterMount && !isPlaceholderData;
+  const work = isOutdated ? null : data;
 
   const preview = useMemo(() => {
     if (!work) return null;
