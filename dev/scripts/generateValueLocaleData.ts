@@ -1,6 +1,6 @@
 /**
  * Writes the CLDR data of the value check. Hermes implements only part of Intl, so the app cannot
- * read it at run time. Usage: npx tsx dev/scripts/generateValueLocaleData.ts
+ * read it at run time. Usage: npm run generate:value-data
  */
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
