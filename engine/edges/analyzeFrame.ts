@@ -1,9 +1,9 @@
 import type { FrameAnalysis } from '../../src/domain/autoCapture';
 import type { Point, Quad } from '../../src/domain/geometry';
-import { createHomography, projectPoint } from '../../src/domain/homography';
+import { createHomography } from '../../src/domain/homography';
 import type { RgbaImage } from '../../src/domain/images';
 import { getLuminance } from '../../src/domain/pixelStatistics';
-import { clampPoint, scaleQuad } from '../../src/domain/quads';
+import { scaleQuad } from '../../src/domain/quads';
 import { detectCorners } from './detectCorners';
 import { createLine } from './lines';
 
@@ -13,9 +13,10 @@ const SHARPNESS_SAMPLES_PER_SIDE = 10;
 const SHARPNESS_RADIUS_PIXELS = 5;
 const FINGERPRINT = { columnCount: 20, rowCount: 28, samplesPerSide: 8, margin: 0.05 };
 
-function sampleLuminance(image: RgbaImage, point: Point): number {
-  const [x, y] = clampPoint(point, { width: image.width - 1, height: image.height - 1 });
-  return getLuminance(image.data, (Math.floor(y) * image.width + Math.floor(x)) * 4);
+function sampleLuminance({ data, width, height }: RgbaImage, x: number, y: number): number {
+  const column = Math.max(0, Math.min(Math.floor(x), width - 1));
+  const row = Math.max(0, Math.min(Math.floor(y), height - 1));
+  return getLuminance(data, (row * width + column) * 4);
 }
 
 function getPercentile(values: number[], fraction: number): number {
@@ -34,10 +35,11 @@ function measureSteepness(image: RgbaImage, from: Point, to: Point, fraction: nu
   const { normalX, normalY } = createLine(from, to);
   const levels = Array.from({ length: 2 * SHARPNESS_RADIUS_PIXELS + 1 }, (_, index) => {
     const depth = index - SHARPNESS_RADIUS_PIXELS;
-    return sampleLuminance(image, [
+    return sampleLuminance(
+      image,
       from[0] + (to[0] - from[0]) * fraction + normalX * depth,
       from[1] + (to[1] - from[1]) * fraction + normalY * depth,
-    ]);
+    );
   });
   const steps = levels.slice(1).map((level, index) => Math.abs(level - levels[index]));
   return Math.max(...steps) / Math.max(1, Math.max(...levels) - Math.min(...levels));
@@ -57,15 +59,23 @@ function measureSharpness(image: RgbaImage, corners: Quad): number {
 /** Returns the mean luminance of each cell of a grid over the rectified page. */
 function sampleCells(image: RgbaImage, corners: Quad): number[] {
   const { columnCount, rowCount, samplesPerSide, margin } = FINGERPRINT;
-  const homography = createHomography(corners);
+  // `projectPoint` is inlined, because its arrays would dominate the time for a frame.
+  const [a, b, c, d, e, f, g, h] = createHomography(corners);
   const toPage = (index: number, cellCount: number): number =>
     margin + ((1 - 2 * margin) * (index + 0.5)) / (cellCount * samplesPerSide);
   const cells = new Array<number>(columnCount * rowCount).fill(0);
   for (let y = 0; y < rowCount * samplesPerSide; y++) {
     for (let x = 0; x < columnCount * samplesPerSide; x++) {
-      const point = projectPoint(homography, [toPage(x, columnCount), toPage(y, rowCount)]);
+      const u = toPage(x, columnCount);
+      const v = toPage(y, rowCount);
+      const weight = g * u + h * v + 1;
+      const level = sampleLuminance(
+        image,
+        (a * u + b * v + c) / weight,
+        (d * u + e * v + f) / weight,
+      );
       const cell = Math.floor(y / samplesPerSide) * columnCount + Math.floor(x / samplesPerSide);
-      cells[cell] += sampleLuminance(image, point) / samplesPerSide ** 2;
+      cells[cell] += level / samplesPerSide ** 2;
     }
   }
   return cells;

@@ -36,19 +36,13 @@ const MIN_SIDE_COVERAGE = 0.17;
 const MIN_SUPPORT = 0.28;
 const AREA_EXPONENT = 0.2;
 const MAX_CANDIDATE_COUNT = 24;
-const DUPLICATE_DISTANCE_PIXELS = 6;
+const DUPLICATE_DISTANCE_PIXELS = 14;
 
 interface SideSupport {
   coverage: number;
   brightCoverage: number;
   continuation: number;
 }
-
-const BORDER_SUPPORT: SideSupport = {
-  coverage: BORDER_COVERAGE,
-  brightCoverage: BORDER_COVERAGE,
-  continuation: 0,
-};
 
 function getCosine(first: SupportedLine, second: SupportedLine): number {
   return Math.abs(first.normalX * second.normalX + first.normalY * second.normalY);
@@ -68,19 +62,27 @@ function measureSide(
   to: Point,
   inner: Point,
 ): SideSupport | null {
-  if (line.isBorder) return BORDER_SUPPORT;
   const start = Math.min(getPosition(line, from), getPosition(line, to));
   const end = Math.max(getPosition(line, from), getPosition(line, to));
+  const isNormalInward = getSignedDistance(line, inner) > 0;
+  const busyCount = countBetween(isNormalInward ? line.busyAhead : line.busyBehind, start, end);
+  const marginFactor = 1 - (BUSY_MARGIN_PENALTY * busyCount) / Math.max(1, end - start);
+  if (line.isBorder) {
+    return {
+      coverage: BORDER_COVERAGE * marginFactor,
+      brightCoverage: BORDER_COVERAGE,
+      continuation: 0,
+    };
+  }
+
   const visibleCount = countBetween(line.visible, start, end);
   if (visibleCount < Math.max(MIN_SIDE_PIXELS, MIN_VISIBLE_SIDE_SHARE * (end - start))) return null;
 
-  const isNormalInward = getSignedDistance(line, inner) > 0;
   const bright = isNormalInward ? line.rising : line.falling;
   const dark = isNormalInward ? line.falling : line.rising;
   const brightCoverage = countBetween(bright, start, end) / visibleCount;
   const darkCoverage = countBetween(dark, start, end) / visibleCount;
-  const busyCount = countBetween(isNormalInward ? line.busyAhead : line.busyBehind, start, end);
-  const marginFactor = 1 - (BUSY_MARGIN_PENALTY * busyCount) / (end - start);
+
   const coverage = (brightCoverage + DARK_EDGE_WEIGHT * darkCoverage) * marginFactor;
   if (coverage < MIN_SIDE_COVERAGE) return null;
   const overshootCount = countOvershoot(bright, start, end) + countOvershoot(dark, start, end);

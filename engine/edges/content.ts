@@ -1,4 +1,5 @@
 import type { Point, Quad } from '../../src/domain/geometry';
+import { getDistance, mapQuad } from '../../src/domain/quads';
 import type { Plane } from './planes';
 
 const CELL_PIXELS = 8;
@@ -33,7 +34,7 @@ export interface Content {
   excludedTextShare: number;
 }
 
-export interface CellPlanes {
+interface CellPlanes {
   channels: Plane[];
   whiteness: Plane;
   /** `whiteness` with its text removed. */
@@ -86,6 +87,15 @@ function isInsideQuad(quad: Quad, point: Point): boolean {
   return true;
 }
 
+/** Moves each corner `distance` further from the opposite one. */
+function padQuad(quad: Quad, distance: number): Quad {
+  return mapQuad(quad, ([x, y], index) => {
+    const opposite = quad[(index + 2) % 4];
+    const scale = distance / getDistance([x, y], opposite);
+    return [x + (x - opposite[0]) * scale, y + (y - opposite[1]) * scale];
+  });
+}
+
 /** Estimates the median from every seventh cell. */
 function getMedian(cells: Cell[], property: 'level' | 'saturation'): number {
   const samples = cells.filter((_, index) => index % 7 === 0).map((cell) => cell[property]);
@@ -106,7 +116,11 @@ export function measureContent(cells: Cell[], quad: Quad): Content {
   const isPaper = (cell: Cell): boolean =>
     cell.isSmooth && Math.abs(cell.saturation - saturation) < MAX_SATURATION_DIFFERENCE;
   const paperInside = inside.filter(isPaper);
-  const paperOutside = outside.filter((cell) => isPaper(cell) && cell.level >= minLevel);
+  // The thin shadow along a page's edge looks like ink.
+  const paddedQuad = padQuad(quad, CELL_PIXELS);
+  const paperOutside = outside.filter(
+    (cell) => isPaper(cell) && cell.level >= minLevel && !isInsideQuad(paddedQuad, cell.center),
+  );
   const textCellCount = countInkCells(paperInside);
   const isSpeckled = countInkCells(outside) > MAX_SURROUND_TEXT_SHARE * outside.length;
   const excludedCount = isSpeckled ? 0 : countInkCells(paperOutside);

@@ -30,13 +30,13 @@ const REFINEMENT_RADIUS_PIXELS = 3;
 /** Green level from which a uniform background is paper rather than a dark desk. */
 const MIN_FLAT_PAGE_LEVEL = 200;
 /** An outline this complete is a page even if it is blank. */
-const CLEAR_OUTLINE = { support: 0.55, brightSupport: 0.85 };
+const CLEAR_OUTLINE_SUPPORT = 0.72;
 /** A colored area that runs out of view is more often a part of the desk than a page. */
 const MAX_CUT_OFF_SATURATION = 0.3;
 const MIN_TEXT_CELL_COUNT = 12;
 const MIN_PAPER_SHARE = { clearOutline: 0.45, weakOutline: 0.6 };
 /** A weaker outline that leaves out this share of the text is a picture or a shadow on the page. */
-const MAX_EXCLUDED_TEXT_SHARE = 0.08;
+const MAX_EXCLUDED_TEXT_SHARE = 0.05;
 const EXCLUDED_TEXT_PENALTY = 0.8;
 
 function isFlatPage(image: RgbaImage): boolean {
@@ -49,11 +49,7 @@ function isFlatPage(image: RgbaImage): boolean {
 }
 
 function hasClearOutline({ support, brightSupport, borderSideCount }: Candidate): boolean {
-  return (
-    borderSideCount === 0 &&
-    support >= CLEAR_OUTLINE.support &&
-    brightSupport >= CLEAR_OUTLINE.brightSupport
-  );
+  return borderSideCount === 0 && (support + brightSupport) / 2 >= CLEAR_OUTLINE_SUPPORT;
 }
 
 function isPage(candidate: Candidate, content: Content, needsText: boolean): boolean {

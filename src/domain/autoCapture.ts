@@ -2,9 +2,9 @@ import type { Quad } from './geometry';
 import { getQuadArea, getQuadDistance } from './quads';
 
 /** The width at which camera frames are analyzed. */
-export const FRAME_PIXEL_WIDTH = 270;
+export const FRAME_PIXEL_WIDTH = 240;
 
-export interface FramePage {
+interface FramePage {
   /** As fractions of the frame's width and height. */
   corners: Quad;
   /** The inverse of the width of the page's edges in pixels: 1 is perfectly sharp. */
@@ -55,7 +55,7 @@ const MAX_SAME_PAGE_DIFFERENCE = 0.1;
 const FINGERPRINT_NOISE_ENERGY = 0.3;
 
 /** Returns about 0 for two views of one page, and about 1 for unrelated pages. */
-export function compareFingerprints(first: number[], second: number[]): number {
+function compareFingerprints(first: number[], second: number[]): number {
   let difference = 0;
   let energy = FINGERPRINT_NOISE_ENERGY;
   first.forEach((value, index) => {

@@ -1,7 +1,7 @@
 import type { Point, Quad } from './geometry';
 
 /** A 3 x 3 projective matrix, row by row. */
-export type Homography = number[];
+type Homography = number[];
 
 /** Returns the homography that maps the unit square onto `quad` (Heckbert, 1989). */
 export function createHomography(quad: Quad): Homography {

@@ -42,7 +42,3 @@ export function isConvexQuad(quad: Quad, clearance: number = 0): boolean {
     return crossProduct > clearance * getDistance(previous, next);
   });
 }
-
-export function clampPoint([x, y]: Point, { width, height }: Size): Point {
-  return [Math.min(Math.max(x, 0), width), Math.min(Math.max(y, 0), height)];
-}

@@ -16,7 +16,7 @@ const FOCAL_LENGTH = { min: 0.55, typical: 0.7, max: 1.3 };
 const PAPER_ASPECT_RATIOS = [210 / 297, 297 / 210, 8.5 / 11, 11 / 8.5];
 const PAPER_ASPECT_TOLERANCE = 0.03;
 
-export interface PageGeometry {
+interface PageGeometry {
   /** The points of the photo that become the corners of the page. */
   sourceQuad: Quad;
   pixelSize: Size;

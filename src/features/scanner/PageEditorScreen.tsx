@@ -182,7 +182,7 @@ export function PageEditorScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  done: { alignSelf: 'center', marginStart: SPACING.xs },
+  done: { alignSelf: 'center', minWidth: 72, marginStart: SPACING.xs },
   stage: { flex: 1 },
   preview: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
   page: {

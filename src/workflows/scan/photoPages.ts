@@ -19,7 +19,7 @@ export interface PageImage extends PageEdits {
   height: number;
 }
 
-export interface PhotoPage extends PageImage {
+interface PhotoPage extends PageImage {
   photoPath: string;
   /** Of the photo and the page image together. */
   sizeBytes: number;

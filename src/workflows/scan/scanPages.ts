@@ -9,7 +9,7 @@ import type { WorkflowContext } from '../context';
 import { storeImage, toDrawablePhoto } from './photoPages';
 import { deletePageFiles, deletePageRows, savePageOrder } from './scanRecords';
 
-export interface NewScanPage {
+interface NewScanPage {
   /** The first page creates the document. */
   documentId: string;
   defaultTitle: string;
