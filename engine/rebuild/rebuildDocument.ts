@@ -61,9 +61,9 @@ export async function rebuildDocument(
   document: OpenedDocument | null,
   context: CallContext,
 ): Promise<WrittenFile> {
-  const { format, pages, content } = request;
+  const { pages, content } = request;
   const imagesByPageIndex = new Map<number, PageImage[]>();
-  if (document && format !== 'txt' && format !== 'xlsx') {
+  if (document) {
     for (const page of pages) {
       imagesByPageIndex.set(page.pageIndex, await readPageImages(runtime, document, page));
       await context.reportProgress((IMAGE_PROGRESS_SHARE * imagesByPageIndex.size) / pages.length);

@@ -9,8 +9,9 @@ const VALID_UTF8_CONFIDENCE = 80;
 /** Lines or tags with bytes outside ASCII. More would take long and decide nothing. */
 const MAX_SAMPLE_PART_COUNT = 2000;
 
-/** The share of control characters above which data is not text. */
-const MAX_CONTROL_CHARACTER_RATIO = 0.02;
+/** The share of control, private-use and undecodable characters above which data is not text. */
+const MAX_NON_TEXT_CHARACTER_RATIO = 0.05;
+const UNASSIGNED_CHARACTER_PATTERN = /[\p{Co}\p{Cn}\ufffd]/gu;
 
 /** Control characters other than tab, the line and page breaks, and the DOS end-of-file mark. */
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\n\v\f\r\cZ]/gu;
@@ -39,8 +40,10 @@ function detectEncoding(bytes: Uint8Array): string {
 }
 
 function isBinaryData(text: string): boolean {
-  const controlCharacterCount = text.length - text.replace(CONTROL_CHARACTER_PATTERN, '').length;
-  return controlCharacterCount > text.length * MAX_CONTROL_CHARACTER_RATIO;
+  const readableText = text
+    .replace(CONTROL_CHARACTER_PATTERN, '')
+    .replace(UNASSIGNED_CHARACTER_PATTERN, '');
+  return text.length - readableText.length > text.length * MAX_NON_TEXT_CHARACTER_RATIO;
 }
 
 export function decodeText(bytes: Uint8Array): string {

@@ -11,6 +11,7 @@ import {
   importTranslatedFile,
   type TranslatedDocument,
 } from '../../../dev/testing/exportFixtures';
+import { createCrashingEngine } from '../../../dev/testing/faults';
 import { createTestPdf, showText } from '../../../dev/testing/handwrittenPdf';
 import { translatedBlocks } from '../../storage/schema/translations';
 import { TEMPORARY_DIRECTORY } from '../../storage/fileStore';
@@ -88,6 +89,17 @@ test('leaves no file when it is cancelled midway', async () => {
   const request = createExportRequest(await importTwoPagePdf(), 'jpg');
   await expect(exportDocument(context, request, call)).rejects.toMatchObject({ code: 'cancelled' });
   expect(await files.listFiles(TEMPORARY_DIRECTORY)).toEqual([]);
+});
+
+test.each([0, 1, 2, 3, 4, 5])('finishes when the engine dies at call %i', async (callIndex) => {
+  const request = createExportRequest(await importTwoPagePdf(), 'jpg');
+  const restarted = await createNodeWorkflowContext({
+    ...context,
+    engine: createCrashingEngine(callIndex),
+  });
+  const result = await exportDocument(restarted, request);
+  restarted.engineDocuments.closeIdleFiles();
+  expect(result.files.map(({ name }) => name)).toEqual(['export-1.jpg', 'export-2.jpg']);
 });
 
 test('reports text without a translation, but not an address that needs none', async () => {

@@ -1,12 +1,14 @@
 /** Sends an export to the writer that keeps the most of the source. */
 import { reportUnpositionedBlocks } from '../../domain/blockReports';
 import { hasFixedLayout } from '../../domain/documents';
+import type { DocumentHandle } from '../../domain/engine/documentApi';
 import type { CallOptions } from '../../domain/engine/engineApi';
 import type { RebuiltFormat } from '../../domain/engine/rebuildApi';
 import { throwIfCancelled } from '../../domain/errors';
 import type { WrittenFile } from '../../domain/exports';
 import type { WorkflowContext } from '../context';
 import { withDocumentHandle } from '../documentPdf';
+import { retryAfterEngineRestart } from '../engineDocuments';
 import { convertOfficeFile } from '../jobs/conversionJob';
 import { isOfficeKind } from './exportPlan';
 import type { ExportSource } from './exportSource';
@@ -26,9 +28,11 @@ export function rebuildDocument(
     sourceLanguage: document.language,
     targetLanguage,
   };
-  return withDocumentHandle(context, document, pageRecords, (handle) =>
-    context.engine.call('rebuild.write', { ...request, handle }, call),
-  );
+  const writeFile = (handle: DocumentHandle | null): Promise<WrittenFile> =>
+    context.engine.call('rebuild.write', { ...request, handle }, call);
+  // The source is opened only for its pictures, which these two formats leave out.
+  if (format === 'txt' || format === 'xlsx') return retryAfterEngineRestart(() => writeFile(null));
+  return withDocumentHandle(context, document, pageRecords, writeFile);
 }
 
 /** Returns the Office or text file itself, or a copy with the translation written into it. */

@@ -7,7 +7,9 @@ import { Button } from '../../../design/Button';
 import { ListGroup, ListRow } from '../../../design/ListRow';
 import { Notice } from '../../../design/Notice';
 import { useTheme } from '../../../design/theme';
+import { findRefusalCode } from '../../../domain/credits';
 import { CONVERSION_OPERATION_COUNT } from '../../../domain/segments/estimate';
+import { useCreditState } from '../../../shared/useCreditState';
 import type { ExportBlocker } from '../hooks/useExportBlocker';
 
 interface ExactLayoutOptionProps {
@@ -24,13 +26,14 @@ export function ExactLayoutOption({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const router = useRouter();
+  // This warns and does not block, since a file that was converted before is free.
+  const isOutOfOperations = findRefusalCode(useCreditState(), CONVERSION_OPERATION_COUNT) !== null;
   const cost = t('common.operationCount', { count: CONVERSION_OPERATION_COUNT });
   const title = t('export.exactLayout', { cost });
   return (
     <>
       <ListGroup>
         <ListRow
-          icon="cloud"
           title={title}
           description={t('export.exactLayoutDescription')}
           trailing={
@@ -46,7 +49,7 @@ export function ExactLayoutOption({
       {blocker === 'offline' && (
         <Notice tone="warning" icon="offline" message={t('export.exactLayoutOffline')} />
       )}
-      {blocker === 'noOperations' && (
+      {isOn && isOutOfOperations && (
         <Notice tone="warning" message={t('export.exactLayoutNoOperations')}>
           <Button
             label={t('common.seePro')}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, Image, View } from 'react-native';
+import { ActivityIndicator, Image, useWindowDimensions, View } from 'react-native';
 
 import { PAPER_COLORS } from '../../../design/colors';
 import { Icon } from '../../../design/Icon';
@@ -9,7 +9,8 @@ import type { SourceKind } from '../../../domain/documents';
 import type { ExportOptions } from '../../../workflows/export/exportPlan';
 import { useExportCover } from '../hooks/useExportCover';
 
-const PAGE_HEIGHTS = { small: 164, large: 300 };
+/** As fractions of the window's height. */
+const PAGE_HEIGHTS = { small: 0.19, large: 0.3 };
 const A4_ASPECT_RATIO = 210 / 297;
 
 interface ExportCoverProps {
@@ -29,7 +30,8 @@ export function ExportCover({
 }: ExportCoverProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const pageHeight = PAGE_HEIGHTS[size];
+  const windowHeight = useWindowDimensions().height;
+  const pageHeight = PAGE_HEIGHTS[size] * windowHeight;
   const { data: pages, isPlaceholderData, isError } = useExportCover(sourceKind, options);
   const [stageWidth, setStageWidth] = useState(0);
   const totalAspectRatio = (pages ?? []).reduce((sum, page) => sum + page.aspectRatio, 0);
@@ -38,7 +40,11 @@ export function ExportCover({
     <View style={styles.card}>
       <View
         aria-hidden
-        style={[styles.stage, options.content === 'sideBySide' && styles.joined]}
+        style={[
+          styles.stage,
+          { minHeight: PAGE_HEIGHTS.small * windowHeight + 2 * SPACING.lg },
+          options.content === 'sideBySide' && styles.joined,
+        ]}
         onLayout={({ nativeEvent }) => setStageWidth(nativeEvent.layout.width)}
       >
         {pages?.map(({ uri, aspectRatio }, index) => (
@@ -76,7 +82,7 @@ const useStyles = createStyles(({ colors, shadows, direction }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    minHeight: PAGE_HEIGHTS.small + 2 * SPACING.lg,
+
     paddingVertical: SPACING.lg,
     backgroundColor: colors.accent.tint,
   },

@@ -71,6 +71,7 @@ export function ExportedFiles({
     };
   }
 
+  const isDenied = hasErrorCode(delivery.error, 'permission_denied');
   const kind = hasImages
     ? t('export.imageCount', { count: files.length })
     : t(`export.formats.${options.format}`);
@@ -93,7 +94,7 @@ export function ExportedFiles({
             </Text>
           </View>
         </ExportCover>
-        {hasErrorCode(delivery.error, 'permission_denied') ? (
+        {isDenied && (
           <Notice tone="warning" message={t('export.photosDenied')}>
             <Button
               label={t('common.openSettings')}
@@ -102,7 +103,8 @@ export function ExportedFiles({
               onPress={() => systemSettings.openAppSettings().catch(showErrorToast)}
             />
           </Notice>
-        ) : (
+        )}
+        {!isDenied && exceptions.length === 0 && (
           <Notice
             tone="success"
             message={t(files.length > 1 ? 'export.readyImagesNote' : 'export.readyNote')}
