@@ -3,6 +3,7 @@ import {
   endText,
   fill,
   PDFHexString,
+  PDFName,
   PDFNumber,
   PDFOperator,
   PDFOperatorNames,
@@ -80,6 +81,15 @@ function createHighlight(run: LineRun, line: TextLine, { x, y }: LinePlacement):
   ];
 }
 
+/** A page that this app wrote earlier can have another font under the same name. */
+function addFontResource({ node }: PDFPage, { resourceName, ref }: EmbeddedFont): PDFName {
+  const fonts = node.normalizedEntries().Font;
+  let name = resourceName;
+  while ((fonts.get(name) ?? ref) !== ref) name = PDFName.of(`${name.decodeText()}_`);
+  fonts.set(name, ref);
+  return name;
+}
+
 /** Draws lines in one PDF. Call `embedFonts` once, after the last line and before saving. */
 export class TextPainter {
   private readonly openFonts = new Map<ShapingFont, EmbeddedFont>();
@@ -113,7 +123,7 @@ export class TextPainter {
     const y = placement.y + (style.superscript ? SUPERSCRIPT_RISE_EM * line.fontSize : 0);
     const skew = isSyntheticItalic ? SYNTHETIC_ITALIC_SKEW : 0;
     const visibleMode = isSyntheticBold ? TextRenderingMode.FillAndOutline : TextRenderingMode.Fill;
-    page.node.setFontDictionary(font.resourceName, font.ref);
+    const fontName = addFontResource(page, font);
     if (isSyntheticBold) {
       page.pushOperators(
         setStrokingRgbColor(...parseColor(style.color)),
@@ -122,7 +132,7 @@ export class TextPainter {
     }
     page.pushOperators(
       beginText(),
-      setFontAndSize(font.resourceName, fontSize),
+      setFontAndSize(fontName, fontSize),
       setTextRenderingMode(placement.isInvisible ? TextRenderingMode.Invisible : visibleMode),
       setTextMatrix(1, 0, skew, 1, roundNumber(x), roundNumber(y)),
       this.createShowOperator(font, run, line.wordSpacing / fontSize),

@@ -19,7 +19,7 @@ interface InlineImport {
 /** Imports picked files without leaving the tool. */
 export function useInlineImport(
   onImported: (documentIds: string[]) => void,
-): UseMutationResult<InlineImport, Error, void> {
+): UseMutationResult<InlineImport, unknown, void> {
   const context = useWorkflowContext();
   const { filePicker } = useServices();
   const { maxFileBytes } = useCreditState();

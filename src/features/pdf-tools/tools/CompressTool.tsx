@@ -102,7 +102,7 @@ export function CompressTool({ document, pages }: DocumentWithPages): ReactEleme
       <ScreenContent>
         <DocumentSummaryCard document={document} firstPage={pages[0]} />
         <Section title={t('tools.compression')} footer={t(`tools.${level}LevelDescription`)}>
-          <SegmentedControl
+          <SegmentedControl<CompressionLevel>
             label={t('tools.compression')}
             options={COMPRESSION_LEVELS.map((value) => ({
               value,
