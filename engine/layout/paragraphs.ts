@@ -17,6 +17,7 @@ import { isNumeric } from './table';
 import { isVerbatim } from './verbatim';
 
 /** Distances from baseline to baseline. */
+const MIN_UNDERESTIMATED_SIZE_RATIO = 0.65;
 const MIN_PITCH_EM = 0.6;
 const SINGLE_PITCH_EM = 1.3;
 const MAX_PITCH_EM = 2.6;
@@ -97,7 +98,10 @@ function endsParagraphInline(line: Segment, previous: Segment): boolean {
 function changesFontSize(context: PageContext, line: Segment, previous: Segment): boolean {
   // OCR underestimates a short line that has no tall letters.
   const isUnderestimated =
-    context.isOcr && line.fontSize < previous.fontSize && continuesSentence(line, previous);
+    context.isOcr &&
+    line.fontSize < previous.fontSize &&
+    line.fontSize >= MIN_UNDERESTIMATED_SIZE_RATIO * previous.fontSize &&
+    continuesSentence(line, previous);
   return !isUnderestimated && !isSameFontSize(context, line.fontSize, previous.fontSize);
 }
 

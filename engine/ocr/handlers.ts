@@ -2,7 +2,7 @@ import type { OcrApi } from '../../src/domain/engine/ocrApi';
 import type { EngineRuntime, Handlers } from '../runtime';
 import { analyzePlatformLines } from './analyzePlatformLines';
 import { loadPageSource } from './pageSource';
-import { probePage } from './probePage';
+import { probePage } from './probing/probePage';
 import { recognizePage } from './recognizePage';
 import { loadLineReader } from './tesseract/tesseract';
 

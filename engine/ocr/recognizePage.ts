@@ -3,7 +3,7 @@ import { analyzeLayout } from '../layout/analyzeLayout';
 import type { CallContext, EngineRuntime } from '../runtime';
 import { loadNumberReader } from './numbers/numberReader';
 import { loadPageSource } from './pageSource';
-import { probePage } from './probePage';
+import { probePage } from './probing/probePage';
 import { isText } from './reading/isText';
 import { getMeanConfidence, type ReadLine } from './reading/lineWord';
 import { readLine } from './reading/readLine';
@@ -12,6 +12,9 @@ import { toLayoutInput } from './toLayoutInput';
 
 /** Printed pages score 80 or more; Nastaliq and handwriting about 55. */
 const MIN_READABLE_CONFIDENCE = 68;
+
+/** Fewer unreadable lines than this are a logo or a signature on a page without text. */
+const MIN_WRITING_LINE_COUNT = 3;
 
 const PROBE_PROGRESS = 0.2;
 
@@ -63,8 +66,10 @@ export async function recognizePage(
     hasConfidence: true,
   };
   const content = analyzeLayout(toLayoutInput(readPage, parameters));
-  if (textLines.length === 0) return { ...EMPTY_PAGE, ...content, rotation };
-  const confidence = Math.round(getMeanConfidence(textLines.flatMap(({ words }) => words)));
+  // Handwriting reads so badly that most of its lines count as drawings, so they are rated too.
+  const confidence = Math.round(getMeanConfidence(readLines.flatMap(({ words }) => words)));
+  const hasWriting = textLines.length > 0 || readLines.length >= MIN_WRITING_LINE_COUNT;
+  if (!hasWriting) return { ...EMPTY_PAGE, ...content, rotation };
   const isUnreadable = confidence < MIN_READABLE_CONFIDENCE;
   return { ...content, language, rotation, confidence, isUnreadable };
 }

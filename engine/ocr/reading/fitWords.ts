@@ -1,7 +1,7 @@
 import { hasLetters } from '../../../src/domain/direction';
 import { findBest, getOverlap } from '../segmentation/statistics';
 import type { TextLine } from '../segmentation/textLine';
-import type { LineWord } from './lineWord';
+import { hasDigits, type LineWord } from './lineWord';
 
 type Interval = [number, number];
 
@@ -30,6 +30,9 @@ function findBoundary(gaps: Interval[], first: LineWord, second: LineWord): Inte
     const width = right - left;
     const distance = Math.max(0, -getOverlap(left, right, reportedStart, second.left));
     if (!first.hasSpaceAfter) return -distance;
+    // The models skip digits, so a number often reaches into the reported box of its neighbor.
+    const [outerWord, innerWord] = left < reportedStart ? [first, second] : [second, first];
+    if (hasDigits(innerWord.text) && !hasDigits(outerWord.text)) return width;
     return Math.max(width - distance / 4, width / DISTANT_GAP_WIDTH_RATIO);
   });
 }

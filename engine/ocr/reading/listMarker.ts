@@ -1,5 +1,6 @@
 import { getBoxCenter, getBoxHeight, getBoxWidth } from '../../../src/domain/geometry';
 import { getDensity, type Component } from '../segmentation/components';
+import { findBest, getOverlap } from '../segmentation/statistics';
 import { sliceLine, type TextLine } from '../segmentation/textLine';
 import type { LineWord } from './lineWord';
 
@@ -8,6 +9,7 @@ const MIN_BULLET_SIZE = 0.2;
 const MAX_BULLET_SIZE = 0.7;
 const MIN_BULLET_RISE = 0.22;
 const MAX_BULLET_RISE = 0.7;
+const MIN_MARKER_GAP = 0.4;
 
 const MIN_BULLET_DENSITY = 0.72;
 const MAX_ASPECT_RATIO = 1.25;
@@ -46,22 +48,28 @@ function isCheckbox(line: TextLine, component: Component): boolean {
   );
 }
 
-function findMarkerText(line: TextLine, { left, right }: LineWord): string | null {
-  const [component, ...others] = sliceLine(line, left, right)?.components ?? [];
-  if (!component || others.length > 0) return null;
+function getMarkerText(line: TextLine, component: Component): string | null {
   const sides = [getBoxWidth(component.bbox), getBoxHeight(component.bbox)];
   if (Math.max(...sides) > MAX_ASPECT_RATIO * Math.min(...sides)) return null;
   if (isBullet(line, component)) return '•';
   return isCheckbox(line, component) ? '☐' : null;
 }
 
-/** The models read a bullet or a checkbox as punctuation or a letter. `words` are in logical order. */
-export function restoreListMarker(line: TextLine, words: LineWord[]): LineWord[] {
-  const [first, ...rest] = words;
-  const text = rest.length > 0 ? findMarkerText(line, first) : null;
-  if (!text) return words;
-  return [
-    { left: first.left, right: first.right, text, confidence: 100, hasSpaceAfter: true },
-    ...rest,
-  ];
+/**
+ * Separates a leading bullet or checkbox from the rest of `line`, or returns null. The models skip
+ * them, or read them as punctuation or a letter.
+ */
+export function splitListMarker(
+  line: TextLine,
+  isRightToLeft: boolean,
+): { marker: LineWord; rest: TextLine } | null {
+  const component = findBest(line.components, ({ bbox }) => (isRightToLeft ? bbox[2] : -bbox[0]));
+  const text = getMarkerText(line, component);
+  if (!text) return null;
+  const [left, , right] = component.bbox;
+  const rest = isRightToLeft ? sliceLine(line, -Infinity, left) : sliceLine(line, right, Infinity);
+  if (!rest || rest.components.length < line.components.length - 1) return null;
+  const gap = -getOverlap(left, right, rest.bbox[0], rest.bbox[2]);
+  if (gap < MIN_MARKER_GAP * (line.baseline - line.top)) return null;
+  return { marker: { text, left, right, confidence: 100, hasSpaceAfter: true }, rest };
 }

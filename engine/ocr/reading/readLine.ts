@@ -1,16 +1,28 @@
 import { getLanguageDirection } from '../../../src/domain/languages';
 import type { TextLine } from '../segmentation/textLine';
-import { restoreListMarker } from './listMarker';
-import type { ReadLine } from './lineWord';
+import { splitListMarker } from './listMarker';
+import type { LineWord, ReadLine } from './lineWord';
 import { orderRightToLeft } from './logicalOrder';
 import { normalizeWord } from './normalizeWord';
 import { readWords, type ReadingContext } from './readWords';
 import { repairWords } from './repairWords';
 
-export async function readLine(context: ReadingContext, line: TextLine): Promise<ReadLine> {
+/** An Arabic-Indic zero is a raised dot too, but what follows it is a digit. */
+const EASTERN_DIGIT_PATTERN = /^[٠-٩۰-۹]/;
+
+async function readOrderedWords(context: ReadingContext, line: TextLine): Promise<LineWord[]> {
   const { language } = context;
   const repaired = await repairWords(context, line, await readWords(context, line, language));
   const words = repaired.map((word) => ({ ...word, text: normalizeWord(word.text, language) }));
-  const isRightToLeft = getLanguageDirection(language) === 'rtl';
-  return { line, words: restoreListMarker(line, isRightToLeft ? orderRightToLeft(words) : words) };
+  return getLanguageDirection(language) === 'rtl' ? orderRightToLeft(words) : words;
+}
+
+export async function readLine(context: ReadingContext, line: TextLine): Promise<ReadLine> {
+  const listItem = splitListMarker(line, getLanguageDirection(context.language) === 'rtl');
+  if (listItem) {
+    const words = await readOrderedWords(context, listItem.rest);
+    if (!EASTERN_DIGIT_PATTERN.test(words[0]?.text ?? ''))
+      return { line, words: [listItem.marker, ...words] };
+  }
+  return { line, words: await readOrderedWords(context, line) };
 }

@@ -76,7 +76,7 @@ export function segmentPage(source: GrayImage, threshold: number): SegmentedPage
   if (textHeight === 0)
     return { image: source, skew: 0, textHeight, lines: [], rules: [], graphics: [] };
 
-  const skew = findSkew(separateGraphics(components, textHeight).glyphs);
+  const skew = findSkew(separateGraphics(components, textHeight).glyphs, textHeight);
   const image = levelImage(source, skew);
   if (skew !== 0) components = findComponents(image, threshold);
   invertDarkPanels(image, components, textHeight);

@@ -1,5 +1,5 @@
 /** A crooked page is leveled before segmentation, and the results are turned back afterwards. */
-import { getBoxCenter, type Box, type Size } from '../../../src/domain/geometry';
+import { getBoxCenter, getBoxWidth, type Box, type Size } from '../../../src/domain/geometry';
 import type { Component } from './components';
 import { createGrayImage, WHITE, type GrayImage } from './grayImage';
 import { findSlope } from './slope';
@@ -14,8 +14,12 @@ const FINE_SLOPE_STEP_COUNT = 6;
 const MIN_SKEW_RADIANS = 0.005;
 const MIN_GLYPH_COUNT = 12;
 
+/** In text heights. A run counts at its center, so the long runs of rules and panels mislead. */
+const MAX_GLYPH_WIDTH = 8;
+
 /** Returns the clockwise angle of the lines in radians, or 0 if it is negligible. */
-export function findSkew(glyphs: Component[]): number {
+export function findSkew(components: Component[], textHeight: number): number {
+  const glyphs = components.filter(({ bbox }) => getBoxWidth(bbox) <= MAX_GLYPH_WIDTH * textHeight);
   if (glyphs.length < MIN_GLYPH_COUNT) return 0;
   const runs = glyphs.flatMap((component) => component.runs);
   const coarseSlope = findSlope(runs, 0, COARSE_SLOPE_STEP, COARSE_SLOPE_STEP_COUNT);

@@ -7,7 +7,7 @@ const MIN_WORD_WIDTH_PIXELS = 6;
 const BIDI_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e]/g;
 
 /** Chinese, Japanese and Thai have no spaces; their characters are joined up to this length. */
-const MAX_JOINED_LENGTH = 8;
+const MAX_JOINED_LENGTH = 5;
 const COMBINING_MARK_PATTERN = /^[\p{M}\u0e33]/u;
 
 function parseFragments(tsv: string, lineText: string | null, pageLeft: number): LineWord[] {

@@ -43,14 +43,19 @@ function correctBlock(block: Block, { id, text, codes }: BlockRecord): MergedBlo
 }
 
 /** Returns the new blocks that hold the text of `corrected`. */
-function findCounterparts(corrected: BlockRecord, blocks: MergedBlock[]): MergedBlock[] {
+function findCounterparts(
+  corrected: BlockRecord,
+  blocks: MergedBlock[],
+  oldBlocks: BlockRecord[],
+): MergedBlock[] {
   const candidates = blocks.filter((block) => !block.id);
   const overlapping = candidates.filter((block) => coversSameArea(block, corrected));
-  const similar = candidates.filter(
-    (block) => getTextSimilarity(block.text, corrected.text) >= MIN_TEXT_SIMILARITY,
-  );
+  const isSimilar = ({ text }: Block): boolean =>
+    getTextSimilarity(text, corrected.text) >= MIN_TEXT_SIMILARITY;
+  const similar = candidates.filter(isSimilar);
+  const hadTwin = oldBlocks.some((old) => old !== corrected && isSimilar(old));
   // After a new crop or rotation, only the text tells where the block went.
-  const hasMoved = similar.length === 1 && !overlapping.includes(similar[0]);
+  const hasMoved = !hadTwin && similar.length === 1 && !overlapping.includes(similar[0]);
   return hasMoved ? similar : overlapping;
 }
 
@@ -61,7 +66,7 @@ function keepCorrection(
 ): MergedBlock[] {
   const isKept = (old: BlockRecord): boolean => blocks.some(({ id }) => id === old.id);
   if (isKept(corrected)) return blocks;
-  const counterparts = findCounterparts(corrected, blocks);
+  const counterparts = findCounterparts(corrected, blocks, oldBlocks);
   const replaced = oldBlocks.filter(
     (old) =>
       old === corrected ||

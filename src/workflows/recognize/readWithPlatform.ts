@@ -118,16 +118,26 @@ export async function readWithPlatform(
     confidence: 100,
   };
   const isScriptKnown = Boolean(options.language) || probe.confidence >= MIN_PROBE_CONFIDENCE;
+  // A weak probe knows the axis of the lines, but not their direction; the line angles tell that.
+  const isDirectionKnown = probe.confidence >= MIN_PROBE_CONFIDENCE;
+  const firstRotation =
+    options.rotation ?? (isDirectionKnown ? probe.rotation : ((probe.rotation % 180) as Rotation));
   const lines =
     isScriptKnown && !isPlatformScript(LANGUAGES[probe.language].script)
       ? null
-      : await readUprightImage(context, recognizer, imageBytes, probe, isScriptKnown);
+      : await readUprightImage(
+          context,
+          recognizer,
+          imageBytes,
+          { ...probe, rotation: firstRotation },
+          isScriptKnown,
+        );
   if (!lines) {
     const { language, rotation } = probe;
     return engine.call('ocr.recognizePage', { ...image, language, rotation });
   }
   const language: LanguageCode =
     options.language ?? detectLanguage(joinLines(lines)) ?? probe.language;
-  const rotation = options.rotation ?? addRotations(probe.rotation, findUprightRotation(lines));
+  const rotation = options.rotation ?? addRotations(firstRotation, findUprightRotation(lines));
   return engine.call('ocr.analyzePlatformLines', { ...image, lines, language, rotation });
 }

@@ -1,0 +1,102 @@
+/**
+ * Detects orientation and language by trial: a few short pieces of lines are read with one model
+ * of each script, upright and upside down. Tesseract's own detector would add 11 MB.
+ */
+import type { PageProbe, ProbeOptions } from '../../../src/domain/engine/ocrApi';
+import { addRotations, type Rotation } from '../../../src/domain/geometry';
+import { LANGUAGES, type LanguageCode } from '../../../src/domain/languages';
+import { isPlatformScript } from '../../../src/domain/recognition';
+import type { PageSegmenter } from '../segmentation/pageSegmenter';
+import { hasVerticalLines } from '../segmentation/textAxis';
+import type { LineReader } from '../tesseract/tesseract';
+import { refineLanguage } from './refineLanguage';
+import {
+  compareCandidates,
+  createSampleReader,
+  runTrial,
+  type Candidate,
+  type SampleReader,
+  type Trial,
+} from './trials';
+
+/** In the order in which they are tried. The Russian model fails on many Ukrainian words. */
+const TRIAL_LANGUAGES: LanguageCode[] = [
+  'en',
+  'ar',
+  'ru',
+  'he',
+  'el',
+  'th',
+  'uk',
+  'zh-Hans',
+  'ja',
+  'ko',
+  'hi',
+];
+
+const TRIAL_SAMPLE_COUNT = 2;
+
+/** A trial at this confidence ends the search. */
+const CONCLUSIVE_CONFIDENCE = 82;
+/** The best trials within this distance of the first are compared on a larger sample. */
+const FINALIST_MARGIN = 20;
+const MAX_FINALIST_COUNT = 3;
+
+/** Below this, the sample gives no reason to turn the page. */
+const MIN_ROTATION_CONFIDENCE = 35;
+
+export interface ProbeContext {
+  segmenter: PageSegmenter;
+  lineReader: LineReader;
+  /** True to use only the models that the phone has. */
+  usesPhoneModels: boolean;
+}
+
+async function findBestTrial(readSamples: SampleReader, candidates: Candidate[]): Promise<Trial> {
+  const trials: Trial[] = [];
+  for (const candidate of candidates) {
+    const trial = await runTrial(readSamples, candidate, TRIAL_SAMPLE_COUNT);
+    if (trial.confidence >= CONCLUSIVE_CONFIDENCE) return trial;
+    trials.push(trial);
+  }
+  trials.sort((first, second) => second.confidence - first.confidence);
+  const finalists = trials
+    .slice(0, MAX_FINALIST_COUNT)
+    .filter(({ confidence }) => confidence >= trials[0].confidence - FINALIST_MARGIN);
+  return compareCandidates(readSamples, finalists);
+}
+
+function listCandidates(options: ProbeOptions, usesPhoneModels: boolean): Candidate[] {
+  const languages = options.language
+    ? [options.language]
+    : [options.likelyLanguage ?? 'en', ...TRIAL_LANGUAGES];
+  const availableLanguages = languages.map((language) =>
+    usesPhoneModels && isPlatformScript(LANGUAGES[language].script) ? 'en' : language,
+  );
+  const directions = typeof options.rotation === 'number' ? [false] : [false, true];
+  return [...new Set(availableLanguages)].flatMap((language) =>
+    directions.map((isUpsideDown) => ({ language, isUpsideDown })),
+  );
+}
+
+/** Returns null if the page has no line of text. */
+export async function probePage(
+  { segmenter, lineReader, usesPhoneModels }: ProbeContext,
+  options: ProbeOptions,
+): Promise<PageProbe | null> {
+  const axisRotation: Rotation =
+    options.rotation ?? (hasVerticalLines(segmenter.findComponents()) ? 90 : 0);
+  const page = segmenter.segmentPage(axisRotation);
+  if (page.lines.length === 0) return null;
+
+  const readSamples = createSampleReader(lineReader, page);
+  const scriptTrial = await findBestTrial(readSamples, listCandidates(options, usesPhoneModels));
+  const trial = options.language ? scriptTrial : await refineLanguage(readSamples, scriptTrial);
+  const isTurned = trial.confidence >= MIN_ROTATION_CONFIDENCE;
+  const rotation = isTurned ? addRotations(axisRotation, trial.isUpsideDown ? 180 : 0) : 0;
+  return {
+    language: options.language ?? trial.language,
+    rotation: options.rotation ?? rotation,
+    confidence: trial.confidence,
+  };
+}
