@@ -8,6 +8,8 @@ export const TEXT_VARIANTS = {
   title: { fontSize: 17, lineHeight: 24, weight: 'bold', letterSpacing: -0.1 },
   strong: { fontSize: 15, lineHeight: 21, weight: 'bold', letterSpacing: 0 },
   body: { fontSize: 15, lineHeight: 22, weight: 'regular', letterSpacing: 0 },
+  /** A document's text in half of the screen's width. */
+  column: { fontSize: 14, lineHeight: 21, weight: 'regular', letterSpacing: 0 },
   label: { fontSize: 13, lineHeight: 18, weight: 'bold', letterSpacing: 0 },
   caption: { fontSize: 13, lineHeight: 18, weight: 'regular', letterSpacing: 0 },
   badge: { fontSize: 12, lineHeight: 16, weight: 'bold', letterSpacing: 0 },

@@ -73,5 +73,5 @@ export function PageCrop({
 const useStyles = createStyles(() => ({
   frame: { overflow: 'hidden', borderRadius: RADIUS.sm, backgroundColor: PAPER_COLORS.page },
   image: { width: '100%', height: '100%' },
-  highlight: { borderRadius: 3, backgroundColor: PAPER_COLORS.highlight },
+  highlight: { borderRadius: 3, backgroundColor: PAPER_COLORS.highlight, mixBlendMode: 'multiply' },
 }));

@@ -5,6 +5,7 @@ import type { ReviewPair } from '../../storage/reviewRepository';
 import {
   createReviewBlocks,
   createReviewItems,
+  estimateHeightFraction,
   findItemIndex,
   type ReviewBlock,
 } from './reviewItems';
@@ -87,8 +88,32 @@ describe('createReviewItems', () => {
     expect(describeItems(createReviewBlocks(pairs, checkGlossary))).toEqual(['a', 'page:1', 'b']);
   });
 
+  it('estimates where a match or a cell lies in a tall item', () => {
+    const [pairItem] = createReviewItems(
+      createReviewBlocks([createPair('a'.repeat(100), null)], checkGlossary),
+      null,
+    );
+    const [tableItem] = createReviewItems(createTable(4), null);
+    const match = { pageIndex: 0, blockId: '', side: 'original', start: 20, end: 25 } as const;
+
+    expect(estimateHeightFraction(pairItem, '', match)).toBe(0.25);
+    expect(estimateHeightFraction(tableItem, 'r2c0')).toBe(0.75);
+  });
+
   it('splits a long table', () => {
     expect(describeItems(createTable(23))).toEqual(['10 rows', '10 rows', '3 rows']);
+  });
+
+  it('gives the items of one table the same columns, each as wide as its longest word needs', () => {
+    const blocks = createTable(12);
+    blocks[23].source.text = 'Haftpflichtschaden';
+
+    const widths = createReviewItems(blocks, null).map((item) =>
+      item.type === 'table' ? item.columnWidths : [],
+    );
+
+    expect(widths[0]).toEqual(widths[1]);
+    expect(widths[0][1]).toBeGreaterThan(2 * widths[0][0]);
   });
 
   it('shows the edited cell as a pair below its row', () => {

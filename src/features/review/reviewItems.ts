@@ -1,9 +1,12 @@
+import type { TableRef } from '../../domain/blocks';
 import { createFlowItems, getItemPairs, type FlowCell } from '../../domain/flowItems';
 import type { GlossaryCheck } from '../../domain/glossaryCheck';
 import { groupContinuedBlocks } from '../../domain/segments/continuations';
 import { createSegments, type SourceBlock } from '../../domain/segments/segments';
 import type { GlossaryEntry } from '../../domain/translations';
+import type { DocumentMatch } from '../../storage/documentSearchRepository';
 import type { ReviewPair } from '../../storage/reviewRepository';
+import { estimateColumnWidths } from './columnWidths';
 
 export interface ReviewBlock extends ReviewPair {
   /** False for a block that needs no translation, such as an amount. */
@@ -16,7 +19,8 @@ export interface TableRow {
   isFirstRow: boolean;
 }
 
-type ItemContent = { type: 'page' } | { type: 'pair' } | { type: 'table'; rows: TableRow[] };
+type ItemContent =
+  { type: 'page' } | { type: 'pair' } | { type: 'table'; rows: TableRow[]; columnWidths: number[] };
 
 /** `block` is the first block of a page or a table, or the block of a pair. */
 export type ReviewItem = ItemContent & { key: string; block: ReviewBlock };
@@ -72,31 +76,53 @@ function createPairItem(block: ReviewBlock): ReviewItem {
   return { type: 'pair', key: block.source.id, block };
 }
 
+function getTableRef({ cells }: TableRow): TableRef {
+  return cells.flatMap(({ pairs }) => pairs)[0].source.tableRef!;
+}
+
+/** Measures whole tables, so that the list items of one table have the same columns. */
+function measureTables(rows: TableRow[]): Map<number, number[]> {
+  const tables = new Set(rows.map((row) => getTableRef(row).table));
+  return new Map(
+    [...tables].map((table) => [
+      table,
+      estimateColumnWidths(rows.filter((row) => getTableRef(row).table === table)),
+    ]),
+  );
+}
+
 /** A cell that is being edited or has issues also appears as a pair, below its row. */
 function createPageItems(blocks: ReviewBlock[], activeBlockId: string | null): ReviewItem[] {
+  const flowItems = createFlowItems(blocks, []);
+  const widthsByTable = measureTables(flowItems.filter((item) => item.type === 'row'));
   const items: ReviewItem[] = [];
-  for (const flowItem of createFlowItems(blocks, [])) {
-    const itemBlocks = getItemPairs(flowItem);
-    if (flowItem.type !== 'row') {
-      items.push(...itemBlocks.map(createPairItem));
-      continue;
-    }
-    const previousItem = items.at(-1);
-    const continuesTable =
-      previousItem?.type === 'table' &&
-      !flowItem.isFirstRow &&
-      itemBlocks[0].source.tableRef!.row % MAX_TABLE_ITEM_ROW_COUNT !== 0;
+
+  function appendRow(row: TableRow, rowBlocks: ReviewBlock[]): void {
+    const { table, row: rowIndex } = getTableRef(row);
     // The key is that of the last row, which stays when earlier rows are loaded.
-    const key = `table:${itemBlocks[itemBlocks.length - 1].source.id}`;
-    const isFirstRow = flowItem.isFirstRow && itemBlocks[0].source.tableRef!.row === 0;
-    const row = { cells: flowItem.cells, isFirstRow };
-    if (continuesTable)
-      items[items.length - 1] = { ...previousItem, key, rows: [...previousItem.rows, row] };
-    else items.push({ type: 'table', key, block: itemBlocks[0], rows: [row] });
-    const expandedBlocks = itemBlocks.filter(
-      (block) => block.source.id === activeBlockId || hasIssues(block),
+    const key = `table:${rowBlocks[rowBlocks.length - 1].source.id}`;
+    const previousItem = items.at(-1);
+    if (
+      previousItem?.type === 'table' &&
+      !row.isFirstRow &&
+      rowIndex % MAX_TABLE_ITEM_ROW_COUNT !== 0
+    ) {
+      previousItem.key = key;
+      previousItem.rows.push(row);
+      return;
+    }
+    const columnWidths = widthsByTable.get(table) ?? [];
+    const rows = [{ ...row, isFirstRow: rowIndex === 0 }];
+    items.push({ type: 'table', key, block: rowBlocks[0], rows, columnWidths });
+  }
+
+  for (const flowItem of flowItems) {
+    const itemBlocks = getItemPairs(flowItem);
+    if (flowItem.type === 'row') appendRow(flowItem, itemBlocks);
+    const pairBlocks = itemBlocks.filter(
+      (block) => flowItem.type !== 'row' || block.source.id === activeBlockId || hasIssues(block),
     );
-    items.push(...expandedBlocks.map(createPairItem));
+    items.push(...pairBlocks.map(createPairItem));
   }
   return items;
 }
@@ -115,11 +141,27 @@ export function createReviewItems(
   });
 }
 
+function findRowIndex(rows: TableRow[], blockId: string): number {
+  return rows.findIndex(({ cells }) =>
+    cells.some(({ pairs }) => pairs.some(({ source }) => source.id === blockId)),
+  );
+}
+
 /** Returns the index of the block's pair, or else of its table, or -1. */
 export function findItemIndex(items: ReviewItem[], blockId: string): number {
   const pairIndex = items.findIndex(({ key }) => key === blockId);
   if (pairIndex >= 0) return pairIndex;
-  const hasBlock = ({ cells }: TableRow): boolean =>
-    cells.some(({ pairs }) => pairs.some(({ source }) => source.id === blockId));
-  return items.findIndex((item) => item.type === 'table' && item.rows.some(hasBlock));
+  return items.findIndex((item) => item.type === 'table' && findRowIndex(item.rows, blockId) >= 0);
+}
+
+/** Estimates where a match, or else the block's end, lies in `item`: 0 is its top, 1 its bottom. */
+export function estimateHeightFraction(
+  item: ReviewItem,
+  blockId: string,
+  match?: DocumentMatch,
+): number {
+  if (item.type === 'table') return (findRowIndex(item.rows, blockId) + 1) / item.rows.length;
+  if (!match) return 1;
+  const { source, translation } = item.block;
+  return match.end / Math.max(source.text.length, translation?.text.length ?? 0);
 }

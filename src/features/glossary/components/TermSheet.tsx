@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useFormik, type FormikErrors } from 'formik';
 import { t } from 'i18next';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { Button } from '../../../design/Button';
 import { Notice } from '../../../design/Notice';
 import { Sheet } from '../../../design/Sheet';
 import { TextField } from '../../../design/TextField';
+import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
 import { MAX_TERM_LENGTH, normalizeTerm, termSchema } from '../../../domain/glossary';
 import type { GlossaryEntry } from '../../../domain/translations';
@@ -41,6 +42,7 @@ interface TermSheetProps {
 
 /** Closing the sheet without saving keeps the typed text until another term is opened. */
 export function TermSheet({ isVisible, glossary, entry, onClose }: TermSheetProps): ReactElement {
+  const styles = useStyles();
   const context = useWorkflowContext();
   const targetInput = useRef<TextInput>(null);
   const saving = useMutation({
@@ -71,6 +73,7 @@ export function TermSheet({ isVisible, glossary, entry, onClose }: TermSheetProp
     maxLength: MAX_TERM_LENGTH,
     autoCapitalize: 'none',
     autoCorrect: false,
+    style: styles.input,
   } as const;
   return (
     <Sheet
@@ -123,7 +126,8 @@ export function TermSheet({ isVisible, glossary, entry, onClose }: TermSheetProp
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  input: { backgroundColor: colors.card },
   actions: { flexDirection: 'row', gap: SPACING.sm },
   mainAction: { flex: 1 },
-});
+}));

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { PlainInput } from '../../../design/TextField';
 import { showErrorToast } from '../../../design/Toast';
+import { getFontStyle } from '../../../design/typography';
 import { getTranslationDirection } from '../../../domain/direction';
 import { useReview } from '../reviewContext';
 import type { ReviewBlock } from '../reviewItems';
@@ -53,7 +54,7 @@ export function BlockEditor({ block }: { block: ReviewBlock }): ReactElement {
       }}
       onSelectionChange={({ nativeEvent }) => changeSelection(nativeEvent.selection)}
       onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
-      style={{ minHeight: contentHeight }}
+      style={[getFontStyle('column', text), { minHeight: contentHeight }]}
     />
   );
 }

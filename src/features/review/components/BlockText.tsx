@@ -6,6 +6,8 @@ import { RichTextView, type TextHighlight } from '../../../design/RichTextView';
 import { Text } from '../../../design/Text';
 import { useTheme } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
+import type { TextVariant } from '../../../design/typography';
+import type { BlockKind } from '../../../domain/blocks';
 import { getFirstStrongDirection, getTranslationDirection } from '../../../domain/direction';
 import { getWarningRange } from '../../../domain/warningResolution';
 import { useReview, type BlockSide, type Review } from '../reviewContext';
@@ -34,10 +36,17 @@ interface BlockTextProps {
   /** A block without a translation shows its source on either side. */
   side: BlockSide;
   isMuted?: boolean;
-  isCompact?: boolean;
+  /** `page` is the full width of the list. */
+  container: 'page' | 'column' | 'cell';
 }
 
-export function BlockText({ block, side, isMuted, isCompact }: BlockTextProps): ReactElement {
+function getVariant(kind: BlockKind, container: BlockTextProps['container']): TextVariant {
+  if (container === 'cell' || kind === 'header' || kind === 'footer') return 'caption';
+  if (container === 'column') return 'column';
+  return kind === 'heading' ? 'title' : 'body';
+}
+
+export function BlockText({ block, side, isMuted, container }: BlockTextProps): ReactElement {
   const review = useReview();
   const theme = useTheme();
   const { source } = block;
@@ -45,9 +54,9 @@ export function BlockText({ block, side, isMuted, isCompact }: BlockTextProps): 
   const direction = translation
     ? getTranslationDirection(translation.text, review.translation.targetLang)
     : (getFirstStrongDirection(source.text) ?? review.directions[side]);
-  const isMargin = source.kind === 'header' || source.kind === 'footer';
+
   const textProps = {
-    variant: isCompact || isMargin ? 'caption' : 'body',
+    variant: getVariant(source.kind, container),
     color: isMuted ? 'secondary' : 'primary',
     weight: source.kind === 'heading' || source.style.bold ? 'bold' : undefined,
     direction,
@@ -68,7 +77,7 @@ export function BlockText({ block, side, isMuted, isCompact }: BlockTextProps): 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs },
   reversedRow: { flexDirection: 'row-reverse', gap: SPACING.xs },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   marker: { backgroundColor: PAPER_COLORS.marker, color: PAPER_COLORS.ink, borderRadius: 4 },
   activeMarker: {
     backgroundColor: PAPER_COLORS.activeMarker,

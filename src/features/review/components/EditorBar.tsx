@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../../design/Button';
@@ -16,6 +16,9 @@ import type { ReviewBlock } from '../reviewItems';
 import { RetranslateSheet, type RetranslationRequest } from './RetranslateSheet';
 import { ToolBar } from './ToolBar';
 
+/** In a narrower window, the label with its cost fits on one line only without the icon. */
+const MIN_ICON_WINDOW_WIDTH = 360;
+
 /** Re-translate and Copy act on the selection, or without one, on the whole block. */
 export function EditorBar({ block }: { block: ReviewBlock }): ReactElement {
   const { t } = useTranslation();
@@ -23,6 +26,7 @@ export function EditorBar({ block }: { block: ReviewBlock }): ReactElement {
   const styles = useStyles();
   const { editor, translation } = useReview();
   const { draft, retranslatingBlockId, ...state } = useStore(editor);
+  const isNarrow = useWindowDimensions().width < MIN_ICON_WINDOW_WIDTH;
   const [request, setRequest] = useState<RetranslationRequest | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -64,7 +68,7 @@ export function EditorBar({ block }: { block: ReviewBlock }): ReactElement {
         <View style={styles.mainAction}>
           <Button
             label={getRetranslateLabel()}
-            icon="retry"
+            icon={isNarrow ? undefined : 'retry'}
             variant="tinted"
             size="small"
             disabled={operationCount === 0 || retranslatingBlockId !== null}

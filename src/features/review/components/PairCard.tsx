@@ -26,7 +26,7 @@ function PairColumns({ source, target }: { source: ReactNode; target: ReactNode 
   const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
   const sideStyle = [styles.side, !isStacked && styles.column];
   return (
-    <View style={!isStacked && styles.columns}>
+    <View testID="pair" style={{ flexDirection: isStacked ? 'column' : 'row' }}>
       {source && <View style={sideStyle}>{source}</View>}
       {source && target && <View style={styles.divider} />}
       {target && <View style={sideStyle}>{target}</View>}
@@ -34,7 +34,13 @@ function PairColumns({ source, target }: { source: ReactNode; target: ReactNode 
   );
 }
 
-function TranslationText({ block }: { block: ReviewBlock }): ReactElement {
+function TranslationText({
+  block,
+  container,
+}: {
+  block: ReviewBlock;
+  container: 'page' | 'column';
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   if (block.isUntranslated) {
@@ -46,7 +52,7 @@ function TranslationText({ block }: { block: ReviewBlock }): ReactElement {
   }
   return (
     <>
-      <BlockText block={block} side="translated" />
+      <BlockText block={block} side="translated" container={container} />
       {block.translation?.edited && (
         <Text variant="footnote" color="tertiary" align="end">
           {t('review.edited')}
@@ -60,11 +66,16 @@ function ReadOnlyPair({ block }: { block: ReviewBlock }): ReactElement {
   const { mode } = useReview();
   const showsTarget = mode !== 'original';
   const showsSource = mode !== 'translated' || block.isUntranslated || hasIssues(block);
+  const container = showsSource && showsTarget ? 'column' : 'page';
   return (
     <EditTarget block={block}>
       <PairColumns
-        source={showsSource && <BlockText block={block} side="original" isMuted={showsTarget} />}
-        target={showsTarget && <TranslationText block={block} />}
+        source={
+          showsSource && (
+            <BlockText block={block} side="original" container={container} isMuted={showsTarget} />
+          )
+        }
+        target={showsTarget && <TranslationText block={block} container={container} />}
       />
     </EditTarget>
   );
@@ -77,6 +88,7 @@ function EditablePair({ block }: { block: ReviewBlock }): ReactElement {
   const source = (
     <Text
       selectable
+      variant="column"
       color="secondary"
       direction={getFirstStrongDirection(text) ?? directions.original}
     >
@@ -124,7 +136,7 @@ const useStyles = createStyles(({ colors }) => ({
   card: { padding: 0, overflow: 'hidden' },
   warned: { borderColor: colors.warning.border },
   active: { borderColor: colors.accent.base },
-  columns: { flexDirection: 'row' },
+
   column: { flex: 1 },
   side: { minHeight: TOUCH_TARGET, gap: SPACING.xs, padding: SPACING.md },
   divider: { minWidth: 1, minHeight: 1, backgroundColor: colors.border },

@@ -1,18 +1,25 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { t } from 'i18next';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { SectionTitle } from '../../../design/Section';
 import { SPACING } from '../../../design/tokens';
 import type { ReviewWindow, ScrollTarget } from '../hooks/useReviewWindow';
 import { useReview } from '../reviewContext';
-import { findItemIndex, type ReviewBlock, type ReviewItem } from '../reviewItems';
+import {
+  estimateHeightFraction,
+  findItemIndex,
+  type ReviewBlock,
+  type ReviewItem,
+} from '../reviewItems';
 import { PairCard } from './PairCard';
 import { TableCard } from './TableCard';
 
 /** More blocks load when an end of the list is within this many screen heights. */
 const LOAD_THRESHOLD = 1.5;
+/** The position of a match in its paragraph is an estimate, so this much below it is shown too. */
+const MATCH_MARGIN = 80;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15, minimumViewTime: 0 };
 
 function PageHeading({ block: { pageLabel, pageIndex } }: { block: ReviewBlock }): ReactElement {
@@ -34,7 +41,7 @@ function renderItem({ item }: { item: ReviewItem }): ReactElement {
     <View style={styles.item}>
       {item.type === 'page' && <PageHeading block={item.block} />}
       {item.type === 'pair' && <PairCard block={item.block} />}
-      {item.type === 'table' && <TableCard rows={item.rows} />}
+      {item.type === 'table' && <TableCard rows={item.rows} columnWidths={item.columnWidths} />}
     </View>
   );
 }
@@ -59,11 +66,32 @@ export function ReviewList({
   const pendingTarget = scrollTarget === reachedTarget ? null : scrollTarget;
   const targetIndex = pendingTarget ? findItemIndex(items, pendingTarget.blockId) : -1;
 
+  /** Scrolls down as far as is needed to show the targeted part of a block. */
+  function revealTarget({ blockId, match }: ScrollTarget): void {
+    const index = findItemIndex(items, blockId);
+    const layout = index < 0 ? undefined : list.current?.getLayout(index);
+    if (!list.current || !layout) return;
+    const targetY = layout.height * estimateHeightFraction(items[index], blockId, match);
+    const offset =
+      layout.y + Math.min(layout.height, targetY + MATCH_MARGIN) - viewportHeight.current;
+    if (offset > list.current.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({ offset });
+  }
+
+  const finishScroll = useEffectEvent((target: ScrollTarget) => {
+    revealTarget(target);
+    setReachedTarget(target);
+  });
+
   useEffect(() => {
-    if (!isLoaded || targetIndex < 0) return;
+    if (!isLoaded || !pendingTarget || targetIndex < 0) return;
+    let isCurrent = true;
     void list.current
       ?.scrollToIndex({ index: targetIndex, viewOffset: -SPACING.xxxl })
-      .then(() => setReachedTarget(pendingTarget));
+      .then(() => isCurrent && finishScroll(pendingTarget));
+    return () => {
+      isCurrent = false;
+    };
   }, [isLoaded, pendingTarget, targetIndex]);
 
   /** Keeps the end of the edited text, where the cursor starts, above the opening keyboard. */
@@ -71,13 +99,7 @@ export function ReviewList({
     const hasShrunk = layout.height < viewportHeight.current;
     viewportHeight.current = layout.height;
     const { activeBlockId } = editor.getState();
-    if (!hasShrunk || !activeBlockId || !list.current) return;
-    const index = findItemIndex(items, activeBlockId);
-    const itemLayout = index < 0 ? undefined : list.current.getLayout(index);
-    if (!itemLayout) return;
-    const offset = itemLayout.y + itemLayout.height - layout.height;
-    if (offset > list.current.getAbsoluteLastScrollOffset())
-      list.current.scrollToOffset({ offset });
+    if (hasShrunk && activeBlockId) revealTarget({ blockId: activeBlockId });
   }
 
   return (

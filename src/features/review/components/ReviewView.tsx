@@ -69,7 +69,10 @@ export function ReviewView({
   );
   const isSearching = search.query !== null;
   // An edit also changes the matches, and must not move the list.
-  useOnChange(search.activeMatch, (match) => match && !activeBlock && scrollToBlock(match.blockId));
+  useOnChange(
+    search.activeMatch,
+    (match) => match && !activeBlock && scrollToBlock(match.blockId, match),
+  );
 
   function activateBlock(blockId: string | null): void {
     editor.getState().activateBlock(blockId).catch(showErrorToast);
@@ -132,7 +135,7 @@ export function ReviewView({
               onChange={setSelectedMode}
             />
           </View>
-          <RemainingWorkBar />
+          {!activeBlock && <RemainingWorkBar />}
         </>
       )}
       {error && <ErrorState error={error} />}

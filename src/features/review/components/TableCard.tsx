@@ -7,13 +7,12 @@ import { Card } from '../../../design/Card';
 import { Text } from '../../../design/Text';
 import { createStyles, useTheme } from '../../../design/theme';
 import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { sumWidths } from '../columnWidths';
 import { useReview } from '../reviewContext';
 import type { ReviewBlock, TableRow } from '../reviewItems';
 import { BlockText } from './BlockText';
 import { EditTarget } from './EditTarget';
 
-/** A table that needs more than the screen's width scrolls sideways. */
-const MIN_COLUMN_WIDTH = 88;
 /** The list's gutters and the card's borders. */
 const HORIZONTAL_INSET = 2 * (SPACING.lg + 1);
 
@@ -28,9 +27,9 @@ function CellBlock({ block }: { block: ReviewBlock }): ReactElement {
   return (
     <EditTarget block={block} style={[styles.block, isActive && styles.activeBlock]}>
       {mode === 'bilingual' && isChanged && (
-        <BlockText block={block} side="original" isCompact isMuted />
+        <BlockText block={block} side="original" container="cell" isMuted />
       )}
-      <BlockText block={block} side={side} isCompact isMuted={isMarked} />
+      <BlockText block={block} side={side} container="cell" isMuted={isMarked} />
       {isMarked && (
         <Text variant="badge" color="secondary">
           {t('review.notTranslated')}
@@ -41,27 +40,47 @@ function CellBlock({ block }: { block: ReviewBlock }): ReactElement {
 }
 
 /** The columns are in the order that Export gives them: that of the language on screen. */
-export function TableCard({ rows }: { rows: TableRow[] }): ReactElement {
+export function TableCard({
+  rows,
+  columnWidths,
+}: {
+  rows: TableRow[];
+  columnWidths: number[];
+}): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const { mode, directions } = useReview();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const isReversed =
     directions[mode === 'translated' ? 'translated' : 'original'] !== theme.direction;
-  const columnCount = rows[0].cells.reduce((count, { columnSpan }) => count + columnSpan, 0);
   const availableWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - HORIZONTAL_INSET;
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH * fontScale, availableWidth / columnCount);
+  // A table that needs more than the screen's width scrolls sideways.
+  const scale = Math.max(fontScale, availableWidth / sumWidths(columnWidths));
+
+  function getCellWidth({ cells }: TableRow, cellIndex: number): number {
+    const start = cells
+      .slice(0, cellIndex)
+      .reduce((count, { columnSpan }) => count + columnSpan, 0);
+    return scale * sumWidths(columnWidths.slice(start, start + cells[cellIndex].columnSpan));
+  }
+
   return (
     <Card style={styles.card}>
       <ScrollView horizontal tabIndex={0} keyboardShouldPersistTaps="handled">
         <View style={styles.grid}>
-          {rows.map(({ cells, isFirstRow }, rowIndex) => (
+          {rows.map((row, rowIndex) => (
             <View
               key={rowIndex}
-              style={[isReversed ? styles.reversedRow : styles.row, isFirstRow && styles.firstRow]}
+              style={[
+                isReversed ? styles.reversedRow : styles.row,
+                row.isFirstRow && styles.firstRow,
+              ]}
             >
-              {cells.map(({ pairs, columnSpan }, cellIndex) => (
-                <View key={cellIndex} style={[styles.cell, { width: columnWidth * columnSpan }]}>
+              {row.cells.map(({ pairs }, cellIndex) => (
+                <View
+                  key={cellIndex}
+                  style={[styles.cell, { width: getCellWidth(row, cellIndex) }]}
+                >
                   {pairs.map((block) => (
                     <CellBlock key={block.source.id} block={block} />
                   ))}

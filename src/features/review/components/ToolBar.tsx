@@ -18,7 +18,7 @@ const useStyles = createStyles(({ colors }) => ({
   bar: {
     gap: SPACING.xs,
     paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

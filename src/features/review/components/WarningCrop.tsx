@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getBoxWidth, mergeBoxes, type Box } from '../../../domain/geometry';
+import type { Block } from '../../../domain/blocks';
+import { intersectsBox, mergeBoxes, type Box } from '../../../domain/geometry';
 import { getRangeBoxes } from '../../../domain/rangeBoxes';
 import type { TextRange } from '../../../domain/search';
 import { PageCrop } from '../../../shared/PageCrop';
@@ -10,17 +11,22 @@ import { findPage } from '../../../storage/pageRepository';
 import { findBlock } from '../../../storage/recognitionRepository';
 import { pages, textBlocks } from '../../../storage/schema/documents';
 
-/** The crop shows about this much of the line around the value. */
-const CROP_WIDTH_POINTS = 210;
+/** The crop shows the words within this distance of the value. */
+const CONTEXT_POINTS = 72;
 const MAX_CROP_HEIGHT = 120;
 
-/** Widens `valueBox` along its line, staying inside `blockBox` as far as it can. */
-function addLineContext(valueBox: Box, blockBox: Box): Box {
+/** Widens `valueBox` over the whole words beside it on its line. */
+function addLineContext(valueBox: Box, { geometry }: Block): Box {
   const [left, top, right, bottom] = valueBox;
-  const width = Math.max(CROP_WIDTH_POINTS, getBoxWidth(valueBox));
-  const centeredLeft = (left + right - width) / 2;
-  const cropLeft = Math.max(blockBox[0], Math.min(centeredLeft, blockBox[2] - width));
-  return [cropLeft, top, cropLeft + width, bottom];
+  const centerY = (top + bottom) / 2;
+  const neighborhood: Box = [
+    left - CONTEXT_POINTS,
+    centerY - 1,
+    right + CONTEXT_POINTS,
+    centerY + 1,
+  ];
+  const wordBoxes = (geometry?.lines ?? []).flatMap(({ words }) => words.map(({ bbox }) => bbox));
+  return mergeBoxes([valueBox, ...wordBoxes.filter((box) => intersectsBox(box, neighborhood))]);
 }
 
 interface WarningCropProps {
@@ -46,7 +52,7 @@ export function WarningCrop({ blockId, range }: WarningCropProps): ReactElement 
   return (
     <PageCrop
       page={data.page}
-      box={addLineContext(valueBox, data.block.bbox)}
+      box={addLineContext(valueBox, data.block)}
       highlightBox={valueBoxes[0]}
       label={t('review.originalCrop')}
       maxHeight={MAX_CROP_HEIGHT}

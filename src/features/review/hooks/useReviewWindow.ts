@@ -4,6 +4,7 @@ import { createGlossaryCheck } from '../../../domain/glossaryCheck';
 import type { GlossaryEntry } from '../../../domain/translations';
 import { useDatabaseQuery } from '../../../shared/useDatabaseQuery';
 import type { Session } from '../../../storage/database';
+import type { DocumentMatch } from '../../../storage/documentSearchRepository';
 import {
   getBlockOffset,
   listReviewPairs,
@@ -20,6 +21,8 @@ const MAX_BLOCK_COUNT = 600;
 /** A request to scroll to a block. Each request is a new object. */
 export interface ScrollTarget {
   blockId: string;
+  /** The part of a tall block that must be visible. The default is its end. */
+  match?: DocumentMatch;
 }
 
 /** `start` and `end` count blocks from the anchor, or without one, from the document's start. */
@@ -45,7 +48,7 @@ export interface ReviewWindow {
   scrollTarget: ScrollTarget | null;
   loadPrevious(): void;
   loadNext(): void;
-  scrollToBlock(blockId: string): void;
+  scrollToBlock(blockId: string, match?: DocumentMatch): void;
 }
 
 function createRange(anchorBlockId: string | null): WindowRange {
@@ -78,7 +81,7 @@ export function useReviewWindow(
   initialBlockId: string | null,
 ): ReviewWindow {
   const [range, setRange] = useState(createRange(initialBlockId));
-  const [scrollTarget, setScrollTarget] = useState(
+  const [scrollTarget, setScrollTarget] = useState<ScrollTarget | null>(
     initialBlockId ? { blockId: initialBlockId } : null,
   );
   const { data, error, isPlaceholderData } = useDatabaseQuery({
@@ -108,10 +111,10 @@ export function useReviewWindow(
       const end = range.end + STEP_BLOCK_COUNT;
       setRange({ ...range, start: Math.max(range.start, end - MAX_BLOCK_COUNT), end });
     },
-    scrollToBlock(blockId) {
+    scrollToBlock(blockId, match) {
       const isLoaded = !isPlaceholderData && blocks?.some(({ source }) => source.id === blockId);
       if (!isLoaded) setRange(createRange(blockId));
-      setScrollTarget({ blockId });
+      setScrollTarget({ blockId, match });
     },
   };
 }
