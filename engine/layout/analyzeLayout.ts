@@ -16,6 +16,7 @@ import {
 } from './frames';
 import type { LayoutInput } from './layoutInput';
 import { splitPage } from './margins';
+import { unifyOcrFontSizes } from './ocrFontSizes';
 import type { PageContext } from './pageContext';
 import { classifyAreas, splitAtPanels } from './panels';
 import { divideRegion, type Flow, type Regions } from './regions';
@@ -134,8 +135,9 @@ export function analyzeLayout(input: LayoutInput): PageContent {
   const result: PageResult = { blocks: [], tables: [], columnGroups: [], backgrounds: new Set() };
   const tables: Table[] = [];
   for (const frame of splitIntoFrames(input)) addFrame(result, input, frame, tables);
+  const blocks = result.blocks.map((block, index) => ({ anchor: `b${index}`, ...block }));
   return {
-    blocks: result.blocks.map((block, index) => ({ anchor: `b${index}`, ...block })),
+    blocks: input.ocrSource === 'native' ? blocks : unifyOcrFontSizes(blocks),
     layout: {
       columnGroups: result.columnGroups,
       tables: result.tables,

@@ -14,7 +14,7 @@ import {
   getDarkestValue,
   readPageCharacters,
   renderWithPoppler,
-} from '../pdf/write/testing/writerFixtures';
+} from '../../dev/testing/writtenPdf';
 import { getLineHeight, layOutLines, type TextLine } from './lineLayout';
 import { getLineRuns } from './lineRuns';
 import { TextPainter } from './textPainter';

@@ -5,9 +5,9 @@ import { describe, expect, it } from 'vitest';
 import { nodeRuntime, silentCallContext } from '../../../dev/node/nodeRuntime';
 import { createTestPdf, showText } from '../../../dev/testing/handwrittenPdf';
 import { COMPRESSION_LEVELS, type CompressionLevel } from '../../../src/domain/engine/pdfToolsApi';
-import { extractWithPoppler, getPixel, renderWithPoppler } from '../write/testing/writerFixtures';
+import { extractWithPoppler, getPixel, renderWithPoppler } from '../../../dev/testing/writtenPdf';
 import { compressPdf } from './compressPdf';
-import { createMarkedPdf, runQpdf } from './testing/toolFixtures';
+import { createMarkedPdf, runQpdf } from '../../../dev/testing/markedPdf';
 
 const IMAGE_SIDE_PIXELS = 600;
 /** The image has 300 dpi at this size. */

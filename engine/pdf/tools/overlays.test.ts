@@ -20,9 +20,9 @@ import {
   getDarkestValue,
   getPixel,
   renderWithPoppler,
-} from '../write/testing/writerFixtures';
+} from '../../../dev/testing/writtenPdf';
 import { addImage } from './addImage';
-import { createMarkedPdf } from './testing/toolFixtures';
+import { createMarkedPdf } from '../../../dev/testing/markedPdf';
 import { addWatermark, renderWatermarkText } from './watermark';
 
 const ROTATIONS: Rotation[] = [0, 90, 180, 270];

@@ -1,9 +1,20 @@
 import { intersectsBox, mergeBoxes, padBox, type Box } from '../../../src/domain/geometry';
+import { groupBy } from '../../layout/collections';
+
+const MAX_EXACT_BOX_COUNT = 2000;
+const GRID_CELL_POINTS = 16;
+
+/** Bounds the quadratic cost of clustering for maps and scatter plots with thousands of shapes. */
+function mergeByGridCell(boxes: Box[]): Box[] {
+  const getCell = (box: Box): string =>
+    box.map((edge) => Math.round(edge / GRID_CELL_POINTS)).join();
+  return [...groupBy(boxes, getCell).values()].map(mergeBoxes);
+}
 
 /** Merges boxes that come within `getReach` of each other, until none do. */
 export function clusterBoxes(boxes: Box[], getReach: (box: Box) => number): Box[] {
   let clusters: Box[] = [];
-  for (const box of boxes) {
+  for (const box of boxes.length > MAX_EXACT_BOX_COUNT ? mergeByGridCell(boxes) : boxes) {
     const reach = getReach(box);
     let merged = box;
     for (;;) {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { nodeRuntime, silentCallContext } from '../../../dev/node/nodeRuntime';
 import type { ImageFormat } from '../../../src/domain/images';
 import { createPdfFromImages } from './imagePages';
-import { getPixel, renderWithPoppler } from './testing/writerFixtures';
+import { getPixel, renderWithPoppler } from '../../../dev/testing/writtenPdf';
 
 function encodeSquare(format: ImageFormat, rgba: number[]): Promise<Uint8Array> {
   const data = Uint8Array.from({ length: 40 * 40 * 4 }, (_, index) => rgba[index % 4]);

@@ -24,8 +24,8 @@ export interface PageSource {
 export interface PageBackground {
   /** What translations must not cover. */
   obstacles: Box[];
-  /** What must not be flipped. */
-  rigidBoxes: Box[];
+  /** Returns what must not be flipped. */
+  findRigidBoxes(): Box[];
   /** The measured colors of scanned text. */
   inkColors: Map<Block, string>;
   /** Replaces the page's content with the background. */

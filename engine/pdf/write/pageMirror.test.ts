@@ -16,7 +16,7 @@ import {
   readPageCharacters,
   renderWithPoppler,
   writeTestPdf,
-} from './testing/writerFixtures';
+} from '../../../dev/testing/writtenPdf';
 
 const RED = [255, 0, 0];
 const BLUE = [0, 0, 255];

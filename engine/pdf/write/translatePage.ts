@@ -4,12 +4,7 @@ import type { Block, BlockPair, TranslatedPage } from '../../../src/domain/block
 import { hasLetters } from '../../../src/domain/direction';
 import type { BlockReport } from '../../../src/domain/exports';
 import type { Box } from '../../../src/domain/geometry';
-import {
-  getLanguageDirection,
-  type Direction,
-  type LanguageCode,
-} from '../../../src/domain/languages';
-
+import { getLanguageDirection, type LanguageCode } from '../../../src/domain/languages';
 import { sortBy } from '../../layout/collections';
 import { isQuarterTurn } from '../../layout/frames';
 import { transformBox } from '../read/matrix';
@@ -27,6 +22,7 @@ import { positionLines } from './positionLines';
 import { createScanBackground } from './scan/scanBackground';
 import { makeSearchable } from './searchablePage';
 import { createTextFrame } from './textFrame';
+import { IDENTITY } from './transforms';
 import { createVectorBackground } from './vectorBackground';
 import type { WriterSession } from './writerSession';
 
@@ -42,6 +38,16 @@ export interface TranslationTarget {
   overflows: Overflow[];
 }
 
+interface PageJob {
+  session: WriterSession;
+  source: PageSource;
+  target: TranslationTarget;
+  hasScan: boolean;
+  background: PageBackground;
+  mirror: PageMirror;
+  opacities: Map<Block, number>;
+}
+
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{C}]/u;
 
 function isReplaceable({ source, translation }: BlockPair): boolean {
@@ -51,62 +57,94 @@ function isReplaceable({ source, translation }: BlockPair): boolean {
   );
 }
 
-function reportBlock(
-  pageIndex: number,
-  block: Block,
-  fitted: FittedBlock | undefined,
-): BlockReport {
+function reportBlock(pageIndex: number, block: Block, fitted?: FittedBlock): BlockReport {
   const { anchor, isTranslatable, text } = block;
-  if (!fitted)
-    return {
-      pageIndex,
-      anchor,
-      outcome: isTranslatable && hasLetters(text) ? 'untranslated' : 'kept',
-    };
+  if (!fitted) {
+    const outcome = isTranslatable && hasLetters(text) ? 'untranslated' : 'kept';
+    return { pageIndex, anchor, outcome };
+  }
   const { hasOverflow, scale } = fitted;
   if (!hasOverflow && scale === 1) return { pageIndex, anchor, outcome: 'fitted' };
   return { pageIndex, anchor, outcome: hasOverflow ? 'overflowed' : 'scaled', scale };
 }
 
-async function createFlows(
-  session: WriterSession,
-  pageDirection: Direction,
-  pairs: BlockPair[],
-  background: PageBackground,
-  language: LanguageCode,
-): Promise<TextFlow[]> {
-  const flows: TextFlow[] = [];
-  for (const { source, translation } of pairs) {
-    const color = source.style.color ?? background.inkColors.get(source);
-    flows.push(
-      await createTextFlow(
-        session.typesetter,
-        createTextFrame(source, pageDirection)!,
-        translation!,
-        {
-          language,
-          color,
-        },
-      ),
-    );
-  }
-  return flows;
+/** Tilted text is a watermark or a stamp, which must not cover the other translations. */
+function sortIntoDrawingOrder(blocks: Block[]): Block[] {
+  return sortBy(blocks, ({ geometry }) => (isQuarterTurn(geometry?.angle ?? 0) ? 1 : 0));
 }
 
-async function drawBlock(
-  session: WriterSession,
-  { page }: PageSource,
-  fitted: FittedBlock,
-  { mirror, opacity }: { mirror: PageMirror; opacity: number | undefined },
-  { language, overflows }: TranslationTarget,
-): Promise<DrawnRun[]> {
-  const { frame } = fitted.slot.flow;
+async function fitTranslations(
+  { session, source, background, target }: PageJob,
+  pairs: BlockPair[],
+): Promise<Map<Block, FittedBlock>> {
+  const flows: TextFlow[] = [];
+  for (const { source: block, translation } of pairs) {
+    const frame = createTextFrame(block, source.direction)!;
+    const color = block.style.color ?? background.inkColors.get(block);
+    const style = { language: target.language, color };
+    flows.push(await createTextFlow(session.typesetter, frame, translation!, style));
+  }
+  const surroundings = describeSurroundings(source, background, listAnnotations(source.page));
+  const fittedBlocks = fitBlocks(flows, surroundings);
+  return new Map(fittedBlocks.map((fitted) => [fitted.slot.flow.frame.block, fitted]));
+}
+
+async function drawTranslation(job: PageJob, fitted: FittedBlock): Promise<DrawnRun[]> {
+  const { session, mirror, opacities } = job;
+  const { page } = job.source;
+  const { language, overflows } = job.target;
+  const { frameToDisplay, block } = fitted.slot.flow.frame;
   const number = overflows.length + 1;
   const split = fitted.hasOverflow ? await splitOverflow(session, fitted, number, language) : null;
   const lines = positionLines(split?.block ?? fitted, mirror, page.box);
-  const runs = drawLines(session.painter, page, frame.frameToDisplay, lines, opacity);
+  const runs = drawLines(session.painter, page, frameToDisplay, lines, opacities.get(block));
   if (split) overflows.push({ number, page, box: getRunBounds(runs), remainder: split.remainder });
   return runs;
+}
+
+/** Makes the block searchable if it is only ink, and returns its box on the written page. */
+async function placeKeptBlock(
+  { session, source, mirror, hasScan }: PageJob,
+  block: Block,
+): Promise<Box> {
+  const transform = mirror.placeRigid(source.keptBoxes.get(block)!);
+  if (hasScan) await drawInvisibleText(session, source, block, transform);
+  return transformBox(transform, getBlockBox(block));
+}
+
+async function createPageJob(
+  session: WriterSession,
+  source: PageSource,
+  target: TranslationTarget,
+): Promise<PageJob> {
+  const hasScan = isScanned(source);
+  const createBackground = hasScan ? createScanBackground : createVectorBackground;
+  const background = await createBackground(session, source);
+  const targetDirection = getLanguageDirection(target.language);
+  const reflection = chooseReflection(source.blocks, targetDirection, source.page.box);
+  const mirror = new PageMirror(
+    reflection,
+    reflection === IDENTITY ? [] : background.findRigidBoxes(),
+  );
+  const opacities = findTranslucentBlocks(source);
+  return { session, source, target, hasScan, background, mirror, opacities };
+}
+
+async function replaceText(job: PageJob, pairs: BlockPair[]): Promise<PageTranslation> {
+  const { page, pageIndex, blocks } = job.source;
+  const fittedBlocks = await fitTranslations(job, pairs);
+  await job.background.write(job.mirror);
+  const drawnRuns = new Map<Block, DrawnRun[]>();
+  const blockBoxes: Record<string, Box> = {};
+  for (const block of sortIntoDrawingOrder(blocks)) {
+    const fitted = fittedBlocks.get(block);
+    const runs = fitted && (await drawTranslation(job, fitted));
+    if (runs) drawnRuns.set(block, runs);
+    blockBoxes[block.anchor] = runs ? getRunBounds(runs) : await placeKeptBlock(job, block);
+  }
+  updateAnnotations(page, listAnnotations(page), drawnRuns, job.mirror);
+  const report = blocks.map((block) => reportBlock(pageIndex, block, fittedBlocks.get(block)));
+  return { report, blockBoxes };
 }
 
 /** Replaces the text of `pdfPage` with its translation. */
@@ -116,69 +154,15 @@ export async function translatePage(
   translatedPage: TranslatedPage,
   target: TranslationTarget,
 ): Promise<PageTranslation> {
-  const { pageIndex, pairs } = translatedPage;
-  const replacedPairs = pairs.filter(isReplaceable);
-  if (replacedPairs.length === 0) {
-    await makeSearchable(session, pdfPage, translatedPage);
-    return {
-      report: pairs.map(({ source }) => reportBlock(pageIndex, source, undefined)),
-      blockBoxes: Object.fromEntries(
-        pairs.map(({ source }) => [source.anchor, getBlockBox(source)]),
-      ),
-    };
+  const replacedPairs = translatedPage.pairs.filter(isReplaceable);
+  if (replacedPairs.length > 0) {
+    const source = readPageSource(pdfPage, translatedPage, replacedPairs);
+    return replaceText(await createPageJob(session, source, target), replacedPairs);
   }
-  const source = readPageSource(pdfPage, translatedPage, replacedPairs);
-  const { page, blocks } = source;
-  const hasScan = isScanned(source);
-  const background = await (hasScan ? createScanBackground : createVectorBackground)(
-    session,
-    source,
-  );
-  const annotations = listAnnotations(page);
-  const flows = await createFlows(
-    session,
-    source.direction,
-    replacedPairs,
-    background,
-    target.language,
-  );
-  const fittedBlocks = new Map(
-    fitBlocks(flows, describeSurroundings(source, background, annotations)).map((fitted) => [
-      fitted.slot.flow.frame.block,
-      fitted,
-    ]),
-  );
-  const reflection = chooseReflection(blocks, getLanguageDirection(target.language), page.box);
-  const mirror = new PageMirror(reflection, background.rigidBoxes);
-  await background.write(mirror);
-
-  const drawnRuns = new Map<Block, DrawnRun[]>();
-  const blockBoxes: Record<string, Box> = {};
-  const opacities = findTranslucentBlocks(source);
-  // Tilted text is a watermark or a stamp, which must not cover the other translations.
-  for (const block of sortBy(blocks, ({ geometry }) =>
-    Number(isQuarterTurn(geometry?.angle ?? 0)),
-  )) {
-    const fitted = fittedBlocks.get(block);
-    if (fitted) {
-      const runs = await drawBlock(
-        session,
-        source,
-        fitted,
-        { mirror, opacity: opacities.get(block) },
-        target,
-      );
-      drawnRuns.set(block, runs);
-      blockBoxes[block.anchor] = getRunBounds(runs);
-    } else {
-      const transform = mirror.placeRigid(source.keptBoxes.get(block)!);
-      if (hasScan) await drawInvisibleText(session, source, block, transform);
-      blockBoxes[block.anchor] = transformBox(transform, getBlockBox(block));
-    }
-  }
-  updateAnnotations(page, annotations, drawnRuns, mirror);
+  await makeSearchable(session, pdfPage, translatedPage);
+  const blocks = translatedPage.pairs.map((pair) => pair.source);
   return {
-    report: blocks.map((block) => reportBlock(pageIndex, block, fittedBlocks.get(block))),
-    blockBoxes,
+    report: blocks.map((block) => reportBlock(translatedPage.pageIndex, block)),
+    blockBoxes: Object.fromEntries(blocks.map((block) => [block.anchor, getBlockBox(block)])),
   };
 }

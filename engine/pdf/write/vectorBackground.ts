@@ -48,14 +48,16 @@ function clusterStrayGlyphs({ items, glyphOwners, page }: PageSource): Box[] {
   return clusterBoxes(boxes, (box) => getBoxHeight(box) / 2);
 }
 
+/** A white fill is an edge only inside a tinted panel. */
 function listObstacles(paints: PaintItem[], holdsText: (box: Box) => boolean): Box[] {
   const tintedBoxes: Box[] = [];
   return paints.flatMap((item) => {
     const isWhite = item.kind === 'path' && item.paint === 'whiteFill';
     if (isWhite && !tintedBoxes.some((tinted) => containsBox(tinted, item.box))) return [];
     if (isThin(item.box)) return [item.box];
+    if (!holdsText(item.box)) return [item.box];
     if (!isWhite && item.kind !== 'image') tintedBoxes.push(item.box);
-    return holdsText(item.box) ? listEdges(item.box) : [item.box];
+    return listEdges(item.box);
   });
 }
 
@@ -120,7 +122,7 @@ export async function createVectorBackground(
   const strayClusters = clusterStrayGlyphs(source);
   return {
     obstacles: [...(layout?.graphics ?? []), ...strayClusters, ...listObstacles(paints, holdsText)],
-    rigidBoxes: [
+    findRigidBoxes: () => [
       ...images.filter((image) => !backdrops.has(image)),
       ...extendFigures(
         findDrawings(paths, holdsText),

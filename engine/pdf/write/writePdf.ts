@@ -1,4 +1,4 @@
-import { ReadingDirection, type PDFDocument, type PDFPage } from 'pdf-lib';
+import type { PDFDocument, PDFPage } from 'pdf-lib';
 
 import type { TranslatedPage } from '../../../src/domain/blocks';
 import { reportUnpositionedBlocks } from '../../../src/domain/blockReports';
@@ -9,6 +9,7 @@ import { sortBy } from '../../layout/collections';
 import type { CallContext, EngineRuntime } from '../../runtime';
 import { deleteEntries, lookUpDictionary } from '../objects/dictionaries';
 import { savePdf } from '../objects/pdfFile';
+import { setReadingDirection } from '../objects/readingDirection';
 import { copyPage, joinSideBySide } from './bilingualPages';
 import { appendContinuationPages } from './overflow';
 import { getSourceDirection } from './pageMirror';
@@ -31,13 +32,8 @@ export function getPdfPage(pdfPages: PDFPage[], pageIndex: number): PDFPage {
 
 function updateCatalog(document: PDFDocument, language: LanguageCode): void {
   const { catalog } = document;
-  const isRtl = getLanguageDirection(language) === 'rtl';
   document.setLanguage(language);
-  if (!lookUpDictionary(catalog, 'ViewerPreferences'))
-    deleteEntries(catalog, ['ViewerPreferences']);
-  catalog
-    .getOrCreateViewerPreferences()
-    .setReadingDirection(isRtl ? ReadingDirection.R2L : ReadingDirection.L2R);
+  setReadingDirection(document, getLanguageDirection(language));
   // Tags and XFA describe the source text. Without them, screen readers and viewers use the page.
   deleteEntries(catalog, ['StructTreeRoot', 'MarkInfo', 'Perms', 'NeedsRendering']);
   deleteEntries(lookUpDictionary(catalog, 'AcroForm'), ['XFA']);
@@ -85,6 +81,9 @@ async function writeOriginal(
     await makeSearchable(session, getPdfPage(pdfPages, page.pageIndex), page);
     await context.reportProgress((index + 1) / pages.length);
   }
+  const blocks = pages.flatMap(({ pairs }) => pairs.map((pair) => pair.source));
+  if (blocks.some((block) => block.ocrSource !== 'native'))
+    setReadingDirection(session.document, getSourceDirection(blocks));
   return reportUnpositionedBlocks(pages, 'original');
 }
 

@@ -4,9 +4,14 @@ import { describe, expect, it } from 'vitest';
 
 import { createTestPdf, showText } from '../../../../dev/testing/handwrittenPdf';
 import { listElements, lookUp, lookUpDictionary, lookUpNumber } from '../../objects/dictionaries';
-import { extractWithPoppler } from '../../write/testing/writerFixtures';
+import { extractWithPoppler } from '../../../../dev/testing/writtenPdf';
 import { decodeText, listDictionaries, readTree } from '../pdfCollections';
-import { assembleTestPdf, createMarkedPdf, dumpWithQpdf, runQpdf } from '../testing/toolFixtures';
+import {
+  assembleTestPdf,
+  createMarkedPdf,
+  dumpWithQpdf,
+  runQpdf,
+} from '../../../../dev/testing/markedPdf';
 import { assemblePdf } from './assemblePdf';
 import { loadSourcePdf } from './sourcePdf';
 

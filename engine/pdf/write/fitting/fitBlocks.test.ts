@@ -13,7 +13,7 @@ import {
   findTextBox,
   readPageCharacters,
   writeTestPdf,
-} from '../testing/writerFixtures';
+} from '../../../../dev/testing/writtenPdf';
 
 const SENTENCE =
   'the tenant pays the rent on the first day of each month and keeps the flat in order';

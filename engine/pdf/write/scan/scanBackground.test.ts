@@ -15,7 +15,7 @@ import { loadPdf } from '../../objects/pdfFile';
 import { withPdfiumDocument } from '../../read/pdfiumDocument';
 import { renderPage } from '../../read/renderPage';
 import { createPdfFromImages } from '../imagePages';
-import { countChangedPixels } from '../testing/changedPixels';
+import { countChangedPixels } from '../../../../dev/testing/changedPixels';
 import {
   extractWithPdfium,
   extractWithPoppler,
@@ -23,7 +23,7 @@ import {
   getPixel,
   renderWithPoppler,
   writeTestPdf,
-} from '../testing/writerFixtures';
+} from '../../../../dev/testing/writtenPdf';
 
 const PAPER = '.93 .9 .8 rg 0 0 600 800 re f 0 g ';
 const PAPER_GREEN = 229;
@@ -159,6 +159,9 @@ describe('a searchable scan', () => {
     });
     expect(extractWithPoppler(bytes).trim()).toBe(text);
     expect(await extractWithPdfium(bytes)).toBe(text);
+    expect((await loadPdf(bytes)).catalog.getViewerPreferences()?.getReadingDirection()).toBe(
+      'R2L',
+    );
   });
 
   it('holds the text of a block without word positions', async () => {

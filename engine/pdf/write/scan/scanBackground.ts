@@ -61,7 +61,7 @@ function mirrorScan(
 ): void {
   const axis = mirror.reflection[0] < 0 ? 'x' : 'y';
   const crossingRules = rules.filter(
-    (rule) => getBoxHeight(rule) > getBoxWidth(rule) === (axis === 'x'),
+    (rule) => getBoxHeight(rule) > getBoxWidth(rule) === (axis === 'x') && !mirror.findRegion(rule),
   );
   const ruleMask = createBoxMask(
     crossingRules.map((rule) => scaleBox(rule, pixelsPerPoint)),
@@ -137,7 +137,10 @@ export async function createScanBackground(
   const { straightEdges, marks } = findMarks(image, page, keptBoxes);
   return {
     obstacles: [...rules, ...graphics, ...straightEdges, ...marks],
-    rigidBoxes: [...extendFigures([...graphics, ...marks], straightEdges, blocks), ...keptBoxes],
+    findRigidBoxes: () => [
+      ...extendFigures([...graphics, ...marks], straightEdges, blocks),
+      ...keptBoxes,
+    ],
     inkColors,
     write(mirror) {
       if (mirror.reflection !== IDENTITY) mirrorScan(image, mirror, rules, pixelsPerPoint);

@@ -1,22 +1,22 @@
 /** Writes small PDFs through the engine, and reads them back with Poppler and PDFium. */
 import { execFileSync } from 'node:child_process';
 
-import { PDFRawStream } from 'pdf-lib';
+import { PDFRawStream, PDFString, type PDFPage } from 'pdf-lib';
 
-import { readAllPages } from '../../../../dev/testing/handwrittenPdf';
-import { nodeRuntime, silentCallContext } from '../../../../dev/node/nodeRuntime';
-import type { Block, PageContent, TranslatedPage } from '../../../../src/domain/blocks';
-import { hasLetters } from '../../../../src/domain/direction';
-import type { ExportContent, WrittenFile } from '../../../../src/domain/exports';
-import { mergeBoxes, type Box } from '../../../../src/domain/geometry';
-import type { RgbaImage } from '../../../../src/domain/images';
-import type { LanguageCode } from '../../../../src/domain/languages';
-import { parseMarkup } from '../../../../src/domain/markup';
-import { loadPdf } from '../../objects/pdfFile';
-import { decodeStream } from '../../objects/streams';
-import { withPage, withPdfiumDocument } from '../../read/pdfiumDocument';
-import { readCharacters, type PdfCharacter } from '../../read/readCharacters';
-import { writePdf } from '../writePdf';
+import { readAllPages } from './handwrittenPdf';
+import { nodeRuntime, silentCallContext } from '../node/nodeRuntime';
+import type { Block, PageContent, TranslatedPage } from '../../src/domain/blocks';
+import { hasLetters } from '../../src/domain/direction';
+import type { ExportContent, WrittenFile } from '../../src/domain/exports';
+import { mergeBoxes, type Box } from '../../src/domain/geometry';
+import type { RgbaImage } from '../../src/domain/images';
+import type { LanguageCode } from '../../src/domain/languages';
+import { parseMarkup } from '../../src/domain/markup';
+import { loadPdf } from '../../engine/pdf/objects/pdfFile';
+import { decodeStream } from '../../engine/pdf/objects/streams';
+import { withPage, withPdfiumDocument } from '../../engine/pdf/read/pdfiumDocument';
+import { readCharacters, type PdfCharacter } from '../../engine/pdf/read/readCharacters';
+import { writePdf } from '../../engine/pdf/write/writePdf';
 
 /** Returns the markup of a block's translation, or null for none. */
 export type Translate = (text: string, block: Block) => string | null;
@@ -133,4 +133,12 @@ export async function dumpObjects(bytes: Uint8Array): Promise<string> {
         : String(object),
     )
     .join('\n');
+}
+
+export function addLink(page: PDFPage, rectangle: number[]): void {
+  const { context } = page.doc;
+  const action = { S: 'URI', URI: PDFString.of('https://example.org/terms') };
+  page.node.addAnnot(
+    context.register(context.obj({ Subtype: 'Link', Rect: rectangle, A: action })),
+  );
 }

@@ -1,6 +1,6 @@
-import { padBox, type Box } from '../../../../src/domain/geometry';
-import type { RgbaImage } from '../../../../src/domain/images';
-import { createBoxMask } from '../scan/pixelRegion';
+import { padBox, type Box } from '../../src/domain/geometry';
+import type { RgbaImage } from '../../src/domain/images';
+import { createBoxMask } from '../../engine/pdf/write/scan/pixelRegion';
 
 const MAX_CHANNEL_DIFFERENCE = 16;
 const ANTIALIASING_PIXELS = 2;
