@@ -7,8 +7,9 @@ export type GlossaryCheck = (sourceText: string, translatedText: string) => Glos
 /** The other scripts have no spaces, or attach articles and particles to the word. */
 const INSIDE_WORD_PATTERN = /^[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}\d]{2}$/u;
 
+/** Composes the text again, so that a Hangul syllable does not match the start of another. */
 function normalizeText(text: string): string {
-  return normalizeForSearch(text).replace(/ +/g, ' ');
+  return normalizeForSearch(text).normalize('NFC').replace(/ +/g, ' ');
 }
 
 function isInsideWord(text: string, offset: number): boolean {

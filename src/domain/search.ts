@@ -77,6 +77,19 @@ export function findMatches(text: string, query: string): TextRange[] {
   return matches;
 }
 
+/** Ignores only case and the kind of space, since a replacement must not reach other words. */
+export function findExactMatches(text: string, query: string): TextRange[] {
+  if (!query.trim()) return [];
+  const source = query
+    .normalize('NFC')
+    .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+    .replace(/\s/g, '\\s');
+  return [...text.matchAll(new RegExp(`${source}(?!\\p{M})`, 'giu'))].map((match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+}
+
 const SNIPPET_PREFIX_LENGTH = 18;
 const SNIPPET_LENGTH = 140;
 

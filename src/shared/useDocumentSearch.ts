@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { searchDocument, type DocumentMatch } from '../storage/documentSearchRepository';
@@ -23,22 +23,19 @@ export function useDocumentSearch(
   documentId: string,
   translationId: string | null,
   initialQuery: string | null,
-  isTranslationOnly = false,
+  isForReplacing = false,
 ): DocumentSearch {
   const [query, setQuery] = useState(initialQuery);
   const [stepCount, setStepCount] = useState(0);
-  const [searchedText] = useDebounce(query?.trim() ?? '', SEARCH_DELAY_MS);
+  const [searchedText] = useDebounce(query ?? '', SEARCH_DELAY_MS);
   const { data } = useDatabaseQuery({
-    key: ['documentSearch', documentId, translationId, searchedText],
+    key: ['documentSearch', documentId, translationId, searchedText, isForReplacing],
     tables: [textBlocks, translatedBlocks],
-    read: (session) => searchDocument(session, documentId, translationId, searchedText),
-    isEnabled: searchedText !== '',
+    read: (session) =>
+      searchDocument(session, documentId, translationId, searchedText, isForReplacing),
+    isEnabled: searchedText.trim() !== '',
   });
-  const searchedSideMatches = useMemo(
-    () => (isTranslationOnly ? data?.filter(({ side }) => side === 'translated') : data),
-    [data, isTranslationOnly],
-  );
-  const matches = query ? searchedSideMatches : undefined;
+  const matches = query ? data : undefined;
   const matchCount = matches?.length || 1;
   const activeIndex = ((stepCount % matchCount) + matchCount) % matchCount;
   return {

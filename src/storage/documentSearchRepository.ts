@@ -1,6 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { findMatches, normalizeForSearch, type TextRange } from '../domain/search';
+import {
+  findExactMatches,
+  findMatches,
+  normalizeForSearch,
+  type TextRange,
+} from '../domain/search';
 import type { Session } from './database';
 import { pages, textBlocks } from './schema/documents';
 import { translatedBlocks } from './schema/translations';
@@ -14,12 +19,16 @@ export interface DocumentMatch extends TextRange {
   side: 'original' | 'translated';
 }
 
-/** Returns the matches in the document's text and in one translation of it, in reading order. */
+/**
+ * Returns the matches in the document's text and in one translation of it, in reading order.
+ * With `isForReplacing`, returns only the exact matches in the translation.
+ */
 export async function searchDocument(
   session: Session,
   documentId: string,
   translationId: string | null,
   query: string,
+  isForReplacing = false,
 ): Promise<DocumentMatch[]> {
   const searchText = normalizeForSearch(query).trim();
   if (!searchText) return [];
@@ -48,9 +57,13 @@ export async function searchDocument(
     .orderBy(pages.index, textBlocks.index)
     .limit(MAX_MATCHING_BLOCK_COUNT);
 
+  const sides: DocumentMatch['side'][] = isForReplacing
+    ? ['translated']
+    : ['original', 'translated'];
+  const findRanges = isForReplacing ? findExactMatches : findMatches;
   return rows.flatMap(({ pageIndex, blockId, ...texts }) =>
-    (['original', 'translated'] as const).flatMap((side) =>
-      findMatches(texts[side] ?? '', query).map((range) => ({
+    sides.flatMap((side) =>
+      findRanges(texts[side] ?? '', query).map((range) => ({
         ...range,
         pageIndex,
         blockId,

@@ -64,13 +64,14 @@ export function createEditorStore(
 
     async function releaseDraft(): Promise<void> {
       await saveDraft();
-      set({ draft: null, selection: EMPTY_SELECTION });
+      set({ draft: null });
     }
 
     async function applyRevision(revise: () => Promise<Revision>): Promise<Revision> {
       await releaseDraft();
       const revision = await revise();
       addRevision(revision);
+      set({ selection: EMPTY_SELECTION });
       return revision;
     }
 
@@ -87,7 +88,7 @@ export function createEditorStore(
       applyRevision,
       async activateBlock(blockId) {
         await releaseDraft();
-        set({ activeBlockId: blockId });
+        set({ activeBlockId: blockId, selection: EMPTY_SELECTION });
       },
       async retranslate(blockId, selection, mode) {
         set({ retranslatingBlockId: blockId });
@@ -100,7 +101,7 @@ export function createEditorStore(
         await releaseDraft();
         const revision = get().revisions.at(-1);
         if (!revision) return undefined;
-        set({ revisions: get().revisions.slice(0, -1) });
+        set({ revisions: get().revisions.slice(0, -1), selection: EMPTY_SELECTION });
         await undoRevision(context, revision).catch((error: unknown) => {
           addRevision(revision);
           throw error;

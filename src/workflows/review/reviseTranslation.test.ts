@@ -114,6 +114,21 @@ describe('undoRevision', () => {
   });
 });
 
+describe('replaceAllMatches', () => {
+  it.each([
+    ['leaves a word with other accents', 'El año, el ano', 'año', 'El X, el ano'],
+    ['leaves a longer Hangul syllable', '가 각', '가', 'X 각'],
+    ['keeps the spaces of the query', 'Vende el hotel hoy', ' el ', 'VendeXhotel hoy'],
+    ['reads the query as plain text', 'art. (a) arte', 'art. (a)', 'X arte'],
+  ])('%s', async (_, text, query, expectedText) => {
+    const { translationId, readTexts } = await createTranslation(['Text', text]);
+
+    await replaceAllMatches(context, translationId, { query, replacementText: 'X' });
+
+    expect(await readTexts()).toEqual([expectedText]);
+  });
+});
+
 describe('replaceMatch', () => {
   it.each([
     ['replaces only the given match', 7, 'piso y local'],

@@ -2,7 +2,7 @@
 import { AppError } from '../../domain/errors';
 import type { RichText } from '../../domain/richText';
 import { removeEmptySpans, replaceRanges } from '../../domain/richTextEditing';
-import { findMatches, type TextRange } from '../../domain/search';
+import { findExactMatches, type TextRange } from '../../domain/search';
 import type { ValueWarning } from '../../domain/translations';
 import { restoreOriginalValue } from '../../domain/warningResolution';
 import type { Session } from '../../storage/database';
@@ -106,7 +106,9 @@ export function replaceMatch(
 ): Promise<Revision> {
   return database.write((session) =>
     reviseText(session, id, (record) => {
-      const ranges = findMatches(record.text, query).filter(({ start }) => start === range.start);
+      const ranges = findExactMatches(record.text, query).filter(
+        ({ start }) => start === range.start,
+      );
       return replaceRanges(record, ranges, replacementText);
     }),
   );
@@ -121,7 +123,7 @@ export function replaceAllMatches(
     const revision: Revision = [];
     for (const blockId of await listMatchingBlockIds(session, translationId, query)) {
       const records = await reviseText(session, { translationId, blockId }, (record) =>
-        replaceRanges(record, findMatches(record.text, query), replacementText),
+        replaceRanges(record, findExactMatches(record.text, query), replacementText),
       );
       revision.push(...records);
     }

@@ -8,7 +8,7 @@ import { PlainInput } from '../../../design/TextField';
 import { createStyles } from '../../../design/theme';
 import { showErrorToast, showSuccessToast } from '../../../design/Toast';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import { findMatches } from '../../../domain/search';
+import { findExactMatches } from '../../../domain/search';
 import { useWorkflowContext } from '../../../shared/appContext';
 import { MatchNavigator } from '../../../shared/DocumentSearchBar';
 import type { DocumentSearch } from '../../../shared/useDocumentSearch';
@@ -38,7 +38,8 @@ function ReplaceForm({ search }: { search: DocumentSearch }): ReactElement {
         ),
       ),
     // The next match takes the index of the replaced one, unless the new text matches as well.
-    onSuccess: () => findMatches(replacementText, replacement.query).length > 0 && search.moveBy(1),
+    onSuccess: () =>
+      findExactMatches(replacementText, replacement.query).length > 0 && search.moveBy(1),
     onError: showErrorToast,
   });
   const replacingAll = useMutation({

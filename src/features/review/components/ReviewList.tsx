@@ -41,7 +41,9 @@ function renderItem({ item }: { item: ReviewItem }): ReactElement {
     <View style={styles.item}>
       {item.type === 'page' && <PageHeading block={item.block} />}
       {item.type === 'pair' && <PairCard block={item.block} />}
-      {item.type === 'table' && <TableCard rows={item.rows} columnWidths={item.columnWidths} />}
+      {item.type === 'table' && (
+        <TableCard key={item.block.source.id} rows={item.rows} columnWidths={item.columnWidths} />
+      )}
     </View>
   );
 }

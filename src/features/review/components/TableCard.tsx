@@ -16,7 +16,13 @@ import { EditTarget } from './EditTarget';
 /** The list's gutters and the card's borders. */
 const HORIZONTAL_INSET = 2 * (SPACING.lg + 1);
 
-function CellBlock({ block }: { block: ReviewBlock }): ReactElement {
+function CellBlock({
+  block,
+  isMirrored,
+}: {
+  block: ReviewBlock;
+  isMirrored: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { mode, editor } = useReview();
@@ -25,7 +31,10 @@ function CellBlock({ block }: { block: ReviewBlock }): ReactElement {
   const side = mode === 'original' ? 'original' : 'translated';
   const isMarked = block.isUntranslated && mode !== 'original';
   return (
-    <EditTarget block={block} style={[styles.block, isActive && styles.activeBlock]}>
+    <EditTarget
+      block={block}
+      style={[styles.block, isActive && styles.activeBlock, isMirrored && styles.mirrored]}
+    >
       {mode === 'bilingual' && isChanged && (
         <BlockText block={block} side="original" container="cell" isMuted />
       )}
@@ -51,7 +60,8 @@ export function TableCard({
   const theme = useTheme();
   const { mode, directions } = useReview();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const isReversed =
+  // Mirroring the scroll view, and each text back, makes it start at the table's first column.
+  const isMirrored =
     directions[mode === 'translated' ? 'translated' : 'original'] !== theme.direction;
   const availableWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - HORIZONTAL_INSET;
   // A table that needs more than the screen's width scrolls sideways.
@@ -66,23 +76,22 @@ export function TableCard({
 
   return (
     <Card style={styles.card}>
-      <ScrollView horizontal tabIndex={0} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={isMirrored && styles.mirrored}
+      >
         <View style={styles.grid}>
           {rows.map((row, rowIndex) => (
-            <View
-              key={rowIndex}
-              style={[
-                isReversed ? styles.reversedRow : styles.row,
-                row.isFirstRow && styles.firstRow,
-              ]}
-            >
+            <View key={rowIndex} style={[styles.row, row.isFirstRow && styles.firstRow]}>
               {row.cells.map(({ pairs }, cellIndex) => (
                 <View
                   key={cellIndex}
                   style={[styles.cell, { width: getCellWidth(row, cellIndex) }]}
                 >
                   {pairs.map((block) => (
-                    <CellBlock key={block.source.id} block={block} />
+                    <CellBlock key={block.source.id} block={block} isMirrored={isMirrored} />
                   ))}
                 </View>
               ))}
@@ -99,7 +108,7 @@ const useStyles = createStyles(({ colors }) => ({
   // The card's border takes the place of the outer cell borders.
   grid: { marginTop: -1, marginStart: -1 },
   row: { flexDirection: 'row' },
-  reversedRow: { flexDirection: 'row-reverse' },
+  mirrored: { transform: [{ scaleX: -1 }] },
   firstRow: { backgroundColor: colors.input },
   cell: { borderTopWidth: 1, borderStartWidth: 1, borderColor: colors.border },
   block: {
