@@ -4,7 +4,7 @@ import type { DocumentStore } from '../../document/documentStore';
 import type { OpenedDocument } from '../../document/openedDocument';
 import type { EngineRuntime, Handlers } from '../../runtime';
 import { lookUp, lookUpDictionary } from '../objects/dictionaries';
-import { addImage } from './addImage';
+import { addSignature } from './addSignature';
 import { assemblePdf, type PageSelection } from './assemble/assemblePdf';
 import { loadSourcePdf, type SourcePdf } from './assemble/sourcePdf';
 import { compressPdf } from './compressPdf';
@@ -45,8 +45,8 @@ export function createPdfToolsHandlers(
     'tools.addWatermark': async ({ handle, watermark }, context) =>
       addWatermark(runtime, store.getDocument(handle).bytes, watermark, context),
     'tools.renderWatermarkText': (text) => renderWatermarkText(runtime, text),
-    'tools.addImage': async ({ handle, pngBytes, placement }) =>
-      addImage(store.getDocument(handle).bytes, pngBytes, placement),
+    'tools.addSignature': async ({ handle, pngBytes, placement }) =>
+      addSignature(store.getDocument(handle).bytes, pngBytes, placement),
     'tools.hasCertificateSignature': async ({ handle }) =>
       hasCertificateSignature(await getSource(handle)),
   };

@@ -21,7 +21,7 @@ import {
   getPixel,
   renderWithPoppler,
 } from '../../../dev/testing/writtenPdf';
-import { addImage } from './addImage';
+import { addSignature } from './addSignature';
 import { createMarkedPdf } from '../../../dev/testing/markedPdf';
 import { addWatermark, renderWatermarkText } from './watermark';
 
@@ -63,9 +63,9 @@ function watermark(bytes: Uint8Array, changes: Partial<Watermark> = {}): Promise
   return addWatermark(nodeRuntime, bytes, { ...WATERMARK, ...changes }, silentCallContext);
 }
 
-describe('addImage', () => {
+describe('addSignature', () => {
   async function findPlacedInk(source: Uint8Array): Promise<Box> {
-    const bytes = await addImage(source, await createQuarterPng(), {
+    const bytes = await addSignature(source, await createQuarterPng(), {
       pageIndex: 0,
       box: [40, 60, 240, 160],
     });

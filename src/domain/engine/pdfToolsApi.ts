@@ -33,7 +33,7 @@ export interface PdfToolsApi {
   'tools.addWatermark'(parameters: { handle: DocumentHandle; watermark: Watermark }): Uint8Array;
   /** Returns the opaque, level text as a transparent PNG, for `placeWatermark` to position. */
   'tools.renderWatermarkText'(parameters: Pick<Watermark, 'text' | 'language'>): EncodedImage;
-  'tools.addImage'(parameters: {
+  'tools.addSignature'(parameters: {
     handle: DocumentHandle;
     pngBytes: Uint8Array;
     placement: ImagePlacement;

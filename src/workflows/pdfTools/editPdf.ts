@@ -6,6 +6,7 @@ import type {
   ImagePlacement,
   SelectedPage,
 } from '../../domain/engine/pdfToolsApi';
+import { AppError, toAppError } from '../../domain/errors';
 import type { Watermark } from '../../domain/watermark';
 import { getDocument } from '../../storage/documentRepository';
 import { listPages } from '../../storage/pageRepository';
@@ -13,6 +14,7 @@ import type { DocumentRecord, PageRecord } from '../../storage/schema/documents'
 import type { SignatureRecord } from '../../storage/schema/signatures';
 import type { WorkflowContext } from '../context';
 import { withDocumentHandle } from '../documentPdf';
+import { retryAfterEngineRestart } from '../engineDocuments';
 import { listUnchangedPages, type EditedPdf } from './editedPdf';
 
 export interface OpenPdf {
@@ -61,23 +63,33 @@ export function arrangePages(
   return withOpenPdf(context, documentId, (pdf) => selectPages(context, pdf, selectedPages));
 }
 
+async function joinPdfs({ engine }: WorkflowContext, openPdfs: OpenPdf[]): Promise<EditedPdf> {
+  const sources = openPdfs.map(({ handle, pages }) => ({
+    handle,
+    pages: selectUnrotated([...pages.keys()]),
+  }));
+  return {
+    bytes: await engine.call('tools.assemble', { sources }),
+    pages: listUnchangedPages(openPdfs.flatMap(({ pages }) => pages)),
+  };
+}
+
 export function mergeDocuments(
   context: WorkflowContext,
   documentIds: string[],
 ): Promise<EditedPdf> {
-  async function openRemaining(openPdfs: OpenPdf[]): Promise<EditedPdf> {
+  // The error is returned, not thrown: each of the nested opens would retry all those inside it.
+  async function openRemaining(openPdfs: OpenPdf[]): Promise<EditedPdf | AppError> {
     const nextId = documentIds[openPdfs.length];
-    if (nextId) return withOpenPdf(context, nextId, (pdf) => openRemaining([...openPdfs, pdf]));
-    const sources = openPdfs.map(({ handle, pages }) => ({
-      handle,
-      pages: selectUnrotated([...pages.keys()]),
-    }));
-    return {
-      bytes: await context.engine.call('tools.assemble', { sources }),
-      pages: listUnchangedPages(openPdfs.flatMap(({ pages }) => pages)),
-    };
+    if (!nextId) return joinPdfs(context, openPdfs).catch(toAppError);
+    return withOpenPdf(context, nextId, (pdf) => openRemaining([...openPdfs, pdf]));
   }
-  return openRemaining([]);
+  return retryAfterEngineRestart(async () => {
+    const result = await openRemaining([]);
+    context.engineDocuments.closeIdleFiles();
+    if (result instanceof AppError) throw result;
+    return result;
+  });
 }
 
 export function compressDocument(
@@ -111,7 +123,7 @@ export async function signDocument(
 ): Promise<EditedPdf> {
   const pngBytes = await context.files.readFile(signature.imagePath);
   return withOpenPdf(context, documentId, async ({ handle, pages }) => ({
-    bytes: await context.engine.call('tools.addImage', { handle, pngBytes, placement }),
+    bytes: await context.engine.call('tools.addSignature', { handle, pngBytes, placement }),
     pages: listUnchangedPages(pages).map((page, index) =>
       index === placement.pageIndex ? { ...page, imageBox: placement.box } : page,
     ),

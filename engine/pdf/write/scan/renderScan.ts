@@ -4,6 +4,7 @@ import type { Pdfium, Pointer } from '../../read/pdfium';
 import { drawPage } from '../../read/renderPage';
 import { withPage, type PdfiumDocument } from '../../read/pdfiumDocument';
 import type { PageSource } from '../pageBackground';
+import { isSignatureObject } from './signatures';
 
 const FPDF_PAGEOBJ_TEXT = 1;
 const FPDF_PAGEOBJ_FORM = 5;
@@ -15,7 +16,7 @@ const MAX_PIXEL_COUNT = 6_000_000;
 function hideObjects(pdfium: Pdfium, object: Pointer, isShown: (type: number) => boolean): void {
   const type = pdfium.FPDFPageObj_GetType(object);
   if (type !== FPDF_PAGEOBJ_FORM) {
-    pdfium.FPDFPageObj_SetIsActive(object, isShown(type));
+    pdfium.FPDFPageObj_SetIsActive(object, isShown(type) && !isSignatureObject(pdfium, object));
     return;
   }
   for (let index = pdfium.FPDFFormObj_CountObjects(object) - 1; index >= 0; index--) {
@@ -37,7 +38,7 @@ export function choosePixelWidth({ items, page }: PageSource): number {
   return Math.round(page.width * Math.sqrt(limitedCount / pageArea));
 }
 
-/** Renders a page without its text and annotations. */
+/** Renders a page without its text, annotations and signatures. */
 export function renderWithoutText(
   document: PdfiumDocument,
   pageIndex: number,

@@ -30,6 +30,7 @@ import { findMarks } from './findMarks';
 import { flipPixels } from './flipPixels';
 import { createBoxMask } from './pixelRegion';
 import { choosePixelWidth, renderWithoutText } from './renderScan';
+import { findSignatures } from './signatures';
 
 /** OCR's boxes can miss accents and punctuation at their edges. */
 const ERASE_PADDING_EM = 0.3;
@@ -73,13 +74,15 @@ function mirrorScan(
   flipPixels(image, [0, 0, image.width, image.height], axis);
 }
 
-/** Text that was added on top of the scan, such as a watermark, stays text. */
+/** A watermark that was added on top of the scan stays text, and a signature stays an image. */
 async function writeScan(
   { runtime, document }: WriterSession,
   source: PageSource,
   image: RgbaImage,
+  mirror: PageMirror,
 ): Promise<void> {
   const { page, glyphOwners } = source;
+  const signatures = findSignatures(source.items);
   const visibleText = findVisibleText(source);
   const { bytes, resources } = rewriteContent(source.content, {
     pageTransform: IDENTITY,
@@ -89,7 +92,7 @@ async function writeScan(
         ? IDENTITY
         : null;
     },
-    placePaint: () => null,
+    placePaint: (item) => (signatures.has(item) ? mirror.placeRigid(item.box) : null),
     placeArea: () => IDENTITY,
   });
   const jpeg = await embedJpeg(
@@ -144,7 +147,7 @@ export async function createScanBackground(
     inkColors,
     write(mirror) {
       if (mirror.reflection !== IDENTITY) mirrorScan(image, mirror, rules, pixelsPerPoint);
-      return writeScan(session, source, image);
+      return writeScan(session, source, image, mirror);
     },
   };
 }

@@ -48,22 +48,27 @@ export function GridCell(props: GridCellProps): ReactElement {
     width: layout.cellWidth - 2 * CELL_MARGIN,
     height: layout.cellHeight - 2 * CELL_MARGIN,
   };
-  if (isDropTarget) return <View style={[styles.cell, cellSize, styles.dropTarget]} />;
   return (
     <Touchable
       role="checkbox"
       label={label}
       aria-checked={isSelected}
-      style={[styles.cell, cellSize, isSelected && styles.selected]}
+      style={[
+        styles.cell,
+        cellSize,
+        isSelected && styles.selected,
+        isDropTarget && styles.dropTarget,
+      ]}
       onPress={onPress}
     >
-      <View style={styles.pageArea}>
+      <View style={[styles.pageArea, isDropTarget && styles.faded]}>
         <View style={[styles.page, size]}>
           {renderPage(size)}
           <SelectionMark isSelected={isSelected} style={styles.mark} />
         </View>
       </View>
       <Text
+        style={styles.caption}
         variant="badge"
         color={isSelected ? 'accent' : 'secondary'}
         align="center"
@@ -85,6 +90,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   },
   selected: { backgroundColor: colors.accent.tint, borderColor: colors.accent.base },
   dropTarget: { borderStyle: 'dashed', borderColor: colors.accent.border },
+  caption: { pointerEvents: 'none' },
+  faded: { opacity: 0.2 },
   pageArea: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   page: {
     alignItems: 'center',
@@ -92,5 +99,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     borderRadius: RADIUS.sm,
     boxShadow: shadows.small,
   },
-  mark: { position: 'absolute', bottom: SPACING.xs, end: SPACING.xs },
+  mark: { position: 'absolute', bottom: -SPACING.xs, end: -SPACING.xs },
 }));

@@ -56,7 +56,8 @@ export function ReorderGrid<Item extends Identified>({
   function renderCell(item: Item, index: number): ReactElement {
     return (
       <GridCell
-        key={item.id}
+        // A cell stays mounted when its item changes, or the touch that began on it would end.
+        key={index % columnCount}
         {...describeItem(item, index)}
         layout={layout}
         isSelected={selectedIds.has(item.id)}

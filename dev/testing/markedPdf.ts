@@ -6,9 +6,9 @@ import path from 'node:path';
 
 import { PDFDocument, PDFName, PDFString, StandardFonts, type PDFRef } from 'pdf-lib';
 
-import { selectUnrotated } from '../../../../src/workflows/pdfTools/editPdf';
-import { assemblePdf } from '../assemble/assemblePdf';
-import { loadSourcePdf } from '../assemble/sourcePdf';
+import { selectUnrotated } from '../../src/workflows/pdfTools/editPdf';
+import { assemblePdf } from '../../engine/pdf/tools/assemble/assemblePdf';
+import { loadSourcePdf } from '../../engine/pdf/tools/assemble/sourcePdf';
 
 /** Throws if qpdf reports an error or a warning. Returns its output. */
 export function runQpdf(bytes: Uint8Array, options: string[]): string {
