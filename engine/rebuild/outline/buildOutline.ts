@@ -18,7 +18,7 @@ export interface OutlineSource extends RebuildRequest {
   imagesByPageIndex: Map<number, PageImage[]>;
 }
 
-export interface OutlineOptions {
+interface OutlineOptions {
   maxColumnCount: number;
   /** True for a format that puts each block where it stood. */
   keepsPositions?: boolean;

@@ -12,12 +12,12 @@ import {
   type OutlineTable,
 } from './outline';
 
-export interface CellContent {
+interface CellContent {
   tableRef: TableRef;
   paragraphs: OutlineParagraph[];
 }
 
-export interface TableOptions {
+interface TableOptions {
   direction: Direction;
   sourceDirection: Direction;
   layout: TableLayout | undefined;

@@ -5,7 +5,7 @@ import { splitIntoRuns, type InlineStyle, type RichText } from '../../../src/dom
 import { COLORS, getColorChannels } from '../pageStyle';
 import type { OutlineParagraph } from './outline';
 
-export interface ParagraphOptions {
+interface ParagraphOptions {
   pageIndex: number;
   direction: Direction;
   language: LanguageCode | null;

@@ -29,7 +29,7 @@ export interface TextTools {
   painter: TextPainter;
 }
 
-export interface TextOptions {
+interface TextOptions {
   width: number;
   bodyFontSize: number;
   color: string;

@@ -1,9 +1,9 @@
 /** Decides which cell texts are quantities. Whatever is doubtful stays text, exactly as written. */
 import type { LanguageCode } from '../../../src/domain/languages';
 
-export type DecimalSeparator = '.' | ',';
+type DecimalSeparator = '.' | ',';
 
-export interface CellNumber {
+interface CellNumber {
   value: number;
   /** An Excel number format that shows the value as the source did. */
   format: string;

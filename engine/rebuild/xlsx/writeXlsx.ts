@@ -150,6 +150,6 @@ export async function writeXlsx(outline: Outline): Promise<Uint8Array> {
     rightToLeft: direction === 'rtl',
     stickyRowsCount: hasHeaderRow ? 1 : undefined,
   }));
-  const blob = await writeXlsxFile(sheets, { fontFamily: FONT_NAME, fontSize: FONT_SIZE }).toBlob();
-  return new Uint8Array(await blob.arrayBuffer());
+  const file = writeXlsxFile(sheets, { fontFamily: FONT_NAME, fontSize: FONT_SIZE });
+  return new Uint8Array(await file.toArrayBuffer());
 }

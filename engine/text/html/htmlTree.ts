@@ -3,7 +3,7 @@ import { defaultTreeAdapter, html, parse, type DefaultTreeAdapterTypes } from 'p
 import { AppError } from '../../../src/domain/errors';
 import { MAX_MARKUP_NESTING_DEPTH } from '../../../src/domain/limits';
 
-export type HtmlDocument = DefaultTreeAdapterTypes.Document;
+type HtmlDocument = DefaultTreeAdapterTypes.Document;
 export type HtmlElement = DefaultTreeAdapterTypes.Element;
 export type HtmlNode = DefaultTreeAdapterTypes.ChildNode;
 

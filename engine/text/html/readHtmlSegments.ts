@@ -18,13 +18,13 @@ export interface TextSegment {
 }
 
 /** An attribute that readers see, such as the description of an image. */
-export interface AttributeSegment {
+interface AttributeSegment {
   block: Block;
   element: HtmlElement;
   attributeName: string;
 }
 
-export interface HtmlSegments {
+interface HtmlSegments {
   segments: (TextSegment | AttributeSegment)[];
   images: FlowImage[];
 }

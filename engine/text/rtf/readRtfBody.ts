@@ -18,7 +18,7 @@ export interface RtfRowDefinition {
   directionControls: RtfControl[];
 }
 
-export interface RtfBody {
+interface RtfBody {
   paragraphs: RtfParagraph[];
   rowDefinitions: RtfRowDefinition[];
   /** Each `\pict` group, with the number of body paragraphs before it. */

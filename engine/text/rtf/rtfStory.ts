@@ -17,7 +17,7 @@ export interface RtfObject {
   isRepeatable: boolean;
 }
 
-export type RtfItem = InlineItem<RtfFormat, RtfObject>;
+type RtfItem = InlineItem<RtfFormat, RtfObject>;
 
 export type StoryKind = Extract<BlockKind, 'header' | 'footer'> | 'body' | 'note';
 

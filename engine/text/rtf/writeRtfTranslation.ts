@@ -68,6 +68,11 @@ function formatDirectionWords(paragraph: RtfParagraph, direction: Direction): st
   return `\\${direction}par\\${mirroredSide}\\li${start}\\ri${end}\\lin${start}\\rin${end}`;
 }
 
+function writeSourceRuns(paragraph: RtfParagraph): RtfOutput {
+  const options = { direction: getSourceDirection(paragraph), language: null, isCopy: false };
+  return writeRuns(paragraph, paragraph.content.richText, options);
+}
+
 function replaceContent(
   replacements: RtfReplacements,
   { nodes }: RtfParagraph,
@@ -108,9 +113,12 @@ function writeInterleaved(
     replacements.set(terminator, [`\\par{${words}`, ...runs, terminator, '}']);
     return;
   }
-  const sourceOptions = { direction: getSourceDirection(paragraph), language: null, isCopy: false };
-  const sourceRuns = writeRuns(paragraph, paragraph.content.richText, sourceOptions);
-  replaceContent(replacements, paragraph, [...sourceRuns, `\\par${words}`, ...runs]);
+
+  replaceContent(replacements, paragraph, [
+    ...writeSourceRuns(paragraph),
+    `\\par${words}`,
+    ...runs,
+  ]);
 }
 
 function writeSideBySide(
@@ -121,12 +129,12 @@ function writeSideBySide(
   textWidth: number,
 ): void {
   const { terminator, listMarker, properties } = paragraph;
-  const sourceOptions = { direction: getSourceDirection(paragraph), language: null, isCopy: false };
+
   replaceContent(replacements, paragraph, [
     `{\\trowd\\trgaph${CELL_GAP_TWIPS}\\cellx${Math.round(textWidth / 2)}\\cellx${textWidth}`,
     `\\pard${formatProperties(properties, ['itap'])}\\intbl`,
     listMarker?.node ?? '',
-    ...writeRuns(paragraph, paragraph.content.richText, sourceOptions),
+    ...writeSourceRuns(paragraph),
     `\\cell${formatCopyWords(paragraph, directionWords).replace('\\itap0', '')}\\intbl`,
     ...runs,
     '\\cell\\row}',

@@ -3,7 +3,7 @@ import { FLOW_PAGE_CHARACTER_COUNT } from '../../../src/domain/limits';
 import { createFlowBlock } from '../flowDocument';
 
 /** A range of the file's text. */
-export interface TxtRange {
+interface TxtRange {
   start: number;
   end: number;
 }

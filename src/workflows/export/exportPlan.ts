@@ -14,9 +14,9 @@ export interface ExportOptions {
 /** `kept` is the source's own layout, `positioned` keeps the places of blocks, `rebuilt` neither. */
 export type LayoutFidelity = 'kept' | 'positioned' | 'rebuilt';
 
-export type PageFormat = Extract<ExportFormat, 'pdf' | 'image-pdf' | 'jpg' | 'png'>;
+type PageFormat = Extract<ExportFormat, 'pdf' | 'image-pdf' | 'jpg' | 'png'>;
 
-export type OfficeKind = Extract<SourceKind, 'docx' | 'xlsx' | 'pptx'>;
+type OfficeKind = Extract<SourceKind, 'docx' | 'xlsx' | 'pptx'>;
 
 /** Returns true for the formats that are made from the pages of a PDF. */
 export function isPageFormat(format: ExportFormat): format is PageFormat {

@@ -9,7 +9,7 @@ import type { SourceKind } from '../../../domain/documents';
 import type { ExportOptions } from '../../../workflows/export/exportPlan';
 import { renderExportCover, showsSourcePages } from '../../../workflows/export/exportPreview';
 
-export interface CoverPage {
+interface CoverPage {
   uri: string;
   aspectRatio: number;
 }

@@ -9,7 +9,7 @@ export type TaskState<Result> =
   | { status: 'done'; result: Result }
   | { status: 'failed'; error: unknown };
 
-export interface ExportTask<Result> {
+interface ExportTask<Result> {
   state: TaskState<Result>;
   start(run: (call: CallOptions) => Promise<Result>): void;
   /** Cancels the task, or discards its result. */
