@@ -1,7 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 import { randomUUID } from 'expo-crypto';
 
-import { browserImageCodec } from '../../engine/rpc/browserImageCodec';
+import { pageBlobReader } from '../../engine/rpc/blobReader';
+import { createBrowserImageCodec } from '../../engine/rpc/browserImageCodec';
 import { createImaging } from '../../src/imaging/imaging';
 import { EngineConnection } from '../../src/services/engineConnection';
 import { openSqliteConnection } from '../../src/services/native/sqliteConnection';
@@ -41,7 +42,7 @@ export function createBrowserServices(): Services {
     engine,
     imaging: createImaging(Skia),
     textRecognizer: null,
-    heicDecoder: createWasmHeicDecoder(browserImageCodec),
+    heicDecoder: createWasmHeicDecoder(createBrowserImageCodec(pageBlobReader)),
     camera: createSampleCamera(),
     filePicker: browserFilePicker,
     incomingFiles: addSampleFiles(),

@@ -2,6 +2,7 @@ import { AppError } from '../../src/domain/errors';
 import type { Size } from '../../src/domain/geometry';
 import type { RgbaImage } from '../../src/domain/images';
 import type { ImageCodec } from '../runtime';
+import type { BlobReader } from './blobReader';
 
 function createContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
@@ -35,27 +36,29 @@ function releaseCanvas(canvas: OffscreenCanvas): void {
   canvas.height = 0;
 }
 
-export const browserImageCodec: ImageCodec = {
-  async decodeImage(bytes) {
-    const bitmap = await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>])).catch(
-      (error) => {
-        throw new AppError('damaged_file', `The image cannot be decoded: ${error}`);
-      },
-    );
-    const image = readPixels(bitmap, bitmap);
-    bitmap.close();
-    return image;
-  },
-  async encodeImage(image, format, quality = 0.9) {
-    const canvas = drawPixels(image);
-    const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
-    releaseCanvas(canvas);
-    return new Uint8Array(await blob.arrayBuffer());
-  },
-  async resizeImage(image, size) {
-    const canvas = drawPixels(image);
-    const resized = readPixels(canvas, size);
-    releaseCanvas(canvas);
-    return resized;
-  },
-};
+export function createBrowserImageCodec(blobReader: BlobReader): ImageCodec {
+  return {
+    async decodeImage(bytes) {
+      const bitmap = await blobReader
+        .readBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>]))
+        .catch((error) => {
+          throw new AppError('damaged_file', `The image cannot be decoded: ${error}`);
+        });
+      const image = readPixels(bitmap, bitmap);
+      bitmap.close();
+      return image;
+    },
+    async encodeImage(image, format, quality = 0.9) {
+      const canvas = drawPixels(image);
+      const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
+      releaseCanvas(canvas);
+      return new Uint8Array(await blobReader.readBuffer(blob));
+    },
+    async resizeImage(image, size) {
+      const canvas = drawPixels(image);
+      const resized = readPixels(canvas, size);
+      releaseCanvas(canvas);
+      return resized;
+    },
+  };
+}

@@ -5,7 +5,8 @@ import {
 } from '../../src/domain/engine/messages';
 import { AppError } from '../../src/domain/errors';
 import type { CallContext, EngineRuntime } from '../runtime';
-import { browserImageCodec } from './browserImageCodec';
+import { WorkerBlobReader, type BlobResponse } from './blobReader';
+import { createBrowserImageCodec } from './browserImageCodec';
 
 type Handler = (parameters: never, context: CallContext) => Promise<unknown>;
 
@@ -46,7 +47,8 @@ export function serveHandlers(
     return bytes;
   }
 
-  const handlers = createHandlers({ loadAsset, imageCodec: browserImageCodec });
+  const blobReader = new WorkerBlobReader();
+  const handlers = createHandlers({ loadAsset, imageCodec: createBrowserImageCodec(blobReader) });
 
   function createCallContext(id: number): CallContext {
     let lastReportTime = performance.now();
@@ -75,9 +77,10 @@ export function serveHandlers(
     }
   }
 
-  self.onmessage = ({ data: message }: MessageEvent<MessageToEngine>) => {
+  self.onmessage = ({ data: message }: MessageEvent<MessageToEngine | BlobResponse>) => {
     if (message.type === 'call') void runCall(message.id, message.method, message.parameters);
     else if (message.type === 'cancel') activeCallIds.delete(message.id);
+    else if (message.type === 'blobContent') blobReader.receiveResponse(message);
     else assetResolvers.get(message.requestId)?.(message.bytes);
   };
 }

@@ -1,4 +1,5 @@
 import type { MessageFromEngine, MessageToEngine } from '../../src/domain/engine/messages';
+import { answerBlobRequest, type BlobRequest } from './blobReader';
 
 /** WASM memory never shrinks, so a worker that has opened this much is replaced once it is idle. */
 const RECYCLE_THRESHOLD_BYTES = 16 * 1024 * 1024;
@@ -29,7 +30,10 @@ export class WorkerHost {
 
   private startWorker(): Worker {
     const worker = new Worker(this.scriptUrl, { name: this.name });
-    worker.onmessage = ({ data }: MessageEvent<MessageFromEngine>) => this.handleMessage(data);
+    worker.onmessage = ({ data }: MessageEvent<MessageFromEngine | BlobRequest>) => {
+      if (data.type === 'readBlob') void answerBlobRequest(worker, data);
+      else this.handleMessage(data);
+    };
     worker.onerror = (event) => this.handleCrash(event.message);
     return worker;
   }
