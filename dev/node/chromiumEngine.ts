@@ -1,15 +1,12 @@
 /** Runs the shipped engine page in offline Chromium, from a file:// address, as the phone does. */
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { readFile } from 'node:fs/promises';
 
-import { chromium, type Browser } from '@playwright/test';
+import { chromium, type Browser, type Page } from '@playwright/test';
 
-import { bundleEnginePage } from '../../engine/build/bundleEnginePage';
 import type { EngineClient } from '../../src/domain/engine/engineApi';
 import { EngineConnection } from '../../src/services/engineConnection';
 import { getChromiumOptions } from './chromium';
+import { writeEnginePage } from './enginePageFile';
 import { nodeRuntime } from './nodeRuntime';
 
 /** Adds up the time between the last frame of a call and the first frame of its result. */
@@ -37,6 +34,7 @@ export interface Measurement<Result> {
 
 export interface ChromiumEngine {
   engine: EngineClient;
+  page: Page;
   measure<Result>(run: () => Promise<Result>): Promise<Measurement<Result>>;
   /** The resident memory of the engine's process. Linux only. */
   getMemoryMegabytes(): Promise<{ current: number; peak: number }>;
@@ -56,18 +54,14 @@ async function readRendererMemory(browser: Browser): Promise<{ current: number; 
 }
 
 export async function startChromiumEngine(): Promise<ChromiumEngine> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'twinleaf-engine-'));
-  const pagePath = path.join(directory, 'engine.html');
-  await writeFile(pagePath, await bundleEnginePage());
-
+  const pageFile = await writeEnginePage(BRIDGE_SCRIPT);
   const browser = await chromium.launch(getChromiumOptions());
   const page = await browser.newPage({ offline: true });
   const connection = new EngineConnection(nodeRuntime.loadAsset);
   page.on('pageerror', console.error);
   await page.exposeFunction('receiveFrame', (frame: string) => connection.receiveFrame(frame));
-  await page.addInitScript(BRIDGE_SCRIPT);
 
-  let sendQueue: Promise<unknown> = page.goto(pathToFileURL(pagePath).href);
+  let sendQueue: Promise<unknown> = page.goto(pageFile.url);
   function enqueue(action: () => Promise<unknown>): void {
     sendQueue = sendQueue
       .then(action)
@@ -81,6 +75,7 @@ export async function startChromiumEngine(): Promise<ChromiumEngine> {
 
   return {
     engine: connection,
+    page,
     async measure(run) {
       await page.evaluate('engineMilliseconds = 0');
       const startTime = performance.now();
@@ -91,9 +86,9 @@ export async function startChromiumEngine(): Promise<ChromiumEngine> {
     },
     getMemoryMegabytes: () => readRendererMemory(browser),
     async close() {
-      connection.restartEngine();
       await browser.close();
-      await rm(directory, { recursive: true });
+      connection.restartEngine();
+      await pageFile.remove();
     },
   };
 }

@@ -70,6 +70,11 @@ export class EngineConnection implements EngineClient {
   /** Rejects every pending call with `code` and loads a new page. */
   restartEngine(code: ErrorCode = 'engine_restarted'): void {
     this.isReady = false;
+    this.dropPageState(code);
+    this.port?.reloadPage();
+  }
+
+  private dropPageState(code: ErrorCode): void {
     this.decoder = new FrameDecoder();
     this.outbox = [];
     for (const id of [...this.pendingCalls.keys()]) {
@@ -77,12 +82,13 @@ export class EngineConnection implements EngineClient {
         new AppError(code, `The engine stopped before call id=${id} ended`),
       );
     }
-    this.port?.reloadPage();
   }
 
   private handleMessage(message: MessageFromEngine): void {
     switch (message.type) {
       case 'ready':
+        // The system reloaded the page without reporting it, and the new page knows no call.
+        if (this.isReady) this.dropPageState('engine_restarted');
         this.isReady = true;
         return void this.flushOutbox();
       case 'result':

@@ -1,0 +1,64 @@
+/** The shipped engine page, loaded from a file:// address with the network off, over string frames. */
+import { expect, test, type Worker } from '@playwright/test';
+
+import { startChromiumEngine, type ChromiumEngine } from '../dev/node/chromiumEngine';
+import { createNodeWorkflowContext } from '../dev/node/nodeWorkflowContext';
+import { ENGINE_JOBS } from '../dev/testing/engineJobs';
+import { createScan, SCAN_PAGE_SIZE } from '../dev/testing/scannedPages';
+import { retryAfterEngineRestart } from '../src/workflows/engineDocuments';
+
+const SCANNED_TEXT = 'The tenant pays the rent every month.';
+
+let chromiumEngine: ChromiumEngine;
+
+test.beforeEach(async () => {
+  chromiumEngine = await startChromiumEngine();
+});
+
+test.afterEach(() => chromiumEngine.close());
+
+test('runs every kind of job without a request', async () => {
+  const requestedUrls: string[] = [];
+  chromiumEngine.page.on('request', (request) => requestedUrls.push(request.url()));
+  const context = await createNodeWorkflowContext({ engine: chromiumEngine.engine });
+
+  for (const [name, runJob] of Object.entries(ENGINE_JOBS))
+    await test.step(name, () => runJob(context));
+
+  expect(requestedUrls.filter((url) => !url.startsWith('blob:'))).toEqual([]);
+});
+
+/** Recognizes a page, and calls `interrupt` once its worker has started. */
+async function recognizeWithInterruption(
+  interrupt: (worker: Worker) => Promise<unknown>,
+): Promise<{ text: string; attemptCount: number }> {
+  const { engine, page } = chromiumEngine;
+  const imageBytes = await createScan([SCANNED_TEXT]);
+  const interruption = page.waitForEvent('worker').then(interrupt);
+  let attemptCount = 0;
+  const { blocks } = await retryAfterEngineRestart(() => {
+    attemptCount += 1;
+    return engine.call('ocr.recognizePage', {
+      imageBytes,
+      pageSize: SCAN_PAGE_SIZE,
+      language: 'en',
+    });
+  });
+  await interruption;
+  return { text: blocks[0].text, attemptCount };
+}
+
+test('repeats a job whose worker crashed', async () => {
+  const result = await recognizeWithInterruption((worker) =>
+    // The worker is terminated before it can answer.
+    worker.evaluate(() => reportError(new Error('Out of memory'))).catch(() => undefined),
+  );
+
+  expect(result).toEqual({ text: SCANNED_TEXT, attemptCount: 2 });
+});
+
+test('repeats a job whose page was reloaded', async () => {
+  const result = await recognizeWithInterruption(() => chromiumEngine.page.reload());
+
+  expect(result).toEqual({ text: SCANNED_TEXT, attemptCount: 2 });
+});
