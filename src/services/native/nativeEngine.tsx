@@ -1,6 +1,6 @@
 import { Asset, useAssets } from 'expo-asset';
 import { File } from 'expo-file-system';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -14,30 +14,20 @@ export async function loadBundledAsset(name: string): Promise<Uint8Array> {
   return new File(localUri).bytes();
 }
 
-/** The engine's WebView. iOS suspends a view that is hidden, so it is 1 by 1 and transparent. */
-export function EngineWebView({
-  connection,
-}: {
+interface EnginePageProps {
   connection: EngineConnection;
-}): ReactElement | null {
+  ref: Ref<WebView>;
+}
+
+/** iOS suspends a view that is hidden, so this one is 1 by 1 and transparent. */
+function EnginePage({ connection, ref }: EnginePageProps): ReactElement | null {
   const [assets] = useAssets(ENGINE_PAGE_MODULE);
-  const webView = useRef<WebView>(null);
-  const [restartCount, setRestartCount] = useState(0);
-
-  useEffect(() => {
-    connection.attachPort({
-      sendFrame: (frame) => webView.current?.postMessage(frame),
-      reloadPage: () => setRestartCount((count) => count + 1),
-    });
-  }, [connection]);
-
   const uri = assets?.[0].localUri;
   if (!uri) return null;
   return (
     <View style={styles.container} aria-hidden>
       <WebView
-        key={restartCount}
-        ref={webView}
+        ref={ref}
         testID="engine-web-view"
         source={{ uri }}
         originWhitelist={['file://*']}
@@ -49,6 +39,21 @@ export function EngineWebView({
       />
     </View>
   );
+}
+
+export function EngineWebView({ connection }: { connection: EngineConnection }): ReactElement {
+  const webView = useRef<WebView>(null);
+  const [restartCount, setRestartCount] = useState(0);
+
+  useEffect(() => {
+    connection.attachPort({
+      sendFrame: (frame) => webView.current?.postMessage(frame),
+      reloadPage: () => setRestartCount((count) => count + 1),
+    });
+  }, [connection]);
+
+  // A restart also copies the page again: Android keeps it in a cache that the system may empty.
+  return <EnginePage key={restartCount} ref={webView} connection={connection} />;
 }
 
 const styles = StyleSheet.create({

@@ -23,6 +23,20 @@ describe('nativeFileStore', () => {
     expect(await nativeFileStore.readFile('documents/a/source.pdf')).toEqual(BYTES);
   });
 
+  it('finds a file by the path that it lists, whatever the name holds', async () => {
+    const path = 'documents/a/عقد [2] 100% #1.pdf';
+    await nativeFileStore.writeFile(path, BYTES);
+
+    expect(await nativeFileStore.listFiles('documents')).toMatchObject([{ path }]);
+    expect(await nativeFileStore.readFile(path)).toEqual(BYTES);
+  });
+
+  it('escapes the characters that Android refuses in an address', async () => {
+    const uri = await nativeFileStore.getUri("temporary/Dana's [final], v^2!.png");
+
+    expect(uri.split('/').at(-1)).toBe('Dana%27s%20%5Bfinal%5D%2C%20v%5E2%21.png');
+  });
+
   it('lists nested files by their relative paths', async () => {
     await nativeFileStore.writeFile('documents/a/source.pdf', BYTES);
 

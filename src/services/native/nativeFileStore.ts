@@ -8,12 +8,27 @@ import { TEMPORARY_DIRECTORY, type FileStore, type StoredFile } from '../../stor
 /** Android counts reserved blocks as free, and the database needs room for its journal. */
 const FREE_SPACE_MARGIN_BYTES = 50 * BYTES_PER_MEGABYTE;
 
+/**
+ * expo-file-system leaves brackets unescaped, which Android's URI parser rejects. Android also finds
+ * no extension in an address that has any of the characters that `encodeURIComponent` keeps.
+ */
+function encodeSegment(segment: string): string {
+  return encodeURIComponent(segment).replace(
+    /[!'*~]/g,
+    (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
+}
+
+function getStoredUri(path: string): string {
+  return Paths.document.uri.replace(/\/?$/, '/') + path.split('/').map(encodeSegment).join('/');
+}
+
 export function getStoredFile(path: string): File {
-  return new File(Paths.document, ...path.split('/'));
+  return new File(getStoredUri(path));
 }
 
 function getStoredDirectory(path: string): Directory {
-  return new Directory(Paths.document, ...path.split('/'));
+  return new Directory(getStoredUri(path));
 }
 
 function checkFreeSpace(byteCount: number): void {
@@ -46,7 +61,10 @@ export const nativeFileStore: FileStore = {
     try {
       temporaryFile.create({ intermediates: true });
       temporaryFile.write(bytes);
-      file.parentDirectory.create({ intermediates: true, idempotent: true });
+      getStoredDirectory(path.slice(0, path.lastIndexOf('/') + 1)).create({
+        intermediates: true,
+        idempotent: true,
+      });
       await temporaryFile.move(file, { overwrite: true });
     } catch (error) {
       if (temporaryFile.exists) temporaryFile.delete();

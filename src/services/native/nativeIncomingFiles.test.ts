@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import {
   clearSharedPayloads,
@@ -13,45 +14,61 @@ jest.mock('expo-sharing', () => ({
   getResolvedSharedPayloadsAsync: jest.fn(),
   clearSharedPayloads: jest.fn(),
 }));
-jest.mock('expo-linking', () => ({ getInitialURL: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+
+const BYTES = Uint8Array.of(1, 2, 3);
+const sharedCopy = new File(Paths.cache, 'expo-sharing', 'copy.pdf');
 
 function setSharedValue(value: string): void {
+  sharedCopy.create({ intermediates: true, overwrite: true });
+  sharedCopy.write(BYTES);
   const payload = { value, shareType: 'file' } as const;
   jest.mocked(getSharedPayloads).mockReturnValue([payload]);
-  jest
-    .mocked(getResolvedSharedPayloadsAsync)
-    .mockResolvedValue([
-      {
-        ...payload,
-        contentUri: 'file:///cache/copy.pdf',
-        originalName: 'Lease.pdf',
-        contentType: 'file',
-        contentMimeType: null,
-        contentSize: 1,
-      },
-    ]);
+  jest.mocked(getResolvedSharedPayloadsAsync).mockResolvedValue([
+    {
+      ...payload,
+      contentUri: sharedCopy.uri,
+      originalName: 'Lease.pdf',
+      contentType: 'file',
+      contentMimeType: null,
+      contentSize: 1,
+    },
+  ]);
 }
 
 function emitUrl(url: string): void {
   jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url });
 }
 
-async function collectFileNames(afterLaunch?: () => void): Promise<string[]> {
+async function collectFiles(afterLaunch?: () => void): Promise<ExternalFile[]> {
   const files: ExternalFile[] = [];
   nativeIncomingFiles.subscribe((received) => files.push(...received));
   await new Promise(setImmediate);
   afterLaunch?.();
   await new Promise(setImmediate);
-  return files.map(({ name }) => name);
+  return files;
+}
+
+async function collectFileNames(afterLaunch?: () => void): Promise<string[]> {
+  return (await collectFiles(afterLaunch)).map(({ name }) => name);
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
-  jest.mocked(getSharedPayloads).mockReturnValue([]);
+  jest.mocked(Linking.getLinkingURL).mockReturnValue(null);
   jest
-    .mocked(clearSharedPayloads)
-    .mockImplementation(() => jest.mocked(getSharedPayloads).mockReturnValue([]));
+    .mocked(Linking.clearInitialURL)
+    .mockImplementation(() => jest.mocked(Linking.getLinkingURL).mockReturnValue(null));
+  jest.mocked(getSharedPayloads).mockReturnValue([]);
+  jest.mocked(clearSharedPayloads).mockImplementation(() => {
+    jest.mocked(getSharedPayloads).mockReturnValue([]);
+    sharedCopy.parentDirectory.delete();
+  });
 });
 
 describe('nativeIncomingFiles', () => {
@@ -59,6 +76,21 @@ describe('nativeIncomingFiles', () => {
     setSharedValue('content://provider/1');
 
     expect(await collectFileNames()).toEqual(['Lease.pdf']);
+  });
+
+  it('keeps a shared file readable after the library deletes its copies', async () => {
+    setSharedValue('content://provider/1');
+
+    const [file] = await collectFiles();
+
+    expect(await file.readBytes()).toEqual(BYTES);
+  });
+
+  it('does not deliver the file that launched the app again after a reload', async () => {
+    jest.mocked(Linking.getLinkingURL).mockReturnValue('file:///Inbox/Quote.docx');
+
+    expect(await collectFileNames()).toEqual(['Quote.docx']);
+    expect(await collectFileNames()).toEqual([]);
   });
 
   it('delivers a share once although it fires two events', async () => {

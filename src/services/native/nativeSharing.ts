@@ -14,12 +14,20 @@ function getUnusedName(fileName: string, usedNames: Set<string>): string {
   return name;
 }
 
+async function pickDirectory(): Promise<Directory> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    // iOS and Android report a cancellation with different codes, but with this word in common.
+    if (!String(error).includes('cancelled')) throw error;
+    throw new AppError('cancelled', 'The directory picker was dismissed');
+  }
+}
+
 export const nativeSharing: FileSharing = {
   shareFile: ({ path, mimeType }) => shareAsync(getStoredFile(path).uri, { mimeType }),
   async saveToFiles(files) {
-    const directory = await Directory.pickDirectoryAsync().catch((error) => {
-      throw new AppError('cancelled', `No directory was picked: ${error}`);
-    });
+    const directory = await pickDirectory();
     const usedNames = new Set(directory.list().map(({ name }) => name));
     for (const { path, mimeType } of files) {
       const file = getStoredFile(path);
