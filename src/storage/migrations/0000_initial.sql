@@ -1,6 +1,7 @@
 CREATE TABLE `credit_cache` (
 	`id` integer PRIMARY KEY NOT NULL,
-	`state` text NOT NULL
+	`state` text NOT NULL,
+	`syncedAt` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `ledger_entries` (

@@ -6,6 +6,7 @@ import type { CreditState, LedgerEntry } from '../../domain/credits';
 export const creditCache = sqliteTable('credit_cache', {
   id: integer().primaryKey(),
   state: text({ mode: 'json' }).$type<CreditState>().notNull(),
+  syncedAt: text().notNull(),
 });
 
 /** A copy of the server's ledger. */
