@@ -41,6 +41,21 @@ export const INITIAL_CREDIT_STATE: CreditState = {
   maxOpsPerRequest: FREE_LIMITS.maxOpsPerRequest,
 };
 
+/** The longest time after its expiry for which the server keeps an unverified subscription. */
+const MAX_GRACE_MS = 16 * 86_400_000;
+
+/**
+ * Returns the free plan once a cached Pro state is past its expiry and grace. Grace also runs from
+ * `syncedAt`, the device's own time, so that a wrong clock cannot override the server's answer.
+ */
+export function expireCachedPlan(credits: CreditState, syncedAt: string, now: Date): CreditState {
+  const { plan, expiresAt, freeRemaining } = credits;
+  if (plan === 'free' || !expiresAt) return credits;
+  const graceEndMs = Math.max(Date.parse(expiresAt), Date.parse(syncedAt)) + MAX_GRACE_MS;
+  if (now.getTime() < graceEndMs) return credits;
+  return { ...INITIAL_CREDIT_STATE, freeRemaining, expiresAt, entitlementState: 'expired' };
+}
+
 export function getBalance(credits: CreditState): number {
   return credits.plan === 'free' ? credits.freeRemaining : credits.monthlyRemaining;
 }

@@ -1,6 +1,11 @@
 import { desc, eq, getTableColumns } from 'drizzle-orm';
 
-import { INITIAL_CREDIT_STATE, type CreditState, type LedgerEntry } from '../domain/credits';
+import {
+  expireCachedPlan,
+  INITIAL_CREDIT_STATE,
+  type CreditState,
+  type LedgerEntry,
+} from '../domain/credits';
 import type { JobKind } from '../domain/jobs';
 import { splitIntoBatches } from './batches';
 import type { Session } from './database';
@@ -16,14 +21,15 @@ export interface HistoryEntry extends LedgerEntry {
 
 export async function getCreditState(session: Session): Promise<CreditState> {
   const [row] = await session.select().from(creditCache);
-  return row?.state ?? INITIAL_CREDIT_STATE;
+  return row ? expireCachedPlan(row.state, row.syncedAt, new Date()) : INITIAL_CREDIT_STATE;
 }
 
 export async function saveCreditState(session: Session, state: CreditState): Promise<void> {
+  const values = { state, syncedAt: new Date().toISOString() };
   await session
     .insert(creditCache)
-    .values({ id: 1, state })
-    .onConflictDoUpdate({ target: creditCache.id, set: { state } });
+    .values({ id: 1, ...values })
+    .onConflictDoUpdate({ target: creditCache.id, set: values });
 }
 
 /** Returns the newest entry first. */

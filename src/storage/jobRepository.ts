@@ -1,4 +1,4 @@
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import type { JobKind } from '../domain/jobs';
 import type { Session } from './database';
@@ -34,8 +34,28 @@ export async function listUnsettledJobIds(session: Session, kind: JobKind): Prom
   return rows.map((row) => row.id);
 }
 
-export async function insertJob(session: Session, job: NewJob): Promise<void> {
-  await session.insert(jobs).values(job);
+/**
+ * Stores `job` and returns its id. If an equal request still runs, after a double tap or a
+ * lost connection, returns the id of that job instead, since both would be charged.
+ */
+export async function insertUniqueJob(
+  session: Session,
+  job: Omit<NewJob, 'itemCount' | 'createdAt'>,
+): Promise<string> {
+  const [equalJob] = await session
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(
+      and(
+        eq(jobs.documentId, job.documentId),
+        inArray(jobs.phase, ['submitting', 'polling']),
+        eq(jobs.request, job.request),
+      ),
+    );
+  if (equalJob) return equalJob.id;
+  const itemCount = job.missingItemIds.length;
+  await session.insert(jobs).values({ ...job, itemCount, createdAt: new Date().toISOString() });
+  return job.id;
 }
 
 export async function updateJob(

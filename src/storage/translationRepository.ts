@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import { AppError } from '../domain/errors';
 import type { RichText } from '../domain/richText';
@@ -152,13 +152,28 @@ export function createTranslatedBlockRecord(
   return { ...identity, text, codes, searchText: normalizeForSearch(text), warnings, edited };
 }
 
-/** Keeps the rows that exist, so that a retry never overwrites an edit. */
-export async function addTranslatedBlocks(
+/**
+ * Replaces earlier model output, such as the other half of a corrected paragraph that a page break
+ * splits. An edit is never overwritten.
+ */
+export async function storeModelTranslations(
   session: Session,
   blocks: TranslatedBlockRecord[],
 ): Promise<void> {
   for (const batch of splitIntoBatches(blocks)) {
-    await session.insert(translatedBlocks).values(batch).onConflictDoNothing();
+    await session
+      .insert(translatedBlocks)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: [translatedBlocks.translationId, translatedBlocks.blockId],
+        set: {
+          text: sql`excluded.text`,
+          searchText: sql`excluded.searchText`,
+          codes: sql`excluded.codes`,
+          warnings: sql`excluded.warnings`,
+        },
+        setWhere: eq(translatedBlocks.edited, false),
+      });
   }
 }
 

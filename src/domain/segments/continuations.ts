@@ -1,8 +1,8 @@
 /** A paragraph that a column or page break splits is translated whole, then split again. */
 import type { LanguageCode } from '../languages';
 import type { InlineCode, RichText } from '../richText';
-import { findSensitiveRanges } from './masking';
 import type { SourceBlock } from './segments';
+import { findSensitiveRanges } from './sensitiveValues';
 import {
   concatenateRichTexts,
   createPlainText,
@@ -43,6 +43,11 @@ function listIdOffsets(blocks: RichText[]): number[] {
   });
 }
 
+/** Returns true if the break between `text` and `nextText` falls inside an email address or a URL. */
+function isAddressBreak(text: string, nextText: string): boolean {
+  return /[-_@]$/.test(text) && isInsideRange(findSensitiveRanges(text + nextText), text.length);
+}
+
 export function joinBlocks(blocks: RichText[]): RichText {
   if (blocks.length === 1) return { text: blocks[0].text, codes: blocks[0].codes };
   const idOffsets = listIdOffsets(blocks);
@@ -53,6 +58,7 @@ export function joinBlocks(blocks: RichText[]): RichText {
     };
     const nextText = blocks[index + 1]?.text;
     if (nextText === undefined || isUnspacedCharacter(text.slice(-1))) return [part];
+    if (isAddressBreak(text, nextText)) return [part];
     const isHyphenated = /\p{Ll}[-\u00ad]$/u.test(text) && /^\p{Ll}/u.test(nextText);
     return isHyphenated ? [sliceRichText(part, 0, text.length - 1)] : [part, createPlainText(' ')];
   });

@@ -1,9 +1,8 @@
 /** Email addresses, URLs, IBANs and card numbers travel as placeholders, never as text. */
 import { formatMarkup, parseMarkup } from '../markup';
-import type { RichText } from '../richText';
-import { getMaxCodeId } from './sliceRichText';
-
-export type TextRange = [start: number, end: number];
+import type { InlineCode, RichText } from '../richText';
+import type { TextRange } from './sensitiveValues';
+import { getMaxCodeId, sliceRichText } from './sliceRichText';
 
 export interface MaskedText {
   source: RichText;
@@ -15,66 +14,55 @@ export interface MaskedText {
   hiddenMarkupByTag: Map<string, string>;
 }
 
-const ADDRESS_LETTER = 'A-Za-z0-9À-ɏЀ-ӿ';
-const URL_CHARACTER = '[^\\s<>"“”«»،؛\\u0e00-\\u0e7f\\u3000-\\ud7af\\uff00-\\uffef]';
-const URL_END = `${URL_CHARACTER}*(?![.,;:!?')\\]])${URL_CHARACTER}`;
-const DIGIT = '[0-9٠-٩۰-۹०-९０-９]';
-const GROUP_SEPARATOR = '[ \\u00a0\\u202f-]?';
-
-/** No checksum is applied: a number that OCR misread by one digit is still confidential. */
-const SENSITIVE_PATTERN = new RegExp(
-  [
-    `\\b(?:[Hh][Tt][Tt][Pp][Ss]?://|ftp://|[Ww]{3}\\.)${URL_END}`,
-    `[${ADDRESS_LETTER}][${ADDRESS_LETTER}._%+'-]{0,63}@(?:[${ADDRESS_LETTER}-]{1,63}\\.){1,8}[${ADDRESS_LETTER}]{2,24}`,
-    `\\b(?:[a-z0-9-]{1,63}\\.){1,8}(?:(?:com|org|net|gov|edu|info)(?:\\.[a-z]{2})?\\b(?:/${URL_END})?|[a-z]{2}/${URL_END})`,
-    `\\b[A-Z]{2}\\d{2}(?:${GROUP_SEPARATOR}[A-Z0-9]{4}){2,7}(?:${GROUP_SEPARATOR}[A-Z0-9]{1,3})?(?<=\\d[A-Z]{0,3})\\b`,
-    `(?<!${DIGIT})(?:${DIGIT}{4}${GROUP_SEPARATOR}${DIGIT}{6}${GROUP_SEPARATOR}${DIGIT}{3,5}|(?:${DIGIT}{4}${GROUP_SEPARATOR}){3}${DIGIT}{4}(?:${GROUP_SEPARATOR}${DIGIT}{3})?)(?!${DIGIT})`,
-  ].join('|'),
-  'g',
-);
-
-/** Every sensitive value has one of these, and most paragraphs have none. */
-const SENSITIVE_HINT_PATTERN = new RegExp(`@|://|\\.\\w|${DIGIT}{4}`);
-
 const MARKUP_TOKEN_PATTERN = /<[^>]*>|&\w+;|[^<&]/g;
 
-export function findSensitiveRanges(text: string): TextRange[] {
-  if (!SENSITIVE_HINT_PATTERN.test(text)) return [];
-  return Array.from(text.matchAll(SENSITIVE_PATTERN), (match) => [
-    match.index,
-    match.index + match[0].length,
-  ]);
+/** Returns true for a code that concerns only a part of the value at `start..end`. */
+function isInnerCode(code: InlineCode, [start, end]: TextRange): boolean {
+  if (code.type === 'placeholder') return code.start > start && code.start < end;
+  return code.start >= start && code.end <= end && code.end - code.start < end - start;
 }
 
-/** A value that changes its formatting midway becomes several placeholders. */
+/** Moves each end of `code` that lies inside a value to that value's edge, shortening the span. */
+function clipCode(code: InlineCode, ranges: TextRange[]): InlineCode {
+  const findRangeAt = (offset: number): TextRange | undefined =>
+    ranges.find(([start, end]) => offset > start && offset < end);
+  const start = findRangeAt(code.start)?.[1] ?? code.start;
+  return { ...code, start, end: findRangeAt(code.end)?.[0] ?? code.end };
+}
+
+function formatHiddenMarkup({ text, codes }: RichText, range: TextRange): string {
+  const innerCodes = codes.filter((code) => isInnerCode(code, range));
+  return formatMarkup(sliceRichText({ text, codes: innerCodes }, ...range));
+}
+
+/** Each value becomes one placeholder, which also hides the codes inside it. */
 export function maskText(source: RichText, ranges: TextRange[]): MaskedText {
   const hiddenMarkupByTag = new Map<string, string>();
-  const sourceMarkup = formatMarkup(source);
   if (ranges.length === 0) {
-    return { source, markup: sourceMarkup, plainText: source.text, hiddenMarkupByTag };
+    return { source, markup: formatMarkup(source), plainText: source.text, hiddenMarkupByTag };
   }
 
+  const outerCodes = source.codes
+    .filter((code) => !ranges.some((range) => isInnerCode(code, range)))
+    .map((code) => clipCode(code, ranges));
+  const outerMarkup = formatMarkup({ text: source.text, codes: outerCodes });
   const firstId = getMaxCodeId(source.codes) + 1;
   let plainText = '';
   let offset = 0;
   let rangeIndex = 0;
-  let openTag: string | null = null;
-  const markup = sourceMarkup.replace(MARKUP_TOKEN_PATTERN, (token) => {
-    if (token.startsWith('<')) {
-      openTag = null;
-      return token;
-    }
+  const markup = outerMarkup.replace(MARKUP_TOKEN_PATTERN, (token) => {
+    if (token.startsWith('<')) return token;
     const tokenOffset = offset++;
     if (tokenOffset === ranges[rangeIndex]?.[1]) rangeIndex++;
-    if (tokenOffset < (ranges[rangeIndex]?.[0] ?? Infinity)) {
-      openTag = null;
+    const range = ranges.at(rangeIndex);
+    if (!range || tokenOffset < range[0]) {
       plainText += source.text[tokenOffset];
       return token;
     }
-    const isFirstToken = openTag === null;
-    openTag ??= `<x${firstId + hiddenMarkupByTag.size}/>`;
-    hiddenMarkupByTag.set(openTag, (hiddenMarkupByTag.get(openTag) ?? '') + token);
-    return isFirstToken ? openTag : '';
+    if (tokenOffset > range[0]) return '';
+    const tag = `<x${firstId + rangeIndex}/>`;
+    hiddenMarkupByTag.set(tag, formatHiddenMarkup(source, range));
+    return tag;
   });
   return { source, markup, plainText, hiddenMarkupByTag };
 }

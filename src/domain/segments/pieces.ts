@@ -3,7 +3,8 @@ import { hasLetters } from '../direction';
 import type { LanguageCode } from '../languages';
 import type { RichText } from '../richText';
 import { countCharacters, DENSE_UNIT_SIZE } from './estimate';
-import { findSensitiveRanges, maskText, type MaskedText, type TextRange } from './masking';
+import { maskText, type MaskedText } from './masking';
+import { findSensitiveRanges, type TextRange } from './sensitiveValues';
 import { concatenateRichTexts, createPlainText, sliceRichText } from './sliceRichText';
 import {
   getWordSeparator,

@@ -100,15 +100,71 @@ describe('masking', () => {
     '4111-1111-1111-1111',
     '3782 822463 10005',
     '٤١١١١١١١١١١١١١١١',
+    'de89 3704 0044 0532 0130 00',
+    'DE89 3704 0044\n0532 0130 00',
+    'DE89  3704  0044  0532  0130  00',
+    'DE89\u20093704\u20090044\u20090532\u20090130\u200900',
+    'DE89 37O4 0044 0532 0130 0',
+    'ES91 2100 0418 45 0200051332',
+    'IT 60 X 05428 11101 000000123456',
+    'FR76 30006 00001 12345678901 89',
+    'NL91.ABNA.0417.1643.00',
+    '61 1090 1014 0000 0712 1981 2874',
+    '4111 1111\n1111 1111',
+    '4111 – 1111 – 1111 – 1111',
+    'anna@www.example.com',
+    'anna @ example.com',
+    'anna@example. com',
+    'anna [at] example.de',
+    'anna@exam\u00adple.com',
+    'anna＠example.jp',
+    'δοκιμή@παράδειγμα.ελ',
+    'Example.com',
+    'muster-gmbh.de',
+    'example.co.uk',
+    'https://example.org/wiki/Rent_(law)',
   ])('hides %s and restores it', (value) => {
     const blocks = [createBlock(`Use (${value}), BIC later.`)];
     expect(listSentMarkup(blocks)).toEqual(['Use (<x1/>), BIC later.']);
     expect(translateBlocks(blocks, () => 'Usa <x1/>.')[0].text).toBe(`Usa ${value}.`);
   });
 
-  it('leaves amounts, dates and abbreviations as text', () => {
-    const text = 'Pay 1 250 000.50 by 2024-03-12, i.e. in full.';
+  it.each([
+    'Pay 1 250 000.50 by 2024-03-12, i.e. in full.',
+    'The term is 12 months from 2024 to 2025 at 10 percent.',
+    'Buy 10 @ 4.50 and see report.pdf.It is short.',
+    'Sales\t1200\t1300\t1400\t1500',
+  ])('leaves %s as text', (text) => {
     expect(listSentMarkup([createBlock(text)])).toEqual([text]);
+  });
+
+  it('ends an IBAN at the length of its country', () => {
+    const blocks = [createBlock('IBANES91 2100 0418 4502 0005 1332 12 March')];
+    expect(listSentMarkup(blocks)).toEqual(['IBAN<x1/> 12 March']);
+  });
+
+  it('hides a value whose formatting changes midway behind one placeholder', () => {
+    const codes = [{ id: 1, type: 'span' as const, start: 5, end: 9 }];
+    const blocks = [createBlock('Mail anna@b.com now', { codes })];
+    expect(listSentMarkup(blocks)).toEqual(['Mail <x2/> now']);
+    expect(translateBlocks(blocks, () => 'A <x2/>')).toEqual([
+      { text: 'A anna@b.com', codes: [{ id: 1, type: 'span', start: 2, end: 6 }] },
+    ]);
+  });
+
+  it('ends a span that reaches into a value before that value', () => {
+    const codes = [{ id: 1, type: 'span' as const, start: 0, end: 9 }];
+    const blocks = [createBlock('Mail anna@b.com now', { codes })];
+    expect(listSentMarkup(blocks)).toEqual(['<g1>Mail </g1><x2/> now']);
+  });
+
+  it.each([
+    ['See https://example.com/my-', 'page', 'See https://example.com/my-page'],
+    ['Ask anna-', 'maria@example.com', 'Ask anna-maria@example.com'],
+  ])('keeps the hyphen of an address that a page break splits: %s', (first, second, expected) => {
+    const blocks = [createBlock(first), createBlock(second, { continuesPrevious: true })];
+    const texts = translateBlocks(blocks, (markup) => markup).map(({ text }) => text);
+    expect(texts.join(' ').trim()).toBe(expected);
   });
 
   it('keeps the link that covers a hidden address', () => {

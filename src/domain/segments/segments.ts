@@ -27,15 +27,18 @@ export interface Segment<B extends SourceBlock = SourceBlock> {
 /** Maps the markup of a piece or a segment to that of its translation. */
 export type TranslationMemory = ReadonlyMap<string, string>;
 
+/** `group` is a result of `groupContinuedBlocks`. Returns null if it has no words to translate. */
+export function createSegment<B extends SourceBlock>(group: B[]): Segment<B> | null {
+  const source = joinBlocks(group);
+  if (!group[0].isTranslatable || !hasLetters(source.text)) return null;
+  const pieces = splitIntoPieces(source);
+  if (pieces.every((piece) => piece.characterCount === 0)) return null;
+  return { blocks: group, source, markup: formatMarkup(source), pieces };
+}
+
 /** Returns the segments of `blocks`, which are in reading order, that have words to translate. */
 export function createSegments<B extends SourceBlock>(blocks: B[]): Segment<B>[] {
-  return groupContinuedBlocks(blocks).flatMap((group) => {
-    const source = joinBlocks(group);
-    if (!group[0].isTranslatable || !hasLetters(source.text)) return [];
-    const pieces = splitIntoPieces(source);
-    if (pieces.every((piece) => piece.characterCount === 0)) return [];
-    return [{ blocks: group, source, markup: formatMarkup(source), pieces }];
-  });
+  return groupContinuedBlocks(blocks).flatMap((group) => createSegment(group) ?? []);
 }
 
 export function listUntranslatedPieces(segment: Segment, memory: TranslationMemory): Piece[] {

@@ -1,7 +1,7 @@
 /** The part of a translation that the user wants translated again. */
 import type { RichText } from '../richText';
-import { findSensitiveRanges } from './masking';
 import { createPiece, type Piece } from './pieces';
+import { findSensitiveRanges } from './sensitiveValues';
 import { concatenateRichTexts, sliceRichText } from './sliceRichText';
 
 export interface TextSelection {

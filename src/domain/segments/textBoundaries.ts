@@ -1,5 +1,5 @@
 import { LANGUAGES, type LanguageCode } from '../languages';
-import type { TextRange } from './masking';
+import type { TextRange } from './sensitiveValues';
 
 const UNSPACED_LETTER_PATTERN = /[\u0e00-\u0e7f\u3000-\u9fff\uff00-\uffef]/;
 const SENTENCE_END_PATTERN = /(?:[.!?؟۔।;] |\n|[。！？])$/;

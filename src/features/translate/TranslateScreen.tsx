@@ -7,7 +7,7 @@ import { ErrorState, LoadingState } from '../../design/States';
 import { useWorkflowContext } from '../../shared/appContext';
 import { BalanceChip } from '../../shared/BalanceChip';
 import { useDocument } from '../../shared/useDocument';
-import { ignoreConnectionError, syncCredits } from '../../workflows/credits/syncCredits';
+import { refreshCredits } from '../../workflows/credits/syncCredits';
 import { JobView } from './components/JobView';
 import { TranslateSetup } from './components/TranslateSetup';
 import { useTranslationJob } from './hooks/useTranslationJob';
@@ -29,7 +29,7 @@ export function TranslateScreen(): ReactElement {
   const context = useWorkflowContext();
   // A balance from before the monthly refill would block a request that the server accepts.
   useEffect(() => {
-    syncCredits(context).catch(ignoreConnectionError);
+    void refreshCredits(context);
   }, [context]);
   return (
     <Screen>

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { FakeBilling } from '../../../dev/billing/fakeBilling';
 import { InMemoryServer } from '../../../dev/in-memory-server/inMemoryServer';
 import { MemoryNetworkMonitor } from '../../../dev/memory/memoryServices';
 import { createNodeWorkflowContext } from '../../../dev/node/nodeWorkflowContext';
+import { AppError } from '../../domain/errors';
 import { unavailableBilling } from '../../services/billing';
-import { getCreditState } from '../../storage/creditRepository';
+import { getCreditState, saveCreditState } from '../../storage/creditRepository';
 import type { WorkflowContext } from '../context';
 import {
   listPendingPurchases,
@@ -32,6 +33,11 @@ beforeEach(async () => {
   context = await createNodeWorkflowContext({ api: server, network });
 });
 
+afterEach(() => {
+  vi.restoreAllMocks();
+  vi.useRealTimers();
+});
+
 describe('purchaseProduct', () => {
   it('activates the plan', async () => {
     expect(await purchaseProduct(context, billing, 'pro_yearly')).toBe('active');
@@ -50,6 +56,28 @@ describe('purchaseProduct', () => {
     await resumeCredits(context);
     expect(await getPlan()).toBe('pro_monthly');
     expect(await listPendingPurchases(context)).toEqual([]);
+  });
+
+  it('pays once on a double tap', async () => {
+    await Promise.all([1, 2].map(() => purchaseProduct(context, billing, 'pro_yearly')));
+    expect(billing.purchases).toHaveLength(1);
+  });
+
+  it('activates the plan even if the purchase cannot be stored', async () => {
+    vi.spyOn(console, 'error').mockImplementation(() => undefined);
+    vi.spyOn(context.secureStore, 'setItem').mockRejectedValue(new Error('The keychain is locked'));
+    expect(await purchaseProduct(context, billing, 'pro_yearly')).toBe('active');
+  });
+
+  it('is not held up by an earlier purchase that cannot be verified', async () => {
+    network.setOnline(false);
+    const verifyPurchase = server.verifyPurchase.bind(server);
+    vi.spyOn(server, 'verifyPurchase').mockImplementation(async (purchase) => {
+      if (purchase.productId === 'pro_yearly') return verifyPurchase(purchase);
+      throw new AppError('server_unavailable', 'The verifier failed');
+    });
+    await purchaseProduct(context, billing, 'pro_monthly');
+    expect(await purchaseProduct(context, billing, 'pro_yearly')).toBe('active');
   });
 
   it('rejects with store_unavailable in the production build', async () => {
@@ -77,5 +105,36 @@ describe('watchPurchases', () => {
     watchPurchases(context, billing);
     billing.deliverPurchase('pro_monthly');
     await vi.waitFor(async () => expect(await getPlan()).toBe('pro_monthly'));
+  });
+});
+
+describe('resumeCredits', () => {
+  it('restores the subscription after the device was registered anew', async () => {
+    await purchaseProduct(context, billing, 'pro_yearly');
+    context = await createNodeWorkflowContext({ ...context, api: new InMemoryServer('free') });
+    await resumeCredits(context);
+    expect(await getPlan()).toBe('pro_yearly');
+  });
+});
+
+describe('the cached plan', () => {
+  async function cacheProPlan(syncedAt: string, expiresAt: string): Promise<void> {
+    const state = { ...(await new InMemoryServer('pro_monthly').syncCredits()), expiresAt };
+    vi.setSystemTime(syncedAt);
+    await context.database.write((session) => saveCreditState(session, state));
+  }
+
+  it.each([
+    ['2025-02-16', 'pro_monthly'],
+    ['2025-02-18', 'free'],
+  ])('on %s, after an expiry on 1 February, is %s', async (now, expectedPlan) => {
+    await cacheProPlan('2025-01-10', '2025-02-01T00:00:00Z');
+    vi.setSystemTime(now);
+    expect(await getPlan()).toBe(expectedPlan);
+  });
+
+  it('stays Pro after a sync when the clock of the device is far ahead', async () => {
+    await cacheProPlan('2030-01-10', '2025-02-01T00:00:00Z');
+    expect(await getPlan()).toBe('pro_monthly');
   });
 });

@@ -35,6 +35,13 @@ export function syncCredits(context: WorkflowContext): Promise<CreditState> {
   return updateCredits(context, () => context.api.syncCredits());
 }
 
+/** Syncs in passing: a failure leaves the cached state, and must not fail the work around it. */
+export async function refreshCredits(context: WorkflowContext): Promise<void> {
+  await syncCredits(context).catch((error) => {
+    if (!isConnectionError(error) && !hasErrorCode(error, 'rate_limited')) console.error(error);
+  });
+}
+
 export async function syncLedger(context: WorkflowContext): Promise<void> {
   const entries: LedgerEntry[] = [];
   let cursor: number | null = null;

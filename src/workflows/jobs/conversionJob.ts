@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/apiClient';
 import { CONVERSION_OPERATION_COUNT } from '../../domain/segments/estimate';
 import { getDocumentCacheDirectory } from '../../storage/fileStore';
-import { findLatestJob, insertJob } from '../../storage/jobRepository';
+import { insertUniqueJob } from '../../storage/jobRepository';
 import type { WorkflowContext } from '../context';
 import { getSubmissionFields, type JobHandler } from './jobHandler';
 import { assertJobDone, resumeJobs, runJob } from './jobRunner';
@@ -47,32 +47,6 @@ const conversionHandler: JobHandler<ConversionRequest> = {
   },
 };
 
-/** Returns the id of the unsettled job that converts the same file, or of a new one. */
-function createConversionJob(
-  context: WorkflowContext,
-  documentId: string,
-  request: ConversionRequest,
-): Promise<string> {
-  return context.database.write(async (session) => {
-    const latestJob = await findLatestJob(session, 'conversion', documentId);
-    const latestRequest = latestJob?.request as ConversionRequest | undefined;
-    const isSameFile = latestRequest?.outputPath === request.outputPath;
-    if (latestJob && isSameFile && latestJob.phase !== 'settled') return latestJob.id;
-    const id = context.createId();
-    await insertJob(session, {
-      id,
-      kind: 'conversion',
-      documentId,
-      request,
-      maxOpsCharged: CONVERSION_OPERATION_COUNT,
-      itemCount: 1,
-      missingItemIds: [ITEM_ID],
-      createdAt: new Date().toISOString(),
-    });
-    return id;
-  });
-}
-
 /** Uploads `file` and returns its exact-layout PDF. The same content is charged only once. */
 export async function convertOfficeFile(
   context: WorkflowContext,
@@ -81,7 +55,16 @@ export async function convertOfficeFile(
   const request = getConversionRequest(file);
   if (!(await context.files.hasFile(request.outputPath))) {
     await context.files.writeFile(request.inputPath, file.bytes);
-    const jobId = await createConversionJob(context, file.documentId, request);
+    const jobId = await context.database.write((session) =>
+      insertUniqueJob(session, {
+        id: context.createId(),
+        kind: 'conversion',
+        documentId: file.documentId,
+        request,
+        maxOpsCharged: CONVERSION_OPERATION_COUNT,
+        missingItemIds: [ITEM_ID],
+      }),
+    );
     assertJobDone(await runJob(context, conversionHandler, jobId));
   }
   return context.files.readFile(request.outputPath);

@@ -18,6 +18,8 @@ export interface JobHandler<Request> {
     job: JobRecord<Request>,
     response: JobResponse,
   ): Promise<string[]>;
+  /** Returns the missing items that a retry should still pay for. The default is all of them. */
+  listNeededItemIds?(session: Session, job: JobRecord<Request>): Promise<string[]>;
   /** Runs in the transaction of each change to the job. */
   onChange?(session: Session, job: JobRecord<Request>): Promise<void>;
 }

@@ -25,6 +25,7 @@ import { insertPages } from '../../storage/pageRepository';
 import { listTranslations } from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
 import { deleteDocument } from '../library/deleteDocument';
+import { correctBlock } from '../recognize/correctBlock';
 import { saveTranslationEdit } from '../translate/editTranslation';
 import {
   resumeTranslations,
@@ -191,6 +192,30 @@ describe('a translation job', () => {
     expect(await getState()).toMatchObject({ status: undefined, balance: 2 });
   });
 
+  it('ends normally when the balance cannot be synced', async () => {
+    vi.spyOn(server, 'syncCredits').mockRejectedValue(new AppError('rate_limited', '429'));
+    expect(await translate()).toMatchObject({ phase: 'settled' });
+  });
+
+  it('is started while a finished job still waits for its acknowledgement', async () => {
+    network.setOnline(false);
+    vi.spyOn(server, 'acknowledgeJob').mockRejectedValueOnce(
+      new AppError('network_unavailable', 'Offline'),
+    );
+    const finishedJob = await translate();
+    await correctBlock(context, getBlockId(documentId, 0, 0), 'Corrected');
+    expect(await startJob()).not.toBe(finishedJob?.id);
+  });
+
+  it('leaves a block that is corrected meanwhile for the next request', async () => {
+    const { run } = await translateFirstChunk();
+    await correctBlock(context, getBlockId(documentId, 0, 2), 'Corrected');
+    await waitUntilSettled(run);
+    expect((await getState()).texts[2]).toBeNull();
+    await translate();
+    expect((await getState()).texts).toEqual([TRANSLATIONS[0], TRANSLATIONS[1], 'CORRECTED']);
+  });
+
   it('is cancelled on the server when its document is deleted', async () => {
     const { run } = await translateFirstChunk();
     await deleteDocument(context, documentId);
@@ -220,6 +245,13 @@ describe('a partial job', () => {
     await translate();
     expect(server.translationRequests.at(-1)).toMatchObject({ attempt: 2, missingBlockIds: ['1'] });
     expect(await getState()).toMatchObject(COMPLETED_STATE);
+  });
+
+  it('is not charged again for text that the user has corrected since', async () => {
+    await correctBlock(context, getBlockId(documentId, 0, 1), 'Corrected');
+    await waitUntilSettled(retryTranslation(context, (await getState()).translationId));
+    expect(server.translationRequests).toHaveLength(1);
+    expect(server.balance).toBe(98);
   });
 
   it('keeps edits through a retry, also of the block that was missing', async () => {
@@ -361,6 +393,12 @@ describe('an Office conversion', () => {
 });
 
 describe('a cloud OCR job', () => {
+  it('is created once when the user starts it twice', async () => {
+    const request = { documentId, pageIds: [`${documentId}-0`], sourceLanguage: null };
+    const ids = await Promise.all([createOcrJob(context, request), createOcrJob(context, request)]);
+    expect(ids[1]).toBe(ids[0]);
+  });
+
   it('stores a page that failed at first after a retry, for one operation', async () => {
     vi.useRealTimers();
     const photo = sharp({ create: { width: 40, height: 60, channels: 3, background: 'white' } });

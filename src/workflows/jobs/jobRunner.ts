@@ -3,7 +3,7 @@ import { AppError, hasErrorCode, toAppError } from '../../domain/errors';
 import { findJob, listUnsettledJobIds } from '../../storage/jobRepository';
 import type { JobRecord, NewJob } from '../../storage/schema/jobs';
 import type { WorkflowContext } from '../context';
-import { ignoreConnectionError, syncCredits } from '../credits/syncCredits';
+import { ignoreConnectionError, refreshCredits } from '../credits/syncCredits';
 import type { JobHandler } from './jobHandler';
 import { acknowledgeAttempt, advanceJob, changeJob } from './jobSteps';
 import { scheduleRetry } from './scheduleRetry';
@@ -56,7 +56,7 @@ async function driveJob<Request>(
       if (advancedJob?.phase === 'settled') return advancedJob;
       if (advancedJob?.phase !== 'polling') continue;
       // Shows the reservation in the balance.
-      if (job.phase === 'submitting') await syncCredits(context).catch(ignoreConnectionError);
+      if (job.phase === 'submitting') await refreshCredits(context);
       await sleep(POLL_INTERVAL_MS);
     } catch (error) {
       const isTransient =
@@ -87,7 +87,7 @@ export function runJob<Request>(
     driveJob(context, handler, jobId)
       .finally(() => runs.delete(jobId))
       .then(async (job) => {
-        if (!job?.stallCode) await syncCredits(context).catch(ignoreConnectionError);
+        if (!job?.stallCode) await refreshCredits(context);
         return job;
       });
   runs.set(jobId, run);
@@ -137,8 +137,14 @@ export async function retryJob<Request>(
 ): Promise<JobRecord | null> {
   const job = await runJob(context, handler, jobId);
   if (job?.phase !== 'settled' || job.missingItemIds.length === 0) return job;
+  const neededItemIds = await context.database.read(async (session) =>
+    handler.listNeededItemIds?.(session, job as JobRecord<Request>),
+  );
+  const missingItemIds = neededItemIds ?? job.missingItemIds;
+  const changes = { ...(missingItemIds.length > 0 && getNextAttempt(job)), missingItemIds };
+  // A second tap finds the attempt already raised.
   await changeJob(context, handler, jobId, ({ attempt }) =>
-    attempt === job.attempt ? getNextAttempt(job) : {},
+    attempt === job.attempt ? changes : {},
   );
   return runJob(context, handler, jobId);
 }

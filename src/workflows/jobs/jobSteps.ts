@@ -39,8 +39,7 @@ async function storeResponse<Request>(
   const isRunning = response.status === 'running';
   const isUnchanged =
     job.phase === 'polling' && String(chunkStatuses) === String(job.chunkStatuses);
-  if (isRunning && isUnchanged && !job.stallCode)
-    return changeJob(context, handler, job.id, () => ({}));
+  if (isRunning && isUnchanged && !job.stallCode) return job;
 
   const storedIds = new Set(await handler.storeResults(context, job, response));
   return changeJob(context, handler, job.id, (current) => ({

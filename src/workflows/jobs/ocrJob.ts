@@ -4,7 +4,7 @@ import type { Schemas } from '../../api/apiClient';
 import { AppError } from '../../domain/errors';
 import type { LanguageCode } from '../../domain/languages';
 import { estimateOcrOperations } from '../../domain/segments/estimate';
-import { insertJob } from '../../storage/jobRepository';
+import { insertUniqueJob } from '../../storage/jobRepository';
 import { findPage } from '../../storage/pageRepository';
 import type { WorkflowContext } from '../context';
 import { getPageImagePath, PAGE_PIXEL_WIDTHS } from '../pageImages';
@@ -55,22 +55,15 @@ export function createOcrJobHandler(storePage: StoreRecognizedPage): JobHandler<
 }
 
 /** Stores a cloud OCR job and returns its id, for `runJob`. */
-export async function createOcrJob(
-  context: WorkflowContext,
-  request: OcrJobRequest,
-): Promise<string> {
-  const id = context.createId();
-  await context.database.write((session) =>
-    insertJob(session, {
-      id,
+export function createOcrJob(context: WorkflowContext, request: OcrJobRequest): Promise<string> {
+  return context.database.write((session) =>
+    insertUniqueJob(session, {
+      id: context.createId(),
       kind: 'ocr',
       documentId: request.documentId,
       request,
       maxOpsCharged: estimateOcrOperations(request.pageIds.length),
-      itemCount: request.pageIds.length,
       missingItemIds: request.pageIds,
-      createdAt: new Date().toISOString(),
     }),
   );
-  return id;
 }

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { AppError } from '../../domain/errors';
 import type { RichText } from '../../domain/richText';
+import { joinBlocks } from '../../domain/segments/continuations';
 import { estimateTranslation } from '../../domain/segments/estimate';
 import { unmaskTranslation } from '../../domain/segments/masking';
 import {
@@ -11,10 +12,11 @@ import {
   type TextSelection,
 } from '../../domain/segments/selection';
 import type { TranslationMode } from '../../domain/translations';
-import { findLatestJob, insertJob, sumTranslationCharges } from '../../storage/jobRepository';
+import type { Session } from '../../storage/database';
+import { insertUniqueJob, sumTranslationCharges } from '../../storage/jobRepository';
 import { glossaries } from '../../storage/schema/glossaries';
 import type { TranslationRecord } from '../../storage/schema/translations';
-import { updateTranslation } from '../../storage/translationRepository';
+import { findTranslatedBlocks, updateTranslation } from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
 import { getSubmissionFields, selectMissingResults, type JobHandler } from '../jobs/jobHandler';
 import { assertJobDone, resumeJobs, runJob } from '../jobs/jobRunner';
@@ -47,10 +49,24 @@ export function estimateRetranslation(
   return estimateTranslation([piece], sourceLanguage, targetLanguage).operationCount;
 }
 
+/** Returns the block's translation, or null if it has changed since the request: an edit wins. */
+async function findUnchangedText(
+  session: Session,
+  { translationId, blockId, previousText }: RetranslationRequest,
+): Promise<RichText | null> {
+  const [record] = await findTranslatedBlocks(session, translationId, [blockId]);
+  return record?.text === previousText.text ? record : null;
+}
+
 const retranslationHandler: JobHandler<RetranslationRequest> = {
   kind: 'retranslation',
-  submit: (context, job) =>
-    context.api.submitTranslation({ ...job.request.content, ...getSubmissionFields(job) }),
+  async submit(context, job) {
+    // After a lost connection, the result could be paid for and then dropped.
+    if (!(await context.database.read((session) => findUnchangedText(session, job.request)))) {
+      throw new AppError('cancelled', `blockId=${job.request.blockId} has changed`);
+    }
+    return context.api.submitTranslation({ ...job.request.content, ...getSubmissionFields(job) });
+  },
   async storeResults(context, job, response) {
     const [result] = selectMissingResults(
       job,
@@ -60,10 +76,8 @@ const retranslationHandler: JobHandler<RetranslationRequest> = {
     const { translationId, blockId, previousText } = job.request;
     const { piece, selection } = maskSelection(previousText, job.request.selection);
     await context.database.write(async (session) => {
-      const { records, blockIndex } = await loadParagraph(session, job.request);
-      const current = records[blockIndex];
-      // An edit made during the job wins.
-      if (current?.text !== previousText.text) return;
+      const current = await findUnchangedText(session, job.request);
+      if (!current) return;
       const text = replaceSelection(current, selection, unmaskTranslation(piece, result.text));
       await storeTranslationEdit(session, { translationId, blockId }, text);
     });
@@ -85,7 +99,7 @@ function createRetranslationJob(
     const record = records[blockIndex];
     if (!record) throw new AppError('not_found', `blockId=${blockId} has no translation`);
     const previousText = { text: record.text, codes: record.codes };
-    const sourceText = sources.map((source) => source.text).join(' ');
+    const sourceText = joinBlocks(sources).text;
     const [glossary] = await session
       .select()
       .from(glossaries)
@@ -105,24 +119,15 @@ function createRetranslationJob(
       previousText,
       content,
     };
-    // After a lost connection the first job still runs, and a second would be charged as well.
-    const latestJob = await findLatestJob(session, 'retranslation', translation.documentId);
-    const isRepeated = JSON.stringify(latestJob?.request) === JSON.stringify(request);
-    if (latestJob && latestJob.phase !== 'settled' && isRepeated) return latestJob.id;
-
-    const id = context.createId();
-    await insertJob(session, {
-      id,
+    return insertUniqueJob(session, {
+      id: context.createId(),
       kind: 'retranslation',
       documentId: translation.documentId,
       translationId,
       request,
       maxOpsCharged: estimateRetranslation(translation, previousText, selection),
-      itemCount: 1,
       missingItemIds: [ITEM_ID],
-      createdAt: new Date().toISOString(),
     });
-    return id;
   });
 }
 

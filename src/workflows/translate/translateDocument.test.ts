@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { alterDates } from '../../../dev/fake-model/fakeTranslation';
@@ -11,6 +12,7 @@ import {
 } from '../../../dev/testing/textDocuments';
 import { AppError } from '../../domain/errors';
 import type { TranslationRange } from '../../domain/segments/requestPlan';
+import { textBlocks } from '../../storage/schema/documents';
 import { glossaries } from '../../storage/schema/glossaries';
 import { translationMemory } from '../../storage/schema/translations';
 import {
@@ -21,6 +23,7 @@ import {
 import type { WorkflowContext } from '../context';
 import { runJob } from '../jobs/jobRunner';
 import { deleteDocument } from '../library/deleteDocument';
+import { correctBlock } from '../recognize/correctBlock';
 import { saveTranslationEdit } from './editTranslation';
 import { resumeRetranslations, retranslateSelection } from './retranslateSelection';
 import { startTranslation, translateDocument } from './translateDocument';
@@ -150,6 +153,37 @@ describe('a long document', () => {
   });
 });
 
+describe('text that changes', () => {
+  it('is not sent if the user has not seen it in the preview', async () => {
+    const documentId = await insertTextDocument(context, [['Rent', 'Read after the preview']]);
+    const start = startTranslation(context, {
+      documentId,
+      settings: { sourceLanguage: 'en', targetLanguage: 'es', mode: 'standard' },
+      range: { firstPageIndex: 0, lastPageIndex: 0 },
+      maxOperationCount: 1,
+      previewedMarkups: ['Rent'],
+    });
+    await expect(start).rejects.toMatchObject({ code: 'cost_changed' });
+  });
+
+  it('replaces both halves of a paragraph across a break when one is corrected', async () => {
+    const documentId = await insertTextDocument(context, [['one two'], ['three four']]);
+    await context.database.write((session) =>
+      session
+        .update(textBlocks)
+        .set({ continuesPrevious: true })
+        .where(eq(textBlocks.id, getBlockId(documentId, 1, 0))),
+    );
+    await translateDocument(context, documentId, { targetLanguage: 'es' });
+    await correctBlock(context, getBlockId(documentId, 0, 0), 'one and then two');
+    server.translate = () => 'uno y luego dos tres cuatro';
+    const translationId = await translateDocument(context, documentId, { targetLanguage: 'es' });
+
+    const texts = await listTranslatedTexts(context, documentId, translationId);
+    expect(texts.join(' ')).toBe('uno y luego dos tres cuatro');
+  });
+});
+
 describe('the translation memory', () => {
   it('sends only the changed paragraphs of a revised document', async () => {
     await translateParagraphs(['Rent', 'Deposit']);
@@ -240,6 +274,20 @@ describe('retranslateSelection', () => {
     await retranslateSelection(context, order);
     await resumeRetranslations(context);
     expect(server.balance).toBe(98);
+  });
+
+  it('is not sent after a lost connection if the user has edited the block since', async () => {
+    const block = await translateParagraphs(['One.']);
+    vi.spyOn(context.network, 'isOnline').mockReturnValue(false);
+    vi.spyOn(server, 'submitTranslation').mockRejectedValueOnce(
+      new AppError('network_unavailable', 'Offline'),
+    );
+    const order = { ...block, selection: { start: 3, end: 7 }, mode: 'standard' as const };
+    await expect(retranslateSelection(context, order)).rejects.toThrow();
+    await saveTranslationEdit(context, block, { text: 'My own words', codes: [] });
+
+    await resumeRetranslations(context);
+    expect(server.balance).toBe(99);
   });
 
   it('hides an address that the selection cuts', async () => {

@@ -1,4 +1,5 @@
 import { AppError } from '../../domain/errors';
+import { getJobStatus } from '../../domain/jobs';
 import { detectLanguage } from '../../domain/languageDetection';
 import type { LanguageCode } from '../../domain/languages';
 import { MAX_PAGE_COUNT } from '../../domain/limits';
@@ -8,16 +9,15 @@ import {
   type RequestPlan,
   type TranslationRange,
 } from '../../domain/segments/requestPlan';
-import { createSegments, type TranslationMemory } from '../../domain/segments/segments';
+import type { TranslationMemory } from '../../domain/segments/segments';
 import type { Session } from '../../storage/database';
 import { getDocument } from '../../storage/documentRepository';
-import { findLatestJob, insertJob, updateJob } from '../../storage/jobRepository';
+import { findLatestJob, insertUniqueJob, updateJob } from '../../storage/jobRepository';
 import type { JobRecord } from '../../storage/schema/jobs';
 import type { TranslationRecord } from '../../storage/schema/translations';
 import {
   getTranslation,
   insertTranslation,
-  listSourceBlocks,
   listTranslations,
   updateTranslation,
 } from '../../storage/translationRepository';
@@ -30,6 +30,7 @@ import {
 } from './translationJob';
 import {
   applyMemory,
+  listSegments,
   loadMemory,
   selectUntranslatedSegments,
   type AppliedRange,
@@ -63,6 +64,8 @@ export interface TranslationOrder {
   range: TranslationRange;
   /** The estimate that the user saw. A higher cost rejects with `cost_changed`. */
   maxOperationCount: number;
+  /** The text that the user could see. Any other text rejects with `cost_changed`. */
+  previewedMarkups?: string[];
   /** Preselects the exact-layout PDF in Export. */
   usesExactLayout?: boolean;
 }
@@ -78,7 +81,7 @@ export async function loadTranslationSource(
   documentId: string,
 ): Promise<TranslationSource> {
   const { language } = await getDocument(session, documentId);
-  const segments = createSegments(await listSourceBlocks(session, documentId));
+  const segments = await listSegments(session, documentId);
   const text = segments.map((segment) => segment.source.text).join('\n');
   return { segments, detectedLanguage: language ?? detectLanguage(text) };
 }
@@ -128,6 +131,18 @@ function getAppliedRange(segments: StoredSegment[], range: TranslationRange): Ap
   return { range, coveringRange };
 }
 
+/** The text can change between the preview and the start, as pages are still being read. */
+function assertPlanAccepted(plan: RequestPlan, order: TranslationOrder): void {
+  if (plan.operationCount > order.maxOperationCount) {
+    const message = `operationCount=${plan.operationCount} exceeds maxOperationCount=${order.maxOperationCount}`;
+    throw new AppError('cost_changed', message);
+  }
+  const previewedMarkups = order.previewedMarkups && new Set(order.previewedMarkups);
+  if (previewedMarkups && plan.pieces.some((piece) => !previewedMarkups.has(piece.markup))) {
+    throw new AppError('cost_changed', 'The request has text that is not in previewedMarkups');
+  }
+}
+
 async function createTranslation(
   session: Session,
   id: string,
@@ -146,28 +161,6 @@ async function createTranslation(
     createdAt: new Date().toISOString(),
   });
   return getTranslation(session, id);
-}
-
-async function createJob(
-  session: Session,
-  id: string,
-  documentId: string,
-  request: TranslationJobRequest,
-  maxOpsCharged: number,
-): Promise<string> {
-  const itemIds = request.content.blocks.map((block) => block.id);
-  await insertJob(session, {
-    id,
-    kind: 'translation',
-    documentId,
-    translationId: request.translationId,
-    request,
-    maxOpsCharged,
-    itemCount: itemIds.length,
-    missingItemIds: itemIds,
-    createdAt: new Date().toISOString(),
-  });
-  return id;
 }
 
 /**
@@ -190,7 +183,7 @@ async function restartJob(
 
 /**
  * Applies the translation memory and stores a job for the rest, for `runJob`. If the translation
- * already has an unsettled job, returns that one, so that nothing is charged twice.
+ * already has an unfinished job, returns that one, so that nothing is charged twice.
  */
 export function startTranslation(
   context: WorkflowContext,
@@ -198,19 +191,18 @@ export function startTranslation(
 ): Promise<StartedTranslation> {
   const { documentId, settings, range, usesExactLayout = false } = order;
   return context.database.write(async (session) => {
-    const allSegments = createSegments(await listSourceBlocks(session, documentId));
+    const allSegments = await listSegments(session, documentId);
     const work = await findRemainingWork(session, documentId, allSegments, settings);
     const translation =
       work.translation ?? (await createTranslation(session, context.createId(), order));
     const translationId = translation.id;
     const latestJob = await findLatestJob(session, 'translation', documentId, translationId);
-    if (latestJob && latestJob.phase !== 'settled') return { translationId, jobId: latestJob.id };
+    if (latestJob && latestJob.phase !== 'settled' && getJobStatus(latestJob) !== 'done') {
+      return { translationId, jobId: latestJob.id };
+    }
 
     const plan = planRequest(work.segments, work.memory, range, settings);
-    if (plan.operationCount > order.maxOperationCount) {
-      const message = `operationCount=${plan.operationCount} exceeds maxOperationCount=${order.maxOperationCount}`;
-      throw new AppError('cost_changed', message);
-    }
+    assertPlanAccepted(plan, order);
     const appliedRange = getAppliedRange(work.segments, range);
     await applyMemory(session, translation, appliedRange);
 
@@ -223,7 +215,15 @@ export function startTranslation(
     if (plan.pieces.length > 0) {
       jobId =
         (await restartJob(session, latestJob, request)) ??
-        (await createJob(session, context.createId(), documentId, request, plan.operationCount));
+        (await insertUniqueJob(session, {
+          id: context.createId(),
+          kind: 'translation',
+          documentId,
+          translationId,
+          request,
+          maxOpsCharged: plan.operationCount,
+          missingItemIds: request.content.blocks.map((block) => block.id),
+        }));
     }
     const status = jobId ? 'queued' : 'done';
     await updateTranslation(session, translationId, {

@@ -14,7 +14,7 @@ import {
   updateTranslation,
 } from '../../storage/translationRepository';
 import { getSubmissionFields, selectMissingResults, type JobHandler } from '../jobs/jobHandler';
-import { applyMemory, type AppliedRange } from './translationMemory';
+import { applyMemory, listUntranslatedSegments, type AppliedRange } from './translationMemory';
 import type { TranslationContent } from './translationSettings';
 
 export interface TranslationJobRequest extends AppliedRange {
@@ -61,6 +61,19 @@ async function updateTranslationStatus(
   await updateDocumentStatus(session, job.documentId);
 }
 
+/** Leaves out the items whose blocks the user has corrected, removed or translated by hand. */
+async function listNeededItemIds(
+  session: Session,
+  { request, missingItemIds }: JobRecord<TranslationJobRequest>,
+): Promise<string[]> {
+  const translation = await getTranslation(session, request.translationId);
+  const segments = await listUntranslatedSegments(session, translation, request);
+  const neededMarkups = new Set(
+    segments.flatMap(({ pieces }) => pieces.map(({ markup }) => markup)),
+  );
+  return missingItemIds.filter((id) => neededMarkups.has(request.content.blocks[Number(id)].text));
+}
+
 export const translationHandler: JobHandler<TranslationJobRequest> = {
   kind: 'translation',
   submit: (context, job) =>
@@ -90,5 +103,6 @@ export const translationHandler: JobHandler<TranslationJobRequest> = {
     });
     return results.map((result) => result.id);
   },
+  listNeededItemIds,
   onChange: updateTranslationStatus,
 };

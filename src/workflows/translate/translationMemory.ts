@@ -1,12 +1,6 @@
 /** Results reach a document through the memory: they are stored by markup, then applied to blocks. */
 import { isSegmentInRange, type PageRange } from '../../domain/segments/requestPlan';
-import {
-  assembleTranslation,
-  checkSegmentValues,
-  createSegments,
-  type Segment,
-  type TranslationMemory,
-} from '../../domain/segments/segments';
+import type { Segment, TranslationMemory } from '../../domain/segments/segments';
 import type { Session } from '../../storage/database';
 import type { TranslationRecord } from '../../storage/schema/translations';
 import {
@@ -15,12 +9,13 @@ import {
   type MemoryEntry,
 } from '../../storage/translationMemoryRepository';
 import {
-  addTranslatedBlocks,
   createTranslatedBlockRecord,
   listSourceBlocks,
   listTranslatedBlockIds,
+  storeModelTranslations,
   type StoredSourceBlock,
 } from '../../storage/translationRepository';
+import { createSegmentsInSlices, translateFromMemory } from './slicedSegments';
 import { getLanguagePair } from './translationSettings';
 
 export type StoredSegment = Segment<StoredSourceBlock>;
@@ -56,35 +51,41 @@ export async function selectUntranslatedSegments(
   return segments.filter(({ blocks }) => blocks.some((block) => !translatedIds.has(block.id)));
 }
 
-/** Gives each untranslated block in the range the translation that the memory holds for it. */
-export async function applyMemory(
+export async function listSegments(
+  session: Session,
+  documentId: string,
+  range?: PageRange,
+): Promise<StoredSegment[]> {
+  return createSegmentsInSlices(await listSourceBlocks(session, documentId, range));
+}
+
+export async function listUntranslatedSegments(
   session: Session,
   translation: TranslationRecord,
   { range, coveringRange }: AppliedRange,
-): Promise<void> {
-  const { id: translationId, documentId, settingsKey, targetLang } = translation;
-  const sourceBlocks = await listSourceBlocks(session, documentId, coveringRange);
-  const segments = await selectUntranslatedSegments(
-    session,
-    translationId,
-    createSegments(sourceBlocks).filter((segment) => isSegmentInRange(segment, range)),
-  );
-  const entries = await listMemoryEntries(session, settingsKey, listMarkups(segments));
-  const memory = createMemory(entries);
+): Promise<StoredSegment[]> {
+  const segments = await listSegments(session, translation.documentId, coveringRange);
+  const segmentsInRange = segments.filter((segment) => isSegmentInRange(segment, range));
+  return selectUntranslatedSegments(session, translation.id, segmentsInRange);
+}
 
-  const records = segments.flatMap((segment) => {
-    const texts = assembleTranslation(segment, memory, targetLang);
-    if (!texts) return [];
-    const warnings = checkSegmentValues(
-      segment.blocks.map((block) => block.text),
-      texts.map(({ text }) => text),
-      getLanguagePair(translation),
-    );
-    return segment.blocks.map(({ id: blockId }, index) =>
-      createTranslatedBlockRecord({ translationId, blockId }, texts[index], warnings[index], false),
-    );
-  });
-  await addTranslatedBlocks(session, records);
+/** Gives each untranslated paragraph in the range the translation that the memory holds for it. */
+export async function applyMemory(
+  session: Session,
+  translation: TranslationRecord,
+  appliedRange: AppliedRange,
+): Promise<void> {
+  const { id: translationId, settingsKey } = translation;
+  const segments = await listUntranslatedSegments(session, translation, appliedRange);
+  const entries = await listMemoryEntries(session, settingsKey, listMarkups(segments));
+  const languages = getLanguagePair(translation);
+  const results = await translateFromMemory(segments, createMemory(entries), languages);
+  await storeModelTranslations(
+    session,
+    results.map(({ block, text, warnings }) =>
+      createTranslatedBlockRecord({ translationId, blockId: block.id }, text, warnings, false),
+    ),
+  );
   // The copies outlive the document that the entries came from. The highest priority goes first.
   await addMemoryEntries(session, translationId, entries.reverse());
 }

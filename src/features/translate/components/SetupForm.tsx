@@ -53,12 +53,12 @@ export function SetupForm(props: SetupFormProps): ReactElement {
   function startTranslation(): void {
     if (!settings || !preview) return;
     void updatePreferences(getRememberedChoices(values, preferences));
-    const maxOperationCount = preview.plan.operationCount;
     translationJob.start({
       documentId: document.id,
       settings,
       range,
-      maxOperationCount,
+      maxOperationCount: preview.plan.operationCount,
+      previewedMarkups: preview.plan.pieces.map((piece) => piece.markup),
       usesExactLayout,
     });
   }
