@@ -19,7 +19,7 @@ import { readCharacters, type PdfCharacter } from '../../engine/pdf/read/readCha
 import { writePdf } from '../../engine/pdf/write/writePdf';
 
 /** Returns the markup of a block's translation, or null for none. */
-export type Translate = (text: string, block: Block) => string | null;
+type Translate = (text: string, block: Block) => string | null;
 
 interface WriteOptions {
   language?: LanguageCode;

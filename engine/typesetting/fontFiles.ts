@@ -29,7 +29,7 @@ export type FontFileName = keyof typeof FONT_FILES;
 
 export type TypefaceName = FontFamily | 'math' | 'symbols' | 'emoji';
 
-export interface Typeface {
+interface Typeface {
   regular: FontFileName;
   /** A missing style is synthesized. A bold CJK font would add 6 to 10 MB to the app. */
   bold?: FontFileName;

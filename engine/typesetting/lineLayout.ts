@@ -2,7 +2,7 @@ import type { BlockStyle } from '../../src/domain/blocks';
 import type { ShapedParagraph, TextCluster } from './typesetter';
 
 /** Lengths are in points. */
-export interface LineOptions {
+interface LineOptions {
   fontSize: number;
   /** Infinity keeps each paragraph on one line, at x = 0. */
   width: number;

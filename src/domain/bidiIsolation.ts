@@ -5,7 +5,7 @@
 import { hasLetters } from './direction';
 import type { Direction } from './languages';
 
-export interface IsolatedRange {
+interface IsolatedRange {
   start: number;
   end: number;
   direction: Direction;

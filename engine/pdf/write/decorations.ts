@@ -6,6 +6,8 @@ import { getBlockBox } from './pageBackground';
 import { createTextFrame, type TextFrame } from './textFrame';
 
 const MAX_STROKE_THICKNESS_EM = 0.15;
+/** The box of a scanned rule also spans its slope and its blur. */
+const MAX_SCANNED_STROKE_THICKNESS_EM = 0.7;
 const MIN_STROKE_THICKNESS_POINTS = 2;
 const MAX_UNDERLINE_OFFSET_EM = 0.35;
 const MAX_HIGHLIGHT_HEIGHT_EM = 1.8;
@@ -25,8 +27,10 @@ function isDecorationOf(
     return isLevel && box[0] >= left - overhang && box[2] <= right + overhang;
   });
   if (!line) return false;
+  const maxThicknessEm =
+    block.ocrSource === 'native' ? MAX_STROKE_THICKNESS_EM : MAX_SCANNED_STROKE_THICKNESS_EM;
   const isStroke =
-    getBoxHeight(box) <= Math.max(MIN_STROKE_THICKNESS_POINTS, MAX_STROKE_THICKNESS_EM * fontSize);
+    getBoxHeight(box) <= Math.max(MIN_STROKE_THICKNESS_POINTS, maxThicknessEm * fontSize);
   if (!isStroke) {
     const isHighlighted = block.codes.some(({ style }) => style?.highlight);
     return (

@@ -26,7 +26,7 @@ import { IDENTITY } from './transforms';
 import { createVectorBackground } from './vectorBackground';
 import type { WriterSession } from './writerSession';
 
-export interface PageTranslation {
+interface PageTranslation {
   report: BlockReport[];
   /** Where each block stands on the written page, by anchor. */
   blockBoxes: Record<string, Box>;

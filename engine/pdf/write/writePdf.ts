@@ -17,7 +17,7 @@ import { makeSearchable } from './searchablePage';
 import { translatePage, type TranslationTarget } from './translatePage';
 import { withWriterSession, type SourcePdf, type WriterSession } from './writerSession';
 
-export interface PdfWriteOptions {
+interface PdfWriteOptions {
   pages: TranslatedPage[];
   content: ExportContent;
   targetLanguage: LanguageCode | null;

@@ -39,10 +39,10 @@ export function describeSurroundings(
     .filter((frame) => isQuarterTurn(frame.angle))
     .map((frame) => transformBox(frame.frameToDisplay, frame.box));
   const margin = PAGE_MARGIN_SHARE * Math.min(page.width, page.height);
-  const bounds = mergeBoxes([
-    [margin, margin, page.width - margin, page.height - margin],
-    ...blocks.map(getBlockBox),
-  ]);
+  const innerPage: Box = [margin, margin, page.width - margin, page.height - margin];
+  const bounds = mergeBoxes([innerPage, ...blocks.map(getBlockBox)]);
+  const bodyBoxes = blocks.filter((block) => block.kind !== 'footer').map(getBlockBox);
+  const bodyBottom = mergeBoxes([innerPage, ...bodyBoxes])[3];
   const footerTops = listUprightBoxes(blocks, 'footer').map(
     (box) => box[1] - FOOTER_CLEARANCE_POINTS,
   );
@@ -53,7 +53,7 @@ export function describeSurroundings(
       ...annotations.filter(isObstacle).map(({ box }) => box),
     ],
     bounds,
-    bodyBounds: [bounds[0], bounds[1], bounds[2], Math.min(bounds[3], ...footerTops)],
+    bodyBounds: [bounds[0], bounds[1], bounds[2], Math.min(bodyBottom, ...footerTops)],
     columns: (layout?.columnGroups ?? [])
       .filter((group) => group.every((column) => holdsProse(column, blocks)))
       .flat(),

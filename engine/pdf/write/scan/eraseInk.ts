@@ -70,7 +70,9 @@ function protectRules(classes: Uint8Array, { width, height }: Patch): void {
     const row = classes.subarray(y * width, (y + 1) * width);
     let inkCount = 0;
     for (let x = 0; x < width; x++) if (row[x] !== PAPER) inkCount++;
-    if (inkCount >= RULE_INK_SHARE * width) {
+    // An underline ends with its text, while a rule runs on through the padding.
+    const reachesEdge = row[0] !== PAPER || row[width - 1] !== PAPER;
+    if (reachesEdge && inkCount >= RULE_INK_SHARE * width) {
       row.fill(PROTECTED);
       continue;
     }

@@ -14,7 +14,7 @@ import { createGrayImage, WHITE, type GrayImage } from '../../../ocr/segmentatio
 import { clusterBoxes } from '../clusterBoxes';
 import { createBoxMask } from './pixelRegion';
 
-export interface ScanMarks {
+interface ScanMarks {
   /** Rules and the edges of fills. */
   straightEdges: Box[];
   /** Logos, stamps, signatures, handwriting and unrecognized text. */

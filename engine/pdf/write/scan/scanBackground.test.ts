@@ -83,6 +83,12 @@ describe('a translated scan', () => {
     expect(getDarkestValue(image, [120, 207, 270, 210])).toBeGreaterThan(PAPER_GREEN - 16);
   });
 
+  it('erases an underline with its text', async () => {
+    const { bytes, pages } = await createScan(`${SENTENCE} 100 597.5 152.5 .8 re f`);
+    const image = await renderWithPoppler((await writeTestPdf(bytes, () => 'Ja', { pages })).bytes);
+    expect(getDarkestValue(image, [120, 198, 260, 206])).toBeGreaterThan(PAPER_GREEN - 8);
+  });
+
   it('keeps a rule and a stamp that touch the text', async () => {
     const { bytes, pages } = await createScan(
       `${SENTENCE} 40 596 500 1 re f 1 0 0 RG 3 w 200 560 m 230 650 l S`,
