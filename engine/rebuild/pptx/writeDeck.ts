@@ -157,7 +157,5 @@ export async function writeDeck(deck: Deck, { title, direction }: Outline): Prom
     const slide = presentation.addSlide(hasTitle ? { masterName: TITLED_MASTER_NAME } : undefined);
     for (const shape of shapes) addShape(slide, shape);
   }
-  // The library compresses only its default output, which is a Blob.
-  const blob = (await presentation.write({ compression: true })) as Blob;
-  return new Uint8Array(await blob.arrayBuffer());
+  return (await presentation.write({ outputType: 'uint8array', compression: true })) as Uint8Array;
 }
