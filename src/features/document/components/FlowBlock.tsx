@@ -100,7 +100,7 @@ export function FlowBlock({ pair, view, pageDirection }: FlowBlockProps): ReactE
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   reversedRow: { flexDirection: 'row-reverse', gap: SPACING.sm },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   match: { backgroundColor: PAPER_COLORS.marker, color: PAPER_COLORS.ink },
   activeMatch: { backgroundColor: PAPER_COLORS.activeMarker, color: PAPER_COLORS.ink },
 });
