@@ -28,7 +28,7 @@ export async function analyzePlatformLines(
     const words = line.words.map(({ text, bbox }) => ({
       text,
       bbox: skewBox(
-        rotateBox(scaleBox(bbox, source.scale), source.pixels, rotation),
+        rotateBox(scaleBox(bbox, source.scale), source.size, rotation),
         page.image,
         -page.skew,
       ),
@@ -36,7 +36,7 @@ export async function analyzePlatformLines(
     lines.push(await checkPlatformLine(lineReader, page, { ...line, words }));
   }
 
-  const readPage = { ...page, lines, source: source.pixels, rotation, hasConfidence: false };
+  const readPage = { ...page, lines, colors: source.colors, rotation, hasConfidence: false };
   return {
     ...analyzeLayout(toLayoutInput(readPage, parameters)),
     language: lines.length > 0 ? language : null,

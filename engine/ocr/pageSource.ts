@@ -1,15 +1,18 @@
+import type { Size } from '../../src/domain/geometry';
 import type { RgbaImage } from '../../src/domain/images';
 import type { EngineRuntime } from '../runtime';
 import { createPageSegmenter, type PageSegmenter } from './segmentation/pageSegmenter';
+import { sampleColors } from './style/inkColor';
 
 /** A4 at 300 dpi has 8.7 megapixels. More costs time and memory, and reads no better. */
 const MAX_PIXEL_COUNT = 9_000_000;
 
 export interface PageSource {
-  /** The image as it was passed, at no more than `MAX_PIXEL_COUNT`. */
-  pixels: RgbaImage;
-  /** The size of `pixels` over that of the encoded image. */
+  /** Of the image as it is read, which has no more than `MAX_PIXEL_COUNT`. */
+  size: Size;
+  /** `size` over the size of the encoded image. */
   scale: number;
+  colors: RgbaImage;
   segmenter: PageSegmenter;
 }
 
@@ -24,5 +27,5 @@ export async function loadPageSource(
     height: Math.max(1, Math.round(decoded.height * scale)),
   };
   const pixels = scale < 1 ? await imageCodec.resizeImage(decoded, size) : decoded;
-  return { pixels, scale, segmenter: createPageSegmenter(pixels) };
+  return { size, scale, colors: sampleColors(pixels), segmenter: createPageSegmenter(pixels) };
 }

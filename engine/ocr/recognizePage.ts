@@ -61,7 +61,7 @@ export async function recognizePage(
     ...page,
     lines: textLines,
     graphics,
-    source: source.pixels,
+    colors: source.colors,
     rotation,
     hasConfidence: true,
   };

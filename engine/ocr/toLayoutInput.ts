@@ -26,8 +26,9 @@ const MIN_DESCENT = 0.2;
 
 export interface ReadPage extends Omit<SegmentedPage, 'lines'> {
   lines: ReadLine[];
-  /** The image as it was passed, and the rotation that made it upright. */
-  source: RgbaImage;
+  /** The result of `sampleColors` for the image as it was passed. */
+  colors: RgbaImage;
+  /** The rotation that made that image upright. */
   rotation: Rotation;
   hasConfidence: boolean;
 }
@@ -66,7 +67,7 @@ function createPageTransform(
   };
 }
 
-function estimateLineStyles({ image, lines, source, skew, rotation }: ReadPage): LineStyle[] {
+function estimateLineStyles({ image, lines, colors, skew, rotation }: ReadPage): LineStyle[] {
   const fontSizes = measureFontSizes(lines);
   const boldWords = detectBoldWords(image, lines, fontSizes);
   const toSourceBox = (box: Box): Box =>
@@ -74,7 +75,7 @@ function estimateLineStyles({ image, lines, source, skew, rotation }: ReadPage):
   return lines.map(({ line }, index) => ({
     fontSize: fontSizes[index],
     boldWords: boldWords[index],
-    color: measureInkColor(image, line, source, toSourceBox),
+    color: measureInkColor(image, line, colors, toSourceBox),
   }));
 }
 

@@ -8,15 +8,13 @@ import { normalizeWord } from './normalizeWord';
 import { selectWesternNumbers } from './westernNumbers';
 
 function createWords(text: string, confidence = 90): LineWord[] {
-  return text
-    .split(' ')
-    .map((word, index) => ({
-      text: word,
-      left: index * 100,
-      right: index * 100 + 90,
-      confidence,
-      hasSpaceAfter: true,
-    }));
+  return text.split(' ').map((word, index) => ({
+    text: word,
+    left: index * 100,
+    right: index * 100 + 90,
+    confidence,
+    hasSpaceAfter: true,
+  }));
 }
 
 describe('selectWesternNumbers', () => {

@@ -60,7 +60,9 @@ function RecognizeForm({ state }: { state: RecognitionState }): ReactElement {
           <ScopeOptions options={options} value={selected.scope} onChange={setScope} />
         )}
         <LanguageOption value={language} onChange={setLanguage} />
-        {method === 'device' && <RotationOptions value={rotation} onChange={setRotation} />}
+        {method === 'device' && (
+          <RotationOptions page={selected.pages[0]} value={rotation} onChange={setRotation} />
+        )}
       </ScreenContent>
       {method === 'device' ? (
         <DeviceActionBar

@@ -42,17 +42,19 @@ function BlockForm({ block, page, isTranslated }: BlockOnPage): ReactElement {
             </Card>
           </Section>
         )}
-        <TextField
-          label={t('recognition.recognizedText')}
-          value={text}
-          onChangeText={setText}
-          multiline
-          numberOfLines={Math.min(12, 2 * (block.geometry?.lines.length ?? 1) + 2)}
-          autoCorrect={false}
-          autoCapitalize="none"
-          error={newText === '' ? t('recognition.emptyText') : undefined}
-          hint={uncertainWords.length > 0 ? t('recognition.checkNumbersHint') : undefined}
-        />
+        <Card>
+          <TextField
+            label={t('recognition.recognizedText')}
+            value={text}
+            onChangeText={setText}
+            multiline
+            numberOfLines={Math.min(12, 2 * (block.geometry?.lines.length ?? 1) + 2)}
+            autoCorrect={false}
+            autoCapitalize="none"
+            error={newText === '' ? t('recognition.emptyText') : undefined}
+            hint={uncertainWords.length > 0 ? t('recognition.checkNumbersHint') : undefined}
+          />
+        </Card>
         {isTranslated && isChanged && (
           <Notice tone="warning" message={t('recognition.translationOutdated')} />
         )}

@@ -85,6 +85,7 @@ export function NumberForm({ block, page, isTranslated, onSkip }: NumberFormProp
             variant="secondary"
             disabled={isChanged}
             onPress={onSkip}
+            style={styles.skipAction}
           />
           <Button
             label={isChanged ? t('common.save') : t('recognition.confirm')}
@@ -105,5 +106,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   number: { fontSize: 22, lineHeight: 30, textAlign: 'center' },
   actions: { flexDirection: 'row', gap: SPACING.sm },
-  mainAction: { flex: 1 },
+  skipAction: { flex: 1 },
+  mainAction: { flex: 2 },
 });

@@ -1,14 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { LanguagePickerSheet } from '../../../design/LanguagePickerSheet';
 import { ListGroup, ListRow } from '../../../design/ListRow';
 import { Section } from '../../../design/Section';
 import { SegmentedControl } from '../../../design/SegmentedControl';
+import { SPACING } from '../../../design/tokens';
 import type { Rotation } from '../../../domain/geometry';
 import type { LanguageCode } from '../../../domain/languages';
 import { OCR_PAGES_PER_OPERATION } from '../../../domain/segments/estimate';
 import { formatNumber } from '../../../i18n/format';
+import { PageThumbnail } from '../../../shared/PageThumbnail';
+import type { PageRecord } from '../../../storage/schema/documents';
 import type { PageScope, RecognitionMethod, ScopeOption, ScopePage } from '../pageScopes';
 
 interface OptionProps<Value> {
@@ -16,6 +20,7 @@ interface OptionProps<Value> {
   onChange(value: Value): void;
 }
 
+const PREVIEW_SIZE = 132;
 const ROTATIONS: Rotation[] = [0, 90, 180, 270];
 
 export function MethodOptions({ value, onChange }: OptionProps<RecognitionMethod>): ReactElement {
@@ -105,10 +110,23 @@ export function LanguageOption({
   );
 }
 
-export function RotationOptions({ value, onChange }: OptionProps<Rotation | null>): ReactElement {
+/** Shows `page` as it will be turned. */
+export function RotationOptions({
+  page,
+  value,
+  onChange,
+}: OptionProps<Rotation | null> & { page: PageRecord }): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t('recognition.rotation')} footer={t('recognition.rotationHint')}>
+      <View style={styles.preview}>
+        <PageThumbnail
+          page={page}
+          width={(PREVIEW_SIZE * page.width) / Math.max(page.width, page.height)}
+          height={(PREVIEW_SIZE * page.height) / Math.max(page.width, page.height)}
+          style={{ transform: [{ rotate: `${value ?? 0}deg` }] }}
+        />
+      </View>
       <SegmentedControl<Rotation | 'auto'>
         label={t('recognition.rotation')}
         options={[
@@ -124,3 +142,7 @@ export function RotationOptions({ value, onChange }: OptionProps<Rotation | null
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { height: PREVIEW_SIZE + SPACING.sm, alignItems: 'center', justifyContent: 'center' },
+});

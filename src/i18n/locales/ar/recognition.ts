@@ -20,7 +20,7 @@ export const recognitionMessages = {
   skippedTitle: 'بعض الأرقام لم تُراجَع',
   skippedMessage: 'الرقم المقروء خطأً ينتقل إلى الترجمة. يمكنك العودة إليها في أي وقت.',
   checkSkipped: 'راجعها الآن',
-  recognizeTitle: 'إعادة قراءة النص',
+  recognizeTitle: 'إعادة التعرّف على النص',
   device: 'على هذا الهاتف',
   deviceDescription: 'مجاني ودون اتصال. الأنسب للنص المطبوع.',
   cloud: 'في السحابة',

@@ -22,12 +22,12 @@ export const recognitionMessages = {
   skippedMessage:
     'A misread number carries over into the translation. You can come back to them at any time.',
   checkSkipped: 'Check them now',
-  recognizeTitle: 'Read text again',
+  recognizeTitle: 'Recognize text again',
   device: 'On this phone',
   deviceDescription: 'Free and offline. Best for printed text.',
   cloud: 'In the cloud',
   cloudDescription:
-    'For handwriting and difficult pages. 1 operation per {{pageCount, number}} pages.',
+    'For handwriting and difficult pages. 1 operation per {{pageCount, number}} pages.',
   keepsWork: 'Your corrections stay, and so do the translations of text that doesn’t change.',
   cloudPrivacy:
     'Pictures of the selected pages are sent securely and aren’t kept after reading. Your corrections stay.',

@@ -22,12 +22,12 @@ export const recognitionMessages = {
   skippedMessage:
     'Un número mal leído pasa a la traducción. Puedes volver a revisarlos cuando quieras.',
   checkSkipped: 'Revisarlos ahora',
-  recognizeTitle: 'Volver a leer el texto',
+  recognizeTitle: 'Reconocer el texto de nuevo',
   device: 'En este teléfono',
   deviceDescription: 'Gratis y sin conexión. Ideal para texto impreso.',
   cloud: 'En la nube',
   cloudDescription:
-    'Para letra manuscrita y páginas difíciles. 1 operación cada {{pageCount, number}} páginas.',
+    'Para letra manuscrita y páginas difíciles. 1 operación cada {{pageCount, number}} páginas.',
   keepsWork: 'Se conservan tus correcciones y las traducciones del texto que no cambie.',
   cloudPrivacy:
     'Las imágenes de las páginas elegidas se envían de forma segura y no se guardan tras leerlas. Tus correcciones se conservan.',

@@ -21,7 +21,7 @@ export const recognitionMessages = {
   skippedMessage:
     'عددی که اشتباه خوانده شده به ترجمه هم راه می‌یابد. هر زمان می‌توانید به آن‌ها برگردید.',
   checkSkipped: 'اکنون بررسی شود',
-  recognizeTitle: 'خواندن دوبارهٔ متن',
+  recognizeTitle: 'تشخیص دوبارهٔ متن',
   device: 'روی همین گوشی',
   deviceDescription: 'رایگان و آفلاین. مناسب متن چاپی.',
   cloud: 'در فضای ابری',

@@ -20,7 +20,7 @@ export const recognitionMessages = {
   skippedTitle: 'חלק מהמספרים לא נבדקו',
   skippedMessage: 'מספר שנקרא לא נכון עובר גם לתרגום. אפשר לחזור אליהם בכל עת.',
   checkSkipped: 'לבדוק עכשיו',
-  recognizeTitle: 'זיהוי טקסט מחדש',
+  recognizeTitle: 'זיהוי הטקסט מחדש',
   device: 'בטלפון הזה',
   deviceDescription: 'בחינם וללא חיבור. מתאים לטקסט מודפס.',
   cloud: 'בענן',

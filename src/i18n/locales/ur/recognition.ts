@@ -20,7 +20,7 @@ export const recognitionMessages = {
   skippedTitle: 'کچھ اعداد جانچے نہیں گئے',
   skippedMessage: 'غلط پڑھا گیا عدد ترجمے میں بھی چلا جاتا ہے۔ آپ کسی بھی وقت واپس آ سکتے ہیں۔',
   checkSkipped: 'ابھی جانچیں',
-  recognizeTitle: 'متن دوبارہ پڑھیں',
+  recognizeTitle: 'متن دوبارہ پہچانیں',
   device: 'اسی فون پر',
   deviceDescription: 'مفت اور آف لائن۔ چھپے ہوئے متن کے لیے بہترین۔',
   cloud: 'کلاؤڈ میں',
