@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator, Callable
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 
@@ -14,10 +15,10 @@ from app.database import create_database_engine, create_session_factory
 from app.logs import configure_logging
 from app.services.billing.verifier import PurchaseVerifier
 from app.services.context import ServerContext
+from app.services.conversion.libreoffice import LibreOffice
 from app.services.jobs.runner import JobRunner
 from app.services.jobs.sweeper import sweep_periodically
 from app.services.language_model import LanguageModel
-from app.services.libreoffice import LibreOffice
 from app.settings import Settings
 
 Lifespan = Callable[[FastAPI], AbstractAsyncContextManager[None]]
@@ -31,6 +32,8 @@ def create_api(lifespan: Lifespan | None = None) -> FastAPI:
         lifespan=lifespan,
         # The contract is the committed openapi.json.
         openapi_url=None,
+        # With OTEL_ variables set, FastAPI would export exception messages, which quote content.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
     for module in (devices, credits, submissions, jobs, operations):
@@ -52,11 +55,14 @@ def create_app(
             settings=settings,
             clock=clock,
             create_session=create_session,
+            autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
             verifier=verifier,
             model=LanguageModel(settings, model_client),
             libreoffice=LibreOffice(settings),
             runner=JobRunner(settings, create_session, clock),
         )
+        # A full collection would otherwise stop the event loop to traverse every loaded module.
+        gc.freeze()
         sweeper = asyncio.create_task(sweep_periodically(context))
         yield
         sweeper.cancel()

@@ -1,6 +1,7 @@
 import asyncpg
-from sqlalchemy import exc, make_url
+from sqlalchemy import event, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.settings import DatabaseSettings
@@ -21,12 +22,8 @@ _CONNECTION_ERRORS = (
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    """Create a pool for `database_url`, a libpq URL that may carry options such as sslmode.
-
-    There is no pre-ping, which costs three round trips a transaction. After a restart of
-    PostgreSQL, the first failed statement renews the whole pool, and its request gets a 503.
-    """
-    return create_async_engine(
+    """Create a pool for `database_url`, a libpq URL that may carry options such as sslmode."""
+    engine = create_async_engine(
         make_url("postgresql+asyncpg://"),
         connect_args={
             "dsn": settings.database_url.get_secret_value(),
@@ -36,6 +33,17 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         max_overflow=0,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(_: object, entry: ConnectionPoolEntry, __: object) -> None:
+    """Make the pool reconnect after a restart of PostgreSQL.
+
+    asyncpg notices a closed socket while idle, so this needs none of pool_pre_ping's round trips.
+    """
+    if entry.driver_connection is not None and entry.driver_connection.is_closed():
+        raise exc.DisconnectionError
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

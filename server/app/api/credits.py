@@ -1,12 +1,12 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 
-from app.api.dependencies import Context, CurrentCaller, Session, limit_verifications
+from app.api.dependencies import Context, CurrentCaller, Session, VerifyingCaller
 from app.api.errors import describe_errors
 from app.schemas.credits import CreditState, LedgerPage, PurchaseRequest
 from app.schemas.errors import ErrorCode
-from app.services.billing.accounts import Account, get_credit_state
+from app.services.billing.accounts import get_credit_state, read_account
 from app.services.billing.ledger import list_ledger_entries
 from app.services.billing.purchases import attach_purchase
 
@@ -18,7 +18,7 @@ router = APIRouter(tags=["credits"], responses=describe_errors(ErrorCode.UNAUTHO
 @router.post("/v1/credits/sync")
 async def sync_credits(context: Context, session: Session, caller: CurrentCaller) -> CreditState:
     """Return the plan and the balance, after any refund, renewal or monthly grant that is due."""
-    account = Account(caller.device_id, caller.subscription)
+    account = await read_account(session, caller.device_id, caller.subscription_id)
     return await get_credit_state(session, account, context.clock())
 
 
@@ -30,18 +30,19 @@ async def list_ledger(
     limit: Annotated[int, Query(ge=1, le=100)] = 50,
 ) -> LedgerPage:
     """List the grants, charges and refunds of the device and of its subscription."""
-    return await list_ledger_entries(session, caller.device_id, caller.subscription, cursor, limit)
+    return await list_ledger_entries(
+        session, caller.device_id, caller.subscription_id, cursor, limit
+    )
 
 
 @router.post(
     "/v1/entitlements/verify",
-    dependencies=[Depends(limit_verifications)],
     responses=describe_errors(
         ErrorCode.INVALID_PURCHASE, ErrorCode.RATE_LIMITED, ErrorCode.VERIFIER_UNAVAILABLE
     ),
 )
 async def verify_entitlement(
-    body: PurchaseRequest, context: Context, session: Session, caller: CurrentCaller
+    body: PurchaseRequest, context: Context, session: Session, caller: VerifyingCaller
 ) -> CreditState:
     """Verify a new or restored purchase. The call is idempotent.
 
@@ -49,6 +50,7 @@ async def verify_entitlement(
     paid time starts when that time ends, so the result may still show the earlier plan.
     """
     now = context.clock()
-    account = Account(caller.device_id, caller.subscription)
-    account = await attach_purchase(session, context.verifier, account, body.purchase_token, now)
+    account = await attach_purchase(
+        session, context.verifier, caller.device_id, body.purchase_token, now
+    )
     return await get_credit_state(session, account, now)

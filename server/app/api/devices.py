@@ -1,14 +1,15 @@
 import ipaddress
+from datetime import timedelta
 from http import HTTPStatus
 
 from fastapi import APIRouter, Request
 
-from app.api.dependencies import HOUR, Context, Session
+from app.api.dependencies import Context, Session
 from app.api.errors import describe_errors
 from app.schemas.credits import DeviceRequest, DeviceToken
 from app.schemas.errors import ErrorCode
 from app.services import devices
-from app.services.counters import enforce_rate_limit
+from app.services.counters import RateLimit, enforce_rate_limit
 
 # One IPv6 subscriber controls at least this network.
 IPV6_PREFIX_LENGTH = 64
@@ -29,8 +30,9 @@ async def register_device(
     A known `deviceId` gets 409, never a token; the app then registers a new id.
     """
     now = context.clock()
-    key = f"register:{_get_client_network(request)}"
-    await enforce_rate_limit(session, key, context.settings.registrations_per_hour, HOUR, now)
+    limit = RateLimit("register", context.settings.registrations_per_hour, timedelta(hours=1))
+    async with context.autocommit_engine.connect() as connection:
+        await enforce_rate_limit(connection, limit, _get_client_network(request), now)
     return DeviceToken(token=await devices.register_device(session, body.device_id, now))
 
 

@@ -3,13 +3,18 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query, Response
+from fastapi import APIRouter, Path, Query, Response
 
-from app.api.dependencies import Context, CurrentCaller, Session, limit_polls
+from app.api.dependencies import Context, PollingCaller, Session
 from app.api.errors import describe_errors
 from app.schemas.errors import ErrorCode
 from app.schemas.jobs import MAX_ATTEMPT, Job
-from app.services.jobs.delivery import acknowledge_attempt, deliver_job, deliver_pdf
+from app.services.jobs.delivery import (
+    acknowledge_attempt,
+    deliver_job,
+    deliver_pdf,
+    find_job_without_results,
+)
 
 PDF_MEDIA_TYPE = "application/pdf"
 PDF_RESPONSE = {"content": {PDF_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
@@ -18,7 +23,6 @@ JobId = Annotated[UUID, Path(alias="jobId")]
 
 router = APIRouter(
     tags=["jobs"],
-    dependencies=[Depends(limit_polls)],
     responses=describe_errors(
         ErrorCode.UNAUTHORIZED, ErrorCode.JOB_NOT_FOUND, ErrorCode.RATE_LIMITED
     ),
@@ -26,14 +30,19 @@ router = APIRouter(
 
 
 @router.get("/v1/jobs/{jobId}")
-async def get_job(job_id: JobId, session: Session, caller: CurrentCaller) -> Job:
+async def get_job(job_id: JobId, context: Context, caller: PollingCaller) -> Job:
     """Return the job with all results of its current attempt so far.
 
     A result is delivered, and so paid for, once a response includes it. Results can be read again
     until the acknowledgement, or for one hour from the start of the attempt. If the server died,
     the job stays `running` until its lease expires (15 s by default) and is then `partial`.
     """
-    return await deliver_job(session, caller, job_id)
+    async with context.autocommit_engine.connect() as connection:
+        job = await find_job_without_results(connection, caller, job_id)
+    if job is not None:
+        return job
+    async with context.create_session() as session:
+        return await deliver_job(session, caller, job_id)
 
 
 @router.get(
@@ -44,7 +53,7 @@ async def get_job(job_id: JobId, session: Session, caller: CurrentCaller) -> Job
         **describe_errors(ErrorCode.JOB_NOT_FOUND, ErrorCode.RESULT_NOT_FOUND),
     },
 )
-async def get_job_pdf(job_id: JobId, session: Session, caller: CurrentCaller) -> Response:
+async def get_job_pdf(job_id: JobId, session: Session, caller: PollingCaller) -> Response:
     """Download the result of a conversion, which delivers it."""
     return Response(await deliver_pdf(session, caller, job_id), media_type=PDF_MEDIA_TYPE)
 
@@ -55,7 +64,7 @@ async def acknowledge_job(
     attempt: Annotated[int, Query(ge=1, le=MAX_ATTEMPT)],
     context: Context,
     session: Session,
-    caller: CurrentCaller,
+    caller: PollingCaller,
 ) -> Job:
     """Acknowledge or cancel an attempt: stop it, delete its results and settle the charge.
 

@@ -1,18 +1,20 @@
 """The three calls that start work."""
 
+import asyncio
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Request
+from fastapi import APIRouter, Query, Request
 
-from app.api.dependencies import Context, CurrentCaller, Session, limit_submissions
+from app.api.dependencies import Context, Session, SubmittingCaller
 from app.api.errors import describe_errors
+from app.api.large_json_route import LargeJsonRoute
 from app.errors import ApiError
 from app.schemas.conversion import ConversionQuery
 from app.schemas.errors import ErrorCode
 from app.schemas.jobs import Job
 from app.schemas.ocr import OcrRequest
 from app.schemas.translation import TranslationRequest
-from app.services.conversion import ConversionWork
+from app.services.conversion.work import ConversionWork
 from app.services.jobs.submission import submit_job
 from app.services.ocr import OcrWork
 from app.services.translation.work import TranslationWork
@@ -24,7 +26,6 @@ BINARY_REQUEST_BODY = {
 
 router = APIRouter(
     tags=["jobs"],
-    dependencies=[Depends(limit_submissions)],
     responses=describe_errors(
         ErrorCode.UNAUTHORIZED,
         ErrorCode.INSUFFICIENT_BALANCE,
@@ -40,7 +41,7 @@ router = APIRouter(
 
 @router.post("/v1/jobs")
 async def submit_translation(
-    body: TranslationRequest, context: Context, session: Session, caller: CurrentCaller
+    body: TranslationRequest, context: Context, session: Session, caller: SubmittingCaller
 ) -> Job:
     """Reserve the operations and start a translation. The call returns at once.
 
@@ -55,12 +56,13 @@ async def submit_translation(
 
     An error response reserves nothing. The body is limited to 4 MiB.
     """
-    return await submit_job(context, session, caller, body, TranslationWork(body, context.model))
+    # Measuring and splitting a body at the size limit takes about a second.
+    work = await asyncio.to_thread(TranslationWork, body, context.model)
+    return await submit_job(context, session, caller, body, work)
 
 
-@router.post("/v1/ocr")
 async def submit_ocr(
-    body: OcrRequest, context: Context, session: Session, caller: CurrentCaller
+    body: OcrRequest, context: Context, session: Session, caller: SubmittingCaller
 ) -> Job:
     """Start cloud OCR, for 1 operation per 5 pages.
 
@@ -68,6 +70,9 @@ async def submit_ocr(
     The body is limited to 64 MiB.
     """
     return await submit_job(context, session, caller, body, OcrWork(body, context.model))
+
+
+router.add_api_route("/v1/ocr", submit_ocr, methods=["POST"], route_class_override=LargeJsonRoute)
 
 
 @router.post(
@@ -80,7 +85,7 @@ async def submit_conversion(
     request: Request,
     context: Context,
     session: Session,
-    caller: CurrentCaller,
+    caller: SubmittingCaller,
 ) -> Job:
     """Start the conversion of an Office file to an exact-layout PDF, for 1 operation.
 

@@ -1,9 +1,11 @@
 """Rate limits, counted in PostgreSQL so that they hold across replicas."""
 
 import math
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -23,12 +25,18 @@ _INCREMENT_COUNTER = text("""
 """)
 
 
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_count: int
+    window: timedelta
+
+
 async def increment_counter(
-    session: AsyncSession, key: str, amount: int, window: timedelta, now: datetime
+    connection: AsyncConnection, key: str, amount: int, window: timedelta, now: datetime
 ) -> tuple[int, datetime]:
     """Add `amount` to the window of `key`, opening one if needed. Return its count and end."""
     parameters = {"key": key, "amount": amount, "now": now, "ends_at": now + window}
-    connection = await session.connection()
     row = (await connection.execute(_INCREMENT_COUNTER, parameters)).one()
     return row[0], row[1]
 
@@ -38,15 +46,15 @@ def count_seconds_until(instant: datetime, now: datetime) -> int:
 
 
 async def enforce_rate_limit(
-    session: AsyncSession, key: str, limit: int, window: timedelta, now: datetime
+    connection: AsyncConnection, limit: RateLimit, client_key: str, now: datetime
 ) -> None:
-    """Count one call and commit, so that it counts even if the request is then refused."""
-    count, window_ends_at = await increment_counter(session, key, 1, window, now)
-    await session.commit()
-    if count > limit:
+    """Count one call. `connection` must autocommit, so that a refused request counts too."""
+    key = f"{limit.name}:{client_key}"
+    count, window_ends_at = await increment_counter(connection, key, 1, limit.window, now)
+    if count > limit.max_count:
         raise ApiError(
             ErrorCode.RATE_LIMITED,
-            f"more than {limit} calls in {window.total_seconds():.0f} s",
+            f"more than {limit.max_count} calls in {limit.window.total_seconds():.0f} s",
             retry_after_seconds=count_seconds_until(window_ends_at, now),
         )
 

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, exists
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,16 +25,18 @@ class Caller:
     """An authenticated device, as read at the start of the request and without a lock."""
 
     device_id: UUID
-    subscription: Subscription | None
+    subscription_id: UUID | None
+    is_verification_due: bool
     has_overdue_jobs: bool
     token: str = field(repr=False)
 
 
-# Every request runs this statement, so it is built once and reads all that a sync needs.
+# Every request runs this statement, so it is built once.
 _SELECT_CALLER = (
     select(
         Device.id,
-        Subscription,
+        Device.subscription_id,
+        col(Subscription.next_verification_at) <= bindparam("now"),
         exists().where(
             col(JobRecord.device_id) == Device.id, col(JobRecord.due_at) <= bindparam("now")
         ),
@@ -66,10 +69,10 @@ async def register_device(session: AsyncSession, device_id: UUID, now: datetime)
     return token
 
 
-async def authenticate_device(session: AsyncSession, token: str, now: datetime) -> Caller:
+async def authenticate_device(connection: AsyncConnection, token: str, now: datetime) -> Caller:
     parameters = {"token_hash": _hash_token(token), "now": now}
-    row = (await session.exec(_SELECT_CALLER, params=parameters)).first()
+    row = (await connection.execute(_SELECT_CALLER, parameters)).first()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "the bearer token belongs to no device")
-    device_id, subscription, has_overdue_jobs = row
-    return Caller(device_id, subscription, has_overdue_jobs, token)
+    device_id, subscription_id, is_verification_due, has_overdue_jobs = row
+    return Caller(device_id, subscription_id, bool(is_verification_due), has_overdue_jobs, token)

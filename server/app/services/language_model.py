@@ -1,6 +1,7 @@
 """The adapter to any OpenAI-compatible Chat Completions endpoint."""
 
 import asyncio
+import ssl
 from functools import cache
 from typing import TypeVar
 
@@ -33,13 +34,16 @@ def create_model_client(settings: Settings) -> openai.AsyncOpenAI:
         api_key=settings.model_api_key.get_secret_value(),
         timeout=settings.model_timeout_seconds,
         max_retries=settings.model_max_retries,
+        # The default client's pool takes time quadratic in its connections on every request.
+        http_client=openai.DefaultAsyncHttpx2Client(verify=ssl.create_default_context()),
     )
 
 
 class LanguageModel:
     def __init__(self, settings: Settings, client: openai.AsyncOpenAI) -> None:
         self._settings = settings
-        self._client = client
+        # The SDK imports this resource on first use, which would block the event loop.
+        self._completions = client.chat.completions
         self._semaphore = asyncio.Semaphore(settings.model_concurrency)
 
     async def request_reply(
@@ -81,7 +85,7 @@ class LanguageModel:
     ) -> str | None:
         settings = self._settings
         vision_model_name = settings.vision_model_name or settings.model_name
-        completion = await self._client.chat.completions.create(
+        completion = await self._completions.create(
             model=settings.model_name if isinstance(content, str) else vision_model_name,
             messages=[
                 {"role": "system", "content": instructions},
@@ -99,8 +103,8 @@ class LanguageModel:
         )
         # The SDK does not validate the body, and gateways answer 200 with an error object.
         choices = getattr(completion, "choices", None)
-        if not choices:
-            raise ValueError("the completion has no choices")
+        if not choices or not getattr(choices[0], "message", None):
+            raise ValueError("the completion has no message")
         choice = completion.choices[0]
         is_complete = choice.finish_reason not in ("length", "content_filter")
         return choice.message.content if is_complete and not choice.message.refusal else None

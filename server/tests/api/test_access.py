@@ -1,16 +1,18 @@
 import asyncio
 from uuid import uuid4
 
-import httpx
+import httpx2
 import pytest
 from fastapi.testclient import TestClient
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
+from app.api.large_json_route import MAX_DELIMITER_COUNT
 from app.api.middleware import MAX_BODY_BYTES_BY_PATH
 from app.application import create_api
 from tests.support.client import build_job, get_error
 
 PROXY_ADDRESS = "192.0.2.1"
+JSON_HEADERS = {"Content-Type": "application/json"}
 
 
 def register_device(http, **options):
@@ -93,8 +95,8 @@ def test_endless_body_is_cut_off_while_it_is_read():
             yield b" " * 65_536
 
     async def post_body():
-        transport = httpx.ASGITransport(create_api())
-        async with httpx.AsyncClient(transport=transport, base_url="http://test") as client:
+        transport = httpx2.ASGITransport(create_api())
+        async with httpx2.AsyncClient(transport=transport, base_url="http://test") as client:
             return await client.post("/v1/jobs", content=generate_body())
 
     assert get_error(asyncio.run(post_body())) == (413, "body_too_large")
@@ -105,3 +107,21 @@ def test_readiness_follows_the_database_and_health_does_not(server, database):
         assert server.http.get("/health").status_code == 200
         assert get_error(server.http.get("/ready")) == (503, "service_unavailable")
     assert server.http.get("/ready").status_code == 200
+
+
+def test_first_call_after_a_database_restart_succeeds(device, database):
+    with database.simulate_outage():
+        pass
+    assert device.get_balance() == 5
+
+
+def test_ocr_body_is_not_parsed_without_a_valid_token(server):
+    response = server.http.post("/v1/ocr", content=b"{", headers=JSON_HEADERS)
+    assert get_error(response) == (401, "unauthorized")
+
+
+def test_ocr_body_of_many_small_values_is_refused_unparsed(device):
+    content = b"[" + b"[]," * MAX_DELIMITER_COUNT
+    response = device.send_request("POST", "/v1/ocr", JSON_HEADERS, content=content)
+    assert get_error(response) == (422, "invalid_request")
+    assert "JSON delimiters" in response.json()["message"]

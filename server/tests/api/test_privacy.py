@@ -65,7 +65,7 @@ def test_validation_error_does_not_echo_the_input(device, capfd):
 
 
 def test_crash_in_a_worker_is_refunded_and_logged_without_content(device, monkeypatch, capfd):
-    monkeypatch.setattr("app.services.translation.work.normalize_markup", raise_with_content)
+    monkeypatch.setattr("app.services.translation.translator.normalize_markup", raise_with_content)
     job = device.run_job(build_job(MARKER))
     logs = "".join(capfd.readouterr())
     assert (job["failureCode"], job["opsCharged"]) == ("interrupted", 0)

@@ -1,13 +1,21 @@
 import subprocess
 import tempfile
 import threading
+import zipfile
 from http.server import BaseHTTPRequestHandler, HTTPServer
 from uuid import uuid4
 
 import pytest
 
+from app.services.conversion.work import MAX_RELATIONSHIPS_BYTES
 from tests.support.client import get_error, read_json
-from tests.support.office import build_docx, build_package
+from tests.support.office import (
+    build_docx,
+    build_docx_with_linked_picture,
+    build_docx_with_linking_svg,
+    build_package,
+    build_pptx_with_linked_background,
+)
 
 PIXEL_IMAGE = b"P6 1 1 255 \xff\x00\x00"
 
@@ -47,13 +55,13 @@ def image_host():
         host.shutdown()
 
 
-def submit_file(device, content):
-    query = {"jobId": str(uuid4()), "attempt": 1, "maxOpsCharged": 1, "format": "docx"}
+def submit_file(device, content, file_format="docx"):
+    query = {"jobId": str(uuid4()), "attempt": 1, "maxOpsCharged": 1, "format": file_format}
     return device.send_request("POST", "/v1/convert", params=query, content=content)
 
 
-def convert_file(device, content):
-    job = read_json(submit_file(device, content))
+def convert_file(device, content, file_format="docx"):
+    job = read_json(submit_file(device, content, file_format))
     device.wait_for_job(job)
     return device.poll_job(job)
 
@@ -74,16 +82,23 @@ def test_docx_becomes_a_pdf_for_one_operation_and_leaves_no_file(device, tempora
     assert list(temporary_directory.iterdir()) == []
 
 
-def test_linked_picture_is_not_requested(device, image_host):
+@pytest.mark.parametrize(
+    ("build_file", "file_format"),
+    [(build_docx_with_linked_picture, "docx"), (build_pptx_with_linked_background, "pptx")],
+)
+def test_linked_picture_is_not_requested(device, image_host, build_file, file_format):
     url = f"http://127.0.0.1:{image_host.server_port}/picture.ppm"
-    assert convert_file(device, build_docx("Linked", url))["status"] == "done"
+    assert convert_file(device, build_file(url), file_format)["status"] == "done"
     assert image_host.request_count == 0
 
 
-def test_linked_local_file_is_not_embedded(device, tmp_path):
+@pytest.mark.parametrize(
+    "build_file", [build_docx_with_linked_picture, build_docx_with_linking_svg]
+)
+def test_linked_local_file_is_not_embedded(device, tmp_path, build_file):
     image_path = tmp_path / "private.ppm"
     image_path.write_bytes(PIXEL_IMAGE)
-    job = convert_file(device, build_docx("Linked", image_path.as_uri()))
+    job = convert_file(device, build_file(image_path.as_uri()))
     image_list = run_poppler("pdfimages", "-list", "-", pdf=download_pdf(device, job).content)
     assert [line.split()[3] for line in image_list.splitlines()[2:]].count("1") == 0
 
@@ -103,6 +118,12 @@ def test_failure_or_timeout_is_refunded(start_with_script, temporary_directory, 
     assert (device.get_balance(), list(temporary_directory.iterdir())) == (5, [])
 
 
+def test_damaged_package_is_refunded(start_with_script):
+    device = start_with_script('echo %PDF > "$HOME/document.pdf"')
+    job = convert_file(device, build_package({"[Content_Types].xml": "", "_rels/.rels": "<"}))
+    assert (job["failureCode"], device.get_balance()) == ("conversion_failed", 5)
+
+
 def test_server_without_libreoffice_answers_503_and_charges_nothing(start_server):
     device = start_server(libreoffice_path="missing-soffice").register_device()
     assert get_error(submit_file(device, build_docx("Text"))) == (503, "conversion_unavailable")
@@ -116,8 +137,10 @@ def test_server_without_libreoffice_answers_503_and_charges_nothing(start_server
         b"\xd0\xcf\x11\xe0 legacy",
         build_package({"mimetype": "other"}),
         build_package({"[Content_Types].xml": ""} | {str(index): "" for index in range(10_000)}),
+        build_package({"[Content_Types].xml": ""}, zipfile.ZIP_BZIP2),
+        build_package({"[Content_Types].xml": "", ".rels": " " * (MAX_RELATIONSHIPS_BYTES + 1)}),
     ],
-    ids=["empty", "legacy", "other ZIP", "too many entries"],
+    ids=["empty", "legacy", "other ZIP", "too many entries", "bzip2", "large .rels"],
 )
 def test_file_that_is_no_office_package_is_refused(start_with_script, content):
     assert get_error(submit_file(start_with_script("exit 1"), content)) == (422, "invalid_file")

@@ -8,7 +8,7 @@ from tests.support.client import (
     read_json,
     wait_until,
 )
-from tests.support.fakes import FAIL, STALL
+from tests.support.fakes import FAIL, STALL, build_completion
 from tests.support.server import LEASE_SECONDS
 
 
@@ -174,6 +174,22 @@ def test_retries_that_reserve_nothing_count_toward_the_daily_limit(start_server)
     for attempt in (2, 3):
         read_json(device.submit_job(body, attempt=attempt))
     assert get_error(device.submit_job(body, attempt=4)) == (429, "refund_limit_reached")
+
+
+def test_failed_work_counts_toward_the_daily_limit_without_an_acknowledgement(start_server, model):
+    device = start_server(free_refunded_operations_per_day=1).register_device()
+    model.scripted_replies = [build_completion("not JSON"), build_completion("not JSON")]
+    assert device.run_job(build_job())["opsCharged"] == 0
+    assert get_error(device.submit_job(build_job())) == (429, "refund_limit_reached")
+
+
+def test_cancelled_operation_counts_toward_the_daily_limit_once(start_server):
+    device = start_server(free_refunded_operations_per_day=2).register_device()
+    body = build_job(build_text(length=1_500), STALL)
+    read_json(device.submit_job(body))
+    device.wait_for_chunks(body, 1)
+    device.acknowledge_job(body)
+    assert device.submit_job(build_job()).status_code == 200
 
 
 def test_model_outage_does_not_count_toward_the_daily_limit(start_server):

@@ -120,6 +120,7 @@ def test_device_cannot_reach_the_job_of_another(server, device, method):
     [
         build_job("<x1/>"),
         build_job("a" + "<x1/>" * 3_001),
+        build_job("a" + "\u0301" * 40 + "<x1/>" + "\u0316" * 40),
         build_job(blocks=build_job()["blocks"] * 2),
         build_job(missingBlockIds=["unknown"]),
         build_job(mode="custom", customInstructions="a" * 501),

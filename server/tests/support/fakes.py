@@ -5,7 +5,7 @@ from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
-import httpx
+import httpx2
 
 from app.schemas.credits import ProductId
 from app.services.billing.periods import get_period_start
@@ -74,7 +74,7 @@ def build_completion(reply, finish_reason="stop", refusal=None):
     content = reply if isinstance(reply, str | None) else json.dumps(reply)
     message = {"role": "assistant", "content": content, "refusal": refusal}
     choice = {"index": 0, "finish_reason": finish_reason, "message": message}
-    return httpx.Response(200, json={"choices": [choice]})
+    return httpx2.Response(200, json={"choices": [choice]})
 
 
 class FakeModel:
@@ -103,7 +103,7 @@ class FakeModel:
         body = json.loads(request.content)
         self.requests.append(body)
         script = self.scripted_replies.pop(0) if self.scripted_replies else None
-        if isinstance(script, httpx.Response):
+        if isinstance(script, httpx2.Response):
             return script
         if isinstance(script, Exception):
             raise script
@@ -116,7 +116,7 @@ class FakeModel:
         if STALL in text:
             await self._wait_for_recovery()
         if FAIL in text and not self._recovery.done():
-            return httpx.Response(500, json={"error": {"message": text}})
+            return httpx2.Response(500, json={"error": {"message": text}})
         translations = translate_segments(segments)
         return build_completion({"segments": script(translations) if script else translations})
 

@@ -1,6 +1,6 @@
 from contextlib import ExitStack
 
-import httpx
+import httpx2
 from fastapi.testclient import TestClient
 from openai import AsyncOpenAI
 
@@ -40,7 +40,9 @@ class Server:
             base_url=settings.model_base_url,
             api_key="key",
             max_retries=settings.model_max_retries,
-            http_client=httpx.AsyncClient(transport=httpx.MockTransport(self.model.handle_request)),
+            http_client=httpx2.AsyncClient(
+                transport=httpx2.MockTransport(self.model.handle_request)
+            ),
         )
         self.app = create_app(
             settings, verifier=self.store, clock=self.clock, model_client=model_client

@@ -1,4 +1,4 @@
-import httpx
+import httpx2
 import pytest
 
 from tests.support.client import build_job, build_sized_job, get_translations, wait_until
@@ -47,7 +47,7 @@ FAULTS = {
     "not JSON": build_completion("Understood, I will translate."),
     "truncated": build_completion({"segments": [{"id": "s4", "text": "TH"}]}, "length"),
     "refused": build_completion(None, refusal="I cannot help with that."),
-    "filtered": httpx.Response(400, json={"error": {"code": "content_filter"}}),
+    "filtered": httpx2.Response(400, json={"error": {"code": "content_filter"}}),
 }
 
 
@@ -75,9 +75,9 @@ def test_segment_that_fails_twice_stays_untranslated(device, model):
 @pytest.mark.parametrize(
     "fault",
     [
-        httpx.Response(429, headers={"retry-after-ms": "1"}),
-        httpx.Response(503, headers={"retry-after-ms": "1"}),
-        httpx.ReadTimeout("timeout"),
+        httpx2.Response(429, headers={"retry-after-ms": "1"}),
+        httpx2.Response(503, headers={"retry-after-ms": "1"}),
+        httpx2.ReadTimeout("timeout"),
     ],
 )
 def test_transient_model_error_is_retried(start_server, model, fault):
@@ -89,9 +89,9 @@ def test_transient_model_error_is_retried(start_server, model, fault):
 @pytest.mark.parametrize(
     "fault",
     [
-        httpx.Response(401, json={"error": {}}),
-        httpx.Response(200, json={"error": "upstream"}),
-        httpx.Response(200, text="<html>Gateway</html>"),
+        httpx2.Response(401, json={"error": {}}),
+        httpx2.Response(200, json={"error": "upstream"}),
+        httpx2.Response(200, text="<html>Gateway</html>"),
     ],
 )
 def test_unusable_endpoint_fails_the_job_free_of_charge(device, model, fault):
@@ -114,3 +114,9 @@ def test_chunks_run_concurrently_up_to_the_limit(start_server, model):
     wait_until(lambda: model.active_request_count == 3)
     device.poll_job(body)
     assert len(model.requests) == 3
+
+
+def test_completion_without_a_message_fails_only_its_chunk(pro_device, model):
+    model.scripted_replies = [httpx2.Response(200, json={"choices": [{"index": 0}]})]
+    job = pro_device.run_job(build_sized_job("one", "two"))
+    assert (job["failureCode"], len(get_translations(job))) == ("model_unavailable", 1)

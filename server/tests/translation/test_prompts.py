@@ -1,7 +1,8 @@
 import json
 
 from app.schemas.translation import TranslationMode, TranslationRequest
-from app.services.translation.prompts import MAX_GLOSSARY_LENGTH, build_instructions, build_message
+from app.services.translation.prompts import MAX_GLOSSARY_LENGTH, MessageBuilder, build_instructions
+from app.services.translation.segmentation import split_block
 from tests.support.client import build_job
 
 
@@ -10,7 +11,8 @@ def build_request(*texts, **fields):
 
 
 def read_message(request, block_indexes=(0,)):
-    return json.loads(build_message(request, list(block_indexes)))
+    segments = [segment for block in request.blocks for segment in split_block(block)]
+    return json.loads(MessageBuilder(request, segments).build_message(list(block_indexes)))
 
 
 def test_each_mode_has_its_own_instructions():

@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models import Device, Subscription
@@ -12,6 +14,14 @@ from app.services.billing.ledger import Allowance, get_free_balance, get_monthly
 from app.services.billing.periods import get_current_period
 from app.services.billing.plans import FREE_LIMITS, PRO_LIMITS, PlanLimits
 from app.services.billing.subscriptions import PRO_STATES, lock_subscription
+
+_LOCK_DEVICE = (
+    select(Device)
+    .where(col(Device.id) == bindparam("device_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+_SELECT_SUBSCRIPTION = select(Subscription).where(col(Subscription.id) == bindparam("id"))
 
 
 @dataclass(frozen=True)
@@ -40,10 +50,17 @@ class Account:
         return Allowance(self.device_id, subscription.id, period_start)
 
 
+async def read_account(
+    session: AsyncSession, device_id: UUID, subscription_id: UUID | None
+) -> Account:
+    if subscription_id is None:
+        return Account(device_id, None)
+    result = await session.exec(_SELECT_SUBSCRIPTION, params={"id": subscription_id})
+    return Account(device_id, result.one())
+
+
 async def lock_device(session: AsyncSession, device_id: UUID) -> Device:
-    return await session.get_one(
-        Device, device_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return (await session.exec(_LOCK_DEVICE, params={"device_id": device_id})).one()
 
 
 async def lock_account(session: AsyncSession, device_id: UUID) -> Account:

@@ -72,14 +72,14 @@ async def get_monthly_balance(session: AsyncSession, subscription: Subscription)
 async def list_ledger_entries(
     session: AsyncSession,
     device_id: UUID,
-    subscription: Subscription | None,
+    subscription_id: UUID | None,
     cursor: int | None,
     limit: int,
 ) -> LedgerPage:
     """List the device's entries and those of the subscription that it shares, newest first."""
     is_visible = col(LedgerEntry.device_id) == device_id
-    if subscription is not None:
-        is_visible |= col(LedgerEntry.subscription_id) == subscription.id
+    if subscription_id is not None:
+        is_visible |= col(LedgerEntry.subscription_id) == subscription_id
     statement = select(LedgerEntry).where(is_visible).order_by(col(LedgerEntry.id).desc())
     if cursor is not None:
         statement = statement.where(col(LedgerEntry.id) < cursor)

@@ -1,6 +1,7 @@
 """Purchases and restores: attaching a store token to a device."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import func
 from sqlmodel import select
@@ -30,14 +31,14 @@ PLAN_CHANGE_TOLERANCE = timedelta(hours=1)
 async def attach_purchase(
     session: AsyncSession,
     verifier: PurchaseVerifier,
-    account: Account,
+    device_id: UUID,
     purchase_token: str,
     now: datetime,
 ) -> Account:
     """Verify `purchase_token`, and give its subscription to the device unless it has a better."""
     # A new token has no row to lock yet, and two devices may present it at once.
     await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(purchase_token, 0))))
-    device = await lock_device(session, account.device_id)
+    device = await lock_device(session, device_id)
     try:
         entitlement = await session.get(Entitlement, purchase_token)
         if entitlement is None:

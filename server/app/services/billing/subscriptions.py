@@ -45,13 +45,11 @@ async def refresh_subscription_if_due(
     session: AsyncSession,
     verifier: PurchaseVerifier,
     device_id: UUID,
-    subscription: Subscription | None,
+    subscription_id: UUID,
     now: datetime,
 ) -> None:
-    """Bring `subscription` up to date in place, in a transaction of its own."""
-    if subscription is None or now < subscription.next_verification_at:
-        return
-    subscription = await lock_subscription(session, subscription.id)
+    """Verify the subscription and commit, unless a concurrent call has just done so."""
+    subscription = await lock_subscription(session, subscription_id)
     if now >= subscription.next_verification_at:
         try:
             await verify_subscription(session, verifier, device_id, subscription, now)

@@ -2,20 +2,56 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ApiError
 from app.models import JobChunk, JobRecord
 from app.schemas.errors import ErrorCode
-from app.schemas.jobs import Chunk, ChunkResults, FailureCode, Job, JobKind
+from app.schemas.jobs import Chunk, ChunkResults, ChunkStatus, FailureCode, Job, JobKind
 from app.services.devices import Caller
 from app.services.jobs.encryption import JobKeys
-from app.services.jobs.records import list_chunks, lock_device_job
+from app.services.jobs.records import IS_DEVICE_JOB, list_chunks, lock_device_job
 from app.services.jobs.settlement import close_attempt
 
 NO_RESULTS = ChunkResults(blocks=[], pages=[])
+
+_SELECT_PROGRESS: Select[Any] = (
+    select(
+        col(JobRecord.attempt),
+        col(JobRecord.status),
+        col(JobRecord.failure_code),
+        col(JobRecord.ops_charged),
+        col(JobChunk.index).label("chunk_index"),
+        col(JobChunk.status).label("chunk_status"),
+    )
+    .join_from(JobRecord, JobChunk)
+    .where(IS_DEVICE_JOB)
+    .order_by(col(JobChunk.index))
+)
+
+
+async def find_job_without_results(
+    connection: AsyncConnection, caller: Caller, job_id: UUID
+) -> Job | None:
+    """Return the job if it has chunks but no result yet, as in most polls. That needs no lock."""
+    parameters = {"device_id": caller.device_id, "job_id": job_id}
+    rows = (await connection.execute(_SELECT_PROGRESS, parameters)).all()
+    if not rows or any(row.chunk_status == ChunkStatus.DONE for row in rows):
+        return None
+    return Job(
+        job_id=job_id,
+        attempt=rows[0].attempt,
+        status=rows[0].status,
+        failure_code=rows[0].failure_code,
+        ops_charged=rows[0].ops_charged,
+        chunks=[_build_chunk(row.chunk_index, row.chunk_status, None) for row in rows],
+    )
 
 
 async def deliver_job(session: AsyncSession, caller: Caller, job_id: UUID) -> Job:
@@ -58,19 +94,22 @@ def build_job_response(
     job: JobRecord, chunks: Sequence[JobChunk], payloads: dict[int, bytes] | None = None
 ) -> Job:
     """Build the response. `payloads` maps a chunk's index to its ChunkResults as JSON."""
+    payloads = payloads or {}
     return Job(
         job_id=job.client_job_id,
         attempt=job.attempt,
         status=job.status,
         failure_code=job.failure_code,
         ops_charged=job.ops_charged,
-        chunks=[_build_chunk(chunk, (payloads or {}).get(chunk.index)) for chunk in chunks],
+        chunks=[
+            _build_chunk(chunk.index, chunk.status, payloads.get(chunk.index)) for chunk in chunks
+        ],
     )
 
 
-def _build_chunk(chunk: JobChunk, payload: bytes | None) -> Chunk:
+def _build_chunk(index: int, status: ChunkStatus, payload: bytes | None) -> Chunk:
     results = ChunkResults.model_validate_json(payload) if payload else NO_RESULTS
-    return Chunk(index=chunk.index, status=chunk.status, blocks=results.blocks, pages=results.pages)
+    return Chunk(index=index, status=status, blocks=results.blocks, pages=results.pages)
 
 
 async def _lock_caller_job(session: AsyncSession, caller: Caller, job_id: UUID) -> JobRecord:

@@ -2,6 +2,8 @@
 
 from datetime import datetime, timedelta
 
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ApiError
@@ -11,6 +13,8 @@ from app.services.billing.ledger import Allowance
 from app.services.counters import count_seconds_until, increment_counter
 
 REFUND_WINDOW = timedelta(days=1)
+
+_SELECT_COUNTER = select(WindowCounter).where(col(WindowCounter.key) == bindparam("key"))
 
 
 def _get_counter_key(allowance: Allowance) -> str:
@@ -24,13 +28,17 @@ async def record_unpaid_work(
 ) -> None:
     if operation_count > 0:
         key = _get_counter_key(allowance)
-        await increment_counter(session, key, operation_count, REFUND_WINDOW, now)
+        await increment_counter(
+            await session.connection(), key, operation_count, REFUND_WINDOW, now
+        )
 
 
 async def check_refund_limit(
     session: AsyncSession, allowance: Allowance, limit: int, now: datetime
 ) -> None:
-    counter = await session.get(WindowCounter, _get_counter_key(allowance))
+    counter = (
+        await session.exec(_SELECT_COUNTER, params={"key": _get_counter_key(allowance)})
+    ).first()
     if counter is not None and counter.window_ends_at > now and counter.count >= limit:
         raise ApiError(
             ErrorCode.REFUND_LIMIT_REACHED,

@@ -6,20 +6,18 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
-from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.clock import Clock
 from app.database import SessionFactory, is_database_outage
 from app.logs import log_exception
 from app.metrics import RUNNING_JOBS
-from app.models import JobChunk, JobRecord
-from app.schemas.jobs import ChunkStatus, FailureCode, JobStatus
+from app.models import JobRecord
+from app.schemas.jobs import FailureCode, JobStatus
 from app.services.jobs.encryption import JobKeys
-from app.services.jobs.records import lock_job
+from app.services.jobs.records import lock_job, store_chunk
 from app.services.jobs.settlement import finish_attempt
-from app.services.jobs.work import ChunkOutcome, Work
+from app.services.jobs.work import Work
 from app.settings import Settings
 
 ATTEMPT_TIMEOUT_SECONDS = 30 * 60
@@ -29,20 +27,15 @@ WRITE_RETRY_SECONDS = 0.5
 JobWrite = Callable[[AsyncSession, JobRecord], Awaitable[None]]
 
 
-@dataclass(frozen=True)
+@dataclass
 class Attempt:
     record_id: UUID
     number: int
     work: Work
     chunk_items: list[list[int]]
     keys: JobKeys
-
-    def match_running_job(self) -> ColumnElement[bool]:
-        return and_(
-            col(JobRecord.id) == self.record_id,
-            col(JobRecord.attempt) == self.number,
-            col(JobRecord.status) == JobStatus.RUNNING,
-        )
+    stored_chunk_count: int = 0
+    is_finished: bool = False
 
 
 class AttemptEndedError(Exception):
@@ -79,7 +72,8 @@ class JobRunner:
         except* Exception as errors:
             log_exception("attempt_failed", errors.exceptions[0])
         finally:
-            await self._finish_attempt(attempt)
+            if not attempt.is_finished:
+                await self._finish_attempt(attempt)
 
     async def _process_chunks(self, attempt: Attempt) -> None:
         async with asyncio.timeout(ATTEMPT_TIMEOUT_SECONDS), asyncio.TaskGroup() as tasks:
@@ -94,11 +88,19 @@ class JobRunner:
 
     async def _process_chunk(self, attempt: Attempt, index: int) -> None:
         outcome = await attempt.work.process_chunk(attempt.chunk_items[index])
+        ciphertext = attempt.keys.encrypt_result(outcome.payload) if outcome.payload else None
+        # The last chunk ends the attempt in the same transaction, so one poll sees both. If the
+        # last ones are written concurrently, _finish_attempt ends it.
+        is_last_chunk = attempt.stored_chunk_count == len(attempt.chunk_items) - 1
 
         async def store_outcome(session: AsyncSession, job: JobRecord) -> None:
-            await _store_chunk(session, job, index, outcome, attempt.keys)
+            await store_chunk(session, job, index, outcome, ciphertext)
+            if is_last_chunk:
+                await finish_attempt(session, job, self._clock())
 
         await self._write_job(attempt, store_outcome)
+        attempt.stored_chunk_count += 1
+        attempt.is_finished = is_last_chunk
 
     async def _renew_lease(self, attempt: Attempt) -> None:
         lease = timedelta(seconds=self._settings.lease_seconds)
@@ -131,8 +133,8 @@ class JobRunner:
         while True:
             try:
                 async with self._create_session() as session:
-                    job = await lock_job(session, attempt.match_running_job())
-                    if job is None:
+                    job = await lock_job(session, attempt.record_id)
+                    if job.attempt != attempt.number or job.status != JobStatus.RUNNING:
                         raise AttemptEndedError
                     await write(session, job)
                     await session.commit()
@@ -141,19 +143,3 @@ class JobRunner:
                 if not is_database_outage(error):
                     raise
                 await asyncio.sleep(WRITE_RETRY_SECONDS)
-
-
-async def _store_chunk(
-    session: AsyncSession, job: JobRecord, index: int, outcome: ChunkOutcome, keys: JobKeys
-) -> None:
-    await session.exec(
-        update(JobChunk)
-        .where(col(JobChunk.job_id) == job.id, col(JobChunk.index) == index)
-        .values(
-            status=ChunkStatus.DONE if outcome.result_indexes else ChunkStatus.FAILED,
-            failure_code=outcome.failure_code,
-            result_indexes=outcome.result_indexes,
-            ciphertext=keys.encrypt_result(outcome.payload) if outcome.payload else None,
-        )
-        .execution_options(synchronize_session=False)
-    )

@@ -8,6 +8,7 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -25,6 +26,12 @@ RESULT_RETENTION = timedelta(hours=1)
 # These are not the caller's doing, so they do not count toward the refund limit.
 SERVER_FAILURE_CODES = (FailureCode.MODEL_UNAVAILABLE, FailureCode.INTERRUPTED)
 
+_DELETE_CHUNKS = (
+    delete(JobChunk)
+    .where(col(JobChunk.job_id) == bindparam("record_id"))
+    .execution_options(synchronize_session=False)
+)
+
 
 async def finish_attempt(
     session: AsyncSession, job: JobRecord, now: datetime, stop_reason: FailureCode | None = None
@@ -36,7 +43,9 @@ async def finish_attempt(
     for chunk in pending_chunks:
         chunk.status, chunk.failure_code = ChunkStatus.FAILED, stop_reason
 
-    billable_indexes = _get_delivered_indexes(job).union(*(c.result_indexes for c in chunks))
+    billable_indexes = _get_delivered_indexes(job).union(
+        *(chunk.result_indexes for chunk in chunks)
+    )
     if pending_chunks:
         job.status, job.failure_code = JobStatus.PARTIAL, stop_reason
     elif failure_codes:
@@ -46,6 +55,8 @@ async def finish_attempt(
         job.status = JobStatus.DONE
     job.due_at = job.attempt_started_at + RESULT_RETENTION
     _refund_other_items(session, job, billable_indexes, now)
+    failed_operation_count = _count_item_operations(job, _get_failed_indexes(chunks))
+    await record_unpaid_work(session, _get_allowance(job), failed_operation_count, now)
 
     FINISHED_ATTEMPTS.labels(job.kind, job.status).inc()
     logger.info(
@@ -66,26 +77,27 @@ async def close_attempt(
     if job.status == JobStatus.RUNNING:
         await finish_attempt(session, job, now, reason)
     chunks = await list_chunks(session, job)
-    if any(chunk.result_indexes and not chunk.is_delivered for chunk in chunks):
+    if _get_undelivered_indexes(chunks):
         job.status, job.failure_code = JobStatus.PARTIAL, job.failure_code or reason
     job.due_at = None
     _refund_other_items(session, job, _get_delivered_indexes(job), now)
-    await record_unpaid_work(session, _get_allowance(job), _count_unpaid_work(job, chunks), now)
-    await session.exec(delete(JobChunk).where(col(JobChunk.job_id) == job.id))
+    await record_unpaid_work(
+        session, _get_allowance(job), _count_undelivered_work(job, chunks), now
+    )
+    await session.exec(_DELETE_CHUNKS, params={"record_id": job.id})
 
 
 async def settle_overdue_jobs(
     session: AsyncSession, now: datetime, device_id: UUID | None = None
 ) -> None:
     """Settle the expired leases and results of one device, or of all, committing each job."""
-    is_overdue = col(JobRecord.due_at) <= now
-    statement = select(JobRecord.id).where(is_overdue)
+    statement = select(JobRecord.id).where(col(JobRecord.due_at) <= now)
     if device_id is not None:
         statement = statement.where(JobRecord.device_id == device_id)
     for record_id in (await session.exec(statement)).all():
+        job = await lock_job(session, record_id)
         # Another replica may have settled it, or its worker renewed it, since the query above.
-        job = await lock_job(session, col(JobRecord.id) == record_id, is_overdue)
-        if job is not None:
+        if job.due_at is not None and job.due_at <= now:
             if job.status == JobStatus.RUNNING:
                 await finish_attempt(session, job, now, FailureCode.INTERRUPTED)
             if job.attempt_started_at + RESULT_RETENTION <= now:
@@ -116,12 +128,21 @@ def _refund_other_items(
     job.ops_charged -= refund
 
 
-def _count_unpaid_work(job: JobRecord, chunks: Sequence[JobChunk]) -> int:
-    """Count the operations that the attempt ran without delivering, also on a free retry."""
-    unpaid_indexes: set[int] = set()
+def _get_failed_indexes(chunks: Sequence[JobChunk]) -> set[int]:
+    """Return the items without a result, except those that a failure of the server explains."""
+    failed_indexes: set[int] = set()
     for chunk in chunks:
         if chunk.failure_code not in SERVER_FAILURE_CODES:
-            unpaid_indexes |= set(chunk.item_indexes) - set(chunk.result_indexes)
-        if not chunk.is_delivered:
-            unpaid_indexes |= set(chunk.result_indexes)
-    return _count_item_operations(job, unpaid_indexes)
+            failed_indexes |= set(chunk.item_indexes) - set(chunk.result_indexes)
+    return failed_indexes
+
+
+def _get_undelivered_indexes(chunks: Sequence[JobChunk]) -> set[int]:
+    return {index for chunk in chunks if not chunk.is_delivered for index in chunk.result_indexes}
+
+
+def _count_undelivered_work(job: JobRecord, chunks: Sequence[JobChunk]) -> int:
+    """Count the unpaid operations that finish_attempt has not counted, rounding up only once."""
+    failed_indexes = _get_failed_indexes(chunks)
+    unpaid_count = _count_item_operations(job, failed_indexes | _get_undelivered_indexes(chunks))
+    return unpaid_count - _count_item_operations(job, failed_indexes)

@@ -4,8 +4,9 @@ import json
 import unicodedata
 
 from app.schemas.content import LanguageCode
-from app.schemas.translation import GlossaryEntry, SourceBlock, TranslationMode, TranslationRequest
+from app.schemas.translation import GlossaryEntry, TranslationMode, TranslationRequest
 from app.services.translation.markup import get_plain_text
+from app.services.translation.segmentation import Segment
 
 NEIGHBOR_CONTEXT_LENGTH = 300
 MAX_GLOSSARY_LENGTH = 6_000
@@ -61,50 +62,59 @@ def build_instructions(request: TranslationRequest) -> str:
     return "\n\n".join(parts)
 
 
-def get_segment_id(block_index: int) -> str:
+def get_segment_id(segment_index: int) -> str:
     """The app's own ids are long, and would cost output tokens."""
-    return f"s{block_index}"
+    return f"s{segment_index}"
 
 
-def build_message(request: TranslationRequest, block_indexes: list[int]) -> str:
-    blocks = [request.blocks[index] for index in block_indexes]
-    first_index, last_index = block_indexes[0], block_indexes[-1]
-    text_before = _join_plain_text(request.blocks[max(0, first_index - 2) : first_index])
-    text_after = _join_plain_text(request.blocks[last_index + 1 : last_index + 3])
-    is_custom = request.mode == TranslationMode.CUSTOM
-    message = {
-        "targetLanguage": request.target_lang,
-        "stylePreferences": request.custom_instructions if is_custom else None,
-        "glossary": [entry.model_dump() for entry in _select_glossary(request, blocks)],
-        "paragraph": request.context.model_dump() if request.context else None,
-        "textBefore": text_before[-NEIGHBOR_CONTEXT_LENGTH:],
-        "textAfter": text_after[:NEIGHBOR_CONTEXT_LENGTH],
-        "segments": [
-            {"id": get_segment_id(index), "kind": block.kind, "text": block.text}
-            for index, block in zip(block_indexes, blocks, strict=True)
-        ],
-    }
-    return json.dumps({key: value for key, value in message.items() if value}, ensure_ascii=False)
+class MessageBuilder:
+    """Builds the user message of each model call of one job."""
+
+    def __init__(self, request: TranslationRequest, segments: list[Segment]) -> None:
+        self._request = request
+        self._segments = segments
+        self._glossary = [(_fold_text(entry.source), entry) for entry in request.glossary or []]
+
+    def build_message(self, segment_indexes: list[int]) -> str:
+        request = self._request
+        segments = [self._segments[index] for index in segment_indexes]
+        first_index, last_index = segment_indexes[0], segment_indexes[-1]
+        text_before = _join_plain_text(self._segments[max(0, first_index - 2) : first_index])
+        text_after = _join_plain_text(self._segments[last_index + 1 : last_index + 3])
+        is_custom = request.mode == TranslationMode.CUSTOM
+        message = {
+            "targetLanguage": request.target_lang,
+            "stylePreferences": request.custom_instructions if is_custom else None,
+            "glossary": [entry.model_dump() for entry in self._select_glossary(segments)],
+            "paragraph": request.context.model_dump() if request.context else None,
+            "textBefore": text_before[-NEIGHBOR_CONTEXT_LENGTH:],
+            "textAfter": text_after[:NEIGHBOR_CONTEXT_LENGTH],
+            "segments": [
+                {"id": get_segment_id(index), "kind": segment.kind, "text": segment.text}
+                for index, segment in zip(segment_indexes, segments, strict=True)
+            ],
+        }
+        fields = {key: value for key, value in message.items() if value}
+        return json.dumps(fields, ensure_ascii=False)
+
+    def _select_glossary(self, segments: list[Segment]) -> list[GlossaryEntry]:
+        """Return the entries that occur in `segments`, up to MAX_GLOSSARY_LENGTH characters."""
+        context = self._request.context
+        text = _fold_text(f"{_join_plain_text(segments)}\n{context.source_text if context else ''}")
+        entries = []
+        length = 0
+        for folded_source, entry in self._glossary:
+            if folded_source in text:
+                length += len(entry.source) + len(entry.target)
+                if length > MAX_GLOSSARY_LENGTH:
+                    break
+                entries.append(entry)
+        return entries
 
 
-def _join_plain_text(blocks: list[SourceBlock]) -> str:
-    return "\n".join(get_plain_text(block.text) for block in blocks)
+def _join_plain_text(segments: list[Segment]) -> str:
+    return "\n".join(get_plain_text(segment.text) for segment in segments)
 
 
 def _fold_text(text: str) -> str:
     return " ".join(unicodedata.normalize("NFC", text).casefold().split())
-
-
-def _select_glossary(request: TranslationRequest, blocks: list[SourceBlock]) -> list[GlossaryEntry]:
-    """Return the entries that occur in `blocks`, up to MAX_GLOSSARY_LENGTH characters."""
-    context_text = request.context.source_text if request.context else ""
-    text = _fold_text(f"{_join_plain_text(blocks)}\n{context_text}")
-    entries = []
-    length = 0
-    for entry in request.glossary or []:
-        if _fold_text(entry.source) in text:
-            length += len(entry.source) + len(entry.target)
-            if length > MAX_GLOSSARY_LENGTH:
-                break
-            entries.append(entry)
-    return entries

@@ -1,7 +1,8 @@
 """Checks of one translated segment against its source."""
 
 import re
-import unicodedata
+
+import regex
 
 from app.services.translation.markup import get_plain_text, has_same_codes
 
@@ -11,6 +12,9 @@ MAX_LENGTH_RATIO = 4
 # Short labels and abbreviations can grow or shrink by any ratio.
 LENGTH_MARGIN = 60
 
+# Dot leaders and runs of spaces are layout, which a translation may shorten.
+LAYOUT_PATTERN = regex.compile(r"[^\p{L}\p{M}\p{N}]+")
+WIDE_CHARACTER_PATTERN = regex.compile(r"\p{East_Asian_Width=Wide}")
 LABELLED_COMMENT_PATTERN = re.compile(
     r"^[^:\n]{0,60}\btranslat[^:\n]{0,60}:|[(\[\n]\s*(translator'?s )?note\s*:", re.IGNORECASE
 )
@@ -34,12 +38,9 @@ def is_valid_translation(source: str, translation: str) -> bool:
 
 
 def _measure_length(text: str) -> int:
-    # Dot leaders and runs of spaces are layout, which a translation may shorten.
-    return sum(
-        WIDE_CHARACTER_WEIGHT if unicodedata.east_asian_width(character) == "W" else 1
-        for character in text
-        if unicodedata.category(character)[0] in "LMN"
-    )
+    characters = LAYOUT_PATTERN.sub("", text)
+    wide_count = len(WIDE_CHARACTER_PATTERN.findall(characters))
+    return len(characters) + (WIDE_CHARACTER_WEIGHT - 1) * wide_count
 
 
 def _has_plausible_length(source_text: str, translated_text: str) -> bool:

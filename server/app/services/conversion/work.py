@@ -8,11 +8,16 @@ from app.schemas.conversion import OfficeFormat
 from app.schemas.errors import ErrorCode
 from app.schemas.jobs import FailureCode, JobKind
 from app.services.billing.plans import MEBIBYTE
+from app.services.conversion.external_links import is_relationships_part
+from app.services.conversion.libreoffice import LibreOffice
 from app.services.jobs.work import ChunkOutcome
-from app.services.libreoffice import LibreOffice
 
 MAX_UNPACKED_BYTES = 500 * MEBIBYTE
 MAX_ENTRY_COUNT = 10_000
+# These parts are parsed into a DOM. Excel's limit of 65,530 hyperlinks a sheet fits.
+MAX_RELATIONSHIPS_BYTES = 16 * MEBIBYTE
+OFFICE_COMPRESSION_METHODS = (zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED)
+DIRECTORY_ENTRY_SIGNATURE = b"PK\x01\x02"
 
 
 class ConversionWork:
@@ -42,6 +47,11 @@ class ConversionWork:
 
 
 def _check_package(content: bytes) -> None:
+    # ZipFile would take seconds to read the million entries that fit in a body.
+    entry_count = content.count(DIRECTORY_ENTRY_SIGNATURE)
+    if entry_count > MAX_ENTRY_COUNT:
+        message = f"the package has {entry_count} entries; the limit is {MAX_ENTRY_COUNT}"
+        raise ApiError(ErrorCode.INVALID_FILE, message)
     try:
         with zipfile.ZipFile(io.BytesIO(content)) as package:
             entries = package.infolist()
@@ -50,8 +60,14 @@ def _check_package(content: bytes) -> None:
         raise ApiError(ErrorCode.INVALID_FILE, message) from None
     if not any(entry.filename.lower() == "[content_types].xml" for entry in entries):
         raise ApiError(ErrorCode.INVALID_FILE, "the package has no [Content_Types].xml")
-    if len(entries) > MAX_ENTRY_COUNT:
-        message = f"the package has {len(entries)} entries; the limit is {MAX_ENTRY_COUNT}"
+    if any(entry.compress_type not in OFFICE_COMPRESSION_METHODS for entry in entries):
+        raise ApiError(ErrorCode.INVALID_FILE, "an entry is neither stored nor deflated")
+    if any(
+        entry.file_size > MAX_RELATIONSHIPS_BYTES
+        for entry in entries
+        if is_relationships_part(entry.filename)
+    ):
+        message = f"a .rels part is larger than {MAX_RELATIONSHIPS_BYTES} bytes"
         raise ApiError(ErrorCode.INVALID_FILE, message)
     unpacked_bytes = sum(entry.file_size for entry in entries)
     if unpacked_bytes > MAX_UNPACKED_BYTES:

@@ -11,6 +11,10 @@ from pathlib import Path
 from app.logs import logger
 from app.schemas.conversion import OfficeFormat
 from app.services.billing.plans import MEBIBYTE
+from app.services.conversion.external_links import (
+    DAMAGED_PACKAGE_ERRORS,
+    write_package_without_links,
+)
 from app.settings import Settings
 
 MAX_PDF_BYTES = 100 * MEBIBYTE
@@ -35,7 +39,11 @@ class LibreOffice:
         async with self._semaphore:
             with tempfile.TemporaryDirectory(prefix="twinleaf-") as directory:
                 input_path = Path(directory, f"document.{file_format}")
-                await asyncio.to_thread(_write_inputs, input_path, content)
+                try:
+                    await _write_inputs_in_thread(input_path, content)
+                except DAMAGED_PACKAGE_ERRORS as error:
+                    logger.warning("conversion_failed", error_type=type(error).__name__)
+                    return None
                 exit_code = await self._run_process(input_path, file_format)
                 if exit_code != 0:
                     logger.warning("conversion_failed", exit_code=exit_code)
@@ -69,8 +77,17 @@ class LibreOffice:
         return exit_code
 
 
+async def _write_inputs_in_thread(input_path: Path, content: bytes) -> None:
+    writing = asyncio.create_task(asyncio.to_thread(_write_inputs, input_path, content))
+    try:
+        await asyncio.shield(writing)
+    finally:
+        # A thread cannot be cancelled, and would write after the directory's removal.
+        await asyncio.wait([writing])
+
+
 def _write_inputs(input_path: Path, content: bytes) -> None:
-    input_path.write_bytes(content)
+    write_package_without_links(content, input_path)
     user_directory = input_path.parent / "profile" / "user"
     user_directory.mkdir(parents=True)
     shutil.copyfile(PROFILE_SETTINGS_PATH, user_directory / "registrymodifications.xcu")
