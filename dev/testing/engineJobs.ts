@@ -93,6 +93,17 @@ export const ENGINE_JOBS: Record<string, EngineJob> = {
 
   'recognizes Arabic': ({ engine }) => checkRecognition(engine, ARABIC_LINES, 'ar'),
 
+  async 'recognizes text at the foot of an image that is larger than an iOS canvas'({ engine }) {
+    const scan = sharp(await createScan(ENGLISH_LINES)).extend({ top: 1500, background: 'white' });
+    const enlarged = sharp(await scan.toBuffer()).resize(4200);
+    const { blocks } = await engine.call('ocr.recognizePage', {
+      imageBytes: new Uint8Array(await enlarged.jpeg().toBuffer()),
+      pageSize: { width: 467, height: 767 },
+      language: 'en',
+    });
+    assert.equal(blocks.map(({ text }) => text).join(' '), ENGLISH_LINES.join(' '));
+  },
+
   'translates a scan into a PDF': async (context) =>
     checkTranslation(context, ['scan.png', await createScan(ENGLISH_LINES)], ['pdf']),
 

@@ -4,30 +4,39 @@ import type { RgbaImage } from '../../src/domain/images';
 import type { ImageCodec } from '../runtime';
 import type { BlobReader } from './blobReader';
 
+/** iOS refuses a larger canvas. */
+const MAX_CANVAS_PIXEL_COUNT = 4096 * 4096;
+const BYTES_PER_PIXEL = 4;
+
 function createContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error(`No canvas is available for width=${width}, height=${height}`);
   return context;
 }
 
-function drawPixels({ data, width, height }: RgbaImage): OffscreenCanvas {
-  const context = createContext({ width, height });
+function toImageData({ data, width, height }: RgbaImage): ImageData {
   const pixels = new Uint8ClampedArray(
     data.buffer as ArrayBuffer,
     data.byteOffset,
     data.byteLength,
   );
-  context.putImageData(new ImageData(pixels, width, height), 0, 0);
-  return context.canvas;
+  return new ImageData(pixels, width, height);
 }
 
-function readPixels(source: ImageBitmap | OffscreenCanvas, { width, height }: Size): RgbaImage {
-  const context = createContext({ width, height });
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(source, 0, 0, width, height);
-  const { data } = context.getImageData(0, 0, width, height);
-  releaseCanvas(context.canvas);
-  return { data: new Uint8Array(data.buffer), width, height };
+/** Scales `bitmap` to the given size and closes it. A large image is read in horizontal bands. */
+function readPixels(bitmap: ImageBitmap, { width, height }: Size): RgbaImage {
+  const data = new Uint8Array(width * height * BYTES_PER_PIXEL);
+  const bandHeight = Math.min(height, Math.floor(MAX_CANVAS_PIXEL_COUNT / width));
+  for (let top = 0; top < height; top += bandHeight) {
+    const band = { width, height: Math.min(bandHeight, height - top) };
+    const context = createContext(band);
+    context.imageSmoothingQuality = 'high';
+    context.drawImage(bitmap, 0, -top, width, height);
+    data.set(context.getImageData(0, 0, width, band.height).data, top * width * BYTES_PER_PIXEL);
+    releaseCanvas(context.canvas);
+  }
+  bitmap.close();
+  return { data, width, height };
 }
 
 /** WebKit limits the total memory of canvases, and frees it late unless they are emptied. */
@@ -44,21 +53,17 @@ export function createBrowserImageCodec(blobReader: BlobReader): ImageCodec {
         .catch((error) => {
           throw new AppError('damaged_file', `The image cannot be decoded: ${error}`);
         });
-      const image = readPixels(bitmap, bitmap);
-      bitmap.close();
-      return image;
+      return readPixels(bitmap, bitmap);
     },
     async encodeImage(image, format, quality = 0.9) {
-      const canvas = drawPixels(image);
-      const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
-      releaseCanvas(canvas);
+      const context = createContext(image);
+      context.putImageData(toImageData(image), 0, 0);
+      const blob = await context.canvas.convertToBlob({ type: `image/${format}`, quality });
+      releaseCanvas(context.canvas);
       return new Uint8Array(await blobReader.readBuffer(blob));
     },
     async resizeImage(image, size) {
-      const canvas = drawPixels(image);
-      const resized = readPixels(canvas, size);
-      releaseCanvas(canvas);
-      return resized;
+      return readPixels(await createImageBitmap(toImageData(image)), size);
     },
   };
 }

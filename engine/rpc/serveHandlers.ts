@@ -13,7 +13,9 @@ type Handler = (parameters: never, context: CallContext) => Promise<unknown>;
 const MIN_PROGRESS_INTERVAL_MS = 50;
 
 function sendMessage(message: MessageFromEngine): void {
-  self.postMessage(message);
+  // A result that is a whole file belongs to the caller, so it is moved instead of copied.
+  const result = message.type === 'result' ? message.result : null;
+  self.postMessage(message, { transfer: result instanceof Uint8Array ? [result.buffer] : [] });
 }
 
 /** Lets queued messages run. A timer would be throttled in a hidden WebView. */

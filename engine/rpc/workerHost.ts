@@ -25,7 +25,10 @@ export class WorkerHost {
       this.worker ??= this.startWorker();
       this.trackCall(message.id, message.method, message.parameters);
     }
-    this.worker?.postMessage(message);
+    // Moving a file instead of copying it leaves no garbage of its size in the page.
+    const isOpenCall = message.type === 'call' && message.method === 'document.open';
+    const transfer = isOpenCall ? [(message.parameters as { bytes: Uint8Array }).bytes.buffer] : [];
+    this.worker?.postMessage(message, transfer);
   }
 
   private startWorker(): Worker {

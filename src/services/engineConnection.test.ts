@@ -53,6 +53,16 @@ describe('EngineConnection', () => {
     await expect(call).rejects.toMatchObject({ code: 'too_many_pages', values: { limit: 2 } });
   });
 
+  it('rejects a call whose page was reloaded without notice', async () => {
+    const { startCall, receiveMessage } = createConnection();
+    receiveMessage({ type: 'ready' });
+    const call = startCall();
+
+    receiveMessage({ type: 'ready' });
+
+    await expect(call).rejects.toMatchObject({ code: 'engine_restarted' });
+  });
+
   it('rejects a cancelled call at once and tells the engine', async () => {
     const { startCall, receiveMessage, sentMessages } = createConnection();
     const abortController = new AbortController();

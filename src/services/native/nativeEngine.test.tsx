@@ -12,7 +12,7 @@ jest.mock('expo-asset', () => ({ useAssets: () => [[{ localUri: 'file:///cache/e
 jest.mock('react-native-webview', () => {
   const { Component, createElement } = require('react');
   return {
-    WebView: class extends Component {
+    WebView: class MockWebView extends Component {
       postMessage = mockPostMessage;
       render = () => createElement('WebView', this.props);
     },
