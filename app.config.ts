@@ -1,14 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import permissionPurposes from './src/i18n/permissionPurposes.json';
 
 const APP_ID = 'app.twinleaf';
 
-const CAMERA_PURPOSE =
-  'Twinleaf uses the camera to scan your documents. The pictures stay on this phone.';
-const PHOTOS_PURPOSE = 'Twinleaf imports the photos of documents that you choose.';
-const SAVE_PHOTOS_PURPOSE =
-  'Twinleaf saves the pages that you export as images to your photo library.';
+const {
+  NSCameraUsageDescription: CAMERA_PURPOSE,
+  NSPhotoLibraryUsageDescription: PHOTOS_PURPOSE,
+  NSPhotoLibraryAddUsageDescription: SAVE_PHOTOS_PURPOSE,
+} = permissionPurposes.en;
 const MAX_SHARED_FILE_COUNT = 50;
 
 /** What "Open with" and the share menu offer to the app: MIME types for Android, UTIs for iOS. */
@@ -45,6 +46,9 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: getAssetPath('icon.png'),
+  locales: Object.fromEntries(
+    Object.entries(permissionPurposes).map(([language, purposes]) => [language, { ios: purposes }]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -91,7 +95,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-sqlite',
-    ['expo-localization', { supportedLocales: ['en', 'es', 'ar', 'he', 'fa', 'ur'] }],
+    // `supportsRTL` would reset the chosen direction at each launch, and the app would reload forever.
+    ['expo-localization', { supportedLocales: Object.keys(permissionPurposes) }],
     ['expo-secure-store', { faceIDPermission: false }],
     // False makes iOS hand over a copy, which the app can read without a security scope.
     ['expo-file-system', { supportsOpeningDocumentsInPlace: false }],
