@@ -34,11 +34,17 @@ function OverlayLine({
   const highlights = line.words
     .filter(({ isUncertain }) => isUncertain)
     .map((word) => ({ start: word.start - start, end: word.end - start, style: styles.uncertain }));
+  const direction = getFirstStrongDirection(block.text) ?? 'ltr';
   return (
-    <PageBox box={padBox(line.bbox, BOX_PADDING_POINTS)} pageSize={pageSize} style={styles.line}>
+    <PageBox
+      box={padBox(line.bbox, BOX_PADDING_POINTS)}
+      pageSize={pageSize}
+      // `Text` aligns for a mirrored interface, which is the wrong side inside a `PhysicalLayer`.
+      style={[styles.line, { alignItems: direction === 'rtl' ? 'flex-end' : 'flex-start' }]}
+    >
       <RichTextView
         richText={{ text, codes: [] }}
-        direction={getFirstStrongDirection(block.text) ?? 'ltr'}
+        direction={direction}
         highlights={highlights}
         numberOfLines={1}
         ellipsizeMode="clip"
