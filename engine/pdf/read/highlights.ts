@@ -2,9 +2,12 @@ import {
   containsPoint,
   getBoxCenter,
   getBoxHeight,
+  intersectsBox,
   mergeBoxes,
+  padBox,
   type Box,
 } from '../../../src/domain/geometry';
+import { containsBox } from '../../layout/boxes';
 import type { InputLine } from '../../layout/layoutInput';
 
 export interface ColoredFill {
@@ -15,6 +18,7 @@ export interface ColoredFill {
 
 const MAX_HEIGHT_EM = 1.8;
 const MAX_OVERHANG_EM = 0.4;
+const RULE_REACH_POINTS = 1;
 
 /** Unlike the shading of a cell or a paragraph, a highlight begins and ends with its words. */
 function applyHighlight(line: InputLine, { box, color }: ColoredFill): InputLine {
@@ -33,12 +37,26 @@ function applyHighlight(line: InputLine, { box, color }: ColoredFill): InputLine
   };
 }
 
+/** A fill along a rule that runs on past it is the shading of a narrow table cell. */
+function bordersRule({ box }: ColoredFill, rules: Box[]): boolean {
+  const reach = padBox(box, RULE_REACH_POINTS);
+  return rules.some((rule) => intersectsBox(rule, reach) && !containsBox(reach, rule));
+}
+
 /** Turns the fills that mark words into a style of those words. */
-export function applyHighlights(lines: InputLine[], fills: ColoredFill[]): InputLine[] {
+export function applyHighlights(
+  lines: InputLine[],
+  fills: ColoredFill[],
+  rules: Box[],
+): InputLine[] {
   return lines.map((line) => {
     const [, middle] = getBoxCenter(line.bbox);
-    return fills
-      .filter(({ box }) => line.angle === 0 && box[1] < middle && middle < box[3])
-      .reduce(applyHighlight, line);
+    const levelFills = fills.filter(
+      ({ box }) => line.angle === 0 && box[1] < middle && middle < box[3],
+    );
+    return levelFills.reduce((current, fill) => {
+      const highlighted = applyHighlight(current, fill);
+      return highlighted === current || bordersRule(fill, rules) ? current : highlighted;
+    }, line);
   });
 }

@@ -26,7 +26,11 @@ export function readPage(document: PdfiumDocument, pageIndex: number): ReadPage 
     const content = analyzeLayout({
       width,
       height,
-      lines: applyHighlights(createTextLines(visible, links), graphics.coloredFills),
+      lines: applyHighlights(
+        createTextLines(visible, links),
+        graphics.coloredFills,
+        graphics.rules,
+      ),
       rules: graphics.rules,
       fills: graphics.fills,
       graphics: [...graphics.images, ...clusterDrawings(graphics.drawings), ...formFields],
