@@ -139,7 +139,7 @@ test('a page is dragged through a long document, and the earlier version is rest
     .map((text) => text.trim());
   expect(exportedTexts.indexOf('Clause 1')).toBeGreaterThan(20);
 
-  await getButton(page, t('common.back')).click();
+  await page.goBack();
   await getButton(page, t('common.more')).click();
   await getButton(page, t('document.earlierVersions')).click();
   await getButton(page, t('tools.restore')).click();

@@ -44,7 +44,7 @@ export function createDocumentHandlers(
     },
     'document.readPages': async ({ handle, pageIndexes }, context) =>
       getDocumentWith(handle, 'readPages').readPages(pageIndexes, context),
-    'document.readDecryptedBytes': async ({ handle }) => store.getDocument(handle).bytes,
+    'document.readDecryptedBytes': async ({ handle }) => store.getDocument(handle).bytes.slice(),
     'document.renderPage': async ({ handle, ...options }) =>
       getDocumentWith(handle, 'renderPage').renderPage(options),
     'document.readFigure': async ({ handle, anchor }) =>

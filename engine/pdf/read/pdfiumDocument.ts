@@ -1,17 +1,9 @@
 import { AppError } from '../../../src/domain/errors';
 import type { Box, Rotation, Size } from '../../../src/domain/geometry';
 import type { EngineRuntime } from '../../runtime';
+import { createFileAccess } from './fileAccess';
 import { createDisplayMatrix, invertMatrix, type Matrix } from './matrix';
-import {
-  allocateMemory,
-  freeMemory,
-  loadPdfium,
-  readBytes,
-  readFloat,
-  withMemory,
-  type Pdfium,
-  type Pointer,
-} from './pdfium';
+import { loadPdfium, readBytes, readFloat, withMemory, type Pdfium, type Pointer } from './pdfium';
 
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
@@ -39,7 +31,7 @@ export interface PdfiumPage extends Size {
 }
 
 function createOpenError(errorCode: number, password: string | undefined): AppError {
-  const message = `FPDF_LoadMemDocument failed with errorCode=${errorCode}`;
+  const message = `FPDF_LoadCustomDocument failed with errorCode=${errorCode}`;
   if (errorCode === FPDF_ERR_PASSWORD) {
     return new AppError(password ? 'password_incorrect' : 'password_required', message);
   }
@@ -56,13 +48,11 @@ export async function openPdfiumDocument(
   password?: string,
 ): Promise<PdfiumDocument> {
   const pdfium = await loadPdfium(runtime);
-  const buffer = allocateMemory(pdfium, bytes.length);
-  pdfium.pdfium.HEAPU8.set(bytes, buffer);
-  const byteCount = bytes.length;
-  const load = (): Pointer => pdfium.FPDF_LoadMemDocument(buffer, byteCount, password ?? '');
+  const file = createFileAccess(pdfium, bytes);
+  const load = (): Pointer => pdfium.FPDF_LoadCustomDocument(file.pointer, password ?? '');
   const pointer = load();
   if (!pointer) {
-    freeMemory(pdfium, buffer);
+    file.release();
     throw createOpenError(pdfium.FPDF_GetLastError(), password);
   }
   const document: PdfiumDocument = {
@@ -80,7 +70,7 @@ export async function openPdfiumDocument(
     },
     close() {
       pdfium.FPDF_CloseDocument(pointer);
-      freeMemory(pdfium, buffer);
+      file.release();
     },
   };
   return document;
