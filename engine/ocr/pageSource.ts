@@ -1,6 +1,7 @@
 import type { Size } from '../../src/domain/geometry';
 import type { RgbaImage } from '../../src/domain/images';
 import type { EngineRuntime } from '../runtime';
+import { convertToGray } from './segmentation/grayImage';
 import { createPageSegmenter, type PageSegmenter } from './segmentation/pageSegmenter';
 import { sampleColors } from './style/inkColor';
 
@@ -16,6 +17,11 @@ export interface PageSource {
   segmenter: PageSegmenter;
 }
 
+/** Moves the memory to a new object, which the next minor garbage collection frees. */
+function releasePixels({ data }: RgbaImage): void {
+  structuredClone(data.buffer, { transfer: [data.buffer] });
+}
+
 export async function loadPageSource(
   { imageCodec }: EngineRuntime,
   imageBytes: Uint8Array,
@@ -27,5 +33,8 @@ export async function loadPageSource(
     height: Math.max(1, Math.round(decoded.height * scale)),
   };
   const pixels = scale < 1 ? await imageCodec.resizeImage(decoded, size) : decoded;
-  return { size, scale, colors: sampleColors(pixels), segmenter: createPageSegmenter(pixels) };
+  const colors = sampleColors(pixels);
+  const gray = convertToGray(pixels);
+  for (const image of new Set([decoded, pixels])) releasePixels(image);
+  return { size, scale, colors, segmenter: createPageSegmenter(gray) };
 }

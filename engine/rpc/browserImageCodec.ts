@@ -4,8 +4,8 @@ import type { RgbaImage } from '../../src/domain/images';
 import type { ImageCodec } from '../runtime';
 import type { BlobReader } from './blobReader';
 
-/** iOS refuses a larger canvas. */
-const MAX_CANVAS_PIXEL_COUNT = 4096 * 4096;
+/** A band is in memory twice more while it is read, and iOS refuses canvases over 16 megapixels. */
+const MAX_BAND_PIXEL_COUNT = 512 * 1024;
 const BYTES_PER_PIXEL = 4;
 
 function createContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {
@@ -26,7 +26,7 @@ function toImageData({ data, width, height }: RgbaImage): ImageData {
 /** Scales `bitmap` to the given size and closes it. A large image is read in horizontal bands. */
 function readPixels(bitmap: ImageBitmap, { width, height }: Size): RgbaImage {
   const data = new Uint8Array(width * height * BYTES_PER_PIXEL);
-  const bandHeight = Math.min(height, Math.floor(MAX_CANVAS_PIXEL_COUNT / width));
+  const bandHeight = Math.min(height, Math.ceil(MAX_BAND_PIXEL_COUNT / width));
   for (let top = 0; top < height; top += bandHeight) {
     const band = { width, height: Math.min(bandHeight, height - top) };
     const context = createContext(band);

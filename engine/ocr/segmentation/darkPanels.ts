@@ -62,21 +62,24 @@ function invertBand(image: GrayImage, rowBoxes: Box[], level: number): void {
   });
 }
 
-/** Inverts the dark bands of `image` in place. */
+/** Inverts the dark bands of `image` in place. Returns true if it has any. */
 export function invertDarkPanels(
   image: GrayImage,
   components: Component[],
   textHeight: number,
-): void {
+): boolean {
   const candidates = components.filter(
     ({ bbox }) =>
       getBoxWidth(bbox) >= MIN_PANEL_WIDTH * textHeight &&
       getBoxHeight(bbox) >= MIN_PANEL_HEIGHT * textHeight,
   );
+  let hasPanels = false;
   for (const rows of candidates.flatMap((component) => findBands(component, textHeight))) {
     const level = findUniformLevel(image, rows);
     const hasLightContent = rows.some((runs) => runs.length > 2);
     if (level === null || !hasLightContent) continue;
     invertBand(image, rows.map(getRowBox), level);
+    hasPanels = true;
   }
+  return hasPanels;
 }

@@ -1,8 +1,7 @@
 import type { Rotation } from '../../../src/domain/geometry';
-import type { RgbaImage } from '../../../src/domain/images';
 import { findInkThreshold, invertDarkPage, whitenBackground } from './binarize';
 import { findComponents, type Component } from './components';
-import { convertToGray, rotateGrayImage } from './grayImage';
+import { rotateGrayImage, type GrayImage } from './grayImage';
 import { segmentPage, type SegmentedPage } from './segmentPage';
 
 /** Segments one image in any orientation, and keeps the last result. */
@@ -12,8 +11,8 @@ export interface PageSegmenter {
   segmentPage(rotation: Rotation): SegmentedPage;
 }
 
-export function createPageSegmenter(source: RgbaImage): PageSegmenter {
-  const image = convertToGray(source);
+/** Takes over `image`, and changes its pixels. */
+export function createPageSegmenter(image: GrayImage): PageSegmenter {
   invertDarkPage(image);
   whitenBackground(image);
   const threshold = findInkThreshold(image);

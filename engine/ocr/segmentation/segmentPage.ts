@@ -79,10 +79,10 @@ export function segmentPage(source: GrayImage, threshold: number): SegmentedPage
   const skew = findSkew(separateGraphics(components, textHeight).glyphs, textHeight);
   const image = levelImage(source, skew);
   if (skew !== 0) components = findComponents(image, threshold);
-  invertDarkPanels(image, components, textHeight);
+  const hasPanels = invertDarkPanels(image, components, textHeight);
   const ruleThreshold = threshold + (WHITE - threshold) * FAINT_RULE_SHARE;
   const solidRules = extractRules(image, findComponents(image, ruleThreshold), textHeight);
-  components = findComponents(image, threshold);
+  if (hasPanels || solidRules.length > 0) components = findComponents(image, threshold);
 
   const { glyphs, graphics } = separateGraphics(
     components.filter((component) => !isBorderSliver(component, image, textHeight)),

@@ -9,19 +9,20 @@ export interface RowProfile {
   counts: Float64Array;
 }
 
-export function getShearedRow({ y, left, right }: Run, slope: number): number {
+function getShearedRow({ y, left, right }: Run, slope: number): number {
   return Math.round(y - (slope * (left + right)) / 2);
 }
 
 /** `runs` must not be empty. */
 export function getRowProfile(runs: Run[], slope: number): RowProfile {
-  const rows = runs.map((run) => getShearedRow(run, slope));
-  const top = rows.reduce((lowest, row) => Math.min(lowest, row));
-  const bottom = rows.reduce((highest, row) => Math.max(highest, row));
+  let top = Infinity;
+  let bottom = -Infinity;
+  for (const run of runs) {
+    top = Math.min(top, getShearedRow(run, slope));
+    bottom = Math.max(bottom, getShearedRow(run, slope));
+  }
   const counts = new Float64Array(bottom - top + 1);
-  runs.forEach(({ left, right }, index) => {
-    counts[rows[index] - top] += right - left;
-  });
+  for (const run of runs) counts[getShearedRow(run, slope) - top] += run.right - run.left;
   return { top, counts };
 }
 
