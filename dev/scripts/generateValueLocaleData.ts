@@ -8,6 +8,12 @@ import { format, resolveConfig } from 'prettier';
 
 import { LANGUAGE_CODES, type LanguageCode } from '../../src/domain/languages';
 import type { FieldOrder, LocaleData, WordTable } from '../../src/domain/values/lexicon';
+import {
+  EXTRA_DAY_PERIODS,
+  EXTRA_MONTH_NAMES,
+  EXTRA_NUMBER_WORDS,
+  EXTRA_SCALE_WORDS,
+} from './valueLocaleExtras';
 
 const OUTPUT_PATH = 'src/domain/values/localeData.json';
 const RBNF_DIRECTORY = path.join(path.dirname(require.resolve('cldr-rbnf/package.json')), 'rbnf');
@@ -33,24 +39,6 @@ const CASE_ENDINGS: Partial<Record<LanguageCode, string[]>> = {
   ru: ['е', 'у', 'ю', 'ом', 'ем'],
   uk: ['і', 'ю', 'ем', 'ому'],
   pl: ['u', 'em', 'ym', 'zie'],
-};
-
-/** Spellings in common use that CLDR lacks. */
-const EXTRA_MONTH_NAMES: Partial<Record<LanguageCode, WordTable>> = {
-  fa: { 5: 'می', 7: 'جولای', 8: 'آگوست' },
-  he: { 3: 'מרס|מארס' },
-  hi: { 9: 'सितम्बर', 10: 'अक्टूबर|अक्तूबर', 11: 'नवम्बर', 12: 'दिसम्बर' },
-};
-const EXTRA_SCALE_WORDS: Partial<Record<LanguageCode, WordTable>> = {
-  vi: { 3: 'ngàn', 9: 'tỉ|tỷ' },
-  th: { 4: 'หมื่น', 5: 'แสน' },
-  ar: { 9: 'مليارات' },
-};
-
-const EXTRA_DAY_PERIODS: Partial<Record<LanguageCode, WordTable>> = { fa: { 12: 'بعد از ظهر' } };
-/** Chinese, Japanese and Korean write "a year" and "twice" with a digit. */
-const EXTRA_NUMBER_WORDS: Partial<Record<LanguageCode, WordTable>> = {
-  en: { 1: 'a|an|per|once', 2: 'twice' },
 };
 
 type Entry = [key: number | string, word: string];
@@ -174,20 +162,21 @@ function isOftenSpelled(value: number): boolean {
   return value <= 31 || value % 5 === 0 || value % 12 === 0;
 }
 
-/** Small numbers come in every gender and case; larger ones only in their counting form. */
+/** Numbers up to 20 and the tens come in every gender and case; others in their counting form. */
 function listNumberWords(language: LanguageCode): Entry[] {
   if (LANGUAGES_WITHOUT_NUMBER_WORDS.includes(language)) return [];
   const file = JSON.parse(readFileSync(`${RBNF_DIRECTORY}/${language}.json`, 'utf8'));
   const ruleSets: RuleSets = file.rbnf.rbnf.SpelloutRules;
-  const smallNumbers = Object.keys(ruleSets)
+  const inflectedValues = createRange(1, 100).filter((value) => value <= 20 || value % 10 === 0);
+  const inflectedNumbers = Object.keys(ruleSets)
     .filter((name) => /^%spellout-(cardinal|ordinal)/.test(name))
     .flatMap((name) =>
-      createRange(1, 10).map((value): Entry => [value, spellNumber(ruleSets, name, value)]),
+      inflectedValues.map((value): Entry => [value, spellNumber(ruleSets, name, value)]),
     );
   const countingNumbers = createRange(0, 900)
     .filter(isOftenSpelled)
     .map((value): Entry => [value, spellNumber(ruleSets, '%spellout-numbering', value)]);
-  return [...smallNumbers, ...countingNumbers].filter(([, word]) => !/[=$]/.test(word));
+  return [...inflectedNumbers, ...countingNumbers].filter(([, word]) => !/[=$]/.test(word));
 }
 
 function getFieldOrder(locale: string): FieldOrder {

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import type { LanguageCode } from '../languages';
 import { parseMarkup } from '../markup';
+import type { InlineCode } from '../richText';
 import type { LanguagePair } from '../values/checkValues';
 import { countCharacters, estimateTranslation } from './estimate';
 import { findFittingRange, planRequest, type TranslationRange } from './requestPlan';
@@ -186,6 +187,8 @@ describe('masking', () => {
       ...'ab <&>\n😀',
       'a@b.com',
       'www.a.de',
+      'DE89 3704 0044 0532 0130 00',
+      '4111 ',
       'One more sentence. '.repeat(40),
     );
     const property = fc.property(fc.string({ unit }), (rest) => {
@@ -193,6 +196,28 @@ describe('masking', () => {
       expect(translateBlocks([createBlock(text)], (markup) => markup)[0].text).toBe(text);
     });
     fc.assert(property, { seed: 7, numRuns: 300 });
+  });
+});
+
+describe('masking with inline codes', () => {
+  const text = 'Ask anna@example.com or pay DE89 3704 0044 0532 0130 00 now';
+
+  it('neither sends nor changes a value, wherever spans and placeholders lie', () => {
+    const offsets = fc.uniqueArray(fc.nat(text.length), { minLength: 5, maxLength: 5 });
+    const property = fc.property(offsets, (unsortedOffsets) => {
+      const [first, second, third, fourth, fifth] = unsortedOffsets.sort((a, b) => a - b);
+      const codes: InlineCode[] = [
+        { id: 1, type: 'span', start: first, end: second },
+        { id: 2, type: 'placeholder', start: third, end: third },
+        { id: 3, type: 'span', start: fourth, end: fifth },
+      ];
+      const blocks = [createBlock(text, { codes })];
+      expect(parseMarkup(listSentMarkup(blocks)[0], []).text).toBe('Ask  or pay  now');
+      const [translation] = translateBlocks(blocks, (markup) => markup);
+      expect(translation.text).toBe(text);
+      expect(translation.codes).toContainEqual(codes[1]);
+    });
+    fc.assert(property, { seed: 7, numRuns: 500 });
   });
 });
 

@@ -8,7 +8,7 @@ import {
   removeSplitValues,
   ValuePool,
 } from './matchValues';
-import type { Value } from './value';
+import { getNumberKey, type Value } from './value';
 
 export interface LanguagePair {
   /** Null if it is unknown; the conventions of every language are then accepted. */
@@ -22,6 +22,16 @@ const PAIRING_WINDOW_SIZE = 16;
 function createPools(sourceValues: Value[], targetValues: Value[]): [ValuePool, ValuePool] {
   const pools: [ValuePool, ValuePool] = [new ValuePool(sourceValues), new ValuePool(targetValues)];
   removeEqualValues(pools[0], pools[1]);
+  return pools;
+}
+
+/**
+ * In "thirty (30)", the word matches the other text's word, and cannot also match its digits. The
+ * words for 1 stay, since they are also articles, which translations add and drop.
+ */
+function createWordPools(sourceWords: Value[], targetWords: Value[]): [ValuePool, ValuePool] {
+  const pools: [ValuePool, ValuePool] = [new ValuePool(sourceWords), new ValuePool(targetWords)];
+  removeEqualValues(pools[0], pools[1], (word) => word.keys[0] !== getNumberKey(1));
   return pools;
 }
 
@@ -42,8 +52,7 @@ function findUnmatchedValues(source: ScannedText, target: ScannedText): [Value[]
   const monthPools = createPools(source.monthNames, target.monthNames);
 
   if (pools.some((pool) => pool.listValues().length > 0)) {
-    // In "thirty (30)", the word matches the other text's word, and cannot also match its digits.
-    const wordPools = createPools(source.findNumberWords(), target.findNumberWords());
+    const wordPools = createWordPools(source.findNumberWords(), target.findNumberWords());
     removeRegroupedDates(pools, [
       [...source.monthNames, ...wordPools[0].listValues()],
       [...target.monthNames, ...wordPools[1].listValues()],
@@ -55,7 +64,7 @@ function findUnmatchedValues(source: ScannedText, target: ScannedText): [Value[]
   // A month name alone may be another word, so it is reported only when another replaces it.
   const monthCount = Math.min(...monthPools.map((pool) => pool.listValues().length));
   const [missingValues, addedValues] = pools.map((pool, side) => [
-    ...pool.listValues(),
+    ...pool.listValues().filter((value) => !value.isOptional),
     ...monthPools[side].listValues().slice(0, monthCount),
   ]);
   return [missingValues, addedValues];

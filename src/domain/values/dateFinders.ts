@@ -6,9 +6,13 @@ import {
   isPersianYear,
 } from './calendars';
 import { parseCjkNumeral } from './cjkNumerals';
+import { followsReferenceWord } from './clauseNumbers';
 import type { FieldOrder, Lexicon } from './lexicon';
 import {
   getLiteralKey,
+  getNumberKey,
+  getSurroundings,
+  getTimeKey,
   listPartKeys,
   NUMBER_END,
   NUMBER_START,
@@ -157,6 +161,20 @@ function readNumericMonth(match: RegExpExecArray, { lexicon }: FinderContext): R
   return { ...reading, partKeys: listPartKeys(match[0]) };
 }
 
+/** Reads the German 15.03., which at the end of a sentence may also be a time or a decimal. */
+function readDayAndMonth(match: RegExpExecArray, { lexicon }: FinderContext): Reading | null {
+  const [day, month] = match.slice(1).map(Number);
+  if (lexicon.decimalSeparators[0] !== ',' || !isValidDate({ year: 0, month, day })) return null;
+  if (followsReferenceWord(getSurroundings(match))) return null;
+  const reading = createDateReading([{ month, day }], lexicon);
+  const otherKeys = [
+    getLiteralKey(match[0]),
+    getTimeKey(day, month),
+    getNumberKey(Number(match[0])),
+  ];
+  return { ...reading, keys: [...reading.keys, ...otherKeys], partKeys: listPartKeys(match[0]) };
+}
+
 /** Earlier finders take precedence. */
 export function createDateFinders(lexicon: Lexicon): Finder[] {
   // Arabic often gives two names: آذار/مارس.
@@ -189,6 +207,7 @@ export function createDateFinders(lexicon: Lexicon): Finder[] {
       `(?<![\\w./-])(?:${paddedMonth}[./]${fullYear}|${fullYear}[/-]${paddedMonth})(?![./-]?\\d)`,
       readNumericMonth,
     ],
+    [`${NUMBER_START}(\\d{1,2})\\.(0\\d|(?<=\\d\\d\\.)1\\d)(?=\\.(?!\\d))`, readDayAndMonth],
   ];
   return sources.map(([source, read]) => ({ pattern: new RegExp(source, 'g'), read }));
 }

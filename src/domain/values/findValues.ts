@@ -2,9 +2,10 @@ import { createDateFinders } from './dateFinders';
 import { foldText } from './foldText';
 import type { Lexicon } from './lexicon';
 import { createNumberFinders } from './numberFinders';
-import { createMonthNameFinder, createNumberWordFinders } from './spelledFinders';
+import { findNumberWords } from './numberWords';
+import { createMonthNameFinder, createNumeralFinders } from './spelledFinders';
 import { createTimeFinders } from './timeFinders';
-import type { Finder, FinderContext, Value } from './value';
+import { SURROUNDINGS_LENGTH, type Finder, type FinderContext, type Value } from './value';
 
 export interface ScannedText {
   /** Values written with digits, in text order. */
@@ -20,7 +21,7 @@ export interface ScannedText {
 interface Finders {
   written: Finder[];
   monthName: Finder;
-  numberWords: Finder[];
+  numerals: Finder[];
 }
 
 const findersByLexicon = new Map<Lexicon, Finders>();
@@ -31,7 +32,7 @@ function getFinders(lexicon: Lexicon): Finders {
       create(lexicon),
     ),
     monthName: createMonthNameFinder(lexicon),
-    numberWords: createNumberWordFinders(lexicon),
+    numerals: createNumeralFinders(lexicon),
   };
   findersByLexicon.set(lexicon, finders);
   return finders;
@@ -68,8 +69,10 @@ export function scanText(original: string, lexicon: Lexicon): ScannedText {
   const context: FinderContext = {
     lexicon,
     isUpperCaseAt: (offset) => /\p{Lu}/u.test(original[offsets[offset]]),
+    getOriginalBefore: (offset) =>
+      original.slice(Math.max(0, offsets[offset] - SURROUNDINGS_LENGTH), offsets[offset]),
   };
-  const hasWrittenValues = /[\d月]/.test(text);
+  const hasWrittenValues = /[\d月¼-¾⅐-⅞]/.test(text);
   const { values, remainingText } = applyFinders(
     text,
     hasWrittenValues ? finders.written : [],
@@ -78,7 +81,10 @@ export function scanText(original: string, lexicon: Lexicon): ScannedText {
   return {
     values,
     monthNames: applyFinders(remainingText, [finders.monthName], context).values,
-    findNumberWords: () => applyFinders(remainingText, finders.numberWords, context).values,
+    findNumberWords: () => [
+      ...findNumberWords(remainingText, lexicon.language),
+      ...applyFinders(remainingText, finders.numerals, context).values,
+    ],
     getExcerpt: (value) => {
       // A dash that is not a minus sign belongs to the surrounding text.
       const hasJoiningDash = /[-–]/.test(text[value.start]) && !value.keys[0].includes(':-');

@@ -40,7 +40,6 @@ export interface Lexicon {
   persianMonthNames: WordList;
   dayPeriods: WordList;
   scaleWords: WordList;
-  numberWords: WordList;
 }
 
 const LOCALE_DATA = localeDataJson as Record<LanguageCode, LocaleData>;
@@ -69,8 +68,12 @@ function createWordList(tables: WordTable[]): WordList {
   };
 }
 
+export function listLocales(language: LanguageCode | null): LocaleData[] {
+  return (language ? [language] : LANGUAGE_CODES).map((code) => LOCALE_DATA[code]);
+}
+
 function createLexicon(language: LanguageCode | null, otherLanguage: LanguageCode | null): Lexicon {
-  const locales = (language ? [language] : LANGUAGE_CODES).map((code) => LOCALE_DATA[code]);
+  const locales = listLocales(language);
   const foreignLocales = [LOCALE_DATA.en, LOCALE_DATA[otherLanguage ?? 'en']];
   // In German, "am" is a preposition that often follows a time.
   const keptDayPeriods = language === 'de' ? [] : [{ 0: 'a.m', 12: 'p.m' }];
@@ -88,7 +91,6 @@ function createLexicon(language: LanguageCode | null, otherLanguage: LanguageCod
     ),
     dayPeriods: createWordList([...locales.map((locale) => locale.dayPeriods), ...keptDayPeriods]),
     scaleWords: createWordList(locales.map((locale) => locale.scaleWords)),
-    numberWords: createWordList(locales.map((locale) => locale.numberWords)),
   };
 }
 

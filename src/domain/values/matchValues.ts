@@ -1,5 +1,20 @@
 import { getNumberKey, type DateFields, type Value } from './value';
 
+/**
+ * 12/03 and 03/12 can be the same day, but a reader cannot tell, so the swap is reported. Such a
+ * date is indexed under its fields as written, and under `ANY_FIELDS` for unambiguous dates to find.
+ */
+const ANY_FIELDS = '*';
+
+function listIndexKeys({ keys, ambiguousFields }: Value): string[] {
+  if (!ambiguousFields) return keys;
+  return keys.flatMap((key) => [`${key} ${ambiguousFields}`, `${key} ${ANY_FIELDS}`]);
+}
+
+function listSearchKeys({ keys, ambiguousFields = ANY_FIELDS }: Value, keyCount: number): string[] {
+  return keys.slice(0, keyCount).flatMap((key) => [key, `${key} ${ambiguousFields}`]);
+}
+
 /** The values of one text that have no counterpart yet, indexed by key. */
 export class ValuePool {
   private readonly unmatchedValues: Set<Value>;
@@ -8,7 +23,7 @@ export class ValuePool {
   constructor(values: Value[]) {
     this.unmatchedValues = new Set(values);
     for (const value of values) {
-      for (const key of value.keys) {
+      for (const key of listIndexKeys(value)) {
         this.valuesByKey.set(key, (this.valuesByKey.get(key) ?? new Set<Value>()).add(value));
       }
     }
@@ -39,23 +54,20 @@ export class ValuePool {
   remove(values: Value[]): void {
     for (const value of values) {
       this.unmatchedValues.delete(value);
-      for (const key of value.keys) this.valuesByKey.get(key)?.delete(value);
+      for (const key of listIndexKeys(value)) this.valuesByKey.get(key)?.delete(value);
     }
   }
 }
 
-/** 12/03 and 03/12 can be the same day, but a reader cannot tell, so the swap is reported. */
-function isUnswapped(first: Value, second: Value): boolean {
-  if (!first.ambiguousFields || !second.ambiguousFields) return true;
-  return first.ambiguousFields === second.ambiguousFields;
-}
-
 /** Removes equal values from both pools. Matches by the most specific key are made first. */
-export function removeEqualValues(pool: ValuePool, otherPool: ValuePool): void {
+export function removeEqualValues(
+  pool: ValuePool,
+  otherPool: ValuePool,
+  isEligible: (value: Value) => boolean = () => true,
+): void {
   for (const keyCount of [1, Infinity]) {
-    for (const value of pool.listValues()) {
-      const keys = value.keys.slice(0, keyCount);
-      const counterpart = otherPool.find(keys, (candidate) => isUnswapped(value, candidate));
+    for (const value of pool.listValues().filter(isEligible)) {
+      const counterpart = otherPool.find(listSearchKeys(value, keyCount));
       if (!counterpart) continue;
       pool.remove([value]);
       otherPool.remove([counterpart]);

@@ -1,5 +1,7 @@
 import { convertBuddhistYear, convertEraYear, ERA_PATTERN } from './calendars';
 import { parseCjkNumeral } from './cjkNumerals';
+import { followsReferenceWord, isLeadingClauseNumber } from './clauseNumbers';
+import { canAppend, formatDecimal, parseDecimals, scaleDecimal } from './decimals';
 import type { Lexicon } from './lexicon';
 import { applySign, SIGN_PATTERN } from './signs';
 import {
@@ -9,8 +11,8 @@ import {
   getSurroundings,
   getTimeKey,
   listPartKeys,
+  NUMBER_START,
   WORD_END,
-  WORD_START,
   type Finder,
   type FinderContext,
   type Reading,
@@ -25,40 +27,8 @@ const CJK_UNITS =
   '(?:[百千万萬亿億兆백천만억]|조(?= ?(?:원|달러|엔|유로|[\\d,]+[천억])))[百千万萬亿億천만억]?';
 const CJK_AMOUNT = `\\d[\\d,.]{0,12} ?${CJK_UNITS}`;
 
-/** Words after which 4.2 is a reference, which must be kept verbatim, and not a decimal. */
-const REFERENCE_PATTERN = new RegExp(
-  `(?:§|${WORD_START}(?:v|art|para|paragraph|clauses?|sections?|articles?|chapter|version[e]?|` +
-    'ziffer|abschnitt|artikel|clausula|seccion|articulo|apartado|articolo|artigo|versao|madde|' +
-    'пункт|статья|раздел|версия))\\.? ?$',
-);
-
 /** Scale words up to this length, such as the m of 5m, are also units of measure. */
 const MAX_AMBIGUOUS_SCALE_LENGTH = 2;
-
-function formatDecimal(integerDigits: string, fractionDigits: string = ''): string {
-  const integer = integerDigits.replace(/\D/g, '').replace(/^0+/, '') || '0';
-  const fraction = fractionDigits.replace(/0+$/, '');
-  return fraction ? `${integer}.${fraction}` : integer;
-}
-
-/** Returns the canonical decimals that `digits` can mean; none for a form such as 4.2.1. */
-function parseDecimals(digits: string, lexicon: Lexicon): string[] {
-  const ambiguous = /^([1-9]\d{0,2})([.,])(\d{3})$/.exec(digits);
-  if (ambiguous) {
-    const [, integer, separator, rest] = ambiguous;
-    return lexicon.decimalSeparators.map((decimalSeparator) =>
-      decimalSeparator === separator ? formatDecimal(integer, rest) : integer + rest,
-    );
-  }
-  const grouped = /^([1-9]\d{0,2}([.,٬ '])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,٫](\d+))?$/.exec(digits);
-  if (grouped) return [formatDecimal(grouped[1], grouped[3])];
-  const plain = /^(\d*)(?:[.,٫](\d+))?$/.exec(digits);
-  return plain ? [formatDecimal(plain[1], plain[2])] : [];
-}
-
-export function scaleDecimal(decimal: string | number, exponent: number): number {
-  return Number(`${decimal}e${exponent}`);
-}
 
 /** Keys of what else a plain number can be: an hour, 14.30 as a time, or a year in another form. */
 function listAlternativeKeys(
@@ -68,7 +38,9 @@ function listAlternativeKeys(
 ): string[] {
   const century = /(?:^|\D)(19|20)\d\d[-–/]?$/.exec(before)?.[1];
   if (century && digits.length === 2) return [getNumberKey(century + digits)];
-  const time = /^([01]?\d|2[0-3])(?:\.([0-5]\d))?$/.exec(digits);
+  const isDecade = /^(?:19|20)[1-9]0$/.test(digits) && /^(?:'?s|er|年代|년대)/.test(after);
+  if (isDecade) return [getNumberKey(digits.slice(2))];
+  const time = /^([01]?\d|2[0-3])(?:[.,]([0-5]\d))?$/.exec(digits);
   if (time) {
     // In "2 to 4 PM", the time that an earlier finder has blanked out names the period of both.
     const addedHours = /^\D{1,5}\0/.test(after) ? [0, 12] : [0];
@@ -80,7 +52,7 @@ function listAlternativeKeys(
 
 function readUnsignedNumber(digits: string, surroundings: Surroundings, lexicon: Lexicon): Reading {
   const literalKey = getLiteralKey(digits);
-  if (/^\d+\.\d+$/.test(digits) && REFERENCE_PATTERN.test(surroundings.before)) {
+  if (/^\d+\.\d+$/.test(digits) && followsReferenceWord(surroundings)) {
     return { type: 'number', keys: [literalKey] };
   }
   const valueKeys = /^\d+$/.test(digits)
@@ -96,9 +68,20 @@ function readUnsignedNumber(digits: string, surroundings: Surroundings, lexicon:
   };
 }
 
-function readNumber(match: RegExpExecArray, { lexicon }: FinderContext): Reading {
+/** Vietnamese names Monday to Saturday `thứ 2` to `thứ 7`, which are also ordinals. */
+function mayBeWeekday(match: RegExpExecArray, context: FinderContext): boolean {
+  if (context.lexicon.language !== 'vi' || !/^[2-7]$/.test(match[0])) return false;
+  return /thứ $/i.test(context.getOriginalBefore(match.index).normalize('NFC'));
+}
+
+function readNumber(match: RegExpExecArray, context: FinderContext): Reading {
+  const { lexicon } = context;
   const { digits, scale, rangeScale } = match.groups ?? {};
   const reading = readUnsignedNumber(digits, getSurroundings(match), lexicon);
+  if (mayBeWeekday(match, context)) return { ...reading, isOptional: true };
+  if (isLeadingClauseNumber(match, context)) {
+    return { ...reading, keys: reading.keys.filter((key) => key !== getNumberKey(Number(digits))) };
+  }
   const scaleWord = scale ?? rangeScale;
   if (!scaleWord) return applySign(reading, match);
 
@@ -110,6 +93,21 @@ function readNumber(match: RegExpExecArray, { lexicon }: FinderContext): Reading
   const isCertain = scale !== undefined && scale.length > MAX_AMBIGUOUS_SCALE_LENGTH;
   const keys = isCertain ? scaledKeys : [...reading.keys, ...scaledKeys];
   return applySign({ ...reading, keys }, match);
+}
+
+/** Reads 2 milyon 500 bin. */
+function readScaledGroups(
+  [text]: RegExpExecArray,
+  { lexicon: { scaleWords } }: FinderContext,
+): Reading | null {
+  const amounts = Array.from(
+    text.matchAll(new RegExp(`(\\d+) ?(${scaleWords.pattern})`, 'g')),
+    ([, digits, scale]) => Number(digits) * 10 ** scaleWords.getNumbers(scale)[0],
+  );
+  const isDescending = amounts.slice(1).every((amount, index) => canAppend(amounts[index], amount));
+  if (!isDescending) return null;
+  const total = amounts.reduce((sum, amount) => sum + amount);
+  return { type: 'number', keys: [getNumberKey(total)], partKeys: amounts.map(getNumberKey) };
 }
 
 function readCjkAmount(match: RegExpExecArray): Reading {
@@ -128,8 +126,26 @@ function readEraYear([, era, year]: RegExpExecArray): Reading {
 
 /** Persian writes a decimal separator as a slash. */
 function readPersianDecimal([text, integer, fraction]: RegExpExecArray): Reading {
-  const keys = [getNumberKey(formatDecimal(integer, fraction))];
+  const keys = [
+    getNumberKey(formatDecimal(integer, fraction)),
+    getLiteralKey(`${integer}.${fraction}`),
+  ];
   return { type: 'number', keys, partKeys: listPartKeys(text) };
+}
+
+/** Reads 2½, which the other text may write as 2.5 or as 2 1/2. */
+function readFraction([text, integer = '0', fraction]: RegExpExecArray): Reading {
+  const [numerator, denominator] = fraction.normalize('NFKD').split('⁄').map(Number);
+  const keys = [getNumberKey(Number(integer) + numerator / denominator)];
+  const partKeys = [...listPartKeys(text), ...[numerator, denominator].map(getNumberKey)];
+  return { type: 'number', keys, partKeys };
+}
+
+/** 3割 and 3成 are 30 percent. 8折 and 85折 are 80 and 85 percent of a price, or 20 and 15 off. */
+function readTenths([, digits, unit]: RegExpExecArray): Reading {
+  const percent = /^\d\d$/.test(digits) ? Number(digits) : scaleDecimal(digits, 1);
+  const discounts = unit === '折' ? [100 - percent] : [];
+  return { type: 'number', keys: [Number(digits), percent, ...discounts].map(getNumberKey) };
 }
 
 /** Earlier finders take precedence. */
@@ -140,7 +156,11 @@ export function createNumberFinders(lexicon: Lexicon): Finder[] {
   // In "5 to 10 million", the scale word applies to both numbers.
   const rangeScale = `(?=[^\\d.,;]{1,6}\\d[\\d.,]{0,8} ?(?<rangeScale>${scaleWords})${WORD_END})`;
   const cjkAmount = `(?:${CJK_AMOUNT}(?: ?(?=${CJK_AMOUNT}))?){1,4}(?:(?:(?:(?<=만) )?\\d,?\\d{3}|\\d{1,3})(?!\\d))?`;
+  const scaledGroup = `\\d{1,3} ${scaleWords}${WORD_END}`;
   const sources: [string, Finder['read']][] = [
+    [`${NUMBER_START}${scaledGroup}(?: (?:[وe] )?${scaledGroup}){1,3}`, readScaledGroups],
+    [`${NUMBER_START}(?:(\\d{1,3}) ?)?([¼-¾⅐-⅞])`, readFraction],
+    [`${NUMBER_START}(\\d(?:\\.?\\d)?) ?([折割]|成(?![交员員本立]))`, readTenths],
     [`(${ERA_PATTERN}) ?(\\d{1,3})(?= ?年)`, readEraYear],
     [`${SIGN_PATTERN}(?<![\\d,.])(?<digits>${cjkAmount})`, readCjkAmount],
     [`${SIGN_PATTERN}(?<digits>${DIGITS})(?: ?${scale}|${rangeScale}|)`, readNumber],

@@ -2,7 +2,6 @@
 import { HAN_NUMERAL, parseCjkNumeral } from './cjkNumerals';
 import { getDateKey, isCertainMonthName } from './dateFinders';
 import type { Lexicon } from './lexicon';
-import { scaleDecimal } from './numberFinders';
 import {
   getNumberKey,
   getTimeKey,
@@ -15,8 +14,8 @@ import {
 
 const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10 };
 
-function createNumberReading(numbers: number[]): Reading {
-  const hourKeys = numbers.filter((value) => value < 24).map((hour) => getTimeKey(hour, 0));
+export function createNumberReading(numbers: number[]): Reading {
+  const hourKeys = numbers.filter((value) => value <= 24).map((hour) => getTimeKey(hour, 0));
   return { type: 'number', keys: [...numbers.map(getNumberKey), ...hourKeys] };
 }
 
@@ -24,13 +23,6 @@ function readMonthName(match: RegExpExecArray, context: FinderContext): Reading 
   if (!isCertainMonthName(match[0], match.index, context)) return null;
   const dates = context.lexicon.monthNames.getNumbers(match[0]).map((month) => ({ month }));
   return { type: 'date', keys: dates.map(getDateKey), dates };
-}
-
-function readNumberWord([, word, scale]: RegExpExecArray, { lexicon }: FinderContext): Reading {
-  const numbers = lexicon.numberWords.getNumbers(word);
-  const exponents = scale ? lexicon.scaleWords.getNumbers(scale) : [];
-  const scaled = numbers.flatMap((value) => exponents.map((power) => scaleDecimal(value, power)));
-  return createNumberReading([...numbers, ...scaled]);
 }
 
 function readScaleWord([word]: RegExpExecArray, { lexicon }: FinderContext): Reading {
@@ -52,13 +44,8 @@ export function createMonthNameFinder({ monthNames }: Lexicon): Finder {
   };
 }
 
-export function createNumberWordFinders(lexicon: Lexicon): Finder[] {
-  const { numberWords, scaleWords } = lexicon;
+export function createNumeralFinders({ scaleWords }: Lexicon): Finder[] {
   const sources: [string, Finder['read']][] = [
-    [
-      `${WORD_START}(${numberWords.pattern})(?: ?(${scaleWords.pattern}))?${WORD_END}`,
-      readNumberWord,
-    ],
     [`${HAN_NUMERAL}{1,20}`, ([numeral]) => createNumberReading([parseCjkNumeral(numeral)])],
     [`${WORD_START}${scaleWords.pattern}${WORD_END}`, readScaleWord],
     [`${WORD_START}[ivx]{1,6}(?=e?${WORD_END})`, readRomanNumeral],

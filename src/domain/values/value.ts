@@ -17,6 +17,8 @@ export interface Reading {
   ambiguousFields?: string;
   /** Keys of the plain numbers that the text holds if it is not one value after all. */
   partKeys?: string[];
+  /** True for digits that may be part of a word, so that the other text need not have them. */
+  isOptional?: boolean;
 }
 
 /** Offsets are into the folded text. */
@@ -35,6 +37,8 @@ export interface Finder {
 export interface FinderContext {
   lexicon: Lexicon;
   isUpperCaseAt(offset: number): boolean;
+  /** Returns the few characters before `offset`, with their case and diacritics. */
+  getOriginalBefore(offset: number): string;
 }
 
 /**
@@ -76,7 +80,7 @@ export interface Surroundings {
   after: string;
 }
 
-const SURROUNDINGS_LENGTH = 12;
+export const SURROUNDINGS_LENGTH = 12;
 
 export function getSurroundings({ 0: text, index, input }: RegExpExecArray): Surroundings {
   const end = index + text.length;

@@ -140,6 +140,13 @@ describe('a long document', () => {
     ).toBe(3);
   });
 
+  it('is translated whole when its text spans several slices', async () => {
+    context = await createNodeWorkflowContext({ api: new InMemoryServer('unlimited'), imaging });
+    const paragraphs = Array.from({ length: 70 }, (_, index) => createParagraph(index, 1000));
+    const { listTexts } = await translateParagraphs(paragraphs);
+    expect((await listTexts()).filter(Boolean)).toHaveLength(paragraphs.length);
+  });
+
   it('is refused before any request if it costs more than the user accepted', async () => {
     const documentId = await insertTextDocument(context, [
       [createParagraph(1, 1000), createParagraph(2, 1000)],

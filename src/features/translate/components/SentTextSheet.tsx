@@ -9,6 +9,7 @@ import { Sheet } from '../../../design/Sheet';
 import { Text } from '../../../design/Text';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
+import { PRO_LIMITS } from '../../../domain/credits';
 import { getFirstStrongDirection } from '../../../domain/direction';
 import { splitAtHiddenValues } from '../../../domain/segments/masking';
 import { createRequestContent } from '../../../workflows/translate/translateDocument';
@@ -43,7 +44,10 @@ function SentContent({ preview: { plan, settings } }: { preview: RequestPreview 
   const { t } = useTranslation();
   const styles = useStyles();
   const [visibleCount, setVisibleCount] = useState(PARAGRAPHS_PER_PAGE);
-  const { customInstructions, glossary } = createRequestContent(plan, settings);
+  const visiblePieces = plan.pieces.slice(0, visibleCount);
+  // No plan sends this much at once, and searching a whole book for terms would block the UI.
+  const pieces = plan.operationCount > PRO_LIMITS.maxOpsPerRequest ? visiblePieces : plan.pieces;
+  const { customInstructions, glossary } = createRequestContent({ ...plan, pieces }, settings);
   return (
     <>
       <Notice tone="accent" icon="privacy" message={t('translate.sentMessage')} />
@@ -65,7 +69,7 @@ function SentContent({ preview: { plan, settings } }: { preview: RequestPreview 
       )}
       <Section title={t('translate.characterCount', { count: plan.characterCount })}>
         <Card style={styles.paragraphs}>
-          {plan.pieces.slice(0, visibleCount).map((piece) => (
+          {visiblePieces.map((piece) => (
             <SentParagraph key={piece.markup} parts={splitAtHiddenValues(piece)} />
           ))}
         </Card>
