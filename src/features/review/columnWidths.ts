@@ -7,7 +7,7 @@ const CELL_PADDING = 17;
 const MIN_CHARACTER_COUNT = 4;
 const MAX_CHARACTER_COUNT = 20;
 /** A column of sentences is made wide enough for about this many lines. */
-const PREFERRED_LINE_COUNT = 4;
+const PREFERRED_LINE_COUNT = 2;
 
 function getPreferredLineLength(text: string): number {
   const wordLengths = text.split(/\s/).map((word) => word.length);

@@ -68,6 +68,8 @@ export function ReviewView({
     (block) => block.source.id === activeBlockId && isEditable(block),
   );
   const isSearching = search.query !== null;
+  // The counts read the whole document, so they wait until the first blocks have been read.
+  const isListLoaded = blocks !== undefined;
   // An edit also changes the matches, and must not move the list.
   useOnChange(
     search.activeMatch,
@@ -122,7 +124,7 @@ export function ReviewView({
         <ScreenHeader title={t('common.review')}>
           <UndoButton onShowBlock={scrollToBlock} />
           <IconButton icon="search" label={t('review.findAndReplace')} onPress={startSearch} />
-          <NextWarningButton onShowBlock={showWarning} />
+          {isListLoaded && <NextWarningButton onShowBlock={showWarning} />}
         </ScreenHeader>
       )}
       {!isSearching && !isKeyboardVisible && (
@@ -135,7 +137,7 @@ export function ReviewView({
               onChange={setSelectedMode}
             />
           </View>
-          {!activeBlock && <RemainingWorkBar />}
+          {isListLoaded && !activeBlock && <RemainingWorkBar />}
         </>
       )}
       {error && <ErrorState error={error} />}

@@ -78,6 +78,7 @@ export function TableCard({
     <Card style={styles.card}>
       <ScrollView
         horizontal
+        persistentScrollbar
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         style={isMirrored && styles.mirrored}

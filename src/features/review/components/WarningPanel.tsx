@@ -15,6 +15,7 @@ import type { ValueWarning } from '../../../domain/translations';
 import { getWarningKind, getWarningRange } from '../../../domain/warningResolution';
 import { useWorkflowContext } from '../../../shared/appContext';
 import { applyOriginalValue, dismissWarning } from '../../../workflows/review/reviseTranslation';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useReview } from '../reviewContext';
 import { WarningCrop } from './WarningCrop';
 
@@ -23,14 +24,12 @@ interface WarningPanelProps {
   warning: ValueWarning;
 }
 
-export function WarningPanel({ blockId, warning }: WarningPanelProps): ReactElement {
+function WarningResolution({ blockId, warning }: WarningPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const context = useWorkflowContext();
   const { document, translation, editor } = useReview();
   const isLocked = useStore(editor, (state) => state.retranslatingBlockId === blockId);
-  const kind = getWarningKind(warning);
 
   function resolveWarning(revise: typeof dismissWarning): void {
     playHaptic('selection');
@@ -41,18 +40,7 @@ export function WarningPanel({ blockId, warning }: WarningPanelProps): ReactElem
   }
 
   return (
-    <View style={styles.panel}>
-      <View style={styles.heading}>
-        <Icon name="warning" size={18} weight="fill" color={colors.warning.text} />
-        <View style={styles.texts}>
-          <Text variant="label" color="warning">
-            {t(`review.${warning.type}_${kind}`)}
-          </Text>
-          <Text variant="caption" color="warning">
-            {t(`review.values_${kind}`, { source: warning.source, target: warning.target })}
-          </Text>
-        </View>
-      </View>
+    <>
       {hasFixedLayout(document.sourceKind) && (
         <WarningCrop blockId={blockId} range={getWarningRange(warning, 'source')} />
       )}
@@ -78,6 +66,31 @@ export function WarningPanel({ blockId, warning }: WarningPanelProps): ReactElem
           </Text>
         </Touchable>
       </View>
+    </>
+  );
+}
+
+/** Above the keyboard it shows only the message, to leave room for the text. */
+export function WarningPanel({ blockId, warning }: WarningPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const kind = getWarningKind(warning);
+  return (
+    <View style={styles.panel}>
+      <View style={styles.heading}>
+        <Icon name="warning" size={18} weight="fill" color={colors.warning.text} />
+        <View style={styles.texts}>
+          <Text variant="label" color="warning">
+            {t(`review.${warning.type}_${kind}`)}
+          </Text>
+          <Text variant="caption" color="warning">
+            {t(`review.values_${kind}`, { source: warning.source, target: warning.target })}
+          </Text>
+        </View>
+      </View>
+      {!isKeyboardVisible && <WarningResolution blockId={blockId} warning={warning} />}
     </View>
   );
 }
