@@ -23,7 +23,7 @@ export async function listPendingPurchases(context: WorkflowContext): Promise<Pu
   return JSON.parse((await context.secureStore.getItem(PENDING_PURCHASES_KEY)) ?? '[]');
 }
 
-function setPending(
+function setPurchasePending(
   context: WorkflowContext,
   purchase: Purchase,
   isPending: boolean,
@@ -58,14 +58,14 @@ async function submitPurchase(
   context: WorkflowContext,
   purchase: Purchase,
 ): Promise<PurchaseOutcome> {
-  await setPending(context, purchase, true).catch(console.error);
+  await setPurchasePending(context, purchase, true).catch(console.error);
   const outcome = await verifyPurchase(context, purchase);
   if (outcome === 'pending') {
     scheduleRetry(context, purchase.purchaseToken, () => submitPurchase(context, purchase));
     return outcome;
   }
   if (outcome === 'active') await setActivePurchase(context, purchase).catch(console.error);
-  await setPending(context, purchase, false).catch(console.error);
+  await setPurchasePending(context, purchase, false).catch(console.error);
   return outcome;
 }
 

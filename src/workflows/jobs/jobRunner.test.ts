@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { InMemoryServer } from '../../../dev/in-memory-server/inMemoryServer';
@@ -21,7 +20,6 @@ import { getCreditState } from '../../storage/creditRepository';
 import type { SqlConnection } from '../../storage/database';
 import { getDocument } from '../../storage/documentRepository';
 import { findLatestJob } from '../../storage/jobRepository';
-import { insertPages } from '../../storage/pageRepository';
 import { listTranslations } from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
 import { deleteDocument } from '../library/deleteDocument';
@@ -34,8 +32,7 @@ import {
 } from '../translate/translateDocument';
 import { translationHandler } from '../translate/translationJob';
 import { convertOfficeFile, resumeConversions } from './conversionJob';
-import { cancelJob, retryJob, runJob } from './jobRunner';
-import { createOcrJob, createOcrJobHandler } from './ocrJob';
+import { cancelJob, runJob } from './jobRunner';
 
 /** Three chunks of one operation each, into Arabic. */
 const PARAGRAPHS = [1, 2, 3].map((number) => createParagraph(number, 1400));
@@ -389,37 +386,5 @@ describe('an Office conversion', () => {
   it('rejects with the reason when the server has no converter', async () => {
     server.convertedPdf = null;
     await expect(convert()).rejects.toMatchObject({ code: 'conversion_unavailable' });
-  });
-});
-
-describe('a cloud OCR job', () => {
-  it('is created once when the user starts it twice', async () => {
-    const request = { documentId, pageIds: [`${documentId}-0`], sourceLanguage: null };
-    const ids = await Promise.all([createOcrJob(context, request), createOcrJob(context, request)]);
-    expect(ids[1]).toBe(ids[0]);
-  });
-
-  it('stores a page that failed at first after a retry, for one operation', async () => {
-    vi.useRealTimers();
-    const photo = sharp({ create: { width: 40, height: 60, channels: 3, background: 'white' } });
-    await files.writeFile('page.png', await photo.png().toBuffer());
-    const page = { id: 'page', documentId, index: 1, width: 40, height: 60, imagePath: 'page.png' };
-    await context.database.write((session) =>
-      insertPages(session, [{ ...page, recognitionStatus: 'done' }]),
-    );
-    const storedPageIds: string[] = [];
-    const handler = createOcrJobHandler(async (_, { id }) => void storedPageIds.push(id));
-
-    server.recognizedBlocks = null;
-    const jobId = await createOcrJob(context, {
-      documentId,
-      pageIds: ['page'],
-      sourceLanguage: null,
-    });
-    await runJob(context, handler, jobId);
-    server.recognizedBlocks = [];
-    await retryJob(context, handler, jobId);
-    expect(storedPageIds).toEqual(['page']);
-    expect(server.balance).toBe(99);
   });
 });

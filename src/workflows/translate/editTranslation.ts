@@ -65,8 +65,9 @@ export async function loadParagraph(
   const sources = groupContinuedBlocks(blocks).find((group) =>
     group.some(({ id }) => id === blockId),
   );
-  if (!sources)
+  if (!sources) {
     throw new AppError('not_found', `translationId=${translationId} has no blockId=${blockId}`);
+  }
   const blockIds = sources.map(({ id }) => id);
   const rows = await findTranslatedBlocks(session, translationId, blockIds);
   const records = blockIds.map((id) => rows.find((row) => row.blockId === id));

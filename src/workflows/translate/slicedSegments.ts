@@ -1,4 +1,5 @@
-/** The work that grows with a document's length, in slices of about 20 ms without a JIT. */
+/** The work that grows with a document's length, in slices of under 50 ms without a JIT. */
+import type { RichText } from '../../domain/richText';
 import { groupContinuedBlocks } from '../../domain/segments/continuations';
 import {
   assembleTranslation,
@@ -8,7 +9,6 @@ import {
   type SourceBlock,
   type TranslationMemory,
 } from '../../domain/segments/segments';
-import type { RichText } from '../../domain/richText';
 import type { ValueWarning } from '../../domain/translations';
 import type { LanguagePair } from '../../domain/values/checkValues';
 import { mapInSlices } from './mapInSlices';

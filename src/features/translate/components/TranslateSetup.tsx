@@ -9,7 +9,7 @@ import { useDatabaseQuery } from '../../../shared/useDatabaseQuery';
 import type { DocumentWithPages } from '../../../shared/useDocument';
 import { useDefaultTargetLanguage, usePreferences } from '../../../shared/usePreferences';
 import { listGlossaries } from '../../../storage/glossaryRepository';
-import { textBlocks } from '../../../storage/schema/documents';
+import { pages as pagesTable, textBlocks } from '../../../storage/schema/documents';
 import { glossaries } from '../../../storage/schema/glossaries';
 import { translations } from '../../../storage/schema/translations';
 import { listTranslations } from '../../../storage/translationRepository';
@@ -52,7 +52,7 @@ export function TranslateSetup({
   const deviceLanguage = useDefaultTargetLanguage();
   const source = useDatabaseQuery({
     key: ['translationSource', document.id, document.language],
-    tables: [textBlocks],
+    tables: [textBlocks, pagesTable],
     read: (session) => loadTranslationSource(session, document.id),
     keepsPreviousResult: true,
   });
