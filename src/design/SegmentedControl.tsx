@@ -12,7 +12,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: { value: Value; label: string; disabled?: boolean }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string | number>({

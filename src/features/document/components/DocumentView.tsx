@@ -85,7 +85,7 @@ export function DocumentView({
       )}
       {translation && (
         <View style={styles.modes}>
-          <SegmentedControl<ViewMode>
+          <SegmentedControl
             label={t('document.view')}
             options={VIEW_MODES.map((value) => ({ value, label: t(`common.${value}`) }))}
             value={mode}
