@@ -1,5 +1,6 @@
 import type { DocumentHandle } from '../../../src/domain/engine/documentApi';
 import type { PdfToolsApi } from '../../../src/domain/engine/pdfToolsApi';
+import { AppError } from '../../../src/domain/errors';
 import type { DocumentStore } from '../../document/documentStore';
 import type { OpenedDocument } from '../../document/openedDocument';
 import type { EngineRuntime, Handlers } from '../../runtime';
@@ -14,6 +15,16 @@ function hasCertificateSignature({ fields }: SourcePdf): boolean {
   return fields.some((field) => lookUp(lookUpDictionary(field, 'V'), 'ByteRange'));
 }
 
+/** The user chose among PDFium's pages. Where pdf-lib finds others, an index names the wrong page. */
+function checkPageCount(source: SourcePdf, { info }: OpenedDocument): void {
+  const pageCount = source.document.getPageCount();
+  if (pageCount === info.pages.length) return;
+  throw new AppError(
+    'damaged_file',
+    `pdf-lib finds pageCount=${pageCount}, and PDFium ${info.pages.length}`,
+  );
+}
+
 export function createPdfToolsHandlers(
   runtime: EngineRuntime,
   store: DocumentStore,
@@ -24,8 +35,14 @@ export function createPdfToolsHandlers(
   async function getSource(handle: DocumentHandle): Promise<SourcePdf> {
     const document = store.getDocument(handle);
     const source = parsedSources.get(document) ?? (await loadSourcePdf(document.bytes));
+    checkPageCount(source, document);
     parsedSources.set(document, source);
     return source;
+  }
+
+  async function getCheckedBytes(handle: DocumentHandle): Promise<Uint8Array> {
+    await getSource(handle);
+    return store.getDocument(handle).bytes;
   }
 
   return {
@@ -36,17 +53,17 @@ export function createPdfToolsHandlers(
       return assemblePdf(selections);
     },
     'tools.compress': async ({ handle, level }, context) => {
-      const { bytes } = store.getDocument(handle);
+      const bytes = await getCheckedBytes(handle);
       return {
         bytes: await compressPdf(runtime, bytes, level, context),
         originalSizeBytes: bytes.length,
       };
     },
     'tools.addWatermark': async ({ handle, watermark }, context) =>
-      addWatermark(runtime, store.getDocument(handle).bytes, watermark, context),
+      addWatermark(runtime, await getCheckedBytes(handle), watermark, context),
     'tools.renderWatermarkText': (text) => renderWatermarkText(runtime, text),
     'tools.addSignature': async ({ handle, pngBytes, placement }) =>
-      addSignature(store.getDocument(handle).bytes, pngBytes, placement),
+      addSignature(await getCheckedBytes(handle), pngBytes, placement),
     'tools.hasCertificateSignature': async ({ handle }) =>
       hasCertificateSignature(await getSource(handle)),
   };

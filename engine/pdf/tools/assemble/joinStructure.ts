@@ -1,4 +1,12 @@
-import { PDFArray, PDFName, type PDFDict, type PDFDocument, type PDFObject } from 'pdf-lib';
+import {
+  PDFArray,
+  PDFDict,
+  PDFName,
+  type PDFContext,
+  type PDFDocument,
+  type PDFObject,
+  type PDFRef,
+} from 'pdf-lib';
 
 import { lookUp, lookUpDictionary } from '../../objects/dictionaries';
 import { addMissingEntries, pickEntries } from '../pdfCollections';
@@ -29,6 +37,16 @@ function listRootElements(root: PDFDict): PDFObject[] {
   return children ? [root.get(PDFName.of('K'))!] : [];
 }
 
+/** A tagged PDF has one top-level element. */
+function groupElements(context: PDFContext, elements: PDFObject[], rootRef: PDFRef): PDFObject {
+  if (elements.length === 1) return elements[0];
+  const ref = context.register(context.obj({ S: 'Document', P: rootRef, K: elements }));
+  for (const element of elements.map((value) => context.lookup(value))) {
+    if (element instanceof PDFDict) element.set(PDFName.of('P'), ref);
+  }
+  return ref;
+}
+
 /** Joins the tags of the copied pages, which screen readers follow. */
 export function joinStructure({ context, catalog }: PDFDocument, imports: PageImport[]): void {
   const taggedImports = imports.filter(getStructureRoot);
@@ -49,7 +67,7 @@ export function joinStructure({ context, catalog }: PDFDocument, imports: PageIm
     for (const root of roots) addMissingEntries(map, lookUpDictionary(root, key));
     joinedRoot.set(PDFName.of(key), map);
   }
-  joinedRoot.set(PDFName.of('K'), context.obj(roots.flatMap(listRootElements)));
+  joinedRoot.set(PDFName.of('K'), groupElements(context, roots.flatMap(listRootElements), rootRef));
   joinedRoot.set(PDFName.of('ParentTree'), context.register(context.obj({ Nums: parents })));
   catalog.set(PDFName.of('StructTreeRoot'), rootRef);
   catalog.set(PDFName.of('MarkInfo'), context.obj({ Marked: true }));

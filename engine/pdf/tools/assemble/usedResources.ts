@@ -13,31 +13,32 @@ import { decodeStream } from '../../objects/streams';
 
 /** Color spaces stay, since `DefaultRGB` applies without being named. */
 const PRUNED_CATEGORIES = ['XObject', 'Font', 'Pattern', 'Shading', 'ExtGState', 'Properties'];
-/** It also matches inside strings and inline images, which only keeps more than is needed. */
-const NAME_PATTERN = /\/[^\0\t\n\f\r ()<>[\]{}/%]*/g;
-const DECODING_CHUNK_BYTES = 8192;
+const SLASH = 0x2f;
+const NAME_DELIMITERS = new Set(new TextEncoder().encode('\0\t\n\f\r ()<>[]{}/%'));
 
-function decodeLatin1(bytes: Uint8Array): string {
-  let text = '';
-  for (let start = 0; start < bytes.length; start += DECODING_CHUNK_BYTES) {
-    text += Reflect.apply(
-      String.fromCharCode,
-      null,
-      bytes.subarray(start, start + DECODING_CHUNK_BYTES),
-    );
+/** Faster than parsing. It also finds names inside strings, which only keeps more than is needed. */
+function findNameTokens(bytes: Uint8Array): Set<string> {
+  const tokens = new Set<string>();
+  for (let start = bytes.indexOf(SLASH); start >= 0; start = bytes.indexOf(SLASH, start + 1)) {
+    let token = '';
+    for (
+      let offset = start + 1;
+      offset < bytes.length && !NAME_DELIMITERS.has(bytes[offset]);
+      offset++
+    ) {
+      token += String.fromCharCode(bytes[offset]);
+    }
+    tokens.add(token);
   }
-  return text;
+  return tokens;
 }
 
 function listNames(stream: PDFRawStream): PDFName[] {
-  try {
-    const predictor = lookUpNumber(lookUpDictionary(stream.dict, 'DecodeParms'), 'Predictor') ?? 1;
-    if (predictor > 1) throw new Error(`pdf-lib ignores Predictor=${predictor}`);
-    const tokens = new Set(decodeLatin1(decodeStream(stream)).match(NAME_PATTERN));
-    return [...tokens].map((token) => PDFName.of(token.slice(1)));
-  } catch (error) {
-    throw new AppError('damaged_file', `A content stream cannot be decoded: ${error}`);
-  }
+  const predictor = lookUpNumber(lookUpDictionary(stream.dict, 'DecodeParms'), 'Predictor') ?? 1;
+  // pdf-lib would decode it wrongly, and the page would lose the resources that it uses.
+  if (predictor > 1)
+    throw new AppError('damaged_file', `A content stream has Predictor=${predictor}`);
+  return [...findNameTokens(decodeStream(stream))].map(PDFName.of);
 }
 
 /** Returns the streams that a page, form, pattern or Type 3 font draws with. */

@@ -70,6 +70,7 @@ export function ReorderGrid<Item extends Identified>({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
+        testID="reorder-grid"
         style={styles.viewport}
         // A screen that is covered by another can report a size of 0.
         onLayout={({ nativeEvent }) =>
