@@ -15,6 +15,7 @@ interface SliderProps {
   onChange(value: number): void;
 }
 
+/** The track runs from left to right in a mirrored interface too, like the page that it adjusts. */
 export function Slider({ label, valueText, value, range, onChange }: SliderProps): ReactElement {
   const { colors } = useTheme();
   return (
@@ -22,23 +23,25 @@ export function Slider({ label, valueText, value, range, onChange }: SliderProps
       <Text variant="label" weight="semibold" color="secondary" style={styles.label}>
         {label}
       </Text>
-      <NativeSlider
-        aria-label={label}
-        aria-valuenow={value}
-        aria-valuemin={range.min}
-        aria-valuemax={range.max}
-        aria-valuetext={valueText}
-        value={value}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={range.step}
-        tapToSeek
-        minimumTrackTintColor={colors.accent.base}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={colors.accent.base}
-        style={styles.slider}
-        onValueChange={onChange}
-      />
+      <View style={[styles.track, { direction: 'ltr' }]}>
+        <NativeSlider
+          aria-label={label}
+          aria-valuenow={value}
+          aria-valuemin={range.min}
+          aria-valuemax={range.max}
+          aria-valuetext={valueText}
+          value={value}
+          minimumValue={range.min}
+          maximumValue={range.max}
+          step={range.step}
+          tapToSeek
+          minimumTrackTintColor={colors.accent.base}
+          maximumTrackTintColor={colors.track}
+          thumbTintColor={colors.accent.base}
+          style={styles.slider}
+          onValueChange={onChange}
+        />
+      </View>
       <Text variant="label" align="end" style={styles.value}>
         {valueText}
       </Text>
@@ -49,6 +52,7 @@ export function Slider({ label, valueText, value, range, onChange }: SliderProps
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { minWidth: 64 },
-  slider: { flex: 1, height: TOUCH_TARGET },
+  track: { flex: 1 },
+  slider: { height: TOUCH_TARGET },
   value: { minWidth: 40 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { PAPER_COLORS } from '../../../design/colors';
 import { Icon } from '../../../design/Icon';
 import { Text } from '../../../design/Text';
 import { createStyles, useTheme } from '../../../design/theme';
@@ -41,7 +42,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.pill,
     borderWidth: 1.5,
     borderColor: colors.tertiaryText,
-    backgroundColor: colors.card,
+    backgroundColor: PAPER_COLORS.page,
   },
   selected: { borderColor: colors.accent.base, backgroundColor: colors.accent.base },
 }));

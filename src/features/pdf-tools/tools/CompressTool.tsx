@@ -43,7 +43,7 @@ function SizeFigure({
       <Text variant="caption" color="secondary" align="center">
         {label}
       </Text>
-      <Text variant="headline" color={isResult ? 'accent' : 'primary'} align="center">
+      <Text variant="title" color={isResult ? 'accent' : 'primary'} align="center">
         {formatFileSize(sizeBytes)}
       </Text>
     </View>
@@ -147,7 +147,7 @@ export function CompressTool({ document, pages }: DocumentWithPages): ReactEleme
 
 const styles = StyleSheet.create({
   result: { minHeight: 124, justifyContent: 'center', gap: SPACING.md },
-  sizes: { flexDirection: 'row', alignItems: 'center' },
+  sizes: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   figure: { flex: 1, gap: 2 },
   saving: { flexDirection: 'row', justifyContent: 'center' },
 });
