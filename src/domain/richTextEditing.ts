@@ -16,7 +16,7 @@ function findInheritedSpan(codes: InlineCode[], { start, end }: TextRange): Inli
 }
 
 /** A span whose text is deleted stays as an empty span, so that retyped text gets its format. */
-export function replaceRange(richText: RichText, range: TextRange, insertedText: string): RichText {
+function replaceRange(richText: RichText, range: TextRange, insertedText: string): RichText {
   const lengthChange = insertedText.length - (range.end - range.start);
   const inheritedSpan = findInheritedSpan(richText.codes, range);
 

@@ -6,7 +6,7 @@ import { createSegments, type SourceBlock } from '../../domain/segments/segments
 import type { GlossaryEntry } from '../../domain/translations';
 import type { DocumentMatch } from '../../storage/documentSearchRepository';
 import type { ReviewPair } from '../../storage/reviewRepository';
-import { estimateColumnWidths } from './columnWidths';
+import { estimateColumnWidths } from '../../domain/columnWidths';
 
 export interface ReviewBlock extends ReviewPair {
   /** False for a block that needs no translation, such as an amount. */

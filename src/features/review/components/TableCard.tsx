@@ -7,7 +7,7 @@ import { Card } from '../../../design/Card';
 import { Text } from '../../../design/Text';
 import { createStyles, useTheme } from '../../../design/theme';
 import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET } from '../../../design/tokens';
-import { sumWidths } from '../columnWidths';
+import { sumWidths } from '../../../domain/columnWidths';
 import { useReview } from '../reviewContext';
 import type { ReviewBlock, TableRow } from '../reviewItems';
 import { BlockText } from './BlockText';
