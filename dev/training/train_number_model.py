@@ -16,7 +16,7 @@ from number_samples import ALPHABET, INPUT_HEIGHT, Sample, create_sample
 from torch import nn
 
 SEED = 1
-STEP_COUNT = 9000
+STEP_COUNT = 12000
 BATCH_SIZE = 24
 # Samples are sorted by width within a group of batches, so that little of a batch is padding.
 BATCHES_PER_GROUP = 10
@@ -59,7 +59,7 @@ def generate_batches(font_families: list[list[Path]]) -> Iterator[list[Sample]]:
     generator = random.Random(SEED)
     while True:
         samples = [
-            create_sample(generator, generator.choice(generator.choice(font_families)))
+            create_sample(generator, *map(generator.choice, generator.sample(font_families, 2)))
             for _ in range(BATCH_SIZE * BATCHES_PER_GROUP)
         ]
         samples.sort(key=lambda sample: sample.pixels.shape[1])
@@ -90,10 +90,10 @@ def train_model(model: nn.Module, font_families: list[list[Path]]) -> None:
             print(f"step={step} loss={loss.item():.3f}", flush=True)
 
 
-def measure_accuracy(model: nn.Module, font_path: Path) -> float:
+def measure_accuracy(model: nn.Module, font_path: Path, fallback_path: Path) -> float:
     """Return the share of samples with digits that are read exactly."""
     generator = random.Random(SEED)
-    samples = [create_sample(generator, font_path) for _ in range(TEST_SAMPLE_COUNT)]
+    samples = [create_sample(generator, font_path, fallback_path) for _ in range(TEST_SAMPLE_COUNT)]
     samples = [sample for sample in samples if any(map(str.isdigit, sample.label))]
     match_count = 0
     for sample in samples:
@@ -144,7 +144,8 @@ if __name__ == "__main__":
     torch.manual_seed(SEED)
     torch.set_num_threads(1)
     number_model = create_model()
-    train_model(number_model, list_font_families(options.font_directory))
+    families = list_font_families(options.font_directory)
+    train_model(number_model, families)
     export_model(number_model, options.output_path)
-    for test_font_path in options.test_font_paths:
-        print(f"{test_font_path.name}: accuracy={measure_accuracy(number_model, test_font_path):.3f}")
+    for path in options.test_font_paths:
+        print(f"{path.name}: accuracy={measure_accuracy(number_model, path, families[0][0]):.3f}")

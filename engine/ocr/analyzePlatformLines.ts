@@ -4,7 +4,8 @@ import { analyzeLayout } from '../layout/analyzeLayout';
 import type { CallContext, EngineRuntime } from '../runtime';
 import { loadPageSource } from './pageSource';
 import type { ReadLine } from './reading/lineWord';
-import { checkPlatformLine, getUnreadShare } from './reading/platformLines';
+import { checkPlatformLine, getTotalWidth, listUnreadLines } from './reading/platformLines';
+import { readSecondScript } from './readSecondScript';
 import { skewBox } from './segmentation/skew';
 import { loadLineReader } from './tesseract/tesseract';
 import { toLayoutInput } from './toLayoutInput';
@@ -14,7 +15,7 @@ const MAX_UNREAD_SHARE = 0.5;
 export async function analyzePlatformLines(
   runtime: EngineRuntime,
   parameters: Parameters<OcrApi['ocr.analyzePlatformLines']>[0],
-  { reportProgress }: CallContext,
+  callContext: CallContext,
 ): Promise<RecognizedPage> {
   const { language, rotation } = parameters;
   const source = await loadPageSource(runtime, parameters.imageBytes);
@@ -24,7 +25,7 @@ export async function analyzePlatformLines(
 
   const lines: ReadLine[] = [];
   for (const [index, line] of platformLines.entries()) {
-    await reportProgress(index / platformLines.length);
+    await callContext.reportProgress(index / platformLines.length);
     const words = line.words.map(({ text, bbox }) => ({
       text,
       bbox: skewBox(
@@ -36,12 +37,15 @@ export async function analyzePlatformLines(
     lines.push(await checkPlatformLine(lineReader, page, { ...line, words }));
   }
 
+  lines.push(...(await readSecondScript(runtime, page, listUnreadLines(page, lines), callContext)));
+
   const readPage = { ...page, lines, colors: source.colors, rotation, hasConfidence: false };
   return {
     ...analyzeLayout(toLayoutInput(readPage, parameters)),
     language: lines.length > 0 ? language : null,
     rotation,
     confidence: null,
-    isUnreadable: getUnreadShare(page, lines) > MAX_UNREAD_SHARE,
+    isUnreadable:
+      getTotalWidth(listUnreadLines(page, lines)) > MAX_UNREAD_SHARE * getTotalWidth(page.lines),
   };
 }

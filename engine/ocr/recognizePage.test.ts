@@ -96,6 +96,17 @@ describe('language and orientation', () => {
     expect(blocks[0].bbox?.[1]).toBeCloseTo(80 / SCAN_PIXELS_PER_POINT, 0);
   });
 
+  it('reads the lines of a second script on a bilingual page', async () => {
+    const english = 'The tenant pays the rent on the first day of each month';
+    const page = await readScan(
+      [english, SAMPLE_LINES.ar[0]],
+      { language: 'ar' },
+      { language: 'en', rotation: 0 },
+    );
+    expect(getText(page)).toContain(english);
+    expect(getText(page)).toContain(SAMPLE_LINES.ar[0]);
+  });
+
   it('probes a page without loading a model that the phone lacks', async () => {
     const loadedNames: string[] = [];
     const phoneEngine = createNodeEngine({
@@ -126,7 +137,7 @@ describe('numbers and Latin words in right-to-left text', () => {
   });
 
   it('keeps Latin words in their reading order', async () => {
-    const line = 'وقع الطرفان على Service Agreement في مكتب الشركة';
+    const line = 'وقع الطرفان على (Service Agreement) في مكتب الشركة';
     expect(getText(await readScan([line], { language: 'ar' }))).toBe(line);
   });
 });

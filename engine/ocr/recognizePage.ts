@@ -7,6 +7,8 @@ import { probePage } from './probing/probePage';
 import { isText } from './reading/isText';
 import { getMeanConfidence, type ReadLine } from './reading/lineWord';
 import { readLine } from './reading/readLine';
+import { readSecondScript } from './readSecondScript';
+import type { SegmentedPage } from './segmentation/segmentPage';
 import { loadLineReader } from './tesseract/tesseract';
 import { toLayoutInput } from './toLayoutInput';
 
@@ -15,6 +17,8 @@ const MIN_READABLE_CONFIDENCE = 68;
 
 /** Fewer unreadable lines than this are a logo or a signature on a page without text. */
 const MIN_WRITING_LINE_COUNT = 3;
+
+const MAX_POOR_LINE_CONFIDENCE = 55;
 
 const PROBE_PROGRESS = 0.2;
 
@@ -28,10 +32,29 @@ const EMPTY_PAGE: RecognizedPage = {
   isUnreadable: false,
 };
 
+async function rereadPoorLines(
+  runtime: EngineRuntime,
+  page: SegmentedPage,
+  readLines: ReadLine[],
+  callContext: CallContext,
+): Promise<ReadLine[]> {
+  const getConfidence = ({ words }: ReadLine): number => getMeanConfidence(words);
+  const poorLines = readLines.filter((line) => getConfidence(line) < MAX_POOR_LINE_CONFIDENCE);
+  // Where nothing reads well, the probe has already tried every script.
+  if (poorLines.length === readLines.length) return readLines;
+  const rereadLines = await readSecondScript(
+    runtime,
+    page,
+    poorLines.map(({ line }) => line),
+    callContext,
+  );
+  return readLines.map((first) => rereadLines.find(({ line }) => line === first.line) ?? first);
+}
+
 export async function recognizePage(
   runtime: EngineRuntime,
   parameters: PageImage & ProbeOptions,
-  { reportProgress }: CallContext,
+  callContext: CallContext,
 ): Promise<RecognizedPage> {
   const source = await loadPageSource(runtime, parameters.imageBytes);
   const lineReader = await loadLineReader(runtime);
@@ -46,12 +69,15 @@ export async function recognizePage(
   const page = segmenter.segmentPage(rotation);
   const { image, lines, textHeight } = page;
   const context = { image, language, lineReader, numberReader: await loadNumberReader(runtime) };
-  const readLines: ReadLine[] = [];
+  const firstReadings: ReadLine[] = [];
   for (const [index, line] of lines.entries()) {
-    await reportProgress(PROBE_PROGRESS + ((1 - PROBE_PROGRESS) * index) / lines.length);
-    readLines.push(await readLine(context, line));
+    await callContext.reportProgress(
+      PROBE_PROGRESS + ((1 - PROBE_PROGRESS) * index) / lines.length,
+    );
+    firstReadings.push(await readLine(context, line));
   }
 
+  const readLines = await rereadPoorLines(runtime, page, firstReadings, callContext);
   const textLines = readLines.filter((line) => isText(line, textHeight));
   const drawings = readLines
     .filter((line) => !textLines.includes(line))

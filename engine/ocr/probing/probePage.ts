@@ -7,6 +7,7 @@ import { addRotations, type Rotation } from '../../../src/domain/geometry';
 import { LANGUAGES, type LanguageCode } from '../../../src/domain/languages';
 import { isPlatformScript } from '../../../src/domain/recognition';
 import type { PageSegmenter } from '../segmentation/pageSegmenter';
+import type { SegmentedPage } from '../segmentation/segmentPage';
 import { hasVerticalLines } from '../segmentation/textAxis';
 import type { LineReader } from '../tesseract/tesseract';
 import { refineLanguage } from './refineLanguage';
@@ -79,19 +80,31 @@ function listCandidates(options: ProbeOptions, usesPhoneModels: boolean): Candid
   );
 }
 
+/** Returns the best language and direction for the lines of `page`, which must have some. */
+export async function probeLines(
+  { lineReader, usesPhoneModels }: Omit<ProbeContext, 'segmenter'>,
+  page: SegmentedPage,
+  options: ProbeOptions,
+): Promise<Trial> {
+  const readSamples = createSampleReader(lineReader, page);
+  const trial = await findBestTrial(readSamples, listCandidates(options, usesPhoneModels));
+  if (options.language) return trial;
+  const keepsEnglish = usesPhoneModels && trial.language === 'en';
+  return keepsEnglish ? trial : refineLanguage(readSamples, trial);
+}
+
 /** Returns null if the page has no line of text. */
 export async function probePage(
-  { segmenter, lineReader, usesPhoneModels }: ProbeContext,
+  context: ProbeContext,
   options: ProbeOptions,
 ): Promise<PageProbe | null> {
+  const { segmenter } = context;
   const axisRotation: Rotation =
     options.rotation ?? (hasVerticalLines(segmenter.findComponents()) ? 90 : 0);
   const page = segmenter.segmentPage(axisRotation);
   if (page.lines.length === 0) return null;
 
-  const readSamples = createSampleReader(lineReader, page);
-  const scriptTrial = await findBestTrial(readSamples, listCandidates(options, usesPhoneModels));
-  const trial = options.language ? scriptTrial : await refineLanguage(readSamples, scriptTrial);
+  const trial = await probeLines(context, page, options);
   const isTurned = trial.confidence >= MIN_ROTATION_CONFIDENCE;
   const rotation = isTurned ? addRotations(axisRotation, trial.isUpsideDown ? 180 : 0) : 0;
   return {

@@ -6,7 +6,7 @@ const CLAUSE_END_PATTERN = /^([.,:;!?،؛؟]+)(.+)$/;
 
 const PARENTHESES: Record<string, string> = { '(': ')', ')': '(' };
 
-/** Converts a word that was read from left to right inside a right-to-left line. */
+/** Converts a number or a Latin phrase that was read from left to right inside a right-to-left line. */
 export function moveClauseEnd(visualText: string): string {
   const text = visualText.replace(CLAUSE_END_PATTERN, '$2$1');
   // A lone parenthesis belongs to the surrounding text, where its shape is mirrored.
@@ -16,8 +16,8 @@ export function moveClauseEnd(visualText: string): string {
   return closing ? PARENTHESES[closing[2]] + closing[1] : text;
 }
 
-/** Orders the words of a right-to-left line, given from left to right, as they are read. */
-export function orderRightToLeft(words: LineWord[]): LineWord[] {
+/** Groups consecutive Latin words. Every other word is a run of its own. */
+export function splitIntoBidiRuns(words: LineWord[]): LineWord[][] {
   const runs: LineWord[][] = [];
   let isInLatinRun = false;
   for (const word of words) {
@@ -29,5 +29,10 @@ export function orderRightToLeft(words: LineWord[]): LineWord[] {
     else runs.push([word]);
     isInLatinRun = isLatin;
   }
-  return runs.reverse().flat();
+  return runs;
+}
+
+/** Orders the words of a right-to-left line, given from left to right, as they are read. */
+export function orderRightToLeft(words: LineWord[]): LineWord[] {
+  return splitIntoBidiRuns(words).reverse().flat();
 }

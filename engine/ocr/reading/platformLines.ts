@@ -90,13 +90,14 @@ export async function checkPlatformLine(
   return { line, words };
 }
 
-/** Returns the share of the page's lines of ink, by width, that `readLines` do not cover. */
-export function getUnreadShare(page: SegmentedPage, readLines: ReadLine[]): number {
+/** Returns the page's lines of ink that `readLines` do not cover. */
+export function listUnreadLines(page: SegmentedPage, readLines: ReadLine[]): TextLine[] {
   const readComponents = new Set(readLines.flatMap(({ line }) => line.components));
-  const unreadLines = page.lines.filter(
+  return page.lines.filter(
     ({ components }) => !components.some((component) => readComponents.has(component)),
   );
-  const getTotalWidth = (lines: TextLine[]): number =>
-    getSum(lines.map(({ bbox }) => getBoxWidth(bbox)));
-  return getTotalWidth(unreadLines) / Math.max(1, getTotalWidth(page.lines));
+}
+
+export function getTotalWidth(lines: TextLine[]): number {
+  return getSum(lines.map(({ bbox }) => getBoxWidth(bbox)));
 }

@@ -3,13 +3,13 @@
  * read again with the English model, and in right-to-left text also with the number network.
  */
 import { getLanguageDirection, LANGUAGES } from '../../../src/domain/languages';
-import { splitBefore } from '../../layout/collections';
+import { sortBy, splitBefore } from '../../layout/collections';
 import { renderLine, sliceLine, type TextLine } from '../segmentation/textLine';
 import { fixArabicPunctuation, selectEasternNumbers } from './arabicScript';
 import { fitWordsToInk } from './fitWords';
 import { selectLatinWords } from './latinWords';
-import { findOverlappedWords, hasDigits, type LineWord } from './lineWord';
-import { moveClauseEnd } from './logicalOrder';
+import { findOverlappedWords, hasDigits, joinWords, type LineWord } from './lineWord';
+import { moveClauseEnd, splitIntoBidiRuns } from './logicalOrder';
 import { readWords, type ReadingContext } from './readWords';
 import { selectWesternNumbers } from './westernNumbers';
 
@@ -31,6 +31,11 @@ function replaceWords(words: LineWord[], replacements: LineWord[]): LineWord[] {
   return [...words.filter((word) => !replaced.has(word)), ...spacedReplacements].sort(
     (first, second) => first.left - second.left,
   );
+}
+
+function toLogicalRun(run: LineWord[]): LineWord[] {
+  const texts = moveClauseEnd(joinWords(run)).split(' ');
+  return run.map((word, index) => ({ ...word, text: texts[index] }));
 }
 
 async function repairGroup(
@@ -59,9 +64,13 @@ async function repairGroup(
   const latinWords = selectLatinWords(words, englishWords).filter(
     (word) => findOverlappedWords(westernNumbers, word).length === 0,
   );
-  const replacements = [...easternNumbers, ...westernNumbers, ...latinWords]
-    .map((word) => (isRightToLeft ? { ...word, text: moveClauseEnd(word.text) } : word))
-    .sort((first, second) => first.left - second.left);
+  const visualWords = sortBy(
+    [...easternNumbers, ...westernNumbers, ...latinWords],
+    ({ left }) => left,
+  );
+  const replacements = isRightToLeft
+    ? splitIntoBidiRuns(visualWords).flatMap(toLogicalRun)
+    : visualWords;
   return replaceWords(
     isArabicScript ? fixArabicPunctuation(words, networkWords) : words,
     replacements,

@@ -43,6 +43,8 @@ const MIN_PICTURE_DENSITY = 0.3;
 /** The densest newspaper page has about 20,000. More is a texture, which takes minutes to read. */
 const MAX_GLYPH_COUNT = 40_000;
 
+const MIN_LINE_HEIGHT_PIXELS = 7;
+
 /** Slivers of the desk remain along the edges of a cropped photo. */
 function isBorderSliver({ bbox }: Component, { width, height }: Size, textHeight: number): boolean {
   const margin = BORDER_WIDTH * textHeight;
@@ -102,6 +104,7 @@ export function segmentPage(source: GrayImage, threshold: number): SegmentedPage
     rules,
   )
     .map(createTextLine)
+    .filter(({ top, bottom }) => bottom - top >= MIN_LINE_HEIGHT_PIXELS)
     .sort((first, second) => first.baseline - second.baseline);
   return { image, skew, textHeight, lines, rules, graphics };
 }

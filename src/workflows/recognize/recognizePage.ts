@@ -63,12 +63,14 @@ export async function recognizePage(
 ): Promise<RecognizedPage> {
   const result = await readPage(context, document, page, options);
   const uprightImage = await renderUpright(context, page, result.rotation);
-  await context.database.write(async (session) => {
+  const isStored = await context.database.write(async (session) => {
     const current = await findUnchangedPage(session, page);
-    if (!current) return;
+    if (!current) return false;
     if (uprightImage) await updatePage(session, page.id, uprightImage);
     const status = result.isUnreadable ? 'unreadable' : 'done';
     await storePageContent(context, session, current, result, status);
+    return true;
   });
+  if (uprightImage && !isStored) await context.files.deletePath(uprightImage.imagePath);
   return result;
 }

@@ -1,0 +1,49 @@
+import { getBoxWidth } from '../../src/domain/geometry';
+import type { CallContext, EngineRuntime } from '../runtime';
+import { loadNumberReader } from './numbers/numberReader';
+import { probeLines } from './probing/probePage';
+import { getMeanConfidence, type ReadLine } from './reading/lineWord';
+import { readLine } from './reading/readLine';
+import type { SegmentedPage } from './segmentation/segmentPage';
+import type { TextLine } from './segmentation/textLine';
+import { loadLineReader } from './tesseract/tesseract';
+
+/** Shorter lines, in line heights, are no evidence of a script. */
+const MIN_EVIDENCE_WIDTH = 6;
+const MIN_CONFIDENCE = 70;
+
+/**
+ * Bilingual forms and contracts have whole lines in a second script. Returns the readings of those
+ * of `unreadLines` that a model of another script reads well.
+ */
+export async function readSecondScript(
+  runtime: EngineRuntime,
+  page: SegmentedPage,
+  unreadLines: TextLine[],
+  { reportProgress }: CallContext,
+): Promise<ReadLine[]> {
+  const lines = unreadLines.filter(
+    ({ bbox, top, bottom }) => getBoxWidth(bbox) >= MIN_EVIDENCE_WIDTH * (bottom - top),
+  );
+  if (lines.length === 0) return [];
+  const lineReader = await loadLineReader(runtime);
+  const { language, confidence } = await probeLines(
+    { lineReader, usesPhoneModels: true },
+    { ...page, lines },
+    { rotation: 0 },
+  );
+  if (confidence < MIN_CONFIDENCE) return [];
+
+  const context = {
+    image: page.image,
+    language,
+    lineReader,
+    numberReader: await loadNumberReader(runtime),
+  };
+  const readLines: ReadLine[] = [];
+  for (const line of unreadLines) {
+    await reportProgress(1);
+    readLines.push(await readLine(context, line));
+  }
+  return readLines.filter(({ words }) => getMeanConfidence(words) >= MIN_CONFIDENCE);
+}
