@@ -1,10 +1,12 @@
 import type { Block } from '../../../../src/domain/blocks';
 import { containsPoint, getBoxCenter, mergeBoxes, type Box } from '../../../../src/domain/geometry';
 import { isQuarterTurn } from '../../../layout/frames';
+import { getWeightedMode } from '../../../layout/statistics';
 import { transformBox } from '../../read/matrix';
 import { isObstacle, type Annotation } from '../annotations';
 import { getBlockBox, type PageBackground, type PageSource } from '../pageBackground';
 import { createTextFrame } from '../textFrame';
+import { createRotation } from '../transforms';
 import type { Surroundings } from './stacks';
 
 /** Text may grow until it is this share of the page's shorter side away from the edge. */
@@ -12,10 +14,24 @@ const PAGE_MARGIN_SHARE = 0.08;
 const FOOTER_CLEARANCE_POINTS = 6;
 const MIN_PROSE_LINE_COUNT = 3;
 
-function listUprightBoxes(blocks: Block[], kind: Block['kind']): Box[] {
-  return blocks
-    .filter((block) => block.kind === kind && block.geometry?.angle === 0)
-    .map(getBlockBox);
+/** Cuts `bounds` off above the footer, at the side that is the bottom for the page's main text. */
+function getBodyBounds(blocks: Block[], innerPage: Box, bounds: Box): Box {
+  const getAngle = (block: Block): number => block.geometry?.angle ?? 0;
+  const mainAngle = getWeightedMode(blocks, getAngle, ({ text }) => text.length) ?? 0;
+  const angle = isQuarterTurn(mainAngle) ? mainAngle : 0;
+  const toUpright = (box: Box): Box => transformBox(createRotation(-angle), box);
+  const bodyBoxes = blocks.filter((block) => block.kind !== 'footer').map(getBlockBox);
+  const bodyBottom = toUpright(mergeBoxes([innerPage, ...bodyBoxes]))[3];
+  const footerTops = blocks
+    .filter((block) => block.kind === 'footer' && getAngle(block) === angle)
+    .map((block) => toUpright(getBlockBox(block))[1] - FOOTER_CLEARANCE_POINTS);
+  const [left, top, right] = toUpright(bounds);
+  return transformBox(createRotation(angle), [
+    left,
+    top,
+    right,
+    Math.min(bodyBottom, ...footerTops),
+  ]);
 }
 
 /** Tells a column of running text from one of labels or values. */
@@ -41,11 +57,6 @@ export function describeSurroundings(
   const margin = PAGE_MARGIN_SHARE * Math.min(page.width, page.height);
   const innerPage: Box = [margin, margin, page.width - margin, page.height - margin];
   const bounds = mergeBoxes([innerPage, ...blocks.map(getBlockBox)]);
-  const bodyBoxes = blocks.filter((block) => block.kind !== 'footer').map(getBlockBox);
-  const bodyBottom = mergeBoxes([innerPage, ...bodyBoxes])[3];
-  const footerTops = listUprightBoxes(blocks, 'footer').map(
-    (box) => box[1] - FOOTER_CLEARANCE_POINTS,
-  );
   return {
     fixedBoxes: [
       ...background.obstacles,
@@ -53,7 +64,7 @@ export function describeSurroundings(
       ...annotations.filter(isObstacle).map(({ box }) => box),
     ],
     bounds,
-    bodyBounds: [bounds[0], bounds[1], bounds[2], Math.min(bodyBottom, ...footerTops)],
+    bodyBounds: getBodyBounds(blocks, innerPage, bounds),
     columns: (layout?.columnGroups ?? [])
       .filter((group) => group.every((column) => holdsProse(column, blocks)))
       .flat(),

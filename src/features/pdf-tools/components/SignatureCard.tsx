@@ -1,14 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../design/Card';
 import { PAPER_COLORS } from '../../../design/colors';
-import { ConfirmSheet } from '../../../design/ConfirmSheet';
-import { IconButton } from '../../../design/IconButton';
-import { useTheme } from '../../../design/theme';
-import { showErrorToast } from '../../../design/Toast';
 import { RADIUS, SPACING } from '../../../design/tokens';
 import { Touchable } from '../../../design/Touchable';
 import { formatDate } from '../../../i18n/format';
@@ -16,6 +11,7 @@ import { useWorkflowContext } from '../../../shared/appContext';
 import { useFileUri } from '../../../shared/useImageUri';
 import type { SignatureRecord } from '../../../storage/schema/signatures';
 import { deleteSignature } from '../../../workflows/pdfTools/signatures';
+import { DeleteButton } from './DeleteButton';
 
 interface SignatureCardProps {
   signature: SignatureRecord;
@@ -24,14 +20,8 @@ interface SignatureCardProps {
 
 export function SignatureCard({ signature, onPick }: SignatureCardProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const context = useWorkflowContext();
   const uri = useFileUri(signature.imagePath);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: () => deleteSignature(context, signature),
-    onError: showErrorToast,
-  });
   const label = t('tools.signatureLabel', { date: formatDate(signature.createdAt) });
   const image = uri && (
     <Image aria-hidden source={{ uri }} resizeMode="contain" style={styles.image} />
@@ -47,21 +37,10 @@ export function SignatureCard({ signature, onPick }: SignatureCardProps): ReactE
           {image}
         </View>
       )}
-      <IconButton
-        icon="delete"
-        size={20}
-        color={colors.secondaryText}
+      <DeleteButton
         label={t('tools.deleteSignature')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title={t('tools.deleteSignature')}
         message={t('tools.deleteSignatureMessage')}
-        confirmLabel={t('common.delete')}
-        isDestructive
-        onConfirm={deletion.mutate}
-        onClose={() => setIsConfirming(false)}
+        deleteItem={() => deleteSignature(context, signature)}
       />
     </Card>
   );
