@@ -46,7 +46,7 @@ function TranslationText({
   if (block.isUntranslated) {
     return (
       <View style={styles.mark}>
-        <Badge tone="neutral" icon="info" label={t('review.notTranslated')} />
+        <Badge tone="neutral" label={t('review.notTranslated')} />
       </View>
     );
   }
