@@ -22,7 +22,7 @@ export interface TranslationRange extends PageRange {
   paragraphCount?: number;
 }
 
-export interface PlannedPiece extends Piece {
+interface PlannedPiece extends Piece {
   kind: BlockKind;
   /** The first page of the range that needs it. */
   pageIndex: number;

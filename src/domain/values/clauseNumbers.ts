@@ -14,9 +14,9 @@ export function followsReferenceWord({ before }: Surroundings): boolean {
 
 /** Returns true for the 4.2 of "4.2 The tenant". */
 export function isLeadingClauseNumber(match: RegExpExecArray, context: FinderContext): boolean {
-  const { before, after } = getSurroundings(match);
-  const isAtLineStart = /(?:^|\n)$/.test(before);
+  const isAtLineStart = match.index === 0 || match.input[match.index - 1] === '\n';
   if (!isAtLineStart || !/^\d{1,2}\.(?:[1-9]|1\d)$/.test(match[0])) return false;
+  const { after } = getSurroundings(match);
   const gapLength = /^[.)]?\s+(?=\p{L}{2})/u.exec(after)?.[0].length;
   if (!gapLength) return false;
   const wordStart = match.index + match[0].length + gapLength;

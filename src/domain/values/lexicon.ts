@@ -20,7 +20,7 @@ export interface LocaleData {
   numberWords: WordTable;
 }
 
-export interface WordList {
+interface WordList {
   /** A regular expression source that matches any of the words in folded text. */
   pattern: string;
   /** Returns the numbers that a match of `pattern` can stand for. */
