@@ -7,7 +7,7 @@ from fastapi import FastAPI
 from openai import AsyncOpenAI
 from pydantic.alias_generators import to_camel
 
-from app.api import credits, devices, jobs, operations, submissions
+from app.api import credits, devices, jobs, monitoring, submissions
 from app.api.errors import add_error_handlers
 from app.api.middleware import BodyLimitMiddleware, RequestBoundaryMiddleware
 from app.clock import Clock
@@ -36,7 +36,7 @@ def create_api(lifespan: Lifespan | None = None) -> FastAPI:
         telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
-    for module in (devices, credits, submissions, jobs, operations):
+    for module in (devices, credits, submissions, jobs, monitoring):
         app.include_router(module.router)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)

@@ -24,6 +24,7 @@ class Settings(DatabaseSettings):
     model_max_output_tokens: int = Field(default=16_384, ge=1)
 
     lease_seconds: float = Field(default=15, gt=0)
+    sweep_interval_seconds: float = Field(default=60, gt=0)
     shutdown_grace_seconds: float = Field(default=10, ge=0)
 
     libreoffice_path: str = "soffice"

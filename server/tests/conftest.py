@@ -4,7 +4,6 @@ import pytest
 
 from dev.database import prepare_database
 from tests.support.database import Database, create_temporary_database
-from tests.support.fakes import FakeModel, FakeStore, FrozenClock
 from tests.support.server import Server
 
 
@@ -16,25 +15,38 @@ def database():
         yield database
 
 
-@pytest.fixture
-def clock():
-    return FrozenClock()
+@pytest.fixture(scope="session")
+def shared_server(database):
+    """One replica for the run, because a new one spends 100 ms on building routes and SQL."""
+    server = Server(database)
+    yield server
+    server.shut_down()
 
 
 @pytest.fixture
-def store(clock):
-    return FakeStore(clock)
+def server(shared_server):
+    shared_server.reset_state()
+    return shared_server
 
 
 @pytest.fixture
-def model():
-    return FakeModel()
+def clock(server):
+    return server.clock
+
+
+@pytest.fixture
+def store(server):
+    return server.store
+
+
+@pytest.fixture
+def model(server):
+    return server.model
 
 
 @pytest.fixture
 def start_server(database, clock, store, model):
     """Return a function that starts one more replica, with the given settings."""
-    database.run_script("DELETE FROM window_counter")
     with ExitStack() as stack:
 
         def start_replica(**settings):
@@ -43,11 +55,6 @@ def start_server(database, clock, store, model):
             return server
 
         yield start_replica
-
-
-@pytest.fixture
-def server(start_server):
-    return start_server()
 
 
 @pytest.fixture

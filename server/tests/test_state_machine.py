@@ -57,8 +57,7 @@ class BillingMachine(RuleBasedStateMachine):
     def __init__(self, server):
         super().__init__()
         self.server, self.store, self.database = server, server.store, server.database
-        server.clock.now = START_TIME
-        self.store.is_available = True
+        server.reset_state()
         self.devices = [server.register_device() for _ in range(2)]
         self.tokens = []
         self.jobs = []

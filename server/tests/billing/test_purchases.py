@@ -29,7 +29,8 @@ def test_purchase_during_a_verifier_outage_can_be_verified_later(device, store):
 def test_production_entry_has_no_test_purchases_clock_or_cors(server, monkeypatch):
     for name, value in (TEST_SETTINGS | {"database_url": server.database.url}).items():
         monkeypatch.setenv(name.upper(), str(value))
-    with TestClient(create_production_app()) as server.http:
+    with TestClient(create_production_app()) as http:
+        monkeypatch.setattr(server, "http", http)
         device = DeviceClient(server)
         assert get_error(device.verify_token("dev:pro_yearly:1")) == (422, "invalid_purchase")
         response = server.http.post("/dev/clock", headers={"Origin": "http://localhost:8082"})

@@ -22,6 +22,9 @@ FAIL = "fail"
 
 class FrozenClock:
     def __init__(self):
+        self.reset_state()
+
+    def reset_state(self):
         self.now = START_TIME
 
     def __call__(self):
@@ -37,6 +40,9 @@ class FrozenClock:
 class FakeStore:
     def __init__(self, clock):
         self.clock = clock
+        self.reset_state()
+
+    def reset_state(self):
         self.purchases = {}
         self.is_available = True
 
@@ -85,6 +91,9 @@ class FakeModel:
     """
 
     def __init__(self):
+        self.reset_state()
+
+    def reset_state(self):
         self.requests = []
         self.scripted_replies = []
         self._recovery = Future()

@@ -19,6 +19,8 @@ TEST_SETTINGS = {
     "model_max_retries": 0,
     # No renewal happens in real time, so advancing the clock expires a lease.
     "lease_seconds": LEASE_SECONDS,
+    # A replica sweeps only when it starts.
+    "sweep_interval_seconds": HIGH_LIMIT,
     "shutdown_grace_seconds": 0,
     "registrations_per_hour": HIGH_LIMIT,
     "submissions_per_minute": HIGH_LIMIT,
@@ -57,6 +59,13 @@ class Server:
         device = self.register_device()
         device.subscribe(product_id)
         return device
+
+    def reset_state(self):
+        """Interrupt the running jobs, and return the fakes and the counters to their start."""
+        self.http.portal.call(self.app.state.context.runner.shut_down)
+        self.database.run_script("DELETE FROM window_counter")
+        for fake in (self.clock, self.store, self.model):
+            fake.reset_state()
 
     def shut_down(self):
         self._exit_stack.close()

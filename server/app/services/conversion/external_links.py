@@ -2,17 +2,24 @@
 
 LibreOffice's own settings do not cover them all: it fetches the linked fill of a slide or shape,
 and the images that an SVG names, from any URL or local path.
+
+This is a script, `external_links.py OUTPUT_PATH < PACKAGE`, because a large package takes seconds
+of CPU time and must be subject to the timeout. It exits with 1 for a damaged package.
 """
 
 import io
 import re
+import sys
 import zipfile
 import zlib
 from collections.abc import Callable
-from pathlib import Path, PurePosixPath
-from xml.dom import minidom
+from pathlib import Path
 from xml.parsers import expat
+from xml.sax.saxutils import quoteattr
 
+RELATIONSHIPS_NAME_PATTERN = re.compile(r"(?P<directory>.*/|)_rels/(?P<name>[^/]*)\.rels")
+RELATIONSHIPS_NAMESPACE = "http://schemas.openxmlformats.org/package/2006/relationships"
+RELATIONSHIP_ATTRIBUTES = ("Id", "Type", "Target", "TargetMode")
 # A click follows a hyperlink, and the profile keeps the cached values of an external workbook.
 PASSIVE_LINK_ELEMENTS = {"hyperlink", "hlinkClick", "hlinkHover", "externalBook"}
 SVG_IMAGE_ELEMENTS = {"image", "feImage"}
@@ -22,14 +29,8 @@ SVG_HEADER_BYTE_COUNT = 4_096
 GZIP_SIGNATURE = b"\x1f\x8b"
 GZIP_WINDOW_BITS = 31
 
-# LookupError and ValueError are unsupported encodings.
-_XML_ERRORS = (expat.ExpatError, LookupError, ValueError)
-# RuntimeError is an encrypted entry.
-DAMAGED_PACKAGE_ERRORS = (zipfile.BadZipFile, zlib.error, EOFError, RuntimeError, *_XML_ERRORS)
-
 
 def write_package_without_links(content: bytes, output_path: Path) -> None:
-    """Write a copy of the package `content`. Raises one of DAMAGED_PACKAGE_ERRORS."""
     with (
         zipfile.ZipFile(io.BytesIO(content)) as package,
         zipfile.ZipFile(output_path, "w", zipfile.ZIP_DEFLATED, compresslevel=1) as output,
@@ -55,27 +56,50 @@ def _read_part(package: zipfile.ZipFile, name: str) -> bytes:
 
 def _read_source_part(package: zipfile.ZipFile, relationships_name: str) -> bytes:
     """Return `word/document.xml` for `word/_rels/document.xml.rels`, or nothing if missing."""
-    path = PurePosixPath(relationships_name)
+    match = RELATIONSHIPS_NAME_PATTERN.fullmatch(relationships_name)
     try:
-        return _read_part(package, str(path.parent.parent / path.stem))
+        return _read_part(package, match["directory"] + match["name"]) if match else b""
     except KeyError:
         return b""
 
 
-def _remove_loaded_links(relationships: bytes, source_part: bytes) -> bytes:
-    document = minidom.parseString(relationships)
-    links = [
-        element
-        for element in document.getElementsByTagNameNS("*", "Relationship")
-        if element.getAttribute("TargetMode") not in ("", "Internal")
+def _remove_loaded_links(part: bytes, source_part: bytes) -> bytes:
+    relationships = _parse_relationships(part)
+    link_ids = {
+        relationship.get("Id", "")
+        for relationship in relationships
+        if relationship.get("TargetMode", "Internal") != "Internal"
+    }
+    if not link_ids:
+        return part
+    removed_ids = link_ids - _find_passive_ids(source_part, link_ids)
+    elements = "".join(
+        _format_relationship(relationship)
+        for relationship in relationships
+        if relationship.get("Id", "") not in removed_ids
+    )
+    return f'<Relationships xmlns="{RELATIONSHIPS_NAMESPACE}">{elements}</Relationships>'.encode()
+
+
+def _parse_relationships(part: bytes) -> list[dict[str, str]]:
+    relationships = []
+
+    def record_relationship(element_name: str, attributes: dict[str, str]) -> None:
+        if element_name == "Relationship":
+            relationships.append(attributes)
+
+    if not _visit_elements(part, record_relationship):
+        raise ValueError("a .rels part is not well-formed XML")
+    return relationships
+
+
+def _format_relationship(relationship: dict[str, str]) -> str:
+    attributes = [
+        f"{name}={quoteattr(relationship[name])}"
+        for name in RELATIONSHIP_ATTRIBUTES
+        if name in relationship
     ]
-    if not links:
-        return relationships
-    passive_ids = _find_passive_ids(source_part, {link.getAttribute("Id") for link in links})
-    for link in links:
-        if link.getAttribute("Id") not in passive_ids and link.parentNode is not None:
-            link.parentNode.removeChild(link)
-    return document.toxml("utf-8")
+    return f"<Relationship {' '.join(attributes)}/>"
 
 
 def _find_passive_ids(source_part: bytes, link_ids: set[str]) -> set[str]:
@@ -112,6 +136,10 @@ def _visit_elements(xml: bytes, visit: Callable[[str, dict[str, str]], None]) ->
     parser.StartElementHandler = lambda name, attributes: visit(name.split(":")[-1], attributes)
     try:
         parser.Parse(xml, True)
-    except _XML_ERRORS:
+    except expat.ExpatError:
         return False
     return True
+
+
+if __name__ == "__main__":
+    write_package_without_links(sys.stdin.buffer.read(), Path(sys.argv[1]))

@@ -5,16 +5,14 @@ import contextlib
 import os
 import shutil
 import signal
+import sys
 import tempfile
 from pathlib import Path
 
 from app.logs import logger
 from app.schemas.conversion import OfficeFormat
 from app.services.billing.plans import MEBIBYTE
-from app.services.conversion.external_links import (
-    DAMAGED_PACKAGE_ERRORS,
-    write_package_without_links,
-)
+from app.services.conversion import external_links
 from app.settings import Settings
 
 MAX_PDF_BYTES = 100 * MEBIBYTE
@@ -25,6 +23,10 @@ IMPORT_FILTERS = {
     OfficeFormat.XLSX: "Calc MS Excel 2007 XML",
     OfficeFormat.PPTX: "Impress MS PowerPoint 2007 XML",
 }
+
+
+class ProcessFailedError(Exception):
+    """The message holds the program's name and exit code, and so no content."""
 
 
 class LibreOffice:
@@ -40,57 +42,58 @@ class LibreOffice:
             with tempfile.TemporaryDirectory(prefix="twinleaf-") as directory:
                 input_path = Path(directory, f"document.{file_format}")
                 try:
-                    await _write_inputs_in_thread(input_path, content)
-                except DAMAGED_PACKAGE_ERRORS as error:
-                    logger.warning("conversion_failed", error_type=type(error).__name__)
-                    return None
-                exit_code = await self._run_process(input_path, file_format)
-                if exit_code != 0:
-                    logger.warning("conversion_failed", exit_code=exit_code)
+                    async with asyncio.timeout(self._timeout_seconds):
+                        await _write_input(content, input_path)
+                        await self._run_converter(input_path, file_format)
+                except (TimeoutError, ProcessFailedError) as error:
+                    logger.warning("conversion_failed", reason=repr(error))
                     return None
                 return await asyncio.to_thread(_read_pdf, input_path.with_suffix(".pdf"))
 
-    async def _run_process(self, input_path: Path, file_format: OfficeFormat) -> int:
+    async def _run_converter(self, input_path: Path, file_format: OfficeFormat) -> None:
         directory = input_path.parent
-        process = await asyncio.create_subprocess_exec(
+        command = [
             self._executable,
-            f"-env:UserInstallation={(directory / 'profile').as_uri()}",
+            f"-env:UserInstallation={_create_profile(directory).as_uri()}",
             "--headless",
             "--norestore",
             f"--infilter={IMPORT_FILTERS[file_format]}",
-            *("--convert-to", "pdf", "--outdir", directory, input_path),
-            # The server's own environment holds secrets.
-            env={"PATH": os.environ["PATH"], "HOME": str(directory), "TMPDIR": str(directory)},
-            stdin=asyncio.subprocess.DEVNULL,
-            stdout=asyncio.subprocess.DEVNULL,
-            stderr=asyncio.subprocess.DEVNULL,
-            start_new_session=True,
-        )
-        try:
-            with contextlib.suppress(TimeoutError):
-                await asyncio.wait_for(process.wait(), self._timeout_seconds)
-        finally:
-            # soffice is a launcher, so the whole process group has to end.
-            with contextlib.suppress(ProcessLookupError):
-                os.killpg(process.pid, signal.SIGKILL)
-            exit_code = await process.wait()
-        return exit_code
+            *("--convert-to", "pdf", "--outdir", str(directory), str(input_path)),
+        ]
+        await _run_process(command, directory)
 
 
-async def _write_inputs_in_thread(input_path: Path, content: bytes) -> None:
-    writing = asyncio.create_task(asyncio.to_thread(_write_inputs, input_path, content))
-    try:
-        await asyncio.shield(writing)
-    finally:
-        # A thread cannot be cancelled, and would write after the directory's removal.
-        await asyncio.wait([writing])
+async def _write_input(content: bytes, input_path: Path) -> None:
+    command = [sys.executable, "-I", external_links.__file__, str(input_path)]
+    await _run_process(command, input_path.parent, content)
 
 
-def _write_inputs(input_path: Path, content: bytes) -> None:
-    write_package_without_links(content, input_path)
-    user_directory = input_path.parent / "profile" / "user"
+def _create_profile(directory: Path) -> Path:
+    user_directory = directory / "profile" / "user"
     user_directory.mkdir(parents=True)
     shutil.copyfile(PROFILE_SETTINGS_PATH, user_directory / "registrymodifications.xcu")
+    return user_directory.parent
+
+
+async def _run_process(command: list[str], directory: Path, stdin_content: bytes = b"") -> None:
+    process = await asyncio.create_subprocess_exec(
+        *command,
+        # The server's own environment holds secrets.
+        env={"PATH": os.environ["PATH"], "HOME": str(directory), "TMPDIR": str(directory)},
+        stdin=asyncio.subprocess.PIPE if stdin_content else asyncio.subprocess.DEVNULL,
+        stdout=asyncio.subprocess.DEVNULL,
+        stderr=asyncio.subprocess.DEVNULL,
+        start_new_session=True,
+    )
+    try:
+        await process.communicate(stdin_content or None)
+    finally:
+        # soffice is a launcher, so the whole process group has to end.
+        with contextlib.suppress(ProcessLookupError):
+            os.killpg(process.pid, signal.SIGKILL)
+        exit_code = await process.wait()
+    if exit_code != 0:
+        raise ProcessFailedError(f"{Path(command[0]).name} exited with {exit_code}")
 
 
 def _read_pdf(path: Path) -> bytes | None:

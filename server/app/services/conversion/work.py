@@ -14,7 +14,7 @@ from app.services.jobs.work import ChunkOutcome
 
 MAX_UNPACKED_BYTES = 500 * MEBIBYTE
 MAX_ENTRY_COUNT = 10_000
-# These parts are parsed into a DOM. Excel's limit of 65,530 hyperlinks a sheet fits.
+# These parts are parsed into memory. Excel's limit of 65,530 hyperlinks a sheet fits.
 MAX_RELATIONSHIPS_BYTES = 16 * MEBIBYTE
 OFFICE_COMPRESSION_METHODS = (zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED)
 DIRECTORY_ENTRY_SIGNATURE = b"PK\x01\x02"

@@ -5,8 +5,6 @@ from app.services.context import ServerContext
 from app.services.counters import delete_ended_counters
 from app.services.jobs.settlement import settle_overdue_jobs
 
-SWEEP_INTERVAL_SECONDS = 60
-
 
 async def sweep_periodically(context: ServerContext) -> None:
     """Settle the jobs of devices that do not call. Every replica runs this until cancelled."""
@@ -17,4 +15,4 @@ async def sweep_periodically(context: ServerContext) -> None:
                 await delete_ended_counters(session, context.clock())
         except Exception as error:
             log_exception("sweep_failed", error)
-        await asyncio.sleep(SWEEP_INTERVAL_SECONDS)
+        await asyncio.sleep(context.settings.sweep_interval_seconds)

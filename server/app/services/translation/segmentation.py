@@ -10,6 +10,8 @@ from app.schemas.translation import SourceBlock
 from app.services.translation.markup import CODE_PATTERN, get_closing_tag, list_pair_tags
 
 MAX_SEGMENT_LENGTH = 3_000
+# A last segment of a word or two would be translated without its sentence.
+MIN_LAST_SEGMENT_LENGTH = 200
 UNSPACED_LANGUAGES = {
     LanguageCode.SIMPLIFIED_CHINESE,
     LanguageCode.TRADITIONAL_CHINESE,
@@ -67,9 +69,9 @@ def join_translations(
 
 
 def _find_segment_end(markup: str, start: int) -> int:
-    max_end = start + MAX_SEGMENT_LENGTH
-    if len(markup) <= max_end:
+    if len(markup) - start <= MAX_SEGMENT_LENGTH:
         return len(markup)
+    max_end = min(start + MAX_SEGMENT_LENGTH, len(markup) - MIN_LAST_SEGMENT_LENGTH)
     min_end = start + MAX_SEGMENT_LENGTH // 2
     matches = (pattern.search(markup, min_end, max_end) for pattern in BOUNDARY_PATTERNS)
     return next((match.start() for match in matches if match), max_end)
