@@ -5,7 +5,9 @@ import { t } from 'i18next';
 import { PDFDocument } from 'pdf-lib';
 
 import { createTestPdf, showText } from '../dev/testing/handwrittenPdf';
+import { createScan } from '../dev/testing/scannedPages';
 import { extractWithPoppler, getDarkestValue, renderWithPoppler } from '../dev/testing/writtenPdf';
+import type { Point } from '../src/domain/geometry';
 import {
   chooseFiles,
   getButton,
@@ -101,6 +103,11 @@ test('offline, a drawn signature is exported where it was placed', async ({ page
     .boundingBox())!;
   await holdAndDrag(page, start, [paper.x + 0.25 * paper.width, paper.y + 0.5 * paper.height]);
   await page.mouse.up();
+  const box = (await signature.boundingBox())!;
+  const handle: Point = [box.x + box.width - 8, box.y + box.height - 8];
+  await holdAndDrag(page, handle, [handle[0] - 20, handle[1]]);
+  await page.mouse.up();
+  expect((await signature.boundingBox())!.width).toBeLessThan(box.width - 25);
   await getButton(page, t('tools.addSignature')).click();
   await confirmSave(page);
 
@@ -144,4 +151,32 @@ test('a page is dragged through a long document, and the earlier version is rest
   await getButton(page, t('document.earlierVersions')).click();
   await getButton(page, t('tools.restore')).click();
   await page.waitForURL(`/documents/${firstId}`);
+});
+
+test('offline, pictures become a PDF that is split and searched', async ({ page }) => {
+  await openTab(page, t('common.pdfTools'));
+  await openTool(page, 'imagesToPdf');
+  const pictures = [await createScan(['Alpha lease']), await createScan(['Bravo annex'])];
+  const files = pictures.map((bytes, index) => createFilePayload(`${index}.png`, bytes));
+  await chooseFiles(page, getButton(page, t('tools.choosePhotos')), files);
+  await getPageCell(page, 2).click();
+  await getButton(page, t('tools.moveEarlier')).click();
+  await getButton(page, t('tools.createPdf')).click();
+  await page.getByRole('textbox').fill('Photos');
+  await confirmSave(page);
+
+  await openDocumentTool(page, 'split');
+  await page.getByRole('textbox').fill('1, 2');
+  await getButton(page, t('tools.split')).click();
+  await getButton(page, t('common.save')).click();
+  await getButton(page, /^Photos \(Page 1\)/).click();
+
+  await openDocumentTool(page, 'search');
+  await page.getByRole('searchbox').last().fill('bravo');
+  await expect(page.getByText(t('document.matchPosition', { number: 1, total: 1 }))).toBeVisible();
+  await page.goBack();
+  await openTool(page, 'pdfToImages');
+  await expect(
+    page.getByRole('radio', { name: t('export.formats.jpg'), exact: true }),
+  ).toBeChecked();
 });
