@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
@@ -12,10 +13,11 @@ function useResumedWork(): void {
   const context = useWorkflowContext();
   useEffect(() => {
     resumeWork(context);
-    const appStateSubscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && resumeWork(context),
-    );
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      // Gaining focus runs failed queries again, such as thumbnails that a full disk prevented.
+      focusManager.setFocused(state === 'active');
+      if (state === 'active') resumeWork(context);
+    });
     const unsubscribeFromNetwork = context.network.subscribe(
       () => context.network.isOnline() && resumeWork(context),
     );

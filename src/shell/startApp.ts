@@ -14,6 +14,7 @@ import { getPreferences } from '../storage/preferenceRepository';
 import { createWorkflowContext, type WorkflowContext } from '../workflows/context';
 import { watchPurchases } from '../workflows/credits/purchases';
 import { removeUnusedFiles } from '../workflows/library/removeUnusedFiles';
+import { trimPageCache } from '../workflows/pageCache';
 
 export interface StartedApp {
   context: WorkflowContext;
@@ -50,6 +51,8 @@ export async function startApp(services: Services): Promise<StartedApp> {
   queryClient.setQueryData(CREDITS_QUERY_KEY, await context.database.read(getCreditState));
   watchPurchases(context, services.billing);
   refreshQueriesOnCommit(context.database, queryClient);
-  removeUnusedFiles(context, launchTime).catch(console.error);
+  removeUnusedFiles(context, launchTime)
+    .then(() => trimPageCache(context))
+    .catch(console.error);
   return { context, queryClient };
 }

@@ -42,6 +42,10 @@ export function getDocumentCacheDirectory(documentId: string): string {
   return `${CACHE_DIRECTORY}/${documentId}`;
 }
 
+export function getDocumentTemporaryDirectory(documentId: string): string {
+  return `${TEMPORARY_DIRECTORY}/${documentId}`;
+}
+
 export function getFileExtension(path: string): string {
   return path.slice(path.lastIndexOf('.') + 1);
 }

@@ -2,13 +2,14 @@
 import { Mutex } from 'async-mutex';
 
 import { throwIfCancelled } from '../domain/errors';
-import type { EncodedImage } from '../domain/images';
+import { A4_PAGE_SIZE } from '../domain/geometry';
+import { limitPixelWidth, type EncodedImage } from '../domain/images';
 import { getDocument } from '../storage/documentRepository';
-import { getDocumentCacheDirectory } from '../storage/fileStore';
 import type { DocumentRecord, PageRecord } from '../storage/schema/documents';
 import { getTranslatedPage } from '../storage/translatedPageRepository';
 import type { WorkflowContext } from './context';
 import { withPageHandle } from './documentPdf';
+import { getPageCacheDirectory, writePageCacheFile } from './pageCache';
 
 export type PageImageSize = 'thumbnail' | 'full';
 
@@ -16,6 +17,8 @@ export const PAGE_PIXEL_WIDTHS: Record<PageImageSize, number> = { thumbnail: 280
 
 /** More blocks than a thumbnail can show. */
 const MAX_FLOW_PAGE_BLOCK_COUNT = 150;
+/** On full-size paper, the text of a thumbnail is too small to see. */
+const FLOW_PAGE_PAPER_SCALE = 0.55;
 
 /** Typesets a page of an Office or text file, which has no picture of its own. */
 async function renderFlowPage(
@@ -30,7 +33,10 @@ async function renderFlowPage(
       handle,
       format: 'pdf',
       title: document.title,
-      pages: [{ ...content, pairs: content.pairs.slice(0, MAX_FLOW_PAGE_BLOCK_COUNT) }],
+      pages: [
+        { ...content, ...A4_PAGE_SIZE, pairs: content.pairs.slice(0, MAX_FLOW_PAGE_BLOCK_COUNT) },
+      ],
+      paperScale: FLOW_PAGE_PAPER_SCALE,
       content: 'original',
       sourceLanguage: document.language,
       targetLanguage: null,
@@ -75,13 +81,13 @@ export async function getPageImagePath(
   signal?: AbortSignal,
 ): Promise<string> {
   if (page.imagePath && size === 'full') return page.imagePath;
-  const imageKey = page.imagePath?.split('/').pop() ?? page.id;
-  const path = `${getDocumentCacheDirectory(page.documentId)}/${imageKey}-${size}.jpg`;
+  const imageKey = page.imagePath?.split('/').pop() ?? 'page';
+  const path = `${getPageCacheDirectory(page)}/${imageKey}-${size}.jpg`;
   if (await context.files.hasFile(path)) return path;
   await renderMutex.runExclusive(async () => {
     throwIfCancelled(signal);
-    const image = await renderPage(context, page, PAGE_PIXEL_WIDTHS[size]);
-    await context.files.writeFile(path, image.bytes);
+    const image = await renderPage(context, page, limitPixelWidth(page, PAGE_PIXEL_WIDTHS[size]));
+    await writePageCacheFile(context, page, path, image.bytes);
   }, RENDER_PRIORITIES[size]);
   return path;
 }
@@ -95,12 +101,12 @@ export async function getFigurePath(
 ): Promise<string | null> {
   const figureIndex = page.figures.findIndex((figure) => figure.anchor === anchor);
   // Image views decode by content, so the extension serves PNG as well.
-  const path = `${getDocumentCacheDirectory(document.id)}/${page.id}-figure-${figureIndex}.jpg`;
+  const path = `${getPageCacheDirectory(page)}/figure-${figureIndex}.jpg`;
   if (await context.files.hasFile(path)) return path;
   const image = await withPageHandle(context, document, page, (handle) =>
     context.engine.call('document.readFigure', { handle, anchor }),
   );
   if (!image) return null;
-  await context.files.writeFile(path, image.bytes);
+  await writePageCacheFile(context, page, path, image.bytes);
   return path;
 }

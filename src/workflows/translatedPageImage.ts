@@ -1,10 +1,11 @@
 import type { TranslatedPage } from '../domain/blocks';
 import type { TranslatedPageImage } from '../domain/engine/pdfWriterApi';
-import { getDocumentCacheDirectory } from '../storage/fileStore';
+import { limitPixelWidth } from '../domain/images';
 import type { DocumentRecord, PageRecord } from '../storage/schema/documents';
 import type { TranslationRecord } from '../storage/schema/translations';
 import type { WorkflowContext } from './context';
 import { withPageHandle } from './documentPdf';
+import { getPageCacheDirectory, writePageCacheFile } from './pageCache';
 import { PAGE_PIXEL_WIDTHS } from './pageImages';
 
 export interface TranslatedPageRendering extends Omit<TranslatedPageImage, 'image'> {
@@ -20,7 +21,10 @@ export interface TranslatedPageRequest {
 }
 
 /** Changes whenever the picture would, so that an edit redraws only its own page. */
-export function getContentKey({ page, content }: TranslatedPageRequest): string {
+export function getContentKey({
+  page,
+  content,
+}: Pick<TranslatedPageRequest, 'page' | 'content'>): string {
   return JSON.stringify([
     page.imagePath,
     content.pairs.map(({ source, translation }) => [source.text, translation]),
@@ -35,7 +39,7 @@ export async function getTranslatedPageRendering(
 ): Promise<TranslatedPageRendering> {
   const { document, page, translation, content } = request;
   const { files, engine } = context;
-  const directory = `${getDocumentCacheDirectory(document.id)}/${page.id}-${translation.id}`;
+  const directory = `${getPageCacheDirectory(page)}/${translation.id}`;
   const recordPath = `${directory}/rendering.json`;
   const contentKey = getContentKey(request);
   if (await files.hasFile(recordPath)) {
@@ -56,7 +60,7 @@ export async function getTranslatedPageRendering(
           handle,
           page: { ...content, pageIndex },
           targetLanguage: translation.targetLang,
-          pixelWidth: PAGE_PIXEL_WIDTHS.full,
+          pixelWidth: limitPixelWidth(page, PAGE_PIXEL_WIDTHS.full),
         },
         { signal },
       ),
@@ -67,7 +71,12 @@ export async function getTranslatedPageRendering(
     imagePath: `${directory}/${context.createId()}.${image.format}`,
   };
   await files.deletePath(directory);
-  await files.writeFile(rendering.imagePath, image.bytes);
-  await files.writeFile(recordPath, new TextEncoder().encode(JSON.stringify(rendering)));
+  await writePageCacheFile(context, page, rendering.imagePath, image.bytes);
+  await writePageCacheFile(
+    context,
+    page,
+    recordPath,
+    new TextEncoder().encode(JSON.stringify(rendering)),
+  );
   return rendering;
 }

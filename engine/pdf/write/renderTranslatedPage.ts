@@ -35,9 +35,11 @@ export async function renderTranslatedPage(
 ): Promise<TranslatedPageImage> {
   return withWriterSession(runtime, source, async (session) => {
     const pdfPage = getPdfPage(session.document.getPages(), page.pageIndex);
+    const drawnLines: TranslatedPageImage['drawnLines'] = {};
     const translation = await translatePage(session, pdfPage, page, {
       language: targetLanguage,
       overflows: [],
+      drawnLines,
     });
     session.painter.embedFonts();
     isolatePage(session.document, pdfPage);
@@ -48,6 +50,7 @@ export async function renderTranslatedPage(
     const jpegBytes = await runtime.imageCodec.encodeImage(pixels, 'jpeg', PREVIEW_JPEG_QUALITY);
     return {
       ...translation,
+      drawnLines,
       image: { bytes: jpegBytes, format: 'jpeg', width: pixels.width, height: pixels.height },
     };
   });

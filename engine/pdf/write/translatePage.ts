@@ -2,6 +2,7 @@ import type { PDFPage } from 'pdf-lib';
 
 import type { Block, BlockPair, TranslatedPage } from '../../../src/domain/blocks';
 import { hasLetters } from '../../../src/domain/direction';
+import type { DrawnLine } from '../../../src/domain/engine/pdfWriterApi';
 import type { BlockReport } from '../../../src/domain/exports';
 import type { Box } from '../../../src/domain/geometry';
 import { getLanguageDirection, type LanguageCode } from '../../../src/domain/languages';
@@ -10,6 +11,7 @@ import { isQuarterTurn } from '../../layout/frames';
 import { transformBox } from '../read/matrix';
 import { listAnnotations, updateAnnotations } from './annotations';
 import { drawLines, getRunBounds, type DrawnRun } from './drawBlock';
+import { locateWords } from './drawnWords';
 import { fitBlocks, type FittedBlock } from './fitting/fitBlocks';
 import { describeSurroundings } from './fitting/surroundings';
 import { createTextFlow, type TextFlow } from './fitting/textFlow';
@@ -36,6 +38,8 @@ interface PageTranslation {
 export interface TranslationTarget {
   language: LanguageCode;
   overflows: Overflow[];
+  /** If present, receives the lines of each replaced block, by anchor. */
+  drawnLines?: Record<string, DrawnLine[]>;
 }
 
 interface PageJob {
@@ -81,7 +85,7 @@ async function fitTranslations(
   for (const { source: block, translation } of pairs) {
     const frame = createTextFrame(block, source.direction)!;
     const color = block.style.color ?? background.inkColors.get(block);
-    const style = { language: target.language, color };
+    const style = { language: target.language, color, pageDirection: source.direction };
     flows.push(await createTextFlow(session.typesetter, frame, translation!, style));
   }
   const surroundings = describeSurroundings(source, background, listAnnotations(source.page));
@@ -89,16 +93,21 @@ async function fitTranslations(
   return new Map(fittedBlocks.map((fitted) => [fitted.slot.flow.frame.block, fitted]));
 }
 
-async function drawTranslation(job: PageJob, fitted: FittedBlock): Promise<DrawnRun[]> {
+async function drawTranslation(
+  job: PageJob,
+  fitted: FittedBlock,
+  text: string,
+): Promise<DrawnRun[]> {
   const { session, mirror, opacities } = job;
   const { page } = job.source;
-  const { language, overflows } = job.target;
+  const { language, overflows, drawnLines } = job.target;
   const { frameToDisplay, block } = fitted.slot.flow.frame;
   const number = overflows.length + 1;
   const split = fitted.hasOverflow ? await splitOverflow(session, fitted, number, language) : null;
   const lines = positionLines(split?.block ?? fitted, mirror, page.box);
   const runs = drawLines(session.painter, page, frameToDisplay, lines, opacities.get(block));
   if (split) overflows.push({ number, page, box: getRunBounds(runs), remainder: split.remainder });
+  if (drawnLines) drawnLines[block.anchor] = locateWords(text, lines, frameToDisplay);
   return runs;
 }
 
@@ -134,11 +143,12 @@ async function replaceText(job: PageJob, pairs: BlockPair[]): Promise<PageTransl
   const { page, pageIndex, blocks } = job.source;
   const fittedBlocks = await fitTranslations(job, pairs);
   await job.background.write(job.mirror);
+  const texts = new Map(pairs.map(({ source, translation }) => [source, translation!.text]));
   const drawnRuns = new Map<Block, DrawnRun[]>();
   const blockBoxes: Record<string, Box> = {};
   for (const block of sortIntoDrawingOrder(blocks)) {
     const fitted = fittedBlocks.get(block);
-    const runs = fitted && (await drawTranslation(job, fitted));
+    const runs = fitted && (await drawTranslation(job, fitted, texts.get(block)!));
     if (runs) drawnRuns.set(block, runs);
     blockBoxes[block.anchor] = runs ? getRunBounds(runs) : await placeKeptBlock(job, block);
   }

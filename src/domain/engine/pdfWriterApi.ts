@@ -1,4 +1,4 @@
-import type { TranslatedPage } from '../blocks';
+import type { BlockLine, TranslatedPage } from '../blocks';
 import type { BlockReport, ExportContent, WrittenFile } from '../exports';
 import type { Box, Size } from '../geometry';
 import type { EncodedImage } from '../images';
@@ -11,11 +11,16 @@ export interface ImagePage extends Size {
   margin: number;
 }
 
+/** The offsets of its words refer to the text of the translation. */
+export type DrawnLine = Pick<BlockLine, 'words'>;
+
 export interface TranslatedPageImage {
   image: EncodedImage;
   report: BlockReport[];
   /** Where each translated block was drawn, by anchor. */
   blockBoxes: Record<string, Box>;
+  /** The lines of each block that was replaced, by anchor. */
+  drawnLines: Record<string, DrawnLine[]>;
 }
 
 export interface PdfWriterApi {

@@ -3,14 +3,20 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { AppError } from '../../domain/errors';
+import { limitPixelWidth } from '../../domain/images';
 import type { HeicDecoder } from '../deviceServices';
 
 async function saveAsPng(uri: string): Promise<File> {
   const context = ImageManipulator.manipulate(uri);
   try {
-    const image = await context.renderAsync().catch((error) => {
+    const original = await context.renderAsync().catch((error) => {
       throw new AppError('damaged_file', `The HEIC image cannot be decoded: ${error}`);
     });
+    // As PNG, a photo of 48 megapixels would take about 100 MB, and a page uses at most 9 of them.
+    const width = limitPixelWidth(original, original.width);
+    if (width < original.width) context.resize({ width });
+    original.release();
+    const image = await context.renderAsync();
     const result = await image.saveAsync({ format: SaveFormat.PNG }).finally(() => image.release());
     return new File(result.uri);
   } finally {

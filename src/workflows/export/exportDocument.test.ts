@@ -16,6 +16,7 @@ import { createTestPdf, showText } from '../../../dev/testing/handwrittenPdf';
 import { translatedBlocks } from '../../storage/schema/translations';
 import { TEMPORARY_DIRECTORY } from '../../storage/fileStore';
 import type { WorkflowContext } from '../context';
+import { deleteDocument } from '../library/deleteDocument';
 import { exportDocument, getShareableFile } from './exportDocument';
 import { createExportPreview, renderExportCover } from './exportPreview';
 
@@ -89,6 +90,23 @@ test('leaves no file when it is cancelled midway', async () => {
   const request = createExportRequest(await importTwoPagePdf(), 'jpg');
   await expect(exportDocument(context, request, call)).rejects.toMatchObject({ code: 'cancelled' });
   expect(await files.listFiles(TEMPORARY_DIRECTORY)).toEqual([]);
+});
+
+test('is deleted with its document', async () => {
+  const document = await importTwoPagePdf();
+  await exportDocument(context, createExportRequest(document, 'txt'));
+  await deleteDocument(context, document.documentId);
+  expect(files.listAllPaths()).toEqual([]);
+});
+
+test('leaves no file when its document is deleted midway', async () => {
+  const document = await importTwoPagePdf();
+  const exporting = exportDocument(context, createExportRequest(document, 'txt'));
+  await Promise.all([
+    expect(exporting).rejects.toMatchObject({ code: 'not_found' }),
+    deleteDocument(context, document.documentId),
+  ]);
+  expect(files.listAllPaths()).toEqual([]);
 });
 
 test.each([0, 1, 2, 3, 4, 5])('finishes when the engine dies at call %i', async (callIndex) => {

@@ -7,11 +7,12 @@ import { throwIfCancelled } from '../../domain/errors';
 import type { BlockReport, ExportFormat, WrittenFile } from '../../domain/exports';
 import { createSegments } from '../../domain/segments/segments';
 import type { OutgoingFile } from '../../services/deviceServices';
-import { getFileExtension, TEMPORARY_DIRECTORY } from '../../storage/fileStore';
+import { getFileExtension } from '../../storage/fileStore';
 import type { DocumentRecord } from '../../storage/schema/documents';
 import type { WorkflowContext } from '../context';
 import { withDocumentHandle } from '../documentPdf';
 import { retryAfterEngineRestart } from '../engineDocuments';
+import { withExportDirectory } from './exportDirectory';
 import { isImageFormat, type ExportOptions } from './exportPlan';
 import { loadExportSource, type ExportSource } from './exportSource';
 import { createBaseName, createPageFileName, getMimeType } from './fileNames';
@@ -32,6 +33,7 @@ export interface ReportedBlock extends BlockReport {
   blockId: string;
   /** The source text. */
   text: string;
+  isTranslatable: boolean;
 }
 
 export interface ExportResult {
@@ -155,9 +157,8 @@ function identifyBlocks(report: BlockReport[], { pages }: ExportSource): Reporte
     if (!block) return [];
     // A block that holds only a link or an account number is never sent for translation.
     const isKept = entry.outcome === 'untranslated' && createSegments([block]).length === 0;
-    return [
-      { ...entry, outcome: isKept ? 'kept' : entry.outcome, blockId: block.id, text: block.text },
-    ];
+    const { id: blockId, text, isTranslatable } = block;
+    return [{ ...entry, outcome: isKept ? 'kept' : entry.outcome, blockId, text, isTranslatable }];
   });
 }
 
@@ -168,12 +169,11 @@ export async function exportDocument(
   call: CallOptions = {},
 ): Promise<ExportResult> {
   const source = await loadExportSource(context, request);
-  const directory = `${TEMPORARY_DIRECTORY}/${context.createId()}`;
   const baseName = createBaseName(
     request.fileName,
     getExportExtension(source.document, request.format),
   );
-  try {
+  return withExportDirectory(context, request.documentId, async (directory) => {
     const { files, report } = await writeFiles(
       context,
       source,
@@ -183,10 +183,7 @@ export async function exportDocument(
     );
     throwIfCancelled(call.signal);
     return { directory, baseName, files, report: identifyBlocks(report, source) };
-  } catch (error) {
-    await context.files.deletePath(directory);
-    throw error;
-  }
+  });
 }
 
 /** The share sheet takes one file, so several images are packed into a ZIP archive. */

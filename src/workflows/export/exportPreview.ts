@@ -1,9 +1,9 @@
 import { hasFixedLayout, type SourceKind } from '../../domain/documents';
 import type { CallOptions } from '../../domain/engine/engineApi';
 import type { EncodedImage } from '../../domain/images';
-import { TEMPORARY_DIRECTORY } from '../../storage/fileStore';
 import type { WorkflowContext } from '../context';
 import { withPageHandle } from '../documentPdf';
+import { withExportDirectory } from './exportDirectory';
 import { getLayoutFidelity, type ExportOptions } from './exportPlan';
 import { loadExportSource, type ExportSource } from './exportSource';
 import { rebuildDocument, writePdf } from './writeDocument';
@@ -81,8 +81,9 @@ export async function createExportPreview(
   const written = showsSourcePages(source.document.sourceKind, options)
     ? await writePdf(context, source, false, call)
     : await rebuildDocument(context, source, 'pdf', call);
-  const directory = `${TEMPORARY_DIRECTORY}/${context.createId()}`;
-  const path = `${directory}/preview.pdf`;
-  await context.files.writeFile(path, written.bytes);
-  return { directory, path };
+  return withExportDirectory(context, options.documentId, async (directory) => {
+    const path = `${directory}/preview.pdf`;
+    await context.files.writeFile(path, written.bytes);
+    return { directory, path };
+  });
 }

@@ -14,6 +14,7 @@ import { getDocument } from '../../storage/documentRepository';
 import { listPages } from '../../storage/pageRepository';
 import { documents } from '../../storage/schema/documents';
 import type { WorkflowContext } from '../context';
+import { deleteAllData } from '../library/deleteAllData';
 import { importDocument, type ImportOptions } from './importDocument';
 
 const PDF_PATH = 'dev/samples/files/insurance-renewal.pdf';
@@ -189,6 +190,24 @@ describe('importDocument', () => {
 
     await expect(result).rejects.toMatchObject({ code: 'cancelled' });
     await expectNothingStored();
+  });
+
+  it('adds no document whose files were removed by "Delete all data"', async () => {
+    const photo = createMemoryFile('a.jpg', await createPhoto());
+    const latePhoto = { ...photo, readBytes: () => deleteAllData(context).then(photo.readBytes) };
+
+    const result = importDocument(context, [photo, latePhoto], { maxFileBytes: Infinity });
+
+    await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+    await expectNothingStored();
+  });
+
+  it.each(['webp', 'gif', 'avif'] as const)('reports %s as unsupported', async (format) => {
+    const bytes = new Uint8Array(await drawScene().resize(60).toFormat(format).toBuffer());
+
+    await expect(importBytes('photo.jpg', bytes)).rejects.toMatchObject({
+      code: 'unsupported_type',
+    });
   });
 
   it.each([0, 1])('completes when the engine dies at call %i', async (callIndex) => {

@@ -9,6 +9,7 @@ import { getDocumentDirectory } from '../../storage/fileStore';
 import { insertPages } from '../../storage/pageRepository';
 import type { WorkflowContext } from '../context';
 import { retryAfterEngineRestart } from '../engineDocuments';
+import { toDrawablePhoto } from '../scan/photoPages';
 import type { ImportedContent, ImportProgress } from './importedContent';
 import { importPhotos } from './importPhotos';
 import { importSourceFile } from './importSourceFile';
@@ -35,12 +36,6 @@ function isPhoto(bytes: Uint8Array): boolean {
   return signature === 'jpeg' || signature === 'png' || signature === 'heic';
 }
 
-async function convertPhoto(context: WorkflowContext, bytes: Uint8Array): Promise<Uint8Array> {
-  if (!isPhoto(bytes))
-    throw new AppError('unsupported_type', 'The file is not a JPEG, PNG or HEIC image');
-  return detectFileSignature(bytes) === 'heic' ? context.heicDecoder.convertToPng(bytes) : bytes;
-}
-
 async function readContent(
   context: WorkflowContext,
   documentId: string,
@@ -49,13 +44,13 @@ async function readContent(
 ): Promise<ImportedContent> {
   if (files.length > 1) {
     const photoLoaders = files.map(
-      (file) => async () => convertPhoto(context, await file.readBytes()),
+      (file) => async () => toDrawablePhoto(context, await file.readBytes()),
     );
     return importPhotos(context, documentId, photoLoaders, options);
   }
   const bytes = await files[0].readBytes();
   if (isPhoto(bytes))
-    return importPhotos(context, documentId, [() => convertPhoto(context, bytes)], options);
+    return importPhotos(context, documentId, [() => toDrawablePhoto(context, bytes)], options);
   return importSourceFile(
     context,
     documentId,
@@ -66,6 +61,16 @@ async function readContent(
 
 /** Names that a camera gives. The first heading of the page makes a better title. */
 const CAMERA_FILE_NAME_PATTERN = /^((IMG|PXL|DSC|image|photo|scan)?[\d\s_-]*|[\da-f-]{36})$/i;
+
+/** "Delete all data" during an import removes the files that were written up to then. */
+async function throwIfFilesDeleted(
+  { files }: WorkflowContext,
+  { document, pages }: ImportedContent,
+): Promise<void> {
+  const firstPath = document.sourceFilePath ?? pages[0].imagePath!;
+  if (!(await files.hasFile(firstPath)))
+    throw new AppError('cancelled', `The file at path=${firstPath} was deleted during the import`);
+}
 
 async function storeRows(
   context: WorkflowContext,
@@ -108,6 +113,7 @@ export async function importDocument(
     try {
       const content = await readContent(context, documentId, files, options);
       throwIfCancelled(options.signal);
+      await throwIfFilesDeleted(context, content);
       await storeRows(context, documentId, files[0].name, content);
       return documentId;
     } catch (error) {

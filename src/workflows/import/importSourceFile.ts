@@ -1,5 +1,6 @@
 import { markPageContinuation } from '../../domain/continuation';
 import type { DocumentHandle, DocumentInfo, ReadPage } from '../../domain/engine/documentApi';
+import { limitPixelWidth } from '../../domain/images';
 import { splitIntoBatches } from '../../storage/batches';
 import { createBlockRecord } from '../../storage/blockRepository';
 import { getDocumentDirectory } from '../../storage/fileStore';
@@ -28,7 +29,9 @@ async function readInitialPages(
   const isLongPdf = format === 'pdf' && pages.length > MAX_IMMEDIATE_PDF_PAGE_COUNT;
   const allPageIndexes = isLongPdf ? [0] : [...pages.keys()];
   const readPages: ReadPage[] = [];
-  for (const pageIndexes of splitIntoBatches(allPageIndexes, PAGES_PER_CALL)) {
+  // One page of a workbook can hold as many blocks as hundreds of other pages.
+  const batchSize = format === 'xlsx' ? 1 : PAGES_PER_CALL;
+  for (const pageIndexes of splitIntoBatches(allPageIndexes, batchSize)) {
     readPages.push(
       ...(await context.engine.call('document.readPages', { handle, pageIndexes }, { signal })),
     );
@@ -69,11 +72,11 @@ function importTiffPages(
   { handle, pages }: OpenedFile,
   progress: ImportProgress,
 ): Promise<ImportedContent> {
-  const photoLoaders = pages.map(({ width }, pageIndex) => async () => {
+  const photoLoaders = pages.map((size, pageIndex) => async () => {
     const image = await context.engine.call('document.renderPage', {
       handle,
       pageIndex,
-      pixelWidth: width,
+      pixelWidth: limitPixelWidth(size, size.width),
       format: 'png',
     });
     return image.bytes;

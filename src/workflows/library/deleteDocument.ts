@@ -1,7 +1,11 @@
 import { eq } from 'drizzle-orm';
 
 import { listEarlierVersions } from '../../storage/documentRepository';
-import { getDocumentCacheDirectory, getDocumentDirectory } from '../../storage/fileStore';
+import {
+  getDocumentCacheDirectory,
+  getDocumentDirectory,
+  getDocumentTemporaryDirectory,
+} from '../../storage/fileStore';
 import { documents } from '../../storage/schema/documents';
 import type { WorkflowContext } from '../context';
 
@@ -16,5 +20,6 @@ export async function deleteDocument(context: WorkflowContext, documentId: strin
   for (const id of [documentId, ...earlierVersions.map((version) => version.id)]) {
     await context.files.deletePath(getDocumentDirectory(id));
     await context.files.deletePath(getDocumentCacheDirectory(id));
+    await context.files.deletePath(getDocumentTemporaryDirectory(id));
   }
 }

@@ -6,6 +6,7 @@ import { scaleQuad } from '../../domain/quads';
 import type { PageEdits } from '../../imaging/drawPage';
 import { getDocumentDirectory } from '../../storage/fileStore';
 import type { WorkflowContext } from '../context';
+import { retryAfterEngineRestart } from '../engineDocuments';
 
 /** Twice the detector's working size, which it uses to place the corners more exactly. */
 const DETECTION_SIDE_PIXELS = 800;
@@ -58,7 +59,7 @@ export async function detectPageCorners(
   photoBytes: Uint8Array,
 ): Promise<Quad | null> {
   const image = await imaging.readPixels(photoBytes, DETECTION_SIDE_PIXELS);
-  const { corners } = await engine.call('edges.detect', { image });
+  const { corners } = await retryAfterEngineRestart(() => engine.call('edges.detect', { image }));
   if (!corners) return null;
   const { width, height } = await imaging.getImageSize(photoBytes);
   return scaleQuad(corners, width / image.width, height / image.height);

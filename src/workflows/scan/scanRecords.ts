@@ -10,6 +10,7 @@ import {
   type PageRecord,
 } from '../../storage/schema/documents';
 import type { WorkflowContext } from '../context';
+import { getPageCacheDirectory } from '../pageCache';
 
 /** A capture is stored at once, with its photo standing in for the page image until it is cropped. */
 export function isAwaitingCrop(page: PageRecord): boolean {
@@ -56,7 +57,9 @@ export async function deletePageFiles(
   context: WorkflowContext,
   deletedPages: PageRecord[],
 ): Promise<void> {
-  for (const path of deletedPages.flatMap((page) => [page.photoPath, page.imagePath])) {
-    if (path) await context.files.deletePath(path);
+  for (const page of deletedPages) {
+    for (const path of [page.photoPath, page.imagePath, getPageCacheDirectory(page)]) {
+      if (path) await context.files.deletePath(path);
+    }
   }
 }
