@@ -16,6 +16,9 @@ const UNASSIGNED_CHARACTER_PATTERN = /[\p{Co}\p{Cn}\ufffd]/gu;
 /** Control characters other than tab, the line and page breaks, and the DOS end-of-file mark. */
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\n\v\f\r\cZ]/gu;
 
+const DECLARATION_LENGTH = 4096;
+const META_CHARSET_PATTERN = /<meta\s[^>]*?charset\s*=\s*["']?\s*([\w-]+)/i;
+
 /** Decodes `bytes`, dropping a byte order mark. Throws if `encoding` is not a known label. */
 export function decodeBytes(bytes: Uint8Array, encoding: string): string {
   const decoder = new TextDecoder(encoding);
@@ -31,12 +34,24 @@ function selectSample(bytes: Uint8Array): Uint8Array {
   return encodeByteString(parts.slice(0, MAX_SAMPLE_PART_COUNT).join(''));
 }
 
+/** Returns the legacy code page that a web page declares, if `TextDecoder` knows it. */
+function readDeclaredCodePage(bytes: Uint8Array): string | null {
+  const start = decodeByteString(bytes.subarray(0, DECLARATION_LENGTH));
+  const label = META_CHARSET_PATTERN.exec(start)?.[1];
+  try {
+    return label && !/^(utf|unicode)/i.test(label) ? new TextDecoder(label).encoding : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Valid UTF-8 outranks a declaration, which editors leave unchanged when they convert a page. */
 function detectEncoding(bytes: Uint8Array): string {
   const matches = analyse(selectSample(bytes));
   const utf8Match = matches.find(
     ({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE,
   );
-  return (utf8Match ?? matches[0])?.name ?? 'UTF-8';
+  return utf8Match?.name ?? readDeclaredCodePage(bytes) ?? matches[0]?.name ?? 'UTF-8';
 }
 
 function isBinaryData(text: string): boolean {

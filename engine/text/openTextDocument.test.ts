@@ -66,6 +66,17 @@ describe('encoding', () => {
     ).toEqual([text]);
   });
 
+  test.each([
+    ['windows-1250', Buffer.from('\xe8\xe1stka', 'latin1')],
+    ['iso-8859-1', Buffer.from('částka')],
+    ['unknown-label', Buffer.from('částka')],
+  ])('decodes one word of a web page that declares %s', async (label, wordBytes) => {
+    const markup = `<meta http-equiv="Content-Type" content="text/html; charset=${label}"><p>`;
+    expect(await readTextMarkups(Buffer.concat([Buffer.from(markup), wordBytes]))).toEqual([
+      'částka',
+    ]);
+  });
+
   test('names an encoding that cannot be decoded', async () => {
     const utf32Bytes = new Uint8Array(
       Uint32Array.from('\ufeffHello', (character) => character.charCodeAt(0)).buffer,
