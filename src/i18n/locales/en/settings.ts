@@ -36,7 +36,7 @@ export const settingsMessages = {
   version: 'Twinleaf {{version}}',
   devicePrivacyTitle: 'What stays on your phone',
   devicePrivacy:
-    'Your documents, their translations and your signatures are stored only in this app. Scanning, text recognition, PDF tools and export work on your phone and send none of your content.',
+    'Your documents, their translations and your signatures are stored only in this app. Scanning, text recognition, PDF tools and export work on your phone and send none of your content. Text recognition uses Google’s ML Kit, which sends Google usage and performance figures, never your images or text.',
   translationPrivacyTitle: 'When you translate',
   translationPrivacy:
     'The text of the pages you choose is sent, encrypted, to our server and on to the AI model that translates it, with your languages, mode, instructions and glossary. For a re-translation, the paragraph around your selection is sent too. Email addresses, links, IBANs and card numbers are taken out first. Page images are not sent.',

@@ -36,7 +36,7 @@ export const settingsMessages = {
   version: 'Twinleaf {{version}}',
   devicePrivacyTitle: 'Lo que se queda en tu teléfono',
   devicePrivacy:
-    'Tus documentos, sus traducciones y tus firmas solo se guardan en esta app. El escaneo, el reconocimiento de texto, las herramientas de PDF y la exportación funcionan en tu teléfono y no envían tu contenido.',
+    'Tus documentos, sus traducciones y tus firmas solo se guardan en esta app. El escaneo, el reconocimiento de texto, las herramientas de PDF y la exportación funcionan en tu teléfono y no envían tu contenido. El reconocimiento de texto usa ML Kit de Google, que envía a Google datos de uso y rendimiento, nunca tus imágenes ni tu texto.',
   translationPrivacyTitle: 'Cuando traduces',
   translationPrivacy:
     'El texto de las páginas que elijas se envía cifrado a nuestro servidor y al modelo de IA que lo traduce, junto con los idiomas, el modo, las instrucciones y el glosario. Al retraducir se envía también el párrafo de la selección. Antes se quitan los correos, enlaces, IBAN y números de tarjeta. No se envían imágenes de las páginas.',
