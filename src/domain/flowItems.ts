@@ -12,7 +12,7 @@ export interface FlowCell<Pair> {
 export type FlowItem<Pair> =
   | { type: 'block'; pair: Pair }
   | { type: 'figure'; figure: Figure }
-  | { type: 'row'; cells: FlowCell<Pair>[]; isFirstRow: boolean };
+  | { type: 'row'; table: number; cells: FlowCell<Pair>[]; isFirstRow: boolean };
 
 interface Row<Pair> {
   table: number;
@@ -40,13 +40,18 @@ function listUsedColumns(pairs: FlowPair[]): Map<number, number[]> {
 
 function createCells<Pair extends FlowPair>(pairs: Pair[], columns: number[]): FlowCell<Pair>[] {
   const cells: FlowCell<Pair>[] = [];
+  const pairsByColumn = new Map<number | undefined, Pair[]>();
+  for (const pair of pairs) {
+    const column = pair.source.tableRef?.col;
+    pairsByColumn.set(column, [...(pairsByColumn.get(column) ?? []), pair]);
+  }
   let nextFreeColumn = 0;
   for (const column of columns) {
     if (column < nextFreeColumn) {
       cells[cells.length - 1].columnSpan += 1;
       continue;
     }
-    const cellPairs = pairs.filter(({ source }) => source.tableRef?.col === column);
+    const cellPairs = pairsByColumn.get(column) ?? [];
     cells.push({ pairs: cellPairs, columnSpan: 1 });
     nextFreeColumn = column + (cellPairs[0]?.source.tableRef?.colSpan ?? 1);
   }
@@ -67,8 +72,9 @@ export function createFlowItems<Pair extends FlowPair>(
   function closeRow(): void {
     if (!openRow) return;
     const cells = createCells(openRow.pairs, columnsByTable.get(openRow.table) ?? []);
-    items.push({ type: 'row', cells, isFirstRow: openRow.table !== previousTable });
-    previousTable = openRow.table;
+    const { table } = openRow;
+    items.push({ type: 'row', table, cells, isFirstRow: table !== previousTable });
+    previousTable = table;
     openRow = null;
   }
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { IconTile } from '../../../design/IconTile';
-import { SPACING } from '../../../design/tokens';
 import type { Figure } from '../../../domain/blocks';
 import { useWorkflowContext } from '../../../shared/appContext';
 import { getFigurePath } from '../../../workflows/pageImages';
@@ -49,7 +48,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    marginVertical: SPACING.sm,
   },
   image: { width: '100%', height: '100%' },
 });

@@ -1,19 +1,27 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '../../../design/States';
+import { Text } from '../../../design/Text';
 import { createStyles, useTheme } from '../../../design/theme';
 import { RADIUS, SPACING } from '../../../design/tokens';
 import { createFlowItems, getItemPairs, type FlowItem } from '../../../domain/flowItems';
 import { getLanguageDirection } from '../../../domain/languages';
+import { layOutFlowItems } from '../flowLayout';
 import type { PageViewProps, StoredPair } from '../pageView';
 import { FlowBlock } from './FlowBlock';
 import { FlowFigure } from './FlowFigure';
+import { FlowRow } from './FlowRow';
 
-/** A page with a table that needs more than the screen's width scrolls sideways. */
-const MIN_COLUMN_WIDTHS = { sheet: 104, other: 60 };
+const BORDER_WIDTH = 1;
+const PAGE_PADDING = SPACING.md;
+
+/** Notes and comments have no position. Nor has the text of unused layouts, which is a footer. */
+function isSlideNote({ source }: StoredPair): boolean {
+  return source.bbox === null && source.kind !== 'footer';
+}
 
 /** A page, sheet or slide of a format without fixed positions, as readable text. */
 export function FlowPageView(view: PageViewProps): ReactElement {
@@ -22,8 +30,18 @@ export function FlowPageView(view: PageViewProps): ReactElement {
   const theme = useTheme();
   const { document, content, translation, mode, activeMatch } = view;
   const list = useRef<FlashListRef<FlowItem<StoredPair>>>(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const items = useMemo(() => createFlowItems(content.pairs, content.figures), [content]);
+  const { fontScale } = useWindowDimensions();
+  const [availableWidth, setAvailableWidth] = useState(0);
+  const isSheet = document.sourceKind === 'xlsx';
+  const { items, columnWidthsByTable, width } = useMemo(
+    () =>
+      layOutFlowItems(createFlowItems(content.pairs, content.figures), {
+        availableWidth,
+        fontScale,
+        isSheet,
+      }),
+    [content, availableWidth, fontScale, isSheet],
+  );
 
   useEffect(() => {
     if (!activeMatch) return;
@@ -31,49 +49,45 @@ export function FlowPageView(view: PageViewProps): ReactElement {
       getItemPairs(item).some(({ source }) => source.id === activeMatch.blockId),
     );
     if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: true });
-  }, [items, activeMatch, viewportWidth]);
+  }, [items, activeMatch]);
 
   const language =
     mode === 'translated' && translation ? translation.targetLang : document.language;
   const pageDirection = language ? getLanguageDirection(language) : 'ltr';
-  const columnCount = items.reduce(
-    (count, item) => Math.max(count, item.type === 'row' ? item.cells.length : 0),
-    0,
-  );
-  const tableWidth =
-    columnCount * MIN_COLUMN_WIDTHS[document.sourceKind === 'xlsx' ? 'sheet' : 'other'];
+  const isReversed = pageDirection !== theme.direction;
+  // Flipping the scroll view and its content makes a wide page open at its first column.
+  const flipStyle = isReversed && styles.flipped;
 
-  function renderItem({ item }: { item: FlowItem<StoredPair> }): ReactElement {
-    if (item.type === 'figure') return <FlowFigure figure={item.figure} view={view} />;
-    if (item.type === 'block') {
+  const firstNote = document.sourceKind === 'pptx' ? content.pairs.find(isSlideNote) : undefined;
+
+  function renderContent(item: FlowItem<StoredPair>): ReactElement {
+    if (item.type === 'row') {
       return (
-        <View style={item.pair.source.kind === 'heading' ? styles.heading : styles.paragraph}>
-          <FlowBlock pair={item.pair} view={view} pageDirection={pageDirection} />
-        </View>
+        <FlowRow
+          cells={item.cells}
+          isFirstRow={item.isFirstRow}
+          columnWidths={columnWidthsByTable.get(item.table) ?? []}
+          maxTextWidth={availableWidth}
+          view={view}
+          pageDirection={pageDirection}
+        />
       );
     }
+    const isHeading = item.type === 'block' && item.pair.source.kind === 'heading';
     return (
-      <View
-        style={[
-          styles.row,
-          item.isFirstRow && styles.firstRow,
-          pageDirection !== theme.direction && styles.reversedRow,
-        ]}
-      >
-        {item.cells.map(({ pairs, columnSpan }, index) => (
-          <View key={index} style={[styles.cell, { flex: columnSpan }]}>
-            <View style={styles.cellContent}>
-              {pairs.map((pair) => (
-                <FlowBlock
-                  key={pair.source.id}
-                  pair={pair}
-                  view={view}
-                  pageDirection={pageDirection}
-                />
-              ))}
-            </View>
+      <View style={[isHeading ? styles.heading : styles.paragraph, { width: availableWidth }]}>
+        {item.type === 'block' && item.pair === firstNote && (
+          <View style={styles.notesDivider}>
+            <Text variant="footnote" color="secondary" weight="bold">
+              {t('document.slideNotes')}
+            </Text>
           </View>
-        ))}
+        )}
+        {item.type === 'figure' ? (
+          <FlowFigure figure={item.figure} view={view} />
+        ) : (
+          <FlowBlock pair={item.pair} view={view} pageDirection={pageDirection} />
+        )}
       </View>
     );
   }
@@ -81,7 +95,9 @@ export function FlowPageView(view: PageViewProps): ReactElement {
   return (
     <View
       style={styles.paper}
-      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width - 2)}
+      onLayout={({ nativeEvent }) =>
+        setAvailableWidth(Math.floor(nativeEvent.layout.width) - 2 * (BORDER_WIDTH + PAGE_PADDING))
+      }
     >
       {items.length === 0 && (
         <EmptyState
@@ -91,16 +107,22 @@ export function FlowPageView(view: PageViewProps): ReactElement {
           message={t('document.blankMessage')}
         />
       )}
-      {items.length > 0 && viewportWidth > 0 && (
-        <ScrollView horizontal scrollEnabled={tableWidth > viewportWidth}>
-          <View style={{ width: Math.max(viewportWidth, tableWidth) }}>
+      {items.length > 0 && availableWidth > 0 && (
+        <ScrollView
+          key={view.page.id}
+          horizontal
+          scrollEnabled={width > availableWidth}
+          style={flipStyle}
+        >
+          <View style={[flipStyle, { width: width + 2 * PAGE_PADDING }]}>
             <FlashList
-              key={view.page.id}
               ref={list}
               data={items}
               extraData={view}
               getItemType={({ type }) => type}
-              renderItem={renderItem}
+              renderItem={({ item }) => (
+                <View style={isReversed && styles.reversedItem}>{renderContent(item)}</View>
+              )}
               nestedScrollEnabled
               contentContainerStyle={styles.content}
             />
@@ -117,17 +139,20 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     overflow: 'hidden',
     marginHorizontal: SPACING.lg,
     borderRadius: RADIUS.sm,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: shadows.small,
   },
-  content: { padding: SPACING.lg },
+  content: { padding: PAGE_PADDING },
   heading: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   paragraph: { paddingVertical: 6 },
-  row: { flexDirection: 'row' },
-  reversedRow: { flexDirection: 'row-reverse' },
-  firstRow: { marginTop: SPACING.sm, backgroundColor: colors.input },
-  cell: { borderWidth: 0.5, borderColor: colors.border },
-  cellContent: { padding: 6, minHeight: 30 },
+  notesDivider: {
+    marginTop: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  flipped: { transform: [{ scaleX: -1 }] },
+  reversedItem: { alignItems: 'flex-end' },
 }));

@@ -7,6 +7,7 @@ export const documentMessages = {
   nextPage: 'الصفحة التالية',
   goToPage: 'الانتقال إلى صفحة',
   picture: 'صورة',
+  slideNotes: 'الملاحظات والتعليقات',
   blankTitle: 'لا يوجد نص هنا',
   blankMessage: 'ليس في هذه الصفحة نص أو صور.',
   showText: 'إظهار النص',

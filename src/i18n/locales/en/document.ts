@@ -7,6 +7,7 @@ export const documentMessages = {
   nextPage: 'Next page',
   goToPage: 'Go to page',
   picture: 'Picture',
+  slideNotes: 'Notes and comments',
   blankTitle: 'No text here',
   blankMessage: 'This page has no text or pictures to show.',
   showText: 'Show text',

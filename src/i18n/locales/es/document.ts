@@ -7,6 +7,7 @@ export const documentMessages = {
   nextPage: 'Página siguiente',
   goToPage: 'Ir a la página',
   picture: 'Imagen',
+  slideNotes: 'Notas y comentarios',
   blankTitle: 'Aquí no hay texto',
   blankMessage: 'Esta página no tiene texto ni imágenes.',
   showText: 'Ver texto',

@@ -7,6 +7,7 @@ export const documentMessages = {
   nextPage: 'صفحهٔ بعد',
   goToPage: 'رفتن به صفحه',
   picture: 'تصویر',
+  slideNotes: 'یادداشت‌ها و نظرها',
   blankTitle: 'اینجا متنی نیست',
   blankMessage: 'این صفحه متن یا تصویری ندارد.',
   showText: 'نمایش متن',

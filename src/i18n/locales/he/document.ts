@@ -7,6 +7,7 @@ export const documentMessages = {
   nextPage: 'העמוד הבא',
   goToPage: 'מעבר לעמוד',
   picture: 'תמונה',
+  slideNotes: 'הערות ותגובות',
   blankTitle: 'אין כאן טקסט',
   blankMessage: 'בעמוד הזה אין טקסט או תמונות.',
   showText: 'הצגת טקסט',

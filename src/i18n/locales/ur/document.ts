@@ -7,6 +7,7 @@ export const documentMessages = {
   nextPage: 'اگلا صفحہ',
   goToPage: 'صفحے پر جائیں',
   picture: 'تصویر',
+  slideNotes: 'نوٹس اور تبصرے',
   blankTitle: 'یہاں کوئی متن نہیں',
   blankMessage: 'اس صفحے میں متن یا تصاویر نہیں۔',
   showText: 'متن دکھائیں',
