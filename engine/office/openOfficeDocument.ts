@@ -1,6 +1,6 @@
 import type { Block } from '../../src/domain/blocks';
 import { classifyDirection } from '../../src/domain/direction';
-import type { DocumentFormat, ReadPage } from '../../src/domain/engine/documentApi';
+import type { DocumentFormat, DocumentInfo, ReadPage } from '../../src/domain/engine/documentApi';
 import { AppError } from '../../src/domain/errors';
 import type { OpenedDocument } from '../document/openedDocument';
 import type { EngineRuntime } from '../runtime';
@@ -97,40 +97,46 @@ function readPage(pages: OfficePage[], pageIndex: number): ReadPage {
   return { pageIndex, blocks, figures: page.figures, layout: null, needsOcr: false };
 }
 
-export async function openOfficeDocument(
-  runtime: EngineRuntime,
-  bytes: Uint8Array,
-): Promise<OpenedDocument> {
-  const officePackage = await OfficePackage.open(bytes);
+interface ParsedFile {
+  info: DocumentInfo;
+  mainPart: Part;
+  officeContent: OfficeContent;
+}
+
+function parseFile(officePackage: OfficePackage): ParsedFile {
   const mainPart = readPart(officePackage, findMainPartName(officePackage));
   const officeFormat = OFFICE_FORMATS.get(mainPart.root.name);
   if (!officeFormat) {
     throw new AppError('unsupported_type', `The main part has root=${mainPart.root.name}`);
   }
   const officeContent = officeFormat.readContent(mainPart);
-  const { pages, hasTrackedChanges } = officeContent;
-  let isEdited = false;
+  const info = {
+    format: officeFormat.format,
+    fileExtension: getFileExtension(officeFormat, mainPart),
+    pages: officeContent.pages.map(({ width, height, label }) => ({ width, height, label })),
+    hasTrackedChanges: officeContent.hasTrackedChanges,
+  };
+  return { info, mainPart, officeContent };
+}
+
+export async function openOfficeDocument(
+  runtime: EngineRuntime,
+  bytes: Uint8Array,
+): Promise<OpenedDocument> {
+  const officePackage = await OfficePackage.open(bytes);
+  let parsedFile: ParsedFile | undefined;
+  const getParsedFile = (): ParsedFile => (parsedFile ??= parseFile(officePackage.reopen()));
   return {
-    info: {
-      format: officeFormat.format,
-      fileExtension: getFileExtension(officeFormat, mainPart),
-      pages: pages.map(({ width, height, label }) => ({ width, height, label })),
-      hasTrackedChanges,
-    },
+    info: getParsedFile().info,
     bytes,
-    readPages: async (pageIndexes) => pageIndexes.map((pageIndex) => readPage(pages, pageIndex)),
+    readPages: async (pageIndexes) =>
+      pageIndexes.map((pageIndex) => readPage(getParsedFile().officeContent.pages, pageIndex)),
     readFigure: (anchor) => readPicture(runtime, officePackage, anchor),
     async writeTranslation(translation, context) {
-      // Writing edits the trees but not the blocks that were read, so only a second write reads again.
-      const part = isEdited ? readPart(officePackage.reopen(), mainPart.name) : mainPart;
-      const content = isEdited ? officeFormat.readContent(part) : officeContent;
-      isEdited = true;
-      return writeTranslation(
-        runtime,
-        { mainPart: part, officeContent: content },
-        translation,
-        context,
-      );
+      const editedFile = getParsedFile();
+      // Writing edits the trees, so they are released, and the next call parses the file again.
+      parsedFile = undefined;
+      return writeTranslation(runtime, editedFile, translation, context);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { BlockPair } from '../../src/domain/blocks';
+import type { TextPair } from '../../src/domain/blocks';
 import { hasLetters } from '../../src/domain/direction';
 import type { SourceTranslation } from '../../src/domain/engine/documentApi';
 import type { WrittenFile } from '../../src/domain/exports';
@@ -14,7 +14,7 @@ function listCopies(unit: TextUnit): TextUnit[] {
 }
 
 function writePair(
-  { source, translation }: BlockPair,
+  { source, translation }: TextPair,
   page: OfficePage | undefined,
   mainPart: Part,
   result: WriteResult,

@@ -1,5 +1,5 @@
 /** What TXT, RTF and HTML share: blocks without positions, split into pages of similar length. */
-import type { Block, BlockPair, Figure } from '../../src/domain/blocks';
+import type { Block, Figure, TextPair } from '../../src/domain/blocks';
 import { classifyDirection, getDominantDirection, hasLetters } from '../../src/domain/direction';
 import type { ReadPage, SourceTranslation } from '../../src/domain/engine/documentApi';
 import { AppError } from '../../src/domain/errors';
@@ -22,7 +22,7 @@ export interface FlowImage {
 
 export interface FlowTranslation extends Omit<SourceTranslation, 'pages'> {
   /** Holds only the blocks that have a translation. */
-  pairsByAnchor: Map<string, BlockPair & { translation: RichText }>;
+  pairsByAnchor: Map<string, TextPair & { translation: RichText }>;
 }
 
 export interface FlowContent {

@@ -123,6 +123,17 @@ export interface BlockPair {
   translation: RichText | null;
 }
 
+/** The part of a pair that identifies its text in the source file. */
+export interface TextPair {
+  source: Pick<Block, 'anchor' | 'text' | 'isTranslatable'>;
+  translation: RichText | null;
+}
+
+export interface TextPage {
+  pageIndex: number;
+  pairs: TextPair[];
+}
+
 /** One page as the writers receive it. Its size is in points. */
 export interface TranslatedPage extends Size {
   pageIndex: number;

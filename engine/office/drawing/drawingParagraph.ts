@@ -1,5 +1,6 @@
 /** DrawingML paragraphs hold the text of slides, shapes, charts and SmartArt in all three formats. */
 import type { BlockStyle } from '../../../src/domain/blocks';
+import type { Size } from '../../../src/domain/geometry';
 import type { RichText } from '../../../src/domain/richText';
 import { getExternalUrl, type Part } from '../package/relationships';
 import {
@@ -43,8 +44,8 @@ export interface DrawingParagraph {
   content: InlineContent<DrawingFormat, XmlElement>;
   /** Set once the translation is written. */
   translation?: RichText;
-  /** Set once the paragraph has moved to the other side of its shape. */
-  isMirrored?: boolean;
+  /** The alignment in the source. Set once the paragraph has moved to the other side of its shape. */
+  unmirroredAlignment?: 'l' | 'r';
 }
 
 /** Proofing state and the fonts of other scripts do not set two runs apart. */
@@ -52,6 +53,14 @@ const COMPARED_ATTRIBUTES = ['u', 'strike', 'cap', 'baseline'];
 const UNCOMPARED_CHILD_PATTERN = /^a:(ea|cs|sym|rtl|extLst)$/;
 
 const ALIGNMENTS: Record<string, BlockStyle['alignment']> = { ctr: 'center', just: 'justify' };
+
+/** Returns the size in points that `element` gives in its `cx` and `cy`, or else zero. */
+export function readExtent(element: XmlElement | undefined): Size {
+  return {
+    width: (getNumber(element, 'cx') ?? 0) / EMU_PER_POINT,
+    height: (getNumber(element, 'cy') ?? 0) / EMU_PER_POINT,
+  };
+}
 
 export function getParagraphChain(
   paragraph: Pick<DrawingParagraph, 'element' | 'inheritedChain'>,

@@ -4,6 +4,7 @@ import { formatListNumber, normalizeBullet } from '../text/listNumbers';
 import { createElement, getChildren, getNumber, type XmlElement } from '../xml/xmlElement';
 import {
   findInheritedChild,
+  FONT_SIZE_UNITS_PER_POINT,
   getDrawingBlockStyle,
   getParagraphChain,
   readDrawingParagraph,
@@ -20,12 +21,16 @@ export interface TextBody {
   units: TextUnit[];
 }
 
-/** Text in a shape is left-aligned unless a style says otherwise. Chart text is not. */
-export const SHAPE_DEFAULT_STYLE = createElement(
-  'a:lstStyle',
-  {},
-  Array.from({ length: 9 }, (_, level) => createElement(`a:lvl${level + 1}pPr`, { algn: 'l' })),
-);
+const LIST_LEVEL_COUNT = 9;
+
+/** Text in a shape is left-aligned unless a style says otherwise. `fontSize` is in points. */
+export function createShapeDefaultStyle(fontSize?: number): XmlElement {
+  const sz = fontSize ? String(fontSize * FONT_SIZE_UNITS_PER_POINT) : undefined;
+  const levels = Array.from({ length: LIST_LEVEL_COUNT }, (_, level) =>
+    createElement(`a:lvl${level + 1}pPr`, { algn: 'l' }, [createElement('a:defRPr', { sz })]),
+  );
+  return createElement('a:lstStyle', {}, levels);
+}
 
 /** `scheme` is an `a:buAutoNum` type such as `alphaLcParenR`. */
 function formatAutoNumber(value: number, scheme: string): string {

@@ -2,8 +2,14 @@
 import type { TextUnit } from '../officeContent';
 import { readPartById, readPartsByType, type Part } from '../package/relationships';
 import { attachDuplicates, createPlainUnits, mergeDuplicates } from '../text/textUnits';
-import { findChild, findDescendants, getText, type XmlElement } from '../xml/xmlElement';
-import { EMU_PER_POINT } from './drawingParagraph';
+import {
+  findChild,
+  findDescendants,
+  getChildren,
+  getText,
+  type XmlElement,
+} from '../xml/xmlElement';
+import { readExtent } from './drawingParagraph';
 import { readTextBody, type TextBody } from './drawingUnits';
 import type { TextFrame } from './textFit';
 
@@ -56,17 +62,19 @@ function readChart(chart: Part): GraphicText {
   };
 }
 
+/** Reads a shape of a diagram or a sheet. Office ignores `fontScale` in both. */
+export function readShapeFrame(body: TextBody, extent: XmlElement | undefined): TextFrame {
+  const propertyChain = getChildren(body.element, 'a:bodyPr');
+  return { body, propertyChain, ...readExtent(extent), hasAutofit: false };
+}
+
 function readDiagramFrames(drawing: Part): TextFrame[] {
   return findDescendants(drawing.root, 'dsp:sp').flatMap((shape) => {
     const body = findChild(shape, 'dsp:txBody');
     if (!body) return [];
     const extent =
       findChild(shape, 'dsp:txXfrm', 'a:ext') ?? findChild(shape, 'dsp:spPr', 'a:xfrm', 'a:ext');
-    const [width, height] = ['cx', 'cy'].map(
-      (name) => Number(extent?.attributes[name]) / EMU_PER_POINT,
-    );
-    const propertyChain = findDescendants(body, 'a:bodyPr');
-    return { body: readTextBody(body, drawing), propertyChain, width, height, hasAutofit: false };
+    return readShapeFrame(readTextBody(body, drawing), extent);
   });
 }
 

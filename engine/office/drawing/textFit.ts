@@ -28,6 +28,7 @@ import {
   type DrawingParagraph,
 } from './drawingParagraph';
 import type { TextBody } from './drawingUnits';
+import { restoreAlignments } from './writeDrawingParagraph';
 
 /** A shape with text. Its size is in points. */
 export interface TextFrame extends Size {
@@ -39,7 +40,7 @@ export interface TextFrame extends Size {
 }
 
 const DEFAULT_INSETS_EMU = { lIns: 91_440, rIns: 91_440, tIns: 45_720, bIns: 45_720 };
-/** Text that needs the whole width of its shape also ran beside the obstacle in the source. */
+/** Text that would shrink further to clear an obstacle stays on the side that it had. */
 const MIN_SCALE_WITH_CLEARANCE = 0.65;
 const AUTOFIT_NAMES = ['a:noAutofit', 'a:normAutofit', 'a:spAutoFit'];
 const BODY_PROPERTY_ORDER = defineSchemaOrder('a', 'prstTxWarp normAutofit');
@@ -160,7 +161,10 @@ export async function fitTextFrame(
     sourceWidth - clearance,
   );
   const fit = fitIntoBox(measurers, area, sourceScale);
-  if (clearance > 0 && fit.scale < MIN_SCALE_WITH_CLEARANCE) return fitTextFrame(frame, result);
+  if (clearance > 0 && fit.scale < MIN_SCALE_WITH_CLEARANCE) {
+    restoreAlignments(body.paragraphs);
+    return fitTextFrame(frame, result);
+  }
   if (clearance > 0) addStartInset(frame, clearance, getLanguageDirection(result.targetLanguage));
   if (fit.scale === sourceScale && !fit.isOverflowing) return;
 

@@ -80,7 +80,14 @@ function mirrorAlignment(paragraph: DrawingParagraph, documentDirection: Directi
   if (alignment === 'l' && hasRtlProperty !== hasRtlText) return;
   if (alignment === 'l' || alignment === 'r') {
     ensureChild(paragraph.element, 'a:pPr').attributes.algn = alignment === 'l' ? 'r' : 'l';
-    paragraph.isMirrored = true;
+    paragraph.unmirroredAlignment = alignment;
+  }
+}
+
+/** Returns mirrored paragraphs to the side of their shape that they had in the source. */
+export function restoreAlignments(paragraphs: DrawingParagraph[]): void {
+  for (const { element, unmirroredAlignment } of paragraphs) {
+    if (unmirroredAlignment) ensureChild(element, 'a:pPr').attributes.algn = unmirroredAlignment;
   }
 }
 

@@ -1,6 +1,7 @@
 import type { BlockStyle, TableRef } from '../../../src/domain/blocks';
 import type { RichText } from '../../../src/domain/richText';
 import type { TextUnit } from '../officeContent';
+import { CELLS_PER_PAGE } from '../package/limits';
 import { findChild, getChildren, getNumber, getText, isTrue } from '../xml/xmlElement';
 import { COLUMN_COUNT, parseCellRanges, type CellRange } from './cellRanges';
 import type { CellStyles } from './cellStyles';
@@ -89,22 +90,36 @@ function readMergedRanges(sheet: Worksheet): Map<number, CellRange> {
   return new Map(ranges.map((range) => [range.top * COLUMN_COUNT + range.left, range]));
 }
 
-export function createCellUnits(sheet: Worksheet, context: CellContext): CellUnit[] {
-  const cells = sheet.cells.filter(hasValue);
-  const rows = new DenseAxis(cells.map(({ row }) => row));
-  const columns = new DenseAxis(cells.map(({ column }) => column));
+/** Splits `cells` between rows, into groups of about `CELLS_PER_PAGE`. */
+function splitIntoPages(cells: Cell[]): Cell[][] {
+  const pages: Cell[][] = [[]];
+  for (const cell of cells) {
+    const page = pages[pages.length - 1];
+    if (page.length >= CELLS_PER_PAGE && page[page.length - 1].row !== cell.row) pages.push([cell]);
+    else page.push(cell);
+  }
+  return pages;
+}
+
+/** Returns the units of each page of `sheet`. An empty sheet has one page without units. */
+export function createCellUnits(sheet: Worksheet, context: CellContext): CellUnit[][] {
+  const sheetCells = sheet.cells.filter(hasValue);
+  const columns = new DenseAxis(sheetCells.map(({ column }) => column));
   const mergedRanges = readMergedRanges(sheet);
-  return cells.map((cell) => {
-    const tableRef: TableRef = {
-      table: 0,
-      row: rows.getIndex(cell.row),
-      col: columns.getIndex(cell.column),
-    };
-    const merge = mergedRanges.get(cell.row * COLUMN_COUNT + cell.column);
-    if (merge) {
-      tableRef.rowSpan = rows.getSpan(merge.top, merge.bottom);
-      tableRef.colSpan = columns.getSpan(merge.left, merge.right);
-    }
-    return new CellUnit(cell, tableRef, merge, sheet, context);
+  return splitIntoPages(sheetCells).map((cells) => {
+    const rows = new DenseAxis(cells.map(({ row }) => row));
+    return cells.map((cell) => {
+      const tableRef: TableRef = {
+        table: 0,
+        row: rows.getIndex(cell.row),
+        col: columns.getIndex(cell.column),
+      };
+      const merge = mergedRanges.get(cell.row * COLUMN_COUNT + cell.column);
+      if (merge) {
+        tableRef.rowSpan = rows.getSpan(merge.top, merge.bottom);
+        tableRef.colSpan = columns.getSpan(merge.left, merge.right);
+      }
+      return new CellUnit(cell, tableRef, merge, sheet, context);
+    });
   });
 }

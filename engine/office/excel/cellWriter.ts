@@ -90,7 +90,6 @@ export class CellWriter {
       if (table.hasHeaderRow && cell.row === top) {
         if (translation.text.length > MAX_COLUMN_NAME_LENGTH) {
           this.translations.delete(cell);
-
           continue;
         }
         usedNames.delete(toComparisonKey(decodeCellEscapes(column.attributes.name ?? '')));

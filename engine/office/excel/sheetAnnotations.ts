@@ -1,8 +1,13 @@
 /** The text and pictures of a sheet that are not in its cells. */
 import type { Figure } from '../../../src/domain/blocks';
-import { EMU_PER_POINT } from '../drawing/drawingParagraph';
-import { SHAPE_DEFAULT_STYLE } from '../drawing/drawingUnits';
-import { readGraphics, readTextBodies, type GraphicText } from '../drawing/graphicParts';
+import { readExtent } from '../drawing/drawingParagraph';
+import { createShapeDefaultStyle } from '../drawing/drawingUnits';
+import {
+  readGraphics,
+  readShapeFrame,
+  readTextBodies,
+  type GraphicText,
+} from '../drawing/graphicParts';
 import { createFigureAnchor, findPicturePartName } from '../drawing/pictures';
 import type { TextUnit } from '../officeContent';
 import { readPartsByType, type Part } from '../package/relationships';
@@ -11,11 +16,14 @@ import {
   findChild,
   findDescendants,
   getChildren,
-  getNumber,
   getText,
   removeChildren,
+  type XmlElement,
 } from '../xml/xmlElement';
 import { createCellRuns, readCellText } from './cellText';
+
+/** Excel's text is 11 points in size unless it says otherwise. */
+const SHEET_SHAPE_STYLE = createShapeDefaultStyle(11);
 
 export function readComments(sheetPart: Part): TextUnit[] {
   return readPartsByType(sheetPart, 'comments').flatMap((part) =>
@@ -52,20 +60,32 @@ export function readThreadedComments(sheetPart: Part): TextUnit[] {
   );
 }
 
+/** Returns the extent of each shape, by its text body. A group scales its shapes, so it is left out. */
+function readShapeExtents(drawing: Part): Map<XmlElement | undefined, XmlElement | undefined> {
+  return new Map(
+    findDescendants(drawing.root, 'xdr:sp', 'xdr:grpSp').map((shape) => [
+      findChild(shape, 'xdr:txBody'),
+      findChild(shape, 'xdr:spPr', 'a:xfrm', 'a:ext'),
+    ]),
+  );
+}
+
 /** Reads the shapes, charts and SmartArt of `drawing`. */
 export function readDrawingText(drawing: Part): GraphicText {
-  const graphics = readGraphics(drawing, drawing.root);
-  const shapeUnits = readTextBodies(drawing, [SHAPE_DEFAULT_STYLE]).flatMap(({ units }) => units);
-  return { ...graphics, units: [...shapeUnits, ...graphics.units] };
+  const { units, cachedLabels, frames } = readGraphics(drawing, drawing.root);
+  const bodies = readTextBodies(drawing, [SHEET_SHAPE_STYLE]);
+  const extents = readShapeExtents(drawing);
+  return {
+    units: [...bodies.flatMap((body) => body.units), ...units],
+    cachedLabels,
+    frames: [...bodies.map((body) => readShapeFrame(body, extents.get(body.element))), ...frames],
+  };
 }
 
 export function readFigures(drawing: Part, blockIndex: number): Figure[] {
   return findDescendants(drawing.root, 'xdr:pic').flatMap((picture, index) => {
     const partName = findPicturePartName(drawing, picture);
-    const extent = findChild(picture, 'xdr:spPr', 'a:xfrm', 'a:ext');
-    const [width, height] = ['cx', 'cy'].map(
-      (name) => (getNumber(extent, name) ?? 0) / EMU_PER_POINT,
-    );
+    const { width, height } = readExtent(findChild(picture, 'xdr:spPr', 'a:xfrm', 'a:ext'));
     if (!partName || width <= 0 || height <= 0) return [];
     return { anchor: createFigureAnchor(partName, index), width, height, blockIndex };
   });

@@ -7,7 +7,9 @@ import {
   type WorkbookFixture,
 } from '../testing/excelFixtures';
 import { readOfficeFile, translateOfficeFile } from '../../../dev/testing/officeTestDriver';
+import { CELLS_PER_PAGE } from '../package/limits';
 import { createRoot } from '../testing/packageFixtures';
+import { createSlideParagraph, createTransform } from '../testing/slideFixtures';
 
 const STYLES: WorkbookFixture = {
   relationships: [['styles', 'styles', 'styles.xml']],
@@ -190,6 +192,38 @@ describe('writing cells', () => {
     );
     expect(markups).toEqual(['RENT', 'SHAPE', 'COSTS', 'CHECK']);
     expect(await readPart('xl/chart.xml')).toContain('<c:v>RENT</c:v>');
+  });
+
+  it('shrinks the text of a text box until it fits', async () => {
+    const shape = `<xdr:sp><xdr:spPr><a:xfrm>${createTransform([0, 0, 120, 24])}</a:xfrm></xdr:spPr>
+      <xdr:txBody><a:bodyPr/>${createSlideParagraph('Notes')}</xdr:txBody></xdr:sp>`;
+    const source = createXlsx([{ rows: [], relationships: [['d', 'drawing', 'drawing.xml']] }], {
+      parts: { 'xl/drawing.xml': { content: createRoot('xdr:wsDr', shape) } },
+    });
+    const { blocks, report } = await translateOfficeFile(source, {
+      translations: { Notes: 'Notas para el departamento' },
+    });
+    expect(report[0].outcome).toBe('scaled');
+    expect(blocks[0].style.fontSize).toBeLessThan(11);
+  });
+});
+
+describe('long sheets', () => {
+  const COLUMN_COUNT = 100;
+  const rowCount = CELLS_PER_PAGE / COLUMN_COUNT + 1;
+  const rows = Array.from({ length: rowCount }, () => ['Item', ...Array(COLUMN_COUNT - 1).fill(1)]);
+
+  it('splits a sheet between rows, and names each page by its rows', async () => {
+    const { info, pages } = await readOfficeFile(createXlsx([{ name: 'Stock', rows }]));
+    expect(info.pages.map(({ label }) => label)).toEqual(['Stock (1–100)', 'Stock (101–101)']);
+    expect(pages[1].blocks[0].tableRef).toEqual({ table: 0, row: 0, col: 0 });
+  });
+
+  it('copies a sheet of several pages once', async () => {
+    const { readPart } = await translateOfficeFile(createXlsx([{ rows }]), {
+      content: 'sideBySide',
+    });
+    expect((await readPart('xl/workbook.xml')).match(/<sheet /g)).toHaveLength(2);
   });
 });
 

@@ -47,27 +47,42 @@ function readSheets(workbookPart: Part, sharedStrings: SharedStrings): Worksheet
   });
 }
 
-function readSheetPage(sheet: Worksheet, context: CellContext): SheetPage {
-  const { part } = sheet;
-  const cellUnits = createCellUnits(sheet, context);
+/** Names a part of a long sheet by its row numbers, such as `Orders (1001–2000)`. */
+function getRowRangeLabel({ name }: Worksheet, cellUnits: CellUnit[]): string {
+  const [first, last] = [cellUnits[0], cellUnits[cellUnits.length - 1]];
+  return `${name} (${first.cell.row + 1}–${last.cell.row + 1})`;
+}
+
+/** Shapes, charts, pictures and comments follow the cells of the sheet's last page. */
+function addAnnotations(page: SheetPage): void {
+  const { part } = page.sheet;
   const drawings = readPartsByType(part, 'drawing');
   const graphics = drawings.map(readDrawingText);
-  const isLandscape = findChild(part.root, 'x:pageSetup')?.attributes.orientation === 'landscape';
-  return {
-    ...rotateSize(A4_PAGE_SIZE, isLandscape ? 90 : 0),
-    label: sheet.name,
-    units: [
-      ...cellUnits,
-      ...graphics.flatMap(({ units }) => units),
-      ...readComments(part),
-      ...readThreadedComments(part),
-    ],
-    figures: drawings.flatMap((drawing) => readFigures(drawing, cellUnits.length)),
+  page.figures = drawings.flatMap((drawing) => readFigures(drawing, page.units.length));
+  page.units = page.units.concat(
+    graphics.flatMap(({ units }) => units),
+    readComments(part),
+    readThreadedComments(part),
+  );
+  page.chartLabels = graphics.flatMap(({ cachedLabels }) => cachedLabels);
+  page.frames = graphics.flatMap(({ frames }) => frames);
+}
+
+function readSheetPages(sheet: Worksheet, context: CellContext): SheetPage[] {
+  const orientation = findChild(sheet.part.root, 'x:pageSetup')?.attributes.orientation;
+  const unitsByPage = createCellUnits(sheet, context);
+  const pages = unitsByPage.map((cellUnits) => ({
+    ...rotateSize(A4_PAGE_SIZE, orientation === 'landscape' ? 90 : 0),
+    label: unitsByPage.length > 1 ? getRowRangeLabel(sheet, cellUnits) : sheet.name,
+    units: cellUnits,
+    figures: [],
     sheet,
     cellUnits,
-    chartLabels: graphics.flatMap(({ cachedLabels }) => cachedLabels),
-    frames: graphics.flatMap(({ frames }) => frames),
-  };
+    chartLabels: [],
+    frames: [],
+  }));
+  addAnnotations(pages[pages.length - 1]);
+  return pages;
 }
 
 /** A chart label follows the cell that it was copied from. One without a cell is a block. */
@@ -107,18 +122,19 @@ export function readWorkbook(workbookPart: Part): OfficeContent {
   const writer = new CellWriter(sharedStrings);
   const sheets = readSheets(workbookPart, sharedStrings);
   const context = { styles, writer, keptText: findKeptText(workbookPart, sheets) };
-  const pages = sheets.map((sheet) => readSheetPage(sheet, context));
+  const pages = sheets.flatMap((sheet) => readSheetPages(sheet, context));
   attachChartLabels(pages);
 
   async function finishTranslation(result: WriteResult): Promise<void> {
     const translatedPages = pages.filter((page) => result.translatedPages.has(page));
-    const translatedSheets = translatedPages.map(({ sheet }) => sheet);
+    const translatedSheets = [...new Set(translatedPages.map(({ sheet }) => sheet))];
     writer.writeCells(translatedSheets, result);
     for (const page of translatedPages) {
-      const { sheet, frames } = page;
       fitCells(page, context, result);
+      for (const frame of page.frames) await fitTextFrame(frame, result);
+    }
+    for (const sheet of translatedSheets) {
       setSheetDirection(sheet, getLanguageDirection(result.targetLanguage), styles);
-      for (const frame of frames) await fitTextFrame(frame, result);
     }
     if (result.content === 'translated') return;
     const sharedPartNames = [sharedStrings.part, styles.part].flatMap((part) => part?.name ?? []);

@@ -37,9 +37,7 @@ function countTags(xml: string): number {
 export class OfficePackage {
   private readonly changedPartNames = new Set<string>();
   private readonly addedBinaryParts = new Map<string, Uint8Array>();
-
   private readonly roots = new Map<string, XmlElement>();
-
   private tagCount = 0;
 
   private constructor(private readonly source: PackageSource) {}
@@ -116,8 +114,7 @@ export class OfficePackage {
     const archive = await loadArchive(this.source.bytes);
     const options = { createFolders: false, date: ENTRY_DATE };
     for (const entryName of this.changedPartNames) {
-      const bytes = new TextEncoder().encode(serializeXml(this.getRoot(entryName)));
-      archive.file(entryName, bytes, options);
+      archive.file(entryName, serializeXml(this.getRoot(entryName)), options);
     }
     for (const [partName, bytes] of this.addedBinaryParts) archive.file(partName, bytes, options);
     return archive.generateAsync({

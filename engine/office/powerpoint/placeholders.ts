@@ -1,5 +1,5 @@
 /** A placeholder takes its position and text styles from the slide's layout and master. */
-import { SHAPE_DEFAULT_STYLE } from '../drawing/drawingUnits';
+import { createShapeDefaultStyle } from '../drawing/drawingUnits';
 import { findChild, findDescendants, getChildren, type XmlElement } from '../xml/xmlElement';
 
 /** The roots of the parts that a slide inherits from. */
@@ -18,6 +18,7 @@ export interface ShapeInheritance {
   listStyles: XmlElement[];
 }
 
+const SHAPE_DEFAULT_STYLE = createShapeDefaultStyle();
 const MARGIN_TYPES = ['dt', 'ftr', 'hdr', 'sldNum'];
 
 export function findPlaceholder(shape: XmlElement): XmlElement | undefined {

@@ -204,6 +204,15 @@ describe('slide direction', () => {
     });
     expect(await readPart(SLIDE)).toContain('<a:bodyPr rIns="1361440"/>');
   });
+
+  it('leaves a label on its side of the picture behind it', async () => {
+    const picture = `<p:pic><p:blipFill><a:blip r:embed="i"/></p:blipFill>
+      <p:spPr><a:xfrm>${createTransform([0, 0, 600, 400])}</a:xfrm></p:spPr></p:pic>`;
+    const shapes = picture + createShape('Goal', { box: [0, 0, 600, 50] });
+    const source = createPptx([{ shapes, relationships: [['i', 'image', 'screenshot.png']] }]);
+    const { readPart } = await translateOfficeFile(source, { language: 'ar', translations });
+    expect(await readPart(SLIDE)).toContain('<a:pPr algn="l" rtl="1"/>');
+  });
 });
 
 describe('bilingual presentations', () => {

@@ -1,11 +1,11 @@
 import { AppError } from '../../../src/domain/errors';
 import type { Size } from '../../../src/domain/geometry';
-import { EMU_PER_POINT } from '../drawing/drawingParagraph';
+import { readExtent } from '../drawing/drawingParagraph';
 import type { OfficeContent, WriteResult } from '../officeContent';
 import { readPartById, readPartsByType, type Part } from '../package/relationships';
 import { reportSharedUnits } from '../text/bilingualUnits';
 import { mergeDuplicates } from '../text/textUnits';
-import { findChild, getChildren, getNumber } from '../xml/xmlElement';
+import { findChild, getChildren } from '../xml/xmlElement';
 import { pairSlides } from './pairSlides';
 import { finishSlide, readSlide, readTemplateShapes, type SlidePage } from './slide';
 
@@ -13,10 +13,8 @@ import { finishSlide, readSlide, readTemplateShapes, type SlidePage } from './sl
 const DEFAULT_SLIDE_SIZE: Size = { width: 720, height: 540 };
 
 function readSlideSize({ root }: Part): Size {
-  const [width, height] = ['cx', 'cy'].map(
-    (name) => (getNumber(findChild(root, 'p:sldSz'), name) ?? 0) / EMU_PER_POINT,
-  );
-  return width > 0 && height > 0 ? { width, height } : DEFAULT_SLIDE_SIZE;
+  const size = readExtent(findChild(root, 'p:sldSz'));
+  return size.width > 0 && size.height > 0 ? size : DEFAULT_SLIDE_SIZE;
 }
 
 /** The text of unused layouts shows once the user adds a slide. It goes with the last slide. */

@@ -2,13 +2,21 @@
  * A text shape often runs under a logo or picture at the far end of its lines, where its text never
  * reached. Once the text starts at that end, a wider inset keeps it clear. No shape moves.
  */
-import { getBoxHeight, getBoxWidth, intersectsBox, type Box } from '../../../src/domain/geometry';
+import {
+  getBoxHeight,
+  getBoxWidth,
+  intersectsBox,
+  type Box,
+  type Size,
+} from '../../../src/domain/geometry';
 import type { Direction } from '../../../src/domain/languages';
 
 /** A shape that reaches further into the text is its background, not an obstacle. */
 const MAX_CLEARANCE_SHARE = 0.7;
 /** Of the lower shape's height. Neighbors above and below often overlap a little. */
 const MIN_OVERLAP_SHARE = 0.5;
+/** A picture that covers this share of its slide is decoration. */
+const MIN_BACKGROUND_SHARE = 0.95;
 
 function isBeside(first: Box, second: Box): boolean {
   const overlap = Math.min(first[3], second[3]) - Math.max(first[1], second[1]);
@@ -23,4 +31,17 @@ export function getShapeClearance(box: Box, obstacles: Box[], direction: Directi
     .map((obstacle) => (direction === 'rtl' ? box[2] - obstacle[0] : obstacle[2] - box[0]))
     .filter((clearance) => clearance <= getBoxWidth(box) * MAX_CLEARANCE_SHARE);
   return Math.max(0, ...clearances);
+}
+
+/** Returns true if a picture lies behind so much of `box` that no inset can clear it. */
+export function isOverPicture(box: Box, pictures: Box[], slideSize: Size): boolean {
+  const maxArea = slideSize.width * slideSize.height * MIN_BACKGROUND_SHARE;
+  return pictures.some((picture) => {
+    const overlap = Math.min(box[2], picture[2]) - Math.max(box[0], picture[0]);
+    return (
+      isBeside(picture, box) &&
+      overlap > getBoxWidth(box) * MAX_CLEARANCE_SHARE &&
+      getBoxWidth(picture) * getBoxHeight(picture) < maxArea
+    );
+  });
 }

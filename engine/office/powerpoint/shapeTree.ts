@@ -26,7 +26,6 @@ export interface SlideShape {
   bodies?: TextBody[];
   frames?: TextFrame[];
   table?: SlideTable;
-
   picturePartName?: string;
 }
 

@@ -6,13 +6,13 @@ import type { TextBody } from '../drawing/drawingUnits';
 import { readTextBodies } from '../drawing/graphicParts';
 import { createFigureAnchor } from '../drawing/pictures';
 import { fitTextFrame } from '../drawing/textFit';
-import { setDrawingDirection } from '../drawing/writeDrawingParagraph';
+import { restoreAlignments, setDrawingDirection } from '../drawing/writeDrawingParagraph';
 import type { OfficePage, TextUnit, WriteResult } from '../officeContent';
 import { readPartByType, readPartsByType, type Part } from '../package/relationships';
 import { isDirectionNeutral } from '../text/directionRuns';
 import { createPlainUnits, getDisplayText } from '../text/textUnits';
 import { findChild, findDescendants, getText } from '../xml/xmlElement';
-import { getShapeClearance } from './shapeClearance';
+import { getShapeClearance, isOverPicture } from './shapeClearance';
 import type { SlideTemplates } from './placeholders';
 import { mapSlideBox } from './shapeGeometry';
 import { getBoxSize, readShapes, type SlideShape } from './shapeTree';
@@ -130,7 +130,6 @@ export function readSlide(
     readObstacles: () =>
       [layout, master]
         .flatMap((template) => (template ? readPartShapes(template, templates, true) : []))
-
         .concat(shapes)
         .flatMap(({ box }) => (box ? [box] : [])),
   };
@@ -147,24 +146,31 @@ function alignUntranslatedParagraphs(body: TextBody, direction: Direction): void
 
 /** Returns the top of the nearest shape below `table`, or else the slide's bottom margin. */
 function findBottomLimit(table: SlideTable, { box }: SlideShape, slide: SlidePage): number {
-  const tops = slide.shapes.flatMap((other) => {
-    const isBelow =
-      box &&
-      other.box &&
-      other.box[1] > table.top &&
-      other.box[0] < box[2] &&
-      box[0] < other.box[2];
-    return isBelow && other.box ? other.box[1] : [];
+  const tops = slide.shapes.flatMap(({ box: otherBox }) => {
+    if (!box || !otherBox) return [];
+    const [left, top, right] = otherBox;
+    return top > table.top && left < box[2] && box[0] < right ? top : [];
   });
   return Math.min(slide.height * (1 - BOTTOM_MARGIN_SHARE), ...tops);
 }
 
-function findClearance(shape: SlideShape, slide: SlidePage, direction: Direction): number {
-  const { box, bodies = [], table } = shape;
-  const isMirrored = bodies.some(({ paragraphs }) =>
-    paragraphs.some((paragraph) => paragraph.isMirrored),
-  );
+/**
+ * Keeps mirrored text off the pictures and shapes that its source text did not reach. Returns the
+ * width in points to leave free at the start of its lines.
+ */
+function avoidObstacles(shape: SlideShape, slide: SlidePage, direction: Direction): number {
+  const { box, bodies = [], table, units } = shape;
+  const paragraphs = bodies.flatMap((body) => body.paragraphs);
+  const isMirrored = paragraphs.some(({ unmirroredAlignment }) => unmirroredAlignment);
   if (!box || table || !isMirrored || !slide.shapes.includes(shape)) return 0;
+  const pictures = slide.shapes.flatMap((other) =>
+    other.picturePartName && other.box ? [other.box] : [],
+  );
+  // The author put such a label on a free spot of the picture, which is on its original side.
+  if (units.length === 1 && isOverPicture(box, pictures, slide)) {
+    restoreAlignments(paragraphs);
+    return 0;
+  }
   return getShapeClearance(box, slide.readObstacles(), direction);
 }
 
@@ -175,7 +181,7 @@ export async function finishSlide(slide: SlidePage, result: WriteResult): Promis
     if (table || shape.units.some((unit) => result.outcomes.has(unit))) {
       for (const body of bodies) alignUntranslatedParagraphs(body, direction);
     }
-    const clearance = findClearance(shape, slide, direction);
+    const clearance = avoidObstacles(shape, slide, direction);
     for (const frame of frames) await fitTextFrame(frame, result, clearance);
     if (table) await finishSlideTable(table, findBottomLimit(table, shape, slide), result);
   }

@@ -89,6 +89,11 @@ export function unbindContentControl(control: XmlElement): void {
   removeChildren(findChild(control, 'w:sdtPr'), 'w:dataBinding');
 }
 
+/** Makes `control` a rich-text control, since these types may hold one paragraph only. */
+export function allowSeveralParagraphs(control: XmlElement): void {
+  removeChildren(findChild(control, 'w:sdtPr'), 'w:text', 'w:date', 'w:comboBox', 'w:dropDownList');
+}
+
 function readWrapper(element: XmlElement, wrappers: Wrapper[], context: AtomContext): Atom[] {
   const wrapper: Wrapper = {
     id: context.createWrapperId(),

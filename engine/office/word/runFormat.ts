@@ -11,6 +11,7 @@ import {
   getElementKey,
   removeChildren,
   setChild,
+  sortChildren,
   type XmlElement,
 } from '../xml/xmlElement';
 import { createValue, getValue, isSwitchedOn, RUN_PROPERTY_ORDER, setSwitch } from './wordSchema';
@@ -144,6 +145,8 @@ export function createRunProperties(
     !isRtl && scriptGroup === 'complex' && detectScript(text) === LANGUAGES[language].script;
   const isComplex = isRtl || isIndicOrThai;
 
+  // LibreOffice writes some properties out of order, which would misplace the new ones.
+  sortChildren(properties, RUN_PROPERTY_ORDER);
   // These squeeze or stretch text of the source's length.
   removeChildren(properties, 'w:fitText', 'w:eastAsianLayout');
   for (const name of ['w:rtl', 'w:cs']) {

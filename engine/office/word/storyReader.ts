@@ -98,7 +98,6 @@ function readTextBoxes(
 function readDrawing(drawing: XmlElement, context: StoryContext): StoryEvent[] {
   if (drawing.name === 'mc:AlternateContent') return readAlternateContent(drawing, context);
   const stories = findDescendants(drawing, 'w:txbxContent');
-
   const { units, cachedLabels, frames } = readGraphics(context.part, drawing);
   const partName = stories.length > 0 ? undefined : findPicturePartName(context.part, drawing);
   const size = getDrawingSize(drawing);
@@ -134,7 +133,6 @@ function readParagraph(element: XmlElement, context: StoryContext): StoryEvent[]
 
 function readTable(table: XmlElement, context: StoryContext): StoryEvent[] {
   const tableId = context.createTableId();
-
   return readTableRows(table).flatMap((cells, row) => {
     const events = cells.flatMap(({ element, rowElement, position }) =>
       readStory(element, {

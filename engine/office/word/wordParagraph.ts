@@ -80,7 +80,6 @@ export function readWordParagraph(element: XmlElement, context: ParagraphContext
   const readFormat = (run: XmlElement): WordFormat => readRunFormat(run, runChain, styles);
   const atoms = readAtoms(element, [], { part, readFormat, createWrapperId, countNoteReference });
   const items = groupFields(atoms, createWrapperId);
-
   const baseFormat = chooseBaseFormat(items, readFormat);
 
   const listItem = context.numbering.countItem(chain);

@@ -12,7 +12,7 @@ import {
   removeUniqueContent,
   type TableOptions,
 } from './bilingualParagraphs';
-import { unbindContentControl } from './paragraphAtoms';
+import { allowSeveralParagraphs, unbindContentControl } from './paragraphAtoms';
 import {
   copyComplexProperties,
   getParagraphDirection,
@@ -64,6 +64,7 @@ export class WordWriter {
       this.setContainerDirections(paragraph, documentDirection);
       return;
     }
+    paragraph.ancestors.filter(({ name }) => name === 'w:sdt').forEach(allowSeveralParagraphs);
     const companion = createCompanionParagraph(paragraph);
     const runs = createRuns(removeUniqueContent(items, paragraph), direction, targetLanguage);
     companion.element.children.push(...applyWrappers(runs));

@@ -252,4 +252,18 @@ describe('bilingual Word files', () => {
     });
     expect((await readPart(DOCUMENT)).match(/<w:(bookmarkStart|drawing)/g)).toHaveLength(2);
   });
+
+  it('turns a plain-text control into one that may hold both paragraphs', async () => {
+    const body = `<w:sdt><w:sdtPr><w:id w:val="1"/><w:text/></w:sdtPr><w:sdtContent>${createParagraph('Name')}</w:sdtContent></w:sdt>`;
+    const { readPart } = await translateOfficeFile(createDocx(body), { content: 'interleaved' });
+    expect(await readPart(DOCUMENT)).toContain('<w:sdtPr><w:id w:val="1"/></w:sdtPr>');
+  });
+
+  it('writes run properties in schema order where the source does not', async () => {
+    const run = createRun('Text', '<w:webHidden/><w:rStyle w:val="Link"/>');
+    const { readPart } = await translateOfficeFile(createDocx(createParagraph(run)), {
+      content: 'interleaved',
+    });
+    expect(await readPart(DOCUMENT)).toContain('<w:rStyle w:val="Link"/><w:webHidden/><w:lang');
+  });
 });

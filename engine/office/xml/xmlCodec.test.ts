@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { parseXml, serializeXml } from './xmlCodec';
-import { createElement, getText } from './xmlElement';
+import { createElement, findChild, getText, type XmlElement } from './xmlElement';
+
+function formatXml(root: XmlElement): string {
+  return new TextDecoder().decode(serializeXml(root));
+}
 
 describe('XML codec', () => {
   it('returns any legal text and attribute value unchanged', () => {
@@ -13,7 +17,7 @@ describe('XML codec', () => {
     fc.assert(
       fc.property(text, text, (value, content) => {
         const root = createElement('root', { value }, [content]);
-        expect(parseXml(serializeXml(root), 'test')).toEqual(root);
+        expect(parseXml(formatXml(root), 'test')).toEqual(root);
       }),
       { seed: 1 },
     );
@@ -25,10 +29,25 @@ describe('XML codec', () => {
     );
   });
 
+  it('keeps astral characters intact in a part that spans many chunks', () => {
+    const paragraphs = Array.from({ length: 5000 }, () => createElement('p', {}, ['😀é😀']));
+    const root = createElement('root', {}, paragraphs);
+    expect(parseXml(formatXml(root), 'test')).toEqual(root);
+  });
+
+  it('parses the content of worksheet rows like any other content', () => {
+    const rows = '<row r="1"> <c><v><![CDATA[</row>]]>&lt;</v></c></row><row/><row></row>';
+    const [worksheet, other] = ['worksheet', 'other'].map((name) =>
+      findChild(parseXml(`<${name}><sheetData>${rows}</sheetData></${name}>`, 'test'), 'sheetData'),
+    );
+    expect(getText(findChild(worksheet, 'row', 'c'))).toBe('</row><');
+    expect(worksheet?.children.map(getText)).toEqual(other?.children.map(getText));
+  });
+
   it('does not mistake a foreign namespace for the one whose prefix it uses', () => {
     const xml = '<w:p xmlns:w="urn:other"><w:r w:val="1"/></w:p>';
     const root = parseXml(xml, 'test');
     expect(root.name).not.toBe('w:p');
-    expect(serializeXml(root)).toContain(xml);
+    expect(formatXml(root)).toContain(xml);
   });
 });

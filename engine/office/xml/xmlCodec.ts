@@ -1,4 +1,4 @@
-import { XMLBuilder, XMLParser } from 'fast-xml-parser';
+import { XMLParser } from 'fast-xml-parser';
 
 import { AppError } from '../../../src/domain/errors';
 import { MAX_XML_DEPTH } from '../package/limits';
@@ -14,30 +14,34 @@ const TEXT_KEY = '#text';
 const CDATA_KEY = '#cdata';
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\r\n';
 
-const SHARED_OPTIONS = {
-  preserveOrder: true,
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-  processEntities: false,
-};
+/** The serializer encodes its text at this length, so that no part is held as one string. */
+const CHUNK_LENGTH = 16_384;
 
-const parser = new XMLParser({
-  ...SHARED_OPTIONS,
+const PARSER_OPTIONS = {
+  attributeNamePrefix: '',
   cdataPropName: CDATA_KEY,
+  ignoreAttributes: false,
   ignorePiTags: true,
   jPath: false,
   maxNestedTags: MAX_XML_DEPTH,
   parseTagValue: false,
+  preserveOrder: true,
+  processEntities: false,
   trimValues: false,
-});
+};
 
-// Bilingual output nests paragraphs in tables, so a written tree may be deeper than its source.
-const builder = new XMLBuilder({
-  ...SHARED_OPTIONS,
-  maxNestedTags: 2 * MAX_XML_DEPTH,
-  suppressBooleanAttributes: false,
-  suppressEmptyNode: true,
-});
+/**
+ * The parser's nodes take several times the memory of an `XmlElement`. `partParser` therefore leaves
+ * the content of each worksheet row as text, which `fragmentParser` parses one row at a time.
+ */
+const partParser = new XMLParser({ ...PARSER_OPTIONS, stopNodes: ['worksheet.sheetData.row'] });
+const fragmentParser = new XMLParser(PARSER_OPTIONS);
+
+/** Parsed character data never contains `<`, so text that does is the content of a row. */
+function expandFragment(children: OrderedNode[]): OrderedNode[] {
+  const text = children[0]?.[TEXT_KEY] as string | undefined;
+  return text?.includes('<') ? fragmentParser.parse(`<row>${text}</row>`)[0].row : children;
+}
 
 function fromOrderedNode(node: OrderedNode, parentScope: NamespaceScope): XmlNode {
   const [name] = Object.keys(node);
@@ -55,36 +59,18 @@ function fromOrderedNode(node: OrderedNode, parentScope: NamespaceScope): XmlNod
   return {
     name: scope.toCanonicalName(name),
     attributes,
-    children: children.map((child) => fromOrderedNode(child, scope)),
+    children: expandFragment(children).map((child) => fromOrderedNode(child, scope)),
   };
 }
 
-function toOrderedNode(node: XmlNode, parentScope: NamespaceScope): OrderedNode {
-  if (typeof node === 'string') return { [TEXT_KEY]: escapeXmlText(node) };
-  const scope = parentScope.enterElement(node.attributes);
-  let fileAttributes: Record<string, string> | undefined;
-  for (const attribute in node.attributes) {
-    const value = node.attributes[attribute];
-    if (value === undefined) continue;
-    const key = attribute.includes(':') ? scope.toFileName(attribute) : attribute;
-    (fileAttributes ??= {})[key] = escapeXmlAttribute(value);
-  }
-  // Assignments are several times faster than computed keys in an object literal.
-  const orderedNode: OrderedNode = {};
-  orderedNode[scope.toFileName(node.name)] = node.children.map((child) =>
-    toOrderedNode(child, scope),
-  );
-  if (fileAttributes) orderedNode[ATTRIBUTES_KEY] = fileAttributes;
-  return orderedNode;
-}
-
-function parseOrderedNodes(xml: string, partName: string): OrderedNode[] {
+function parseTopLevelNodes(xml: string, partName: string): XmlNode[] {
   // The packaging standard forbids a DTD, so no entity can be declared, let alone expanded.
   if (xml.includes('<!DOCTYPE')) {
     throw new AppError('damaged_file', `partName=${partName} has a document type declaration`);
   }
   try {
-    return parser.parse(xml, true);
+    const nodes: OrderedNode[] = partParser.parse(xml, true);
+    return nodes.map((node) => fromOrderedNode(node, new NamespaceScope()));
   } catch (error) {
     if (String(error).includes('Maximum nested tags')) {
       throw new AppError('file_too_complex', `partName=${partName} exceeds depth ${MAX_XML_DEPTH}`);
@@ -95,13 +81,55 @@ function parseOrderedNodes(xml: string, partName: string): OrderedNode[] {
 
 /** Returns the root element. `partName` is for error messages. */
 export function parseXml(xml: string, partName: string): XmlElement {
-  const root = parseOrderedNodes(xml.trimStart(), partName)
-    .map((node) => fromOrderedNode(node, new NamespaceScope()))
-    .find((node): node is XmlElement => typeof node !== 'string');
+  const root = parseTopLevelNodes(xml.trimStart(), partName).find(
+    (node): node is XmlElement => typeof node !== 'string',
+  );
   if (!root) throw new AppError('damaged_file', `partName=${partName} has no root element`);
   return root;
 }
 
-export function serializeXml(root: XmlElement): string {
-  return DECLARATION + builder.build([toOrderedNode(root, new NamespaceScope())]);
+function formatAttributes(attributes: XmlAttributes, scope: NamespaceScope): string {
+  let xml = '';
+  for (const attribute in attributes) {
+    const value = attributes[attribute];
+    if (value === undefined) continue;
+    const name = attribute.includes(':') ? scope.toFileName(attribute) : attribute;
+    xml += ` ${name}="${escapeXmlAttribute(value)}"`;
+  }
+  return xml;
+}
+
+function writeNode(node: XmlNode, parentScope: NamespaceScope, write: (xml: string) => void): void {
+  if (typeof node === 'string') return write(escapeXmlText(node));
+  const scope = parentScope.enterElement(node.attributes);
+  const name = scope.toFileName(node.name);
+  const tagStart = `<${name}${formatAttributes(node.attributes, scope)}`;
+  if (node.children.length === 0) return write(`${tagStart}/>`);
+  write(`${tagStart}>`);
+  for (const child of node.children) writeNode(child, scope, write);
+  write(`</${name}>`);
+}
+
+function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Returns UTF-8. The library's builder would need a second tree and the whole part as a string. */
+export function serializeXml(root: XmlElement): Uint8Array {
+  const encoder = new TextEncoder();
+  const chunks: Uint8Array[] = [];
+  let pendingXml = DECLARATION;
+  writeNode(root, new NamespaceScope(), (xml) => {
+    pendingXml += xml;
+    if (pendingXml.length < CHUNK_LENGTH) return;
+    chunks.push(encoder.encode(pendingXml));
+    pendingXml = '';
+  });
+  return concatenateBytes([...chunks, encoder.encode(pendingXml)]);
 }

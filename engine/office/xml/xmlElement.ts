@@ -106,6 +106,15 @@ export function setChild(parent: XmlElement, child: XmlElement, schemaOrder: str
   return child;
 }
 
+/** Puts the child elements in `schemaOrder`, and those that it does not list last. */
+export function sortChildren(parent: XmlElement, schemaOrder: string[]): void {
+  function getRank({ name }: XmlElement): number {
+    const rank = schemaOrder.indexOf(name);
+    return rank < 0 ? schemaOrder.length : rank;
+  }
+  parent.children = getChildren(parent).sort((first, second) => getRank(first) - getRank(second));
+}
+
 /** Returns the child called `name`, after inserting it in `schemaOrder` if it is missing. */
 export function ensureChild(parent: XmlElement, name: string, schemaOrder = [name]): XmlElement {
   return findChild(parent, name) ?? setChild(parent, createElement(name), schemaOrder);

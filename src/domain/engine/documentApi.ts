@@ -1,4 +1,4 @@
-import type { PageContent, TranslatedPage } from '../blocks';
+import type { PageContent, TextPage } from '../blocks';
 import type { ExportContent, WrittenFile } from '../exports';
 import type { Size } from '../geometry';
 import type { EncodedImage, ImageFormat } from '../images';
@@ -36,7 +36,7 @@ export interface RenderOptions {
 }
 
 export interface SourceTranslation {
-  pages: TranslatedPage[];
+  pages: TextPage[];
   targetLanguage: LanguageCode;
   content: Exclude<ExportContent, 'original'>;
 }

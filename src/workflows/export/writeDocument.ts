@@ -1,5 +1,9 @@
 /** Sends an export to the writer that keeps the most of the source. */
-import { reportUnpositionedBlocks } from '../../domain/blockReports';
+import {
+  completeReport,
+  reportUnpositionedBlocks,
+  selectTranslatedText,
+} from '../../domain/blockReports';
 import { hasFixedLayout } from '../../domain/documents';
 import type { DocumentHandle } from '../../domain/engine/documentApi';
 import type { CallOptions } from '../../domain/engine/engineApi';
@@ -49,13 +53,11 @@ export async function writeSourceFormat(
       report: reportUnpositionedBlocks(pages, 'original'),
     };
   }
-  return context.engineDocuments.withFile(path, (handle) =>
-    context.engine.call(
-      'document.writeTranslation',
-      { handle, pages, content, targetLanguage },
-      call,
-    ),
+  const translation = { pages: selectTranslatedText(pages), content, targetLanguage };
+  const { bytes, report } = await context.engineDocuments.withFile(path, (handle) =>
+    context.engine.call('document.writeTranslation', { handle, ...translation }, call),
   );
+  return { bytes, report: completeReport(report, pages, content) };
 }
 
 export async function writePdf(
