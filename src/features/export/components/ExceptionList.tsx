@@ -25,6 +25,7 @@ function ExceptionRow({ block, onPress }: ExceptionRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { outcome } = block;
+  const isWarning = outcome === 'overflowed' || outcome === 'untranslated';
   const excerpt = block.text.slice(0, MAX_EXCERPT_LENGTH);
   const reason = t(`export.outcomes.${outcome}`, { percent: Math.round((block.scale ?? 1) * 100) });
   const page = t('common.pageNumber', { number: block.pageIndex + 1 });
@@ -37,7 +38,7 @@ function ExceptionRow({ block, onPress }: ExceptionRowProps): ReactElement {
     >
       <View style={styles.texts}>
         <View style={styles.heading}>
-          <Badge label={reason} tone={outcome === 'scaled' ? 'neutral' : 'warning'} />
+          <Badge label={reason} tone={isWarning ? 'warning' : 'neutral'} />
           <Text variant="footnote" color="secondary">
             {page}
           </Text>
@@ -81,7 +82,6 @@ export function ExceptionList({
           <ExceptionRow
             key={block.blockId}
             block={block}
-
             onPress={() => onOpenBlock(block.blockId)}
           />
         ))}

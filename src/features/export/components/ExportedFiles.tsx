@@ -16,7 +16,7 @@ import { formatFileSize } from '../../../i18n/format';
 import { useServices, useWorkflowContext } from '../../../shared/appContext';
 import { getShareableFile, type ExportResult } from '../../../workflows/export/exportDocument';
 import { isImageFormat, type ExportOptions } from '../../../workflows/export/exportPlan';
-import { listExceptions } from '../exportExceptions';
+import { listExceptions, listKeptCells } from '../exportExceptions';
 import { FORMAT_ICONS } from '../formatIcons';
 import { ExceptionList } from './ExceptionList';
 import { ExportCover } from './ExportCover';
@@ -43,7 +43,11 @@ export function ExportedFiles({
   const context = useWorkflowContext();
   const { sharing, systemSettings } = useServices();
   const { files, baseName, report } = result;
-  const exceptions = listExceptions(report);
+  const isTranslatedWorkbook = sourceKind === 'xlsx' && options.content !== 'original';
+  const exceptions = [
+    ...listExceptions(report),
+    ...(isTranslatedWorkbook ? listKeptCells(report) : []),
+  ];
   const hasImages = isImageFormat(options.format);
 
   const delivery = useMutation({

@@ -48,6 +48,7 @@ export const exportMessages = {
     overflowed: 'أطول من المساحة',
     untranslated: 'غير مترجم',
     scaled: 'صُغّر إلى {{percent, number}}٪',
+    kept: 'أُبقي لأجل الصيغ',
   },
   formats: {
     pdf: 'PDF قابل للبحث',

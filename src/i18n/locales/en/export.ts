@@ -46,6 +46,7 @@ export const exportMessages = {
     overflowed: 'Too long to fit',
     untranslated: 'Not translated',
     scaled: 'Shrunk to {{percent, number}}%',
+    kept: 'Kept for formulas',
   },
   formats: {
     pdf: 'Searchable PDF',

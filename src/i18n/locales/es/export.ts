@@ -49,6 +49,7 @@ export const exportMessages = {
     overflowed: 'No cabe',
     untranslated: 'Sin traducir',
     scaled: 'Reducido al {{percent, number}} %',
+    kept: 'Se conserva por las fórmulas',
   },
   formats: {
     pdf: 'PDF con texto',

@@ -48,6 +48,7 @@ export const exportMessages = {
     overflowed: 'جا نمی‌شود',
     untranslated: 'ترجمه‌نشده',
     scaled: 'کوچک‌شده تا {{percent, number}}٪',
+    kept: 'برای فرمول‌ها حفظ شد',
   },
   formats: {
     pdf: 'PDF قابل جستجو',

@@ -45,6 +45,7 @@ export const exportMessages = {
     overflowed: 'ארוך מדי',
     untranslated: 'לא תורגם',
     scaled: 'הוקטן ל־{{percent, number}}%',
+    kept: 'נשמר בשביל הנוסחאות',
   },
   formats: {
     pdf: 'PDF עם חיפוש',

@@ -47,6 +47,7 @@ export const exportMessages = {
     overflowed: 'جگہ سے زیادہ لمبا',
     untranslated: 'ترجمہ نہیں ہوا',
     scaled: '{{percent, number}}٪ تک چھوٹا کیا گیا',
+    kept: 'فارمولوں کے لیے برقرار',
   },
   formats: {
     pdf: 'قابلِ تلاش PDF',
