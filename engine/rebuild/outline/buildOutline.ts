@@ -143,6 +143,7 @@ export function buildOutline(source: OutlineSource, options: OutlineOptions): Ou
     language: isTranslated ? targetLanguage : sourceLanguage,
     sourceLanguage,
     isMirrored: isMirrored(context),
+    paperScale: source.paperScale ?? 1,
     sections: groupPages(pages).map((sectionPages) =>
       buildSection(sectionPages, source, context, options),
     ),

@@ -73,6 +73,7 @@ export interface Outline {
   sourceLanguage: LanguageCode | null;
   /** True if the text runs against the direction of the source. */
   isMirrored: boolean;
+  paperScale: number;
   sections: OutlineSection[];
 }
 

@@ -38,6 +38,7 @@ import { createTableStrips } from './tableStrips';
 interface PdfWriter extends TextTools {
   document: PDFDocument;
   direction: Direction;
+  paperScale: number;
   /** Takes the fraction of the current section that is done. */
   reportProgress(fraction: number): Promise<void>;
 }
@@ -102,7 +103,9 @@ async function createMarginStrips(
 }
 
 async function writeSection(writer: PdfWriter, section: OutlineSection): Promise<void> {
-  const paper = getPaperSize(section);
+  const { paperScale } = writer;
+  const fullPaper = getPaperSize(section);
+  const paper = { width: fullPaper.width * paperScale, height: fullPaper.height * paperScale };
   const { width } = getTextArea(paper);
   const header = await createMarginStrips(writer, section.headers, width);
   const footer = await createMarginStrips(writer, section.footers, width);
@@ -132,7 +135,7 @@ export async function writePdf(
   runtime: EngineRuntime,
   context: CallContext,
 ): Promise<Uint8Array> {
-  const { title, language, direction, sections } = outline;
+  const { title, language, direction, paperScale, sections } = outline;
   const document = await createPdf();
   document.setTitle(title);
   if (language) document.setLanguage(language);
@@ -142,7 +145,7 @@ export async function writePdf(
   for (const [index, section] of sections.entries()) {
     const reportProgress = (fraction: number): Promise<void> =>
       context.reportProgress((index + fraction) / sections.length);
-    await writeSection({ ...tools, document, direction, reportProgress }, section);
+    await writeSection({ ...tools, document, direction, paperScale, reportProgress }, section);
   }
   tools.painter.embedFonts();
   return savePdf(document);

@@ -12,6 +12,8 @@ export interface RebuildRequest {
   content: ExportContent;
   sourceLanguage: LanguageCode | null;
   targetLanguage: LanguageCode | null;
+  /** PDF only. Below 1, the paper is smaller and its text keeps its size. */
+  paperScale?: number;
 }
 
 export interface RebuildApi {
