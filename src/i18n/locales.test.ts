@@ -5,14 +5,17 @@ import { LOCALES } from './setup';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 
-function listMessages(language: keyof typeof LOCALES): Map<string, string> {
-  return new Map(
-    Object.entries(LOCALES[language]).flatMap(([namespace, messages]) =>
-      Object.entries(messages).map(
-        ([key, message]) => [`${namespace}.${key}`, message as string] as const,
-      ),
-    ),
+/** Returns each message with its dotted key, as `t` takes it. */
+function flattenMessages(messages: object, keyPrefix = ''): [string, string][] {
+  return Object.entries(messages).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[`${keyPrefix}${key}`, value]]
+      : flattenMessages(value, `${keyPrefix}${key}.`),
   );
+}
+
+function listMessages(language: keyof typeof LOCALES): Map<string, string> {
+  return new Map(flattenMessages(LOCALES[language]));
 }
 
 /** `count` is left out: a form such as the Arabic dual spells the number out. */
