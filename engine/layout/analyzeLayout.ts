@@ -46,13 +46,13 @@ function describeFrame(
   const isOcr = input.ocrSource !== 'native';
   const pageBox = toFrameBox(frame, [0, 0, input.width, input.height]);
   const direction = getDominantDirection(words, 'ltr');
+  const graphics = toFrameBoxes(input.graphics);
   const strokes = createRules(toFrameBoxes(input.rules));
   const { rules, segments } = extractUnderlines(
     strokes,
-    buildSegments({ rules: strokes, direction }, lines),
+    buildSegments({ rules: strokes, direction, graphics }, lines),
   );
   const { tables, frames, remaining } = findRuledTables(rules, pageBox, segments);
-  const graphics = toFrameBoxes(input.graphics);
   const areas = classifyAreas(segments, { fills: toFrameBoxes(input.fills), frames, graphics });
   const obstacles = new Set(areas.obstacles);
   const bodyFontSize = isOcr

@@ -6,6 +6,7 @@ import type { Word } from './segment';
 
 const SPACELESS_PATTERN =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}\u3000-\u303f\u30fc\uff00-\uff60]/u;
+const HANGUL_PAIR_PATTERN = /^\p{Script=Hangul}{2}$/u;
 const SOFT_HYPHEN = '\u00ad';
 const HYPHENATED_PATTERN = /\p{L}[-\u2010\u00ad]$/u;
 const SUSPENDED_CONJUNCTION_PATTERN = /^(?:and|or|und|oder|bzw\.)$/;
@@ -48,7 +49,10 @@ function isTypographicHyphen(head: string, tail: string, compounds: Set<string>)
 }
 
 /** Returns the text of a line's last word, and what separates it from the next line's first. */
-function joinAcrossLines(head: string, tail: string, compounds: Set<string>): [string, string] {
+function joinAcrossLines(word: Word, tail: string, compounds: Set<string>): [string, string] {
+  const head = word.text;
+  // Korean has spaces between words, but wraps between any two syllables.
+  if (word.mayEndMidWord && HANGUL_PAIR_PATTERN.test(head.slice(-1) + tail[0])) return [head, ''];
   if (HYPHENATED_PATTERN.test(head)) {
     if (SUSPENDED_CONJUNCTION_PATTERN.test(tail)) return [head, ' '];
     return [isTypographicHyphen(head, tail, compounds) ? head.slice(0, -1) : head, ''];
@@ -72,8 +76,7 @@ export function joinLines(
       let [wordText, separator] = [word.text, ''];
       if (nextWord) separator = word.hasSpaceAfter && !nextWord.isLeader ? ' ' : '';
       else if (nextLine && keepsBreaks) separator = '\n';
-      else if (nextLine)
-        [wordText, separator] = joinAcrossLines(word.text, nextLine[0].text, compounds);
+      else if (nextLine) [wordText, separator] = joinAcrossLines(word, nextLine[0].text, compounds);
       wordText = wordText.replaceAll(SOFT_HYPHEN, '-');
       text += wordText + separator;
       return { word, start, end: start + wordText.length };

@@ -28,16 +28,36 @@ const OUTLIER_GAP_EM = 1;
 const ADJACENT_LINE_EM = 1.7;
 const MIN_GUTTER_SUPPORT = 2;
 const RULE_SLACK_POINTS = 1;
+/** Of the height of the word beside it. */
+const MIN_INLINE_GRAPHIC_SHARE = 0.5;
 const MAX_SIZE_RATIO = 2.2;
 
-type RuleContext = Pick<PageContext, 'rules' | 'direction'>;
+interface SegmentContext extends Pick<PageContext, 'rules' | 'direction'> {
+  graphics: Box[];
+}
 
-function isSeparatedByRule({ rules }: RuleContext, left: Box, right: Box): boolean {
+function isSeparatedByRule({ rules }: SegmentContext, left: Box, right: Box): boolean {
   return hasRule(
     rules.vertical,
     [left[2] - RULE_SLACK_POINTS, right[0] + RULE_SLACK_POINTS],
     getBoxCenter(left)[1],
   );
+}
+
+/** A check box, an icon or a form field between two words must not end up under a translation. */
+function isSeparatedByGraphic({ graphics }: SegmentContext, left: Box, right: Box): boolean {
+  const minSize = MIN_INLINE_GRAPHIC_SHARE * getBoxHeight(left);
+  if (right[0] - left[2] < minSize) return false;
+  return graphics.some(
+    (graphic) =>
+      graphic[0] >= left[2] - RULE_SLACK_POINTS &&
+      graphic[2] <= right[0] + RULE_SLACK_POINTS &&
+      getOverlapY(graphic, left) >= minSize,
+  );
+}
+
+function isSeparated(context: SegmentContext, left: Box, right: Box): boolean {
+  return isSeparatedByRule(context, left, right) || isSeparatedByGraphic(context, left, right);
 }
 
 /** The stretched spaces of justified lines can line up by chance, and must not pass for a gutter. */
@@ -51,14 +71,14 @@ function getWideGapEm(sorted: Word[]): number {
   return spaceEm > OUTLIER_GAP_EM ? WIDE_GAP_EM : Math.max(WIDE_GAP_EM, SPACE_VARIATION * spaceEm);
 }
 
-function cutLine(context: RuleContext, words: Word[]): Segment[] {
+function cutLine(context: SegmentContext, words: Word[]): Segment[] {
   const sorted = sortBy(words, (word) => word.box[0]);
   const wideGapEm = getWideGapEm(sorted);
   const runs = splitBefore(
     sorted,
     (word, previous) =>
       word.box[0] - previous.box[2] > wideGapEm * Math.max(word.fontSize, previous.fontSize) ||
-      isSeparatedByRule(context, previous.box, word.box),
+      isSeparated(context, previous.box, word.box),
   );
   return runs.map((run) => createSegment(sortBy(run, (word) => word.wordIndex)));
 }
@@ -129,20 +149,20 @@ function isInsideParagraph(pieces: Segment[], left: Segment, right: Segment): bo
   );
 }
 
-function isMarkerBeforeText(context: RuleContext, left: Segment, right: Segment): boolean {
+function isMarkerBeforeText(context: SegmentContext, left: Segment, right: Segment): boolean {
   const isRtl = getBaseDirection(getWords([left, right]), context.direction) === 'rtl';
   const [marker, text] = isRtl ? [right, left] : [left, right];
   return classifyMarker(marker.text) !== null && hasLetters(text.text);
 }
 
 function shouldJoin(
-  context: RuleContext,
+  context: SegmentContext,
   pieces: Segment[],
   left: Segment,
   right: Segment,
 ): boolean {
   const gapEm = (right.box[0] - left.box[2]) / Math.max(left.fontSize, right.fontSize);
-  if (gapEm > MAX_MARKER_GAP_EM || isSeparatedByRule(context, left.box, right.box)) return false;
+  if (gapEm > MAX_MARKER_GAP_EM || isSeparated(context, left.box, right.box)) return false;
   if (gapEm <= WIDE_GAP_EM || isMarkerBeforeText(context, left, right)) return true;
   if (isLeaderGap(left, right)) return true;
   if (gapEm > OUTLIER_GAP_EM && left.words[0].style.color !== right.words[0].style.color)
@@ -152,7 +172,7 @@ function shouldJoin(
 }
 
 /** Words of one input line keep their order; separate lines follow the base direction. */
-function joinPieces(context: RuleContext, pieces: Segment[]): Segment {
+function joinPieces(context: SegmentContext, pieces: Segment[]): Segment {
   if (pieces.length === 1) return pieces[0];
   const words = getWords(pieces);
   const sign = getBaseDirection(words, context.direction) === 'rtl' ? -1 : 1;
@@ -173,7 +193,7 @@ function joinPieces(context: RuleContext, pieces: Segment[]): Segment {
   return createSegment(joined);
 }
 
-export function buildSegments(context: RuleContext, lines: Word[][]): Segment[] {
+export function buildSegments(context: SegmentContext, lines: Word[][]): Segment[] {
   const pieces = sortBy(
     lines.flatMap((words) => cutLine(context, words)),
     (piece) => piece.baseline,

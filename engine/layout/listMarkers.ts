@@ -3,13 +3,14 @@ import { getBounds, getOverlapX, getOverlapY } from './boxes';
 import type { PageContext } from './pageContext';
 import type { Segment, Word } from './segment';
 
-const BULLET_PATTERN = /^[•◦▪▫■□●○◆◇►▶▸➢➤✓✔☐☑☒‣⁃∙·・※]$/u;
+/** The ranges are geometric shapes, dingbat ornaments and dingbat arrows. */
+const BULLET_PATTERN = /^[•‣⁃∙·・※★☆♦☐☑☒✓✔\u25a0-\u25ff\u2726-\u2756\u2794-\u27be]$/u;
 /** These also occur in running text. */
-const DASH_PATTERN = /^[-–—*+»«°o¢®©]$/u;
+const DASH_PATTERN = /^[-–—*＊+»«°o¢®©→⇒]$/u;
 /** What OCR makes of a round bullet. */
 const MISREAD_BULLET_PATTERN = /^[*+»«°o¢®©]$/u;
-const NUMBER_PATTERN = /^(?:[(（]?\p{Nd}{1,3}[.)）、]|\p{Nd}{1,2}(?:\.\p{Nd}{1,2})+\.?|[①-⑳])$/u;
-const LETTER_PATTERN = /^\(?(?:[a-zа-яα-ωא-תء-ي가-하]|[ivx]{2,5})[.)]$/iu;
+const NUMBER_PATTERN = /^(?:[(（]?\p{Nd}{1,3}[.)）、．]|\p{Nd}{1,2}(?:\.\p{Nd}{1,2})+\.?|[①-⑳])$/u;
+const LETTER_PATTERN = /^(?:\(?(?:[a-zа-яα-ωא-תء-ي가-하]|[ivx]{2,5})[.)]|[ア-ン])$/iu;
 const TAB_GAP_EM = 0.55;
 const MAX_DRAWN_BULLET_EM = 0.6;
 const MAX_DRAWN_BULLET_GAP_EM = 2;

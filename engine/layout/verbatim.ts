@@ -5,7 +5,7 @@ import type { Segment } from './segment';
 import { getShare } from './statistics';
 
 const CODE_PATTERN =
-  /[{}]|\w\(.*\)(?:[;:]|$)|\w\.\w+\(|[a-z\d]_[a-z\d]|[A-Z]_[A-Z]|\s[-+*/!=<>:]?=\s|=>|<\/\w+>|^\s*(?:\$ |#include|import |\/\/)|\s--?[a-z]+\b/m;
+  /[{}]|\w\(.*\)(?:[;:]|$)|\w\.\w+\(|[a-z\d]_[a-z\d]|[A-Z]_[A-Z]|\s[-+*/!=<>:]?=\s|=>|<\/\w+>|^\s*(?:\$ |#include|import |\/\/)|\s--?[a-z]+\b|^[~.]?\/\w+\//m;
 const RELATION_PATTERN = /[=≈≠≤≥∑∏∫√∂∈]/u;
 const ANY_WORD_PATTERN = /[\p{Ll}\p{Lu}]{3}|\p{Lo}{2}/u;
 /** Leaves out the acronyms and camel-case names that formulas use for functions. */

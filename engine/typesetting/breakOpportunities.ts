@@ -12,7 +12,8 @@ export function findBreakOpportunities(text: string): Set<number> {
     const isInsideKoreanWord = HANGUL_PAIR_PATTERN.test(
       text.slice(next.position - 1, next.position + 1),
     );
-    if (!isInsideKoreanWord) offsets.add(next.position);
+    const followsUrlScheme = text.endsWith('://', next.position);
+    if (!isInsideKoreanWord && !followsUrlScheme) offsets.add(next.position);
   }
   for (const run of text.matchAll(THAI_RUN_PATTERN)) {
     // Thai has no spaces between words, and UAX #14 leaves them to a dictionary.

@@ -9,7 +9,7 @@ import {
   saveDecryptedCopy,
   type PdfiumDocument,
 } from './pdfiumDocument';
-import { readPage } from './readPage';
+import { createPageReader } from './readPage';
 import { renderPage } from './renderPage';
 
 function listPages(document: PdfiumDocument): PageInfo[] {
@@ -20,28 +20,33 @@ function listPages(document: PdfiumDocument): PageInfo[] {
 }
 
 /** A page's first paragraph may continue the page before, which is kept so it is read only once. */
-function createPageReader(document: PdfiumDocument): (pageIndex: number) => ReadPage {
+function createContinuingReader(
+  document: PdfiumDocument,
+  bytes: Uint8Array,
+): (pageIndex: number) => Promise<ReadPage> {
+  const readPage = createPageReader(document, bytes);
   let lastPage: ReadPage | null = null;
-  return (pageIndex) => {
+  return async (pageIndex) => {
     if (pageIndex > 0 && lastPage?.pageIndex !== pageIndex - 1) {
-      lastPage = readPage(document, pageIndex - 1);
+      lastPage = await readPage(pageIndex - 1);
     }
     const previousBlocks = pageIndex > 0 && lastPage ? lastPage.blocks : [];
-    lastPage = readPage(document, pageIndex);
+    lastPage = await readPage(pageIndex);
     return { ...lastPage, blocks: markPageContinuation(previousBlocks, lastPage.blocks) };
   };
 }
 
 function wrapDocument(document: PdfiumDocument, bytes: Uint8Array): OpenedDocument {
   const wasEncrypted = isEncrypted(document);
-  const readNextPage = createPageReader(document);
+  const decryptedBytes = wasEncrypted ? saveDecryptedCopy(document) : bytes;
+  const readNextPage = createContinuingReader(document, decryptedBytes);
   return {
     info: { format: 'pdf', fileExtension: 'pdf', pages: listPages(document), wasEncrypted },
-    bytes: wasEncrypted ? saveDecryptedCopy(document) : bytes,
+    bytes: decryptedBytes,
     async readPages(pageIndexes, context) {
       const pages: ReadPage[] = [];
       for (const pageIndex of pageIndexes) {
-        pages.push(readNextPage(pageIndex));
+        pages.push(await readNextPage(pageIndex));
         await context.reportProgress(pages.length / pageIndexes.length);
       }
       return pages;

@@ -16,6 +16,8 @@ const BUFFER_BYTES = 32;
 const HYPHEN_MINUS = 0x2d;
 /** PDFium reports a hyphen at the end of a line as this control character. */
 const LINE_END_HYPHEN = 0x02;
+const FIRST_SURROGATE = 0xd800;
+const LAST_SURROGATE = 0xdfff;
 const STROKE_RENDER_MODES = [1, 5];
 
 export interface PdfFont {
@@ -95,7 +97,9 @@ function readPaint(
   if (!getColor(pointer, index, buffer, buffer + 4, buffer + 8, buffer + 12)) {
     return { color: '#000000', opacity: 1 };
   }
-  const [red, green, blue, alpha] = [0, 1, 2, 3].map((at) => readInteger(pdfium, buffer, at));
+  const [red, green, blue, alpha] = [0, 1, 2, 3].map((channel) =>
+    readInteger(pdfium, buffer, channel),
+  );
   return { color: formatColor([red, green, blue]), opacity: alpha / 255 };
 }
 
@@ -153,14 +157,21 @@ function readCharacter(textPage: TextPage, index: number, textObject: TextObject
   };
 }
 
-/** PDFium reports a code point above U+FFFF as two surrogates. */
+function isSurrogate({ codePoint }: PdfCharacter): boolean {
+  return codePoint >= FIRST_SURROGATE && codePoint <= LAST_SURROGATE;
+}
+
+/** PDFium reports a code point above U+FFFF as two surrogates, swapped in right-to-left text. */
 function appendCharacter(characters: PdfCharacter[], character: PdfCharacter): void {
   const previous = characters.at(-1);
-  const isLowSurrogate = character.codePoint >= 0xdc00 && character.codePoint <= 0xdfff;
-  const pair =
-    previous && isLowSurrogate && String.fromCharCode(previous.codePoint, character.codePoint);
-  if (pair && !/\p{Cs}/u.test(pair)) previous.codePoint = pair.codePointAt(0) ?? 0;
-  else characters.push(character);
+  if (previous && isSurrogate(previous) && isSurrogate(character)) {
+    const units = [previous.codePoint, character.codePoint];
+    previous.codePoint = String.fromCharCode(Math.min(...units), Math.max(...units)).codePointAt(
+      0,
+    )!;
+  } else {
+    characters.push(character);
+  }
 }
 
 function readTextPage(textPage: TextPage): PdfCharacter[] {

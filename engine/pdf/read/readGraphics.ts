@@ -1,6 +1,7 @@
 import { intersectsBox, mergeBoxes, padBox, type Box } from '../../../src/domain/geometry';
 import { getBoxArea, intersectBoxes } from '../../layout/boxes';
 import type { ColoredFill } from './highlights';
+import { listLayerNames } from './markedContent';
 import { multiplyMatrices, transformBox, type Matrix } from './matrix';
 import { readFloat, readString, withMemory, type Pointer } from './pdfium';
 import type { PdfiumPage } from './pdfiumDocument';
@@ -27,12 +28,14 @@ export interface PlacedObject {
   bounds: Box;
   /** The bounds of its clipping paths. */
   clip: Box;
+  layerNames: string[];
 }
 
 /** An opaque rectangle or a scan, which hides the text objects drawn before it. */
 interface Cover {
   box: Box;
   textObjectCount: number;
+  layerNames: string[];
 }
 
 /** Boxes are in display space. */
@@ -54,12 +57,17 @@ interface Placement {
   matrix: Matrix;
   clip: Clip;
   isOpaque: boolean;
+  layerNames: string[];
 }
 
-function addCover({ graphics }: Traversal, box: Box, { clip, isOpaque }: Placement): void {
+function addCover(
+  { graphics }: Traversal,
+  box: Box,
+  { clip, isOpaque, layerNames }: Placement,
+): void {
   if (!isOpaque || !clip.isRectangle) return;
   const textObjectCount = graphics.textObjects.length;
-  graphics.covers.push({ box: intersectBoxes(box, clip.box), textObjectCount });
+  graphics.covers.push({ box: intersectBoxes(box, clip.box), textObjectCount, layerNames });
 }
 
 function addImage(traversal: Traversal, image: Pointer, placement: Placement): void {
@@ -99,15 +107,16 @@ function addObject(traversal: Traversal, object: Pointer, parent: Placement): vo
   const { pdfium, buffer, graphics } = traversal;
   const type = pdfium.FPDFPageObj_GetType(object);
   const clip = readClip(traversal, object, parent.matrix, parent.clip);
+  const layerNames = [...parent.layerNames, ...listLayerNames(pdfium, object)];
   if (type === FPDF_PAGEOBJ_TEXT) {
     const bounds = readBounds(traversal, object, parent.matrix);
-    graphics.textObjects.push({ pointer: object, bounds, clip: clip.box });
+    graphics.textObjects.push({ pointer: object, bounds, clip: clip.box, layerNames });
     return;
   }
   if (!pdfium.FPDFPageObj_GetMatrix(object, buffer)) return;
   const matrix = multiplyMatrices(readMatrix(pdfium, buffer), parent.matrix);
   const isOpaque = parent.isOpaque && !pdfium.FPDFPageObj_HasTransparency(object);
-  const placement = { matrix, clip, isOpaque };
+  const placement = { matrix, clip, isOpaque, layerNames };
   if (type === FPDF_PAGEOBJ_PATH) addPath(traversal, object, placement);
   if (type === FPDF_PAGEOBJ_IMAGE) addImage(traversal, object, placement);
   if (type !== FPDF_PAGEOBJ_FORM) return;
@@ -142,7 +151,7 @@ export function readGraphics(page: PdfiumPage): PageGraphics {
     coloredFills: [],
   };
   const clip: Clip = { box: [0, 0, width, height], isRectangle: true };
-  const placement = { matrix: page.userToDisplay, clip, isOpaque: true };
+  const placement = { matrix: page.userToDisplay, clip, isOpaque: true, layerNames: [] };
   withMemory(pdfium, FS_MATRIX_BYTES, (buffer) => {
     const traversal = { pdfium, buffer, pageArea: width * height, graphics };
     const objectCount = pdfium.FPDFPage_CountObjects(page.pointer);

@@ -1,41 +1,67 @@
 import type { ReadPage } from '../../../src/domain/engine/documentApi';
 import type { Box } from '../../../src/domain/geometry';
 import { analyzeLayout } from '../../layout/analyzeLayout';
+import { listHiddenLayerNames } from '../objects/optionalContent';
+import { loadPdf } from '../objects/pdfFile';
 import { applyActualText } from './actualText';
 import { applyHighlights } from './highlights';
 import { needsOcr } from './needsOcr';
-import { withPage, type PdfiumDocument } from './pdfiumDocument';
+import { withPage, type PdfiumDocument, type PdfiumPage } from './pdfiumDocument';
 import { readAnnotations } from './readAnnotations';
 import { readCharacters } from './readCharacters';
-import { clusterDrawings, readGraphics } from './readGraphics';
+import { clusterDrawings, readGraphics, type PageGraphics } from './readGraphics';
 import { createTextLines } from './textLines';
 import { filterVisible } from './visibility';
 
-/** Reads the blocks of one page. A page that needs OCR has none. */
-export function readPage(document: PdfiumDocument, pageIndex: number): ReadPage {
-  return withPage(document, pageIndex, (page) => {
-    const { pdfium, width, height } = page;
-    const pageBox: Box = [0, 0, width, height];
-    const graphics = readGraphics(page);
-    const characters = applyActualText(pdfium, graphics.textObjects, readCharacters(page));
-    const visible = filterVisible(characters, graphics, pageBox);
-    if (needsOcr({ pageBox, visible, graphics, hiddenCount: characters.length - visible.length })) {
-      return { pageIndex, needsOcr: true, blocks: [], layout: null, figures: [] };
-    }
-    const { links, formFields } = readAnnotations(page);
-    const content = analyzeLayout({
-      width,
-      height,
-      lines: applyHighlights(
-        createTextLines(visible, links),
-        graphics.coloredFills,
-        graphics.rules,
-      ),
-      rules: graphics.rules,
-      fills: graphics.fills,
-      graphics: [...graphics.images, ...clusterDrawings(graphics.drawings), ...formFields],
-      ocrSource: 'native',
-    });
-    return { ...content, pageIndex, needsOcr: false };
+function readBlocks(
+  page: PdfiumPage,
+  graphics: PageGraphics,
+  hiddenLayerNames: ReadonlySet<string>,
+): Omit<ReadPage, 'pageIndex'> {
+  const { pdfium, width, height } = page;
+  const pageBox: Box = [0, 0, width, height];
+  const characters = applyActualText(pdfium, graphics.textObjects, readCharacters(page));
+  const visible = filterVisible(characters, graphics, pageBox, hiddenLayerNames);
+  if (needsOcr({ pageBox, visible, graphics, hiddenCount: characters.length - visible.length })) {
+    return { needsOcr: true, blocks: [], layout: null, figures: [] };
+  }
+  const { links, formFields } = readAnnotations(page);
+  const content = analyzeLayout({
+    width,
+    height,
+    lines: applyHighlights(createTextLines(visible, links), graphics.coloredFills, graphics.rules),
+    rules: graphics.rules,
+    fills: graphics.fills,
+    graphics: [...graphics.images, ...clusterDrawings(graphics.drawings), ...formFields],
+    ocrSource: 'native',
   });
+  return { ...content, needsOcr: false };
+}
+
+/** PDFium does not report the state of layers. If pdf-lib cannot either, all count as visible. */
+async function loadHiddenLayerNames(bytes: Uint8Array): Promise<Set<string>> {
+  const document = await loadPdf(bytes).catch(() => null);
+  return new Set(document ? listHiddenLayerNames(document.context) : []);
+}
+
+/**
+ * Returns a function that reads the blocks of one page; a page that needs OCR has none. `bytes`
+ * are the decrypted file, which is parsed only once a page has text on a layer.
+ */
+export function createPageReader(
+  document: PdfiumDocument,
+  bytes: Uint8Array,
+): (pageIndex: number) => Promise<ReadPage> {
+  let hiddenLayerNames: Set<string> | null = null;
+  return async function readPage(pageIndex) {
+    const content = withPage(document, pageIndex, (page) => {
+      const graphics = readGraphics(page);
+      const hasLayers = graphics.textObjects.some(({ layerNames }) => layerNames.length > 0);
+      if (hasLayers && !hiddenLayerNames) return null;
+      return readBlocks(page, graphics, hiddenLayerNames ?? new Set());
+    });
+    if (content) return { ...content, pageIndex };
+    hiddenLayerNames = await loadHiddenLayerNames(bytes);
+    return readPage(pageIndex);
+  };
 }

@@ -42,10 +42,14 @@ export function filterVisible(
   characters: PdfCharacter[],
   { textObjects, covers }: PageGraphics,
   pageBox: Box,
+  hiddenLayerNames: ReadonlySet<string>,
 ): PdfCharacter[] {
+  const isLayerVisible = ({ layerNames }: { layerNames: string[] }): boolean =>
+    !layerNames.some((name) => hiddenLayerNames.has(name));
+  const visibleCovers = covers.filter(isLayerVisible);
   const placements = new Map(
     textObjects.map((object, index): [number, PlacedObject & { laterCovers: Box[] }] => {
-      const later = covers.filter(
+      const later = visibleCovers.filter(
         ({ box, textObjectCount }) => textObjectCount > index && intersectsBox(box, object.bounds),
       );
       return [object.pointer, { ...object, laterCovers: later.map(({ box }) => box) }];
@@ -54,9 +58,12 @@ export function filterVisible(
   const visible = characters.filter(({ box, textObject }) => {
     if (!isPainted(textObject) || !containsPoint(pageBox, getBoxCenter(box))) return false;
     const placement = placements.get(textObject.pointer);
+    if (!placement) return true;
     const ink = padBox(box, INK_PADDING_POINTS);
     return (
-      !placement || (intersectsBox(placement.clip, ink) && !isCovered(ink, placement.laterCovers))
+      isLayerVisible(placement) &&
+      intersectsBox(placement.clip, ink) &&
+      !isCovered(ink, placement.laterCovers)
     );
   });
   return dropProtrusions(visible, characters);

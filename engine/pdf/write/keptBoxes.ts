@@ -4,6 +4,7 @@ import type { Box } from '../../../src/domain/geometry';
 import { groupBy, sortBy, splitBefore } from '../../layout/collections';
 import { transformBox } from '../read/matrix';
 import { getBlockBox } from './pageBackground';
+import { hasLeader } from './textFrame';
 import { createRotation } from './transforms';
 
 const MAX_EDGE_STEP_POINTS = 1.5;
@@ -38,10 +39,14 @@ function listFlushRightGroups(column: Block[]): NumberCell[][] {
  * Returns the box with which each untranslated block moves when its page is mirrored. Numbers read
  * from the left in every language, so a flush-right column moves as one and its digits stay in line.
  */
-export function getKeptBoxes(keptBlocks: Block[]): Map<Block, Box> {
+export function getKeptBoxes(keptBlocks: Block[], replacedBlocks: Block[]): Map<Block, Box> {
+  // The dots of a table of contents end at their number, which therefore has no room to shift.
+  const leaderTables = new Set(
+    replacedBlocks.filter(hasLeader).map(({ tableRef }) => tableRef?.table),
+  );
   const boxes = new Map(keptBlocks.map((block) => [block, getBlockBox(block)]));
   const columns = groupBy(
-    keptBlocks.filter(isNumberCell),
+    keptBlocks.filter((block) => isNumberCell(block) && !leaderTables.has(block.tableRef?.table)),
     ({ tableRef }) => `${tableRef?.table} ${tableRef?.col} ${tableRef?.colSpan}`,
   );
   for (const group of [...columns.values()].flatMap(listFlushRightGroups)) {

@@ -39,7 +39,10 @@ export function readPageSource(
     blocks,
     direction: getSourceDirection(blocks),
     replacedBlocks,
-    keptBoxes: getKeptBoxes(blocks.filter((block) => !replacedBlocks.has(block))),
+    keptBoxes: getKeptBoxes(
+      blocks.filter((block) => !replacedBlocks.has(block)),
+      [...replacedBlocks],
+    ),
     glyphOwners,
   };
 }

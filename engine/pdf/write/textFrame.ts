@@ -1,5 +1,4 @@
 import type { Block, BlockGeometry, BlockLine } from '../../../src/domain/blocks';
-
 import {
   getBoxCenter,
   getBoxHeight,
@@ -66,6 +65,12 @@ export function splitIntoWords(block: Block): { text: string }[] {
   return block.text.split(' ').map((text) => ({ text }));
 }
 
+/** The dots of a leader are words without text. */
+export function hasLeader({ geometry }: Block): boolean {
+  const lastWord = geometry?.lines.at(-1)?.words.at(-1);
+  return lastWord !== undefined && lastWord.start === lastWord.end;
+}
+
 /** Returns null for a block without a position. */
 export function createTextFrame(block: Block, pageDirection: Direction = 'ltr'): TextFrame | null {
   const { geometry } = block;
@@ -85,7 +90,6 @@ export function createTextFrame(block: Block, pageDirection: Direction = 'ltr'):
       baseline + NOMINAL_DESCENT_EM * fontSize,
     ]),
   );
-  const lastWord = geometry.lines.at(-1)?.words.at(-1);
   return {
     block,
     angle,
@@ -97,7 +101,7 @@ export function createTextFrame(block: Block, pageDirection: Direction = 'ltr'):
     box,
     markerBox: geometry.markerBox ? transformBox(displayToFrame, geometry.markerBox) : null,
     container: isQuarterTurn(angle) ? transformBox(displayToFrame, geometry.container) : box,
-    hasLeader: lastWord !== undefined && lastWord.start === lastWord.end,
+    hasLeader: hasLeader(block),
   };
 }
 

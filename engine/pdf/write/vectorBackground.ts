@@ -8,19 +8,25 @@ import {
   type Box,
 } from '../../../src/domain/geometry';
 import { containsBox } from '../../layout/boxes';
-
 import { findBackdrops } from './backdrops';
 import { clusterBoxes } from './clusterBoxes';
 import { isPaint, isText, type Glyph, type PaintItem, type TextItem } from './content/contentItems';
+import { findHiddenGlyphs } from './content/hiddenGlyphs';
 import { rewriteContent } from './content/rewriteContent';
+import { createDecorationTest } from './decorations';
 import { extendFigures, findDrawings, isThin } from './figures';
 import { getBlockBox, type PageBackground, type PageSource } from './pageBackground';
 import type { PageMirror } from './pageMirror';
 import { replaceContent } from './sourcePage';
-
 import { IDENTITY } from './transforms';
-import { createDecorationTest } from './decorations';
 import type { WriterSession } from './writerSession';
+
+/** The content that belongs to no block. */
+interface UnownedContent {
+  removedPaths: Set<PaintItem>;
+  hiddenGlyphs: Set<Glyph>;
+  strayClusters: Box[];
+}
 
 const FORMULA_REACH_POINTS = 4;
 const GLYPH_RADIUS_EM = 0.4;
@@ -39,9 +45,9 @@ function getGlyphBox({ center: [x, y] }: Glyph, item: TextItem): Box {
 }
 
 /** Groups the glyphs outside all blocks, so that a word among them moves as a whole. */
-function clusterStrayGlyphs({ items, glyphOwners, page }: PageSource): Box[] {
+function clusterStrayGlyphs({ items, glyphOwners }: PageSource, hiddenGlyphs: Set<Glyph>): Box[] {
   const isStray = (glyph: Glyph): boolean =>
-    !glyphOwners.has(glyph) && !glyph.isBlank && containsPoint(page.box, glyph.center);
+    !glyphOwners.has(glyph) && !glyph.isBlank && !hiddenGlyphs.has(glyph);
   const boxes = items
     .filter(isText)
     .flatMap((item) => item.glyphs.filter(isStray).map((glyph) => getGlyphBox(glyph, item)));
@@ -63,12 +69,10 @@ function listObstacles(paints: PaintItem[], holdsText: (box: Box) => boolean): B
 
 function writeVectorBackground(
   source: PageSource,
-  removedPaths: Set<PaintItem>,
-  strayClusters: Box[],
+  { removedPaths, hiddenGlyphs, strayClusters }: UnownedContent,
   mirror: PageMirror,
 ): void {
   const { glyphOwners } = source;
-
   const strayTransforms = strayClusters.map((cluster) => mirror.placeRigid(cluster));
   const blockTransforms = new Map(
     [...source.keptBoxes].map(([block, box]) => [block, mirror.placeRigid(box)]),
@@ -78,14 +82,11 @@ function writeVectorBackground(
     placeGlyph(glyph) {
       const owner = glyphOwners.get(glyph);
       if (owner) return blockTransforms.get(owner) ?? null;
-      // Source text outside the page would only show up in searches, and so would stray spaces.
-      if (!containsPoint(source.page.box, glyph.center)) return null;
+      // Hidden source text would only show up in searches, or move out from under its cover.
+      if (hiddenGlyphs.has(glyph)) return null;
       if (mirror.reflection === IDENTITY) return IDENTITY;
-      return (
-        strayTransforms[
-          strayClusters.findIndex((cluster) => containsPoint(cluster, glyph.center))
-        ] ?? null
-      );
+      const index = strayClusters.findIndex((cluster) => containsPoint(cluster, glyph.center));
+      return strayTransforms[index] ?? null;
     },
     placePaint(item) {
       if (removedPaths.has(item)) return null;
@@ -119,7 +120,8 @@ export async function createVectorBackground(
     .map(getBlockBox);
   const paths = paints.filter((item) => item.kind === 'path');
   const backdrops = await findBackdrops(session, source, images);
-  const strayClusters = clusterStrayGlyphs(source);
+  const hiddenGlyphs = findHiddenGlyphs(items, (glyph) => !source.glyphOwners.has(glyph));
+  const strayClusters = clusterStrayGlyphs(source, hiddenGlyphs);
   return {
     obstacles: [...(layout?.graphics ?? []), ...strayClusters, ...listObstacles(paints, holdsText)],
     findRigidBoxes: () => [
@@ -132,6 +134,7 @@ export async function createVectorBackground(
       ...clusterBoxes(formulas, () => FORMULA_REACH_POINTS),
     ],
     inkColors: new Map(),
-    write: async (mirror) => writeVectorBackground(source, removedPaths, strayClusters, mirror),
+    write: async (mirror) =>
+      writeVectorBackground(source, { removedPaths, hiddenGlyphs, strayClusters }, mirror),
   };
 }

@@ -39,6 +39,7 @@ export interface PathItem extends ItemBase {
   box: Box;
   outline: Outline;
   paint: 'none' | 'whiteFill' | 'visible';
+  isOpaqueRectangle: boolean;
   patterns: PatternUse[];
   /** The scope that the path opens, if it clips. */
   ownScope: Scope | null;
@@ -74,6 +75,8 @@ export interface TextItem extends ItemBase {
   /** Clockwise, in degrees. */
   angle: number;
   renderMode: number;
+  /** The bounds of the page and of the clipping paths. */
+  clipBox: Box;
   /** From 0 to 1; 0 also for text on a hidden layer. */
   opacity: number;
 }

@@ -16,12 +16,12 @@ import {
   lookUpName,
   lookUpNumber,
 } from '../../objects/dictionaries';
+import { isLayerHidden } from '../../objects/optionalContent';
 import { decodeStream } from '../../objects/streams';
 import { multiplyMatrices, transformBox, type Matrix } from '../../read/matrix';
 import { IDENTITY, toMatrix } from '../transforms';
-import type { Content, ContentItem, PathItem, PatternUse, Scope } from './contentItems';
+import type { Content, ContentItem, Outline, PathItem, PatternUse, Scope } from './contentItems';
 import { readFont } from './fontMetrics';
-import { isLayerHidden } from './optionalContent';
 import { PathTracker } from './pathTracker';
 import { TextCursor, type TextState } from './textCursor';
 
@@ -212,6 +212,7 @@ class ContentReader {
         kind: 'text',
         ...this.locateOperation(operation),
         ...shownText,
+        clipBox: state.clipBox,
         opacity: this.getOpacity(),
       });
     }
@@ -220,6 +221,11 @@ class ContentReader {
   private getPaint(operator: string): PathItem['paint'] {
     if (operator === 'n') return 'none';
     return FILL_OPERATORS.has(operator) && this.state.isFillWhite ? 'whiteFill' : 'visible';
+  }
+
+  private isOpaqueRectangle(operator: string, outline: Outline): boolean {
+    const isRectangle = outline.subpathCount === 1 && outline.curveCount + outline.slantCount === 0;
+    return isRectangle && /^[fb]/i.test(operator) && this.getOpacity() === 1;
   }
 
   private paintPath(operation: ContentOperation): void {
@@ -235,6 +241,7 @@ class ContentReader {
       box,
       outline: path.outline,
       paint: this.getPaint(operation.operator),
+      isOpaqueRectangle: this.isOpaqueRectangle(operation.operator, path.outline),
       patterns: [state.fillPattern, state.strokePattern].filter((pattern) => pattern !== null),
       ownScope,
     });

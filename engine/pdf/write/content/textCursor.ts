@@ -16,7 +16,7 @@ export interface TextState {
   renderMode: number;
 }
 
-type ShownText = Omit<TextItem, 'kind' | 'operation' | 'matrix' | 'scope' | 'opacity'>;
+type ShownText = Omit<TextItem, 'kind' | 'operation' | 'matrix' | 'scope' | 'clipBox' | 'opacity'>;
 
 const GLYPH_CENTER_HEIGHT_EM = 0.25;
 

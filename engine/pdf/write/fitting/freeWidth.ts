@@ -7,7 +7,6 @@ import {
   type Box,
 } from '../../../../src/domain/geometry';
 import { getOverlapY } from '../../../layout/boxes';
-
 import { layOutLines } from '../../../typesetting/lineLayout';
 import type { TextFlow } from './textFlow';
 
@@ -19,6 +18,8 @@ export interface Obstacle {
 
 const CLEARANCE_EM = 0.25;
 const CELL_PADDING_POINTS = 3.5;
+const PANEL_PADDING_EM = 1.5;
+const MAX_NARROW_PANEL_EM = 8;
 const SMALL_FONT_SIZE_POINTS = 7;
 const MIN_SHARED_HEIGHT_EM = 0.15;
 const MIN_WIDTH_SHARE_BESIDE_PICTURE = 0.4;
@@ -46,19 +47,26 @@ function getUsableGap(
   return usableGap - Math.min(neighborShare, neighborExcess, Math.max(0, neighborRoom));
 }
 
-/** A cell gives up its padding before a word is broken, or if its font is too small to shrink. */
-function needsCellPadding({ frame, paragraph }: TextFlow): boolean {
-  const { block, fontSize, container } = frame;
-  if (!block.tableRef) return false;
-  if (fontSize <= SMALL_FONT_SIZE_POINTS) return true;
-  return layOutLines(paragraph, { fontSize, width: getBoxWidth(container) }).some(
-    (line) => line.hasBrokenWord,
-  );
+function hasOversizedWord({ frame: { fontSize, container }, paragraph }: TextFlow): boolean {
+  const lines = layOutLines(paragraph, { fontSize, width: getBoxWidth(container) });
+  return lines.some((line) => line.hasBrokenWord);
+}
+
+/**
+ * Returns the padding, in points, that a cell or a narrow panel gives up before a word is broken.
+ * A cell also gives it up if its font is too small to shrink.
+ */
+function getUsablePadding(flow: TextFlow): number {
+  const { block, fontSize, container } = flow.frame;
+  if (block.tableRef && fontSize <= SMALL_FONT_SIZE_POINTS) return CELL_PADDING_POINTS;
+  if (block.tableRef) return hasOversizedWord(flow) ? CELL_PADDING_POINTS : 0;
+  const isNarrow = getBoxWidth(container) < MAX_NARROW_PANEL_EM * fontSize;
+  return isNarrow && hasOversizedWord(flow) ? PANEL_PADDING_EM * fontSize : 0;
 }
 
 function findSideLimits(flow: TextFlow, obstacles: Obstacle[]): [left: number, right: number] {
   const { box, fontSize } = flow.frame;
-  const container = padBox(flow.frame.container, needsCellPadding(flow) ? CELL_PADDING_POINTS : 0);
+  const container = padBox(flow.frame.container, getUsablePadding(flow));
   const [center] = getBoxCenter(box);
   let left = Math.min(container[0], box[0]);
   let right = Math.max(container[2], box[2]);

@@ -9,6 +9,7 @@ import type { RichText } from '../../../../src/domain/richText';
 import { getSum } from '../../../layout/statistics';
 import type { ShapedParagraph, Typesetter } from '../../../typesetting/typesetter';
 import type { TextFrame } from '../textFrame';
+import { shortenBlanks } from './blanks';
 
 type Side = 'left' | 'center' | 'right';
 
@@ -25,6 +26,13 @@ export interface TextFlow {
   firstLineIndent: number;
   /** The width on a single line at the source's font size, in points. */
   naturalWidth: number;
+}
+
+interface FlowOptions {
+  language: LanguageCode;
+  color: string | undefined;
+  /** That of the source page. */
+  pageDirection: Direction;
 }
 
 const MIN_INDENT_EM = 0.5;
@@ -50,7 +58,7 @@ export async function createTextFlow(
   typesetter: Typesetter,
   frame: TextFrame,
   translation: RichText,
-  { language, color }: { language: LanguageCode; color: string | undefined },
+  { language, color, pageDirection }: FlowOptions,
 ): Promise<TextFlow> {
   const { bold, italic, listMarker, listMarkerColor } = frame.block.style;
   const alignment = frame.hasLeader ? 'start' : (frame.block.style.alignment ?? 'start');
@@ -63,9 +71,13 @@ export async function createTextFlow(
     ...options,
     direction: textDirection,
   });
-  const paragraph = { ...shaped, direction };
+  const sourceWidth = getSum(frame.lines.map(({ left, right }) => right - left));
+  const paragraph = shortenBlanks({ ...shaped, direction }, sourceWidth / frame.fontSize);
   const shapeText = (text: string, textColor = color): Promise<ShapedParagraph> =>
     typesetter.shapeParagraph({ text, codes: [] }, { ...options, color: textColor });
+  // Text in the other script that was set against the page's own margin follows that margin.
+  const followsMargin =
+    alignment === 'end' && ![frame.direction, direction].includes(pageDirection);
   const firstLineIndent = getFirstLineIndent(frame);
   return {
     frame,
@@ -73,7 +85,7 @@ export async function createTextFlow(
     marker: frame.markerBox && listMarker ? await shapeText(listMarker, listMarkerColor) : null,
     leader: frame.hasLeader ? await shapeText(' .') : null,
     side: getAnchoredSide(alignment, frame.direction),
-    alignment,
+    alignment: followsMargin ? 'start' : alignment,
     firstLineIndent,
     naturalWidth: getParagraphWidth(paragraph, frame.fontSize) + firstLineIndent,
   };
