@@ -19,7 +19,7 @@ export type ToolName = keyof typeof TOOL_ICONS;
 
 export const TOOL_GROUPS = [
   { name: 'pagesGroup', tools: ['merge', 'split', 'reorder', 'rotate', 'extract', 'delete'] },
-  { name: 'finishGroup', tools: ['sign', 'watermark', 'compress', 'search'] },
+  { name: 'documentGroup', tools: ['sign', 'watermark', 'compress', 'search'] },
   { name: 'convertGroup', tools: ['imagesToPdf', 'pdfToImages'] },
 ] as const;
 

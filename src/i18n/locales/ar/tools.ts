@@ -1,7 +1,7 @@
 export const toolsMessages = {
   tagline: 'مجانية، وتعمل على هاتفك دون اتصال',
   pagesGroup: 'الصفحات',
-  finishGroup: 'اللمسات الأخيرة',
+  documentGroup: 'المستند',
   convertGroup: 'التحويل',
   merge: 'دمج',
   mergeDescription: 'ضمّ المستندات',

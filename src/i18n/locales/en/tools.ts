@@ -1,7 +1,7 @@
 export const toolsMessages = {
   tagline: 'Free, offline and on your phone',
   pagesGroup: 'Pages',
-  finishGroup: 'Finish',
+  documentGroup: 'Document',
   convertGroup: 'Convert',
   merge: 'Merge',
   mergeDescription: 'Join documents',

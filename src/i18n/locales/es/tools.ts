@@ -1,7 +1,7 @@
 export const toolsMessages = {
   tagline: 'Gratis, sin conexión y en tu teléfono',
   pagesGroup: 'Páginas',
-  finishGroup: 'Acabado',
+  documentGroup: 'Documento',
   convertGroup: 'Convertir',
   merge: 'Unir',
   mergeDescription: 'Varios en uno',

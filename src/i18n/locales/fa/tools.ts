@@ -1,7 +1,7 @@
 export const toolsMessages = {
   tagline: 'رایگان، آفلاین و روی گوشی شما',
   pagesGroup: 'صفحه‌ها',
-  finishGroup: 'کارهای پایانی',
+  documentGroup: 'سند',
   convertGroup: 'تبدیل',
   merge: 'ادغام',
   mergeDescription: 'پیوستن سندها',

@@ -1,7 +1,7 @@
 export const toolsMessages = {
   tagline: 'בחינם, ללא חיבור ובטלפון שלך',
   pagesGroup: 'עמודים',
-  finishGroup: 'גימור',
+  documentGroup: 'מסמך',
   convertGroup: 'המרה',
   merge: 'מיזוג',
   mergeDescription: 'איחוד מסמכים',

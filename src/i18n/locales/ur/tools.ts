@@ -1,7 +1,7 @@
 export const toolsMessages = {
   tagline: 'مفت، آف لائن اور آپ کے فون پر',
   pagesGroup: 'صفحات',
-  finishGroup: 'آخری مراحل',
+  documentGroup: 'دستاویز',
   convertGroup: 'تبدیلی',
   merge: 'یکجا کریں',
   mergeDescription: 'دستاویزات جوڑیں',
