@@ -45,7 +45,7 @@ export function MatchNavigator({
   const total = matches?.length ?? 0;
   return (
     <View style={styles.navigator}>
-      <Text variant="label" color="secondary" role="status" style={styles.field}>
+      <Text variant="badge" color="secondary" role="status" style={styles.field}>
         {total > 0
           ? t('document.matchPosition', { number: activeIndex + 1, total })
           : matches && t('document.noMatches')}

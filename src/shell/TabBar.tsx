@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playHaptic } from '../design/haptics';
@@ -44,7 +45,12 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement
   const router = useRouter();
   const insets = useSafeAreaInsets();
 
-  function renderTab(routeName: string, icon: IconName, label: string): ReactElement {
+  function renderTab(
+    routeName: string,
+    icon: IconName,
+    label: string,
+    shortLabel = label,
+  ): ReactElement {
     const isActive = routeName === activeRouteName;
     return (
       <Touchable
@@ -65,13 +71,24 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement
             color={isActive ? colors.accent.text : colors.secondaryText}
           />
         </View>
-        <TabLabel label={label} isActive={isActive} />
+        <TabLabel label={shortLabel} isActive={isActive} />
       </Touchable>
     );
   }
 
   return (
-    <View style={[styles.positioner, { bottom: Math.max(insets.bottom - SPACING.sm, SPACING.md) }]}>
+    <View
+      style={[
+        styles.positioner,
+        { paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.md) },
+      ]}
+    >
+      {/* Fades out the content that scrolls behind the bar. */}
+      <LinearGradient
+        colors={[`${colors.screen}00`, colors.screen]}
+        locations={[0, 0.55]}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
       {/* The row includes the raised button, because Android ignores touches outside a parent. */}
       <View role="tablist" style={styles.row}>
         <View style={styles.bar} />
@@ -89,9 +106,9 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement
           <View style={styles.scanButton}>
             <Icon name="scan" size={26} weight="bold" color={colors.onAccent} />
           </View>
-          <TabLabel label={t('common.scan')} isActive={false} />
+          <TabLabel label={t('common.scanShort')} isActive={false} />
         </Touchable>
-        {renderTab('tools', 'tools', t('common.pdfTools'))}
+        {renderTab('tools', 'tools', t('common.pdfTools'), t('common.pdfToolsShort'))}
         {renderTab('settings', 'settings', t('common.settings'))}
       </View>
     </View>
@@ -101,11 +118,14 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement
 const useStyles = createStyles(({ colors, shadows }) => ({
   positioner: {
     position: 'absolute',
-    start: SPACING.md,
-    end: SPACING.md,
+    start: 0,
+    end: 0,
+    bottom: 0,
+    paddingHorizontal: SPACING.md,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  scrim: { pointerEvents: 'none' },
   row: {
     flexDirection: 'row',
     alignItems: 'flex-end',

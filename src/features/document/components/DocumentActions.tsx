@@ -17,11 +17,19 @@ import type { DocumentRecord } from '../../../storage/schema/documents';
 interface ToolButtonProps {
   icon: IconName;
   label: string;
+  /** Shown instead of a `label` that is too wide for a quarter of the bar. */
+  shortLabel?: string;
   isActive?: boolean;
   onPress(): void;
 }
 
-function ToolButton({ icon, label, isActive, onPress }: ToolButtonProps): ReactElement {
+function ToolButton({
+  icon,
+  label,
+  shortLabel = label,
+  isActive,
+  onPress,
+}: ToolButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable label={label} style={styles.tool} onPress={onPress}>
@@ -38,7 +46,7 @@ function ToolButton({ icon, label, isActive, onPress }: ToolButtonProps): ReactE
         align="center"
         maxFontSizeMultiplier={1.3}
       >
-        {label}
+        {shortLabel}
       </Text>
     </Touchable>
   );
@@ -105,6 +113,7 @@ export function DocumentActions({
           <ToolButton
             icon="tools"
             label={t('common.pdfTools')}
+            shortLabel={t('common.pdfToolsShort')}
             onPress={() => router.push(`/documents/${id}/tools`)}
           />
         )}

@@ -47,6 +47,7 @@ function LanguagePair({ item: { document, translations } }: { item: LibraryItem 
 function Snippet({ text, query }: { text: string; query: string }): ReactElement {
   const { colors, direction } = useTheme();
   const snippet = createSnippet(text, query);
+  const snippetDirection = getFirstStrongDirection(snippet) ?? direction;
   const style = { backgroundColor: colors.warning.tint, color: colors.warning.text };
   return (
     <RichTextView
@@ -54,7 +55,8 @@ function Snippet({ text, query }: { text: string; query: string }): ReactElement
       color="secondary"
       numberOfLines={2}
       richText={{ text: snippet, codes: [] }}
-      direction={getFirstStrongDirection(snippet) ?? direction}
+      direction={snippetDirection}
+      align={snippetDirection === direction ? 'start' : 'end'}
       highlights={findMatches(snippet, query).map((range) => ({ ...range, style }))}
     />
   );

@@ -43,15 +43,15 @@ export function PlanSection(): ReactElement {
       <ListGroup>
         {!isFree && credits.periodResetAt && (
           <ListRow
-            icon="retry"
-            title={t('settings.nextRefill')}
+            icon="credits"
+            title={t('plan.nextRefill')}
             value={formatDate(credits.periodResetAt)}
           />
         )}
         {!isFree && credits.expiresAt && (
           <ListRow
             icon="calendar"
-            title={t('settings.renewal')}
+            title={t('plan.renewal')}
             value={formatDate(credits.expiresAt)}
           />
         )}

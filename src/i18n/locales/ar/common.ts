@@ -60,6 +60,8 @@ export const commonMessages = {
   import: 'استيراد',
   scan: 'مسح ضوئي',
   pdfTools: 'أدوات PDF',
+  scanShort: 'مسح',
+  pdfToolsShort: 'أدوات PDF',
   settings: 'الإعدادات',
   translate: 'ترجمة',
   review: 'مراجعة',

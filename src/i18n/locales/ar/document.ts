@@ -16,7 +16,7 @@ export const documentMessages = {
   correct: 'تصحيح',
   search: 'ابحث في هذا المستند',
   closeSearch: 'إغلاق البحث',
-  matchPosition: 'النتيجة {{number, number}} من {{total, number}}',
+  matchPosition: 'نتيجة {{number, number}} من {{total, number}}',
   noMatches: 'لا توجد نتائج',
   previousMatch: 'النتيجة السابقة',
   nextMatch: 'النتيجة التالية',

@@ -1,5 +1,5 @@
 export const libraryMessages = {
-  searchPlaceholder: 'ابحث في العناوين والنصوص',
+  searchPlaceholder: 'بحث بالعنوان أو النص',
   sortDate: 'التاريخ',
   sortName: 'الاسم',
   emptyTitle: 'لا توجد مستندات بعد',

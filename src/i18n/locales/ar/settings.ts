@@ -3,8 +3,6 @@ export const settingsMessages = {
   pro_monthly: 'خطة Pro الشهرية',
   pro_yearly: 'خطة Pro السنوية',
   balance: 'العمليات المتبقية: {{balance, number}} من {{allowance, number}}',
-  nextRefill: 'التعبئة التالية',
-  renewal: 'التجديد',
   planHistory: 'الخطة والسجل',
   translation: 'الترجمة',
   translateFrom: 'الترجمة من',

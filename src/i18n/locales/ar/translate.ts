@@ -80,7 +80,7 @@ export const translateMessages = {
   readingDocument: 'جارٍ قراءة النص. يمكنك الترجمة بعد لحظات.',
   noTextTitle: 'لا يوجد نص للترجمة',
   noTextMessage: 'لم يجد Twinleaf أي كلمات في هذا المستند.',
-  recognizeAgain: 'إعادة التعرف على النص',
+  recognizeAgain: 'إعادة التعرّف على النص',
   pendingTitle: 'القراءة جارية · {{part, number}} من {{total, number}}',
   pendingMessage: 'تشمل التكلفة الصفحات المقروءة حتى الآن فقط. انتظر لترجمة الكل دفعة واحدة.',
   unreadableMessage: 'تعذرت قراءة بعض الصفحات بوضوح، وقد تأتي ترجمتها ناقصة.',

@@ -44,6 +44,8 @@ export const commonMessages = {
   import: 'Import',
   scan: 'Scan',
   pdfTools: 'PDF Tools',
+  scanShort: 'Scan',
+  pdfToolsShort: 'PDF Tools',
   settings: 'Settings',
   translate: 'Translate',
   review: 'Review',

@@ -7,7 +7,7 @@ export const translateMessages = {
   chooseTarget: 'Choose a language',
   swapLanguages: 'Swap languages',
   sourceTitle: 'Translate from',
-  targetTitle: 'Translate into',
+  targetTitle: 'Translate to',
   mode: 'Mode',
   mode_standard: 'Standard',
   mode_professional: 'Professional',

@@ -11,7 +11,7 @@ export const translateMessages = {
   mode: 'Modo',
   mode_standard: 'Estándar',
   mode_professional: 'Profesional',
-  mode_legal_business: 'Legal/Negocios',
+  mode_legal_business: 'Legal/Negocio',
   mode_custom: 'Personalizado',
   modeHint_standard: 'Lenguaje claro y cotidiano',
   modeHint_professional: 'Formal y cuidado',

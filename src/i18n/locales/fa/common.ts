@@ -44,6 +44,8 @@ export const commonMessages = {
   import: 'وارد کردن',
   scan: 'اسکن',
   pdfTools: 'ابزار PDF',
+  scanShort: 'اسکن',
+  pdfToolsShort: 'ابزار PDF',
   settings: 'تنظیمات',
   translate: 'ترجمه',
   review: 'بازبینی',

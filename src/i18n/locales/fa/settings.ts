@@ -3,8 +3,6 @@ export const settingsMessages = {
   pro_monthly: 'طرح Pro ماهانه',
   pro_yearly: 'طرح Pro سالانه',
   balance: '{{balance, number}} از {{allowance, number}} عملیات باقی مانده',
-  nextRefill: 'شارژ بعدی',
-  renewal: 'تمدید',
   planHistory: 'طرح و سابقه',
   translation: 'ترجمه',
   translateFrom: 'ترجمه از',

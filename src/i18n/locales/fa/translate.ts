@@ -75,7 +75,7 @@ export const translateMessages = {
   unreadableMessage: 'خواندن برخی صفحه‌ها دشوار بود و ترجمهٔ آن‌ها ممکن است ناقص باشد.',
   uncertainMessage:
     'ممکن است برخی عددها اشتباه خوانده شده باشند. ترجمه همان اشتباه را تکرار می‌کند.',
-  checkNumbers: 'بررسی عددها',
+  checkNumbers: 'بررسی اعداد',
   runningTitle: 'در حال ترجمه به {{language}}',
   runningMessage: 'می‌توانید از این صفحه خارج شوید. ترجمه ادامه می‌یابد.',
   sending: 'در حال ارسال متن',

@@ -48,6 +48,8 @@ export const commonMessages = {
   import: 'ייבוא',
   scan: 'סריקה',
   pdfTools: 'כלי PDF',
+  scanShort: 'סריקה',
+  pdfToolsShort: 'כלי PDF',
   settings: 'הגדרות',
   translate: 'תרגום',
   review: 'בדיקה',

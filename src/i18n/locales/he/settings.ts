@@ -3,8 +3,6 @@ export const settingsMessages = {
   pro_monthly: 'תוכנית Pro חודשית',
   pro_yearly: 'תוכנית Pro שנתית',
   balance: 'נותרו {{balance, number}} מתוך {{allowance, number}} פעולות',
-  nextRefill: 'המילוי הבא',
-  renewal: 'חידוש',
   planHistory: 'תוכנית והיסטוריה',
   translation: 'תרגום',
   translateFrom: 'שפת המקור',

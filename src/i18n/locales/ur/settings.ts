@@ -3,8 +3,6 @@ export const settingsMessages = {
   pro_monthly: 'ماہانہ Pro',
   pro_yearly: 'سالانہ Pro',
   balance: '{{allowance, number}} میں سے {{balance, number}} آپریشنز باقی',
-  nextRefill: 'اگلا ری فل',
-  renewal: 'تجدید',
   planHistory: 'پلان اور ریکارڈ',
   translation: 'ترجمہ',
   translateFrom: 'اصل زبان',
