@@ -72,7 +72,7 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({ colors, shadows }) => ({
+const useStyles = createStyles(({ colors, shadows, isDark }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -85,7 +85,11 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   small: { minHeight: TOUCH_TARGET, borderRadius: RADIUS.pill, alignSelf: 'flex-start', gap: 6 },
   primary: { backgroundColor: colors.accent.base },
   raised: { boxShadow: shadows.accent },
-  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  secondary: {
+    backgroundColor: isDark ? colors.input : colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   tinted: { backgroundColor: colors.accent.tint },
   danger: { backgroundColor: colors.error.tint, borderWidth: 1, borderColor: colors.error.border },
   text: { minHeight: TOUCH_TARGET },

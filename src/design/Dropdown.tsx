@@ -24,17 +24,21 @@ export function Dropdown<Value extends string>({
   const styles = useStyles();
   const { colors } = useTheme();
   const data = options.map((option) => ({ key: option.value, value: option.label }));
+  const selectedOption = data.find(({ key }) => key === value);
   return (
     <SelectList
       data={data}
-      defaultOption={data.find(({ key }) => key === value)}
+      defaultOption={selectedOption}
       // The library also reports the default option, when it mounts.
       setSelected={(selected: Value) => selected !== value && onChange(selected)}
       search={false}
       maxHeight={MAX_LIST_HEIGHT}
       arrowicon={<Icon name="down" size={16} color={colors.tertiaryText} />}
       boxStyles={styles.box}
-      inputStyles={styles.text}
+      inputStyles={{
+        ...styles.text,
+        ...getFontStyle('body', selectedOption?.value ?? '', 'medium'),
+      }}
       dropdownStyles={styles.list}
       dropdownItemStyles={styles.option}
       dropdownTextStyles={styles.text}
@@ -48,8 +52,9 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 48,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
-    borderColor: colors.border,
-    backgroundColor: colors.input,
+    borderWidth: 1.5,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
   },
   list: { marginTop: SPACING.xs, borderRadius: RADIUS.md, borderColor: colors.border },
   option: {

@@ -58,9 +58,9 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const useStyles = createStyles(({ colors, shadows, isDark }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   track: { flexDirection: 'row', backgroundColor: colors.track, borderRadius: RADIUS.md },
   target: { flex: 1, minHeight: TOUCH_TARGET, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: 10, padding: SPACING.xs },
-  selected: { backgroundColor: isDark ? colors.screen : colors.card, boxShadow: shadows.small },
+  selected: { backgroundColor: colors.thumb, boxShadow: shadows.small },
 }));

@@ -1,6 +1,13 @@
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, PanResponder, Pressable, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  PanResponder,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,6 +51,7 @@ export function Sheet({
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
   const durationMs = useReducedMotion() ? 1 : DURATION_MS.normal;
   const dragResponder = useMemo(
     () =>
@@ -63,6 +71,8 @@ export function Sheet({
         <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={onClose} />
       }
       backdropOpacity={1}
+      deviceWidth={windowSize.width}
+      deviceHeight={windowSize.height}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}

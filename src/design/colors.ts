@@ -15,8 +15,11 @@ export interface Colors extends Record<Tone, ToneColors> {
   input: string;
   /** The groove of a segmented control or progress bar. */
   track: string;
+  /** The selected segment, which is lighter than its `track`. */
+  thumb: string;
   border: string;
   faintBorder: string;
+  inputBorder: string;
   text: string;
   secondaryText: string;
   tertiaryText: string;
@@ -30,8 +33,10 @@ export const LIGHT_COLORS: Colors = {
   card: '#FFFFFF',
   input: '#F2F1ED',
   track: '#E8E7E1',
+  thumb: '#FFFFFF',
   border: '#E8E7E1',
   faintBorder: '#F0EFE9',
+  inputBorder: '#CFCEC6',
   text: '#111827',
   secondaryText: '#5B6270',
   tertiaryText: '#666D7A',
@@ -49,8 +54,10 @@ export const DARK_COLORS: Colors = {
   card: '#1A1A26',
   input: '#252535',
   track: '#252535',
+  thumb: '#454560',
   border: '#2A2A40',
   faintBorder: '#222235',
+  inputBorder: '#454560',
   text: '#F0F0F8',
   secondaryText: '#A9A9C0',
   tertiaryText: '#8C8CA4',
