@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../../shared/useIsKeyboardVisible';
 
 /** A low bar at the bottom, which leaves room for the text while the keyboard is open. */
 export function ToolBar({ children }: { children: ReactNode }): ReactElement {

@@ -14,8 +14,8 @@ import { hasFixedLayout } from '../../../domain/documents';
 import type { ValueWarning } from '../../../domain/translations';
 import { getWarningKind, getWarningRange } from '../../../domain/warningResolution';
 import { useWorkflowContext } from '../../../shared/appContext';
+import { useIsKeyboardVisible } from '../../../shared/useIsKeyboardVisible';
 import { applyOriginalValue, dismissWarning } from '../../../workflows/review/reviseTranslation';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useReview } from '../reviewContext';
 import { WarningCrop } from './WarningCrop';
 
