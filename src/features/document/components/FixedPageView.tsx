@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
@@ -7,142 +7,89 @@ import { PAPER_COLORS } from '../../../design/colors';
 import { ErrorState, LoadingState } from '../../../design/States';
 import { createStyles } from '../../../design/theme';
 import { RADIUS, SPACING } from '../../../design/tokens';
-import { padBox, type Box, type Size } from '../../../domain/geometry';
-import { getRangeBoxes } from '../../../domain/rangeBoxes';
-import { useWorkflowContext } from '../../../shared/appContext';
+import { getBoxCenter, padBox, scaleBox, type Size } from '../../../domain/geometry';
 import { PageBox, PhysicalLayer } from '../../../shared/PageBox';
 import { usePageImageUri } from '../../../shared/useImageUri';
-import type { DocumentMatch } from '../../../storage/documentSearchRepository';
-import type { TranslationRecord } from '../../../storage/schema/translations';
-import { getContentKey, getTranslatedPageRendering } from '../../../workflows/translatedPageImage';
-import type { PageViewProps, StoredPair } from '../pageView';
+import { listHighlights, type PageHighlight } from '../pageHighlights';
+import type { PageViewProps } from '../pageView';
+import { useTranslatedPage } from '../useTranslatedPage';
 import { TextOverlay } from './TextOverlay';
-import { ZoomableView } from './ZoomableView';
+import { PANE_GAP, ZoomableView } from './ZoomableView';
 
 const MIN_PAGE_WIDTH = 288;
 
 interface PaperProps {
-  size: Size;
+  pageSize: Size;
   label: string;
   uri: string | undefined;
   query: UseQueryResult;
-  children: ReactNode;
+  highlights: PageHighlight[];
+  /** The loading and error states keep to this height, which is the part of the page in view. */
+  visibleHeight: number;
+  children?: ReactNode;
 }
 
-function Paper({ size, label, uri, query, children }: PaperProps): ReactElement {
+function Paper({
+  pageSize,
+  label,
+  uri,
+  query,
+  highlights,
+  visibleHeight,
+  children,
+}: PaperProps): ReactElement {
   const styles = useStyles();
+  if (!uri) {
+    return (
+      <View style={styles.paper}>
+        <View style={[styles.state, { maxHeight: visibleHeight }]}>
+          {query.isError ? (
+            <ErrorState error={query.error} onRetry={query.refetch} />
+          ) : (
+            <LoadingState />
+          )}
+        </View>
+      </View>
+    );
+  }
   return (
-    <View style={[styles.paper, size]}>
-      {uri && (
-        <Image
-          accessible
-          accessibilityLabel={label}
-          source={{ uri }}
-          resizeMode="stretch"
-          style={styles.image}
-        />
-      )}
-      {uri && <PhysicalLayer>{children}</PhysicalLayer>}
-      {query.isError && <ErrorState error={query.error} onRetry={query.refetch} />}
-      {query.isPending && <LoadingState />}
+    <View style={styles.paper}>
+      <Image
+        accessible
+        accessibilityLabel={label}
+        source={{ uri }}
+        resizeMode="stretch"
+        style={styles.image}
+      />
+      <PhysicalLayer>
+        {children}
+        {highlights.map(({ box, isActive }, index) => (
+          <PageBox
+            key={index}
+            testID="search-highlight"
+            box={padBox(box, 1)}
+            pageSize={pageSize}
+            style={[styles.highlight, isActive && styles.activeHighlight]}
+          />
+        ))}
+      </PhysicalLayer>
     </View>
   );
 }
 
-interface MatchBoxesProps extends PageViewProps {
-  side: DocumentMatch['side'];
-  getBoxes(pair: StoredPair, match: DocumentMatch): Box[];
-}
-
-function MatchBoxes({
+function OriginalPaper({
   page,
-  content,
-  matches,
-  activeMatch,
-  side,
-  getBoxes,
-}: MatchBoxesProps): ReactNode {
-  const pairsById = new Map(content.pairs.map((pair) => [pair.source.id, pair]));
-  return matches.map((match, matchIndex) => {
-    const pair = pairsById.get(match.blockId);
-    if (!pair || match.side !== side) return null;
-    const backgroundColor =
-      match === activeMatch ? PAPER_COLORS.activeHighlight : PAPER_COLORS.highlight;
-    return getBoxes(pair, match).map((box, index) => (
-      <PageBox
-        key={`${matchIndex}-${index}`}
-        testID="search-highlight"
-        box={padBox(box, 1)}
-        pageSize={page}
-        style={{ backgroundColor, borderRadius: 2, pointerEvents: 'none' }}
-      />
-    ));
-  });
-}
-
-function OriginalPage({
-  size,
-  showsText,
-  ...view
-}: PageViewProps & { size: Size; showsText: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const { page, content, onSelectBlock } = view;
+  ...props
+}: Pick<PageViewProps, 'page'> & Omit<PaperProps, 'uri' | 'query'>): ReactElement {
   const query = usePageImageUri(page, 'full');
-  return (
-    <Paper
-      size={size}
-      label={t('document.originalPage', { number: page.index + 1 })}
-      uri={query.data}
-      query={query}
-    >
-      {showsText && (
-        <TextOverlay
-          pairs={content.pairs}
-          pageSize={page}
-          scale={size.width / page.width}
-          onSelectBlock={onSelectBlock}
-        />
-      )}
-      <MatchBoxes
-        {...view}
-        side="original"
-        getBoxes={({ source }, match) => getRangeBoxes(source, match)}
-      />
-    </Paper>
-  );
+  return <Paper {...props} uri={query.data} query={query} />;
 }
 
-function TranslatedPage({
-  size,
-  ...view
-}: PageViewProps & { size: Size; translation: TranslationRecord }): ReactElement {
-  const { t } = useTranslation();
-  const context = useWorkflowContext();
-  const query = useQuery({
-    queryKey: ['translatedPageImage', view.page.id, view.translation.id, getContentKey(view)],
-    async queryFn({ signal }) {
-      const { imagePath, blockBoxes } = await getTranslatedPageRendering(context, view, signal);
-      return { uri: await context.files.getUri(imagePath), blockBoxes };
-    },
-    // A newer rendering deletes the file of this one.
-    gcTime: 0,
-  });
-
-  function getBlockBoxes({ source }: StoredPair): Box[] {
-    const box = query.data?.blockBoxes[source.anchor];
-    return box ? [box] : [];
-  }
-
-  return (
-    <Paper
-      size={size}
-      label={t('document.translatedPage', { number: view.page.index + 1 })}
-      uri={query.data?.uri}
-      query={query}
-    >
-      <MatchBoxes {...view} side="translated" getBoxes={getBlockBoxes} />
-    </Paper>
-  );
+/** Returns dp for each point. On a short screen the page stays legible and can be dragged. */
+function getPageScale(page: Size, viewport: Size): number {
+  const widthScale = (viewport.width - 2 * SPACING.lg) / page.width;
+  const heightScale = (viewport.height - SPACING.sm) / page.height;
+  return Math.min(widthScale, Math.max(heightScale, MIN_PAGE_WIDTH / page.width));
 }
 
 interface FixedPageViewProps extends PageViewProps {
@@ -150,55 +97,83 @@ interface FixedPageViewProps extends PageViewProps {
   onSwipe(direction: 'left' | 'right'): void;
 }
 
-/** A PDF or scanned page: the original, its translation, or one above the other. */
-export function FixedPageView({ showsText, onSwipe, ...view }: FixedPageViewProps): ReactElement {
+function Pages({
+  viewport,
+  showsText,
+  onSwipe,
+  ...view
+}: FixedPageViewProps & { viewport: Size }): ReactElement {
+  const { t } = useTranslation();
+  const { page, mode, content, onSelectBlock } = view;
+  const translatedQuery = useTranslatedPage(view);
+  const highlights = listHighlights(view, translatedQuery.data);
+  const activeBox = highlights.find(({ isActive }) => isActive)?.box;
+  const scale = getPageScale(page, viewport);
+  const paneHeight = mode === 'bilingual' ? (viewport.height - PANE_GAP) / 2 : viewport.height;
+  const paper = { pageSize: page, visibleHeight: paneHeight };
+
+  const original = (
+    <OriginalPaper
+      {...paper}
+      key="original"
+      page={page}
+      label={t('document.originalPage', { number: page.index + 1 })}
+      highlights={highlights.filter(({ side }) => side === 'original')}
+    >
+      {showsText && (
+        <TextOverlay
+          pairs={content.pairs}
+          pageSize={page}
+          scale={scale}
+          onSelectBlock={onSelectBlock}
+        />
+      )}
+    </OriginalPaper>
+  );
+  const translated = (
+    <Paper
+      {...paper}
+      key="translated"
+      label={t('document.translatedPage', { number: page.index + 1 })}
+      uri={translatedQuery.data?.uri}
+      query={translatedQuery}
+      highlights={highlights.filter(({ side }) => side === 'translated')}
+    />
+  );
+  return (
+    <ZoomableView
+      key={`${page.id}-${scale}-${paneHeight}`}
+      paneSize={{ width: viewport.width, height: paneHeight }}
+      contentSize={{ width: page.width * scale, height: page.height * scale }}
+      panes={
+        { original: [original], translated: [translated], bilingual: [original, translated] }[mode]
+      }
+      centeredPoint={activeBox && getBoxCenter(scaleBox(activeBox, scale))}
+      onSwipe={onSwipe}
+    />
+  );
+}
+
+/** A PDF or scanned page: the original, its translation, or the same part of both. */
+export function FixedPageView(props: FixedPageViewProps): ReactElement {
   const styles = useStyles();
-  const [viewportSize, setViewportSize] = useState<Size | null>(null);
-  const { page, mode, translation } = view;
-
-  function renderPages(viewport: Size): ReactElement {
-    const widthScale = (viewport.width - 2 * SPACING.lg) / page.width;
-    const heightScale = (viewport.height - SPACING.sm) / page.height;
-    // On a short screen the page stays legible and can be dragged, instead of shrinking to fit.
-    const scale = Math.min(widthScale, Math.max(heightScale, MIN_PAGE_WIDTH / page.width));
-    const size = { width: page.width * scale, height: page.height * scale };
-    const contentSize = {
-      width: size.width,
-      height: mode === 'bilingual' ? 2 * size.height + SPACING.md : size.height,
-    };
-    return (
-      <ZoomableView
-        key={`${page.id}-${contentSize.height}-${viewport.height}`}
-        viewportSize={viewport}
-        contentSize={contentSize}
-        onSwipe={onSwipe}
-      >
-        <View style={styles.pages}>
-          {mode !== 'translated' && <OriginalPage {...view} size={size} showsText={showsText} />}
-          {mode !== 'original' && translation && (
-            <TranslatedPage {...view} translation={translation} size={size} />
-          )}
-        </View>
-      </ZoomableView>
-    );
-  }
-
+  const [viewport, setViewport] = useState<Size | null>(null);
   return (
     <View
       style={styles.viewport}
       onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setViewportSize({ width: layout.width, height: layout.height })
+        layout.width > 0 && setViewport({ width: layout.width, height: layout.height })
       }
     >
-      {viewportSize && renderPages(viewportSize)}
+      {viewport && <Pages {...props} viewport={viewport} />}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   viewport: { flex: 1 },
-  pages: { gap: SPACING.md },
   paper: {
+    flex: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.sm,
     borderWidth: 1,
@@ -206,5 +181,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.small,
   },
+  state: { flex: 1 },
   image: { width: '100%', height: '100%' },
+  highlight: { backgroundColor: PAPER_COLORS.highlight, borderRadius: 2, pointerEvents: 'none' },
+  activeHighlight: { backgroundColor: PAPER_COLORS.activeHighlight },
 }));

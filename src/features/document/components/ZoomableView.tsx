@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -7,45 +7,73 @@ import Animated, {
   useSharedValue,
   withDecay,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Size } from '../../../domain/geometry';
+import { createStyles } from '../../../design/theme';
+import { SPACING } from '../../../design/tokens';
+import type { Point, Size } from '../../../domain/geometry';
+
+export const PANE_GAP = SPACING.sm;
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const MIN_SWIPE_DISTANCE = 60;
 
 interface ZoomableViewProps {
-  viewportSize: Size;
-  /** Content that is taller than the viewport starts at its top and can be dragged. */
+  paneSize: Size;
+  /** Content that is taller than a pane starts at its top and can be dragged. */
   contentSize: Size;
+  /** One above the other, each with a key. They zoom and move together. */
+  panes: ReactElement[];
+  /** A point of the content, which is moved into view whenever it changes. */
+  centeredPoint?: Point;
   /** A horizontal swipe while not zoomed in. */
   onSwipe(direction: 'left' | 'right'): void;
-  children: ReactNode;
 }
 
 /** Returns how far content of `contentLength` may move from the center at `scale`. */
-function getMaxOffset(contentLength: number, viewportLength: number, scale: number): number {
+function getMaxOffset(contentLength: number, paneLength: number, scale: number): number {
   'worklet';
-  return Math.max(0, (contentLength * scale - viewportLength) / 2);
+  return Math.max(0, (contentLength * scale - paneLength) / 2);
+}
+
+/** Moves `offset` on one axis, to bring the content at `position` as near the center as it can go. */
+function useCenteredOffset(
+  offset: SharedValue<number>,
+  scale: SharedValue<number>,
+  position: number | undefined,
+  contentLength: number,
+  paneLength: number,
+): void {
+  useEffect(() => {
+    if (position === undefined) return;
+    const maxOffset = getMaxOffset(contentLength, paneLength, scale.get());
+    const centeringOffset = (contentLength / 2 - position) * scale.get();
+    offset.set(withTiming(clamp(centeringOffset, -maxOffset, maxOffset)));
+  }, [offset, scale, position, contentLength, paneLength]);
 }
 
 export function ZoomableView({
-  viewportSize,
+  paneSize,
   contentSize,
+  panes,
+  centeredPoint,
   onSwipe,
-  children,
 }: ZoomableViewProps): ReactElement {
+  const styles = useStyles();
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(getMaxOffset(contentSize.height, viewportSize.height, 1));
+  const offsetY = useSharedValue(getMaxOffset(contentSize.height, paneSize.height, 1));
+  useCenteredOffset(offsetX, scale, centeredPoint?.[0], contentSize.width, paneSize.width);
+  useCenteredOffset(offsetY, scale, centeredPoint?.[1], contentSize.height, paneSize.height);
 
   function getMaxOffsets(atScale: number): [number, number] {
     'worklet';
     return [
-      getMaxOffset(contentSize.width, viewportSize.width, atScale),
-      getMaxOffset(contentSize.height, viewportSize.height, atScale),
+      getMaxOffset(contentSize.width, paneSize.width, atScale),
+      getMaxOffset(contentSize.height, paneSize.height, atScale),
     ];
   }
 
@@ -54,8 +82,8 @@ export function ZoomableView({
     'worklet';
     const ratio = nextScale / scale.get();
     const [maxX, maxY] = getMaxOffsets(nextScale);
-    const focusX = x - viewportSize.width / 2;
-    const focusY = y - viewportSize.height / 2;
+    const focusX = x - paneSize.width / 2;
+    const focusY = (y % (paneSize.height + PANE_GAP)) - paneSize.height / 2;
     return [
       clamp(focusX + (offsetX.get() - focusX) * ratio, -maxX, maxX),
       clamp(focusY + (offsetY.get() - focusY) * ratio, -maxY, maxY),
@@ -108,12 +136,18 @@ export function ZoomableView({
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View collapsable={false} style={styles.viewport}>
-        <Animated.View style={[contentSize, transformStyle]}>{children}</Animated.View>
+        {panes.map((pane, index) => (
+          <View key={pane.key} style={[styles.pane, index > 0 && styles.lowerPane]}>
+            <Animated.View style={[contentSize, transformStyle]}>{pane}</Animated.View>
+          </View>
+        ))}
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({
-  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-});
+const useStyles = createStyles(({ colors }) => ({
+  viewport: { flex: 1, gap: PANE_GAP },
+  pane: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  lowerPane: { borderTopWidth: 2, borderTopColor: colors.accent.text },
+}));
