@@ -1,8 +1,12 @@
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createScreenServices } from '../../dev/testing/screenServices';
 import { insertTextDocument } from '../../dev/testing/textDocuments';
+import type { ToolName } from '../features/pdf-tools/toolCatalog';
 import type { Services } from '../services/services';
 import { updateDocument } from '../storage/documentRepository';
 import { updatePage } from '../storage/pageRepository';
@@ -13,6 +17,52 @@ import { AppProviders } from './AppProviders';
 
 const RENDER_TIMEOUT_MS = 5000;
 
+/** A URL and a text that only its loaded screen shows. `[id]` stands for the document's id. */
+const SCREEN_CASES = [
+  ['/', 'Lease'],
+  ['/import', 'Photos'],
+  ['/tools', 'Join documents'],
+  ['/settings', 'Delete all data'],
+  ['/privacy', 'No account'],
+  ['/licenses', 'pdf-lib'],
+  ['/paywall', 'Yearly'],
+  ['/plan', 'Restore purchases'],
+  ['/signatures', 'Sign with your finger'],
+  ['/glossaries', 'Legal terms'],
+  ['/glossaries/[id]', 'No terms yet'],
+  ['/scan', 'Your pages appear here'],
+  ['/scan/edit?documentId=[id]&pageId=[id]-0', 'Retake'],
+  ['/scan/crop?documentId=[id]&pageId=[id]-0', 'Whole photo'],
+  ['/documents/[id]', 'Numbers and dates match'],
+  ['/documents/[id]/correct?blockId=[id]-0-0', 'Recognized text'],
+  ['/documents/[id]/export', 'Searchable PDF'],
+  ['/documents/[id]/recognize', 'In the cloud'],
+  ['/documents/[id]/review', 'View page'],
+  ['/documents/[id]/tools', 'Smaller file'],
+  ['/documents/[id]/translate', 'Legal/Business'],
+  ['/documents/[id]/versions', 'No earlier versions'],
+  ['/missing', 'Nothing here'],
+];
+
+const TOOL_TEXTS: Record<ToolName, string> = {
+  merge: 'Choose two or more',
+  split: 'Page ranges',
+  reorder: 'Hold a page',
+  rotate: 'Tap the pages to rotate',
+  extract: 'Tap the pages for the new PDF',
+  delete: 'Tap the pages to delete',
+  sign: 'Sign with your finger',
+  watermark: 'Text on every page',
+  compress: 'Only pictures lose detail',
+  search: 'Choose a document',
+  imagesToPdf: 'Turn pictures into a PDF',
+  pdfToImages: 'Choose a document',
+};
+const TOOL_CASES = Object.entries(TOOL_TEXTS).map(([tool, expectedText]) => [
+  `/tools/${tool}?documentId=[id]`,
+  expectedText,
+]);
+
 let services: Services;
 let documentId: string;
 
@@ -21,18 +71,28 @@ beforeAll(async () => {
   const context = await createWorkflowContext(services);
   documentId = await insertTextDocument(context, [['The rent is due on 12/03/2024.']]);
   await translateDocument(context, documentId, { targetLanguage: 'ar' });
+  await services.files.writeFile('photo.jpg', readFileSync('dev/samples/files/lease-1.jpg'));
   await context.database.write(async (session) => {
     await updateDocument(session, documentId, { sourceKind: 'scan' });
     await updatePage(session, `${documentId}-0`, { photoPath: 'photo.jpg', imagePath: 'page.jpg' });
-    await session.insert(glossaries).values({ id: 'legal', name: 'Legal terms', entries: [] });
+    await session.insert(glossaries).values({ id: documentId, name: 'Legal terms', entries: [] });
   });
 });
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Returns the path of each screen in `app/`, as Expo Router derives it from the file name. */
+function listRoutes(): string[] {
+  return readdirSync('app', { recursive: true, encoding: 'utf8' })
+    .filter((filePath) => filePath.endsWith('.tsx') && !/_layout|\+/.test(filePath))
+    .map((filePath) => `/${filePath.replace(/\(tabs\)\/|\/?(index)?\.tsx$/g, '')}`);
+}
 
 function renderApp(url: string, appServices: Services = services): void {
   const wrapper = ({ children }: { children: ReactNode }) => (
     <AppProviders services={appServices}>{children}</AppProviders>
   );
-  renderRouter('./app', { initialUrl: url.replaceAll('ID', documentId), wrapper });
+  renderRouter('./app', { initialUrl: url.replaceAll('[id]', documentId), wrapper });
 }
 
 async function expectText(text: string): Promise<void> {
@@ -42,19 +102,36 @@ async function expectText(text: string): Promise<void> {
 }
 
 describe('each screen', () => {
-  it.each([
-    ['/', 'Lease'],
-    ['/import', 'Photos'],
-    ['/settings', 'Delete all data'],
-    ['/privacy', 'No account'],
-    ['/licenses', 'pdf-lib'],
-    ['/documents/ID', 'Numbers and dates match'],
-    ['/missing', 'Nothing here'],
-  ])('renders at %s', async (url, expectedText) => {
-    renderApp(url);
+  it.each([...SCREEN_CASES, ...TOOL_CASES])(
+    'renders at %s without a console error',
+    async (url, expectedText) => {
+      const consoleError = jest.spyOn(console, 'error');
 
-    await expectText(expectedText);
+      renderApp(url);
+
+      await expectText(expectedText);
+      expect(consoleError).not.toHaveBeenCalled();
+    },
+  );
+
+  it('has a case for its route', () => {
+    const coveredRoutes = [...SCREEN_CASES, ...TOOL_CASES].map(([url]) =>
+      url.split('?')[0].replace(/^\/tools\/\w+$/, '/tools/[tool]'),
+    );
+
+    expect(coveredRoutes).toEqual(expect.arrayContaining(listRoutes()));
   });
+});
+
+it('hides the tab bar while the keyboard is visible', async () => {
+  renderApp('/');
+  await expectText('PDF Tools');
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+  expect(screen.queryByText('PDF Tools')).toBeNull();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getByText('PDF Tools')).toBeOnTheScreen();
 });
 
 it('follows the language of the device', async () => {
