@@ -14,6 +14,12 @@ const DEFAULT_FONT_SIZE = 11;
 const MAX_SPILL_COLUMN_COUNT = 32;
 const MIN_SHRINK_SCALE = 0.7;
 
+/** In points. */
+const MAX_ROW_HEIGHT = 409;
+const LINE_HEIGHT_EM = 1.35;
+/** Wrapped lines end at a word, before the edge of the cell. */
+const LINE_FILL_SHARE = 0.85;
+
 /** In digit widths. */
 const AVERAGE_CHARACTER_WIDTH = 0.95;
 const WIDE_CHARACTER_WIDTH = 2;
@@ -25,6 +31,12 @@ function estimateWidth(text: string, fontSize: number): number {
   const width =
     (text.length - wideCount) * AVERAGE_CHARACTER_WIDTH + wideCount * WIDE_CHARACTER_WIDTH;
   return (width * fontSize) / DEFAULT_FONT_SIZE;
+}
+
+/** Not every program measures a row when it opens the file, so `height` is written, in points. */
+function growRow(row: XmlElement, height: number): void {
+  const newHeight = Math.min(Math.ceil(height), MAX_ROW_HEIGHT);
+  if (newHeight > (getNumber(row, 'ht') ?? 0)) row.attributes.ht = String(newHeight);
 }
 
 export class CellFitter {
@@ -65,18 +77,27 @@ export class CellFitter {
       this.getWidth(cell.column, lastColumn),
       estimateWidth(richText.text, fontSize),
     );
-    const scale = room / estimateWidth(text, fontSize);
-    if (isFitted || scale >= 1) return undefined;
+    const textWidth = estimateWidth(text, fontSize);
+    const scale = room / textWidth;
+    const cellWidth = this.getWidth(cell.column, cell.column);
+    // A hidden column has no width.
+    if (isFitted || scale >= 1 || cellWidth === 0) return undefined;
 
-    // Either style confines the text to its own cell, and the row of a merged cell never grows.
+    const isSpilling = !mergedRange && lastColumn > cell.column;
+    // The row of a merged cell never grows, and a run with properties ignores the font of its cell.
+    const hasRunFonts = richText.codes.length > 0 || cell.text?.baseFormat.properties !== undefined;
     const canShrink =
-      mergedRange !== undefined || (lastColumn === cell.column && scale >= MIN_SHRINK_SCALE);
-    const alignment = canShrink ? { shrinkToFit: '1' } : { wrapText: '1' };
-    const newIndex = this.styles.deriveStyle(styleIndex, alignment);
+      mergedRange !== undefined || (scale >= MIN_SHRINK_SCALE && !(isSpilling && hasRunFonts));
+    // Both alignments confine the text to its own cell, so text that spills gets a smaller font.
+    const newIndex =
+      canShrink && isSpilling
+        ? this.styles.deriveFontSize(styleIndex, Math.max(1, Math.floor(fontSize * scale)))
+        : this.styles.deriveStyle(styleIndex, canShrink ? { shrinkToFit: '1' } : { wrapText: '1' });
     if (newIndex === styleIndex) return { outcome: 'overflowed', scale: 1 };
     cell.element.attributes.s = String(newIndex);
     if (canShrink) return { outcome: 'scaled', scale: Math.round(scale * 100) / 100 };
-    releaseRowHeight(cell.rowElement);
+    const lineCount = Math.ceil(textWidth / (cellWidth * LINE_FILL_SHARE));
+    growRow(cell.rowElement, lineCount * fontSize * LINE_HEIGHT_EM);
     return undefined;
   }
 
@@ -87,9 +108,4 @@ export class CellFitter {
     }
     return width;
   }
-}
-
-/** A row without a height takes the height of its text. */
-function releaseRowHeight({ attributes }: XmlElement): void {
-  Object.assign(attributes, { ht: undefined, customHeight: undefined });
 }

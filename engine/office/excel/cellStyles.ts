@@ -62,7 +62,16 @@ const ALIGNMENTS: Record<string, BlockStyle['alignment']> = {
   justify: 'justify',
 };
 
+/** `items` holds the child elements of `list`. Returns the index of `item`. */
+function appendToList(list: XmlElement, items: XmlElement[], item: XmlElement): number {
+  list.children.push(item);
+  items.push(item);
+  list.attributes.count = String(items.length);
+  return items.length - 1;
+}
+
 export class CellStyles {
+  private readonly fontList: XmlElement | undefined;
   private readonly formatList: XmlElement | undefined;
   private readonly formats: XmlElement[];
   private readonly fonts: XmlElement[];
@@ -76,7 +85,8 @@ export class CellStyles {
   ) {
     this.formatList = findChild(part?.root, 'x:cellXfs');
     this.formats = getChildren(this.formatList);
-    this.fonts = getChildren(findChild(part?.root, 'x:fonts'));
+    this.fontList = findChild(part?.root, 'x:fonts');
+    this.fonts = getChildren(this.fontList);
     this.numberFormats = new Map(
       getChildren(findChild(part?.root, 'x:numFmts')).map(({ attributes }) => [
         attributes.numFmtId,
@@ -131,33 +141,58 @@ export class CellStyles {
    * Returns the index of a style like `styleIndex` for a sheet that changes to `direction`. Text at
    * the end of its cell stays there, since it usually heads numbers, which stay at the right.
    */
-  getMirroredIndex(styleIndex: number, direction: Direction): number {
-    const { horizontal, readingOrder = '0' } = this.getAlignment(styleIndex);
+  getMirroredIndex(styleIndex: number, direction: Direction, textDirection: Direction): number {
+    const { horizontal = 'general', readingOrder = '0' } = this.getAlignment(styleIndex);
     const [oldStart, newStart] = direction === 'rtl' ? ['left', 'right'] : ['right', 'left'];
-    if (horizontal !== oldStart && readingOrder === '0') return styleIndex;
+    // Without an alignment, text starts at its own side and spills toward the previous column.
+    const isAtOldStart =
+      horizontal === oldStart || (horizontal === 'general' && textDirection !== direction);
+    if (!isAtOldStart && readingOrder === '0') return styleIndex;
     return this.deriveStyle(styleIndex, {
-      horizontal: horizontal === oldStart ? newStart : horizontal,
+      horizontal: isAtOldStart ? newStart : horizontal,
       readingOrder: '0',
     });
   }
 
   /** Returns the index of a style with changed `alignment`, or `styleIndex` if no such style exists. */
   deriveStyle(styleIndex: number, alignment: XmlAttributes): number {
+    return this.appendFormat(styleIndex, JSON.stringify(alignment), (format) => {
+      format.attributes.applyAlignment = '1';
+      Object.assign(ensureChild(format, 'x:alignment').attributes, alignment);
+    });
+  }
+
+  /** Like `deriveStyle`, for a font of `fontSize` points. */
+  deriveFontSize(styleIndex: number, fontSize: number): number {
+    const { fontList, fonts } = this;
+    const sourceFont = fonts[getNumber(this.formats[styleIndex], 'fontId') ?? 0];
+    if (!fontList || !findChild(sourceFont, 'x:sz')) return styleIndex;
+    return this.appendFormat(styleIndex, `size ${fontSize}`, (format) => {
+      const font = cloneElement(sourceFont);
+      ensureChild(font, 'x:sz').attributes.val = String(fontSize);
+      const fontId = String(appendToList(fontList, fonts, font));
+      Object.assign(format.attributes, { fontId, applyFont: '1' });
+    });
+  }
+
+  /** Calls with equal `styleIndex` and `editKey` share one new format. */
+  private appendFormat(
+    styleIndex: number,
+    editKey: string,
+    editFormat: (format: XmlElement) => void,
+  ): number {
     const { formatList, formats, part } = this;
     if (!part || !formatList || !formats[styleIndex]) return styleIndex;
-    const key = `${styleIndex} ${JSON.stringify(alignment)}`;
+    const key = `${styleIndex} ${editKey}`;
     const cachedIndex = this.derivedIndexes.get(key);
     if (cachedIndex !== undefined) return cachedIndex;
 
     const format = cloneElement(formats[styleIndex]);
-    format.attributes.applyAlignment = '1';
-    Object.assign(ensureChild(format, 'x:alignment').attributes, alignment);
+    editFormat(format);
     part.officePackage.editRoot(part.name);
-    formatList.children.push(format);
-    formats.push(format);
-    formatList.attributes.count = String(formats.length);
-    this.derivedIndexes.set(key, formats.length - 1);
-    return formats.length - 1;
+    const index = appendToList(formatList, formats, format);
+    this.derivedIndexes.set(key, index);
+    return index;
   }
 
   private getAlignment(styleIndex: number): XmlAttributes {

@@ -1,6 +1,7 @@
+import { getFirstStrongDirection } from '../../../src/domain/direction';
 import type { Direction } from '../../../src/domain/languages';
 import { defineSchemaOrder, ensureChild, getChildren, getNumber } from '../xml/xmlElement';
-import type { CellStyles } from './cellStyles';
+import type { CellContext } from './cellUnits';
 import type { Worksheet } from './worksheet';
 
 const SHEET_ORDER = defineSchemaOrder('x', 'sheetPr dimension sheetViews');
@@ -9,7 +10,7 @@ const SHEET_ORDER = defineSchemaOrder('x', 'sheetPr dimension sheetViews');
 export function setSheetDirection(
   sheet: Worksheet,
   direction: Direction,
-  styles: CellStyles,
+  { styles, writer }: CellContext,
 ): void {
   const { part } = sheet;
   if (part.root.name !== 'x:worksheet' || sheet.isRtl === (direction === 'rtl')) return;
@@ -19,9 +20,12 @@ export function setSheetDirection(
   for (const view of getChildren(views, 'x:sheetView')) {
     view.attributes.rightToLeft = direction === 'rtl' ? '1' : undefined;
   }
-  for (const { element, text } of sheet.cells) {
-    const styleIndex = getNumber(element, 's');
-    if (!text || styleIndex === undefined) continue;
-    element.attributes.s = String(styles.getMirroredIndex(styleIndex, direction));
+  for (const cell of sheet.cells) {
+    const text = (writer.getTranslation(cell) ?? cell.text?.richText)?.text;
+    if (text === undefined) continue;
+    const styleIndex = getNumber(cell.element, 's') ?? 0;
+    const textDirection = getFirstStrongDirection(text) ?? 'ltr';
+    const mirroredIndex = styles.getMirroredIndex(styleIndex, direction, textDirection);
+    if (mirroredIndex !== styleIndex) cell.element.attributes.s = String(mirroredIndex);
   }
 }

@@ -18,6 +18,7 @@ const STYLES: WorkbookFixture = {
       content: createRoot(
         'styleSheet',
         `<numFmts><numFmt numFmtId="164" formatCode="#,##0.00 &quot;€&quot;"/></numFmts>
+        <fonts><font><sz val="11"/></font></fonts>
         <cellXfs><xf/><xf numFmtId="164"/><xf numFmtId="14"/><xf numFmtId="9"/><xf><alignment horizontal="left"/></xf></cellXfs>`,
       ),
     },
@@ -133,6 +134,46 @@ describe('writing cells', () => {
     });
     expect(await readPart('xl/sheet1.xml')).toContain('<c r="A1" t="s" s="5">');
     expect(await readPart('xl/styles.xml')).toContain(`<alignment ${expected}/></xf></cellXfs>`);
+  });
+
+  it.each([
+    ['Alquiler mensual de la oficina', '<row r="1" ht="60">'],
+    ['Arrendados', '<row r="1">'],
+  ])('makes the row of "%s" high enough for its lines', async (translation, expected) => {
+    const { readPart } = await translateOfficeFile(createXlsx([{ rows: [['Rent', 5]] }], STYLES), {
+      translations: { Rent: translation },
+    });
+    expect(await readPart('xl/sheet1.xml')).toContain(expected);
+  });
+
+  it('gives a smaller font to text that spills over empty cells', async () => {
+    const source = createXlsx(
+      [
+        {
+          rows: [
+            ['Rent', null, 5],
+            [1, 2, 3],
+          ],
+        },
+      ],
+      STYLES,
+    );
+    const { readPart } = await translateOfficeFile(source, {
+      translations: { Rent: 'Alquiler de la oficina' },
+    });
+    expect(await readPart('xl/styles.xml')).toMatch(
+      /<font><sz val="8"\/><\/font><\/fonts>.*<xf fontId="1" applyFont="1"\/><\/cellXfs>/s,
+    );
+  });
+
+  it('aligns text that stays in the source language with its mirrored column', async () => {
+    const rows = [['Rent'], ['Paid'], [{ formula: 'A2="Paid"' }]];
+    const { readPart } = await translateOfficeFile(createXlsx([{ rows }], STYLES), {
+      language: 'ar',
+      translations: { Rent: 'إيجار' },
+    });
+    expect(await readPart('xl/sheet1.xml')).toMatch(/<c r="A1" t="s">.*<c r="A2" t="s" s="5">/);
+    expect(await readPart('xl/styles.xml')).toContain('<alignment horizontal="right"');
   });
 
   it('mirrors the view and the alignment of a sheet, and mirrors them back', async () => {

@@ -134,7 +134,7 @@ export function readWorkbook(workbookPart: Part): OfficeContent {
       for (const frame of page.frames) await fitTextFrame(frame, result);
     }
     for (const sheet of translatedSheets) {
-      setSheetDirection(sheet, getLanguageDirection(result.targetLanguage), styles);
+      setSheetDirection(sheet, getLanguageDirection(result.targetLanguage), context);
     }
     if (result.content === 'translated') return;
     const sharedPartNames = [sharedStrings.part, styles.part].flatMap((part) => part?.name ?? []);

@@ -1,5 +1,6 @@
 import { getFirstStrongDirection } from '../../../src/domain/direction';
 import type { Size } from '../../../src/domain/geometry';
+import { detectScript } from '../../../src/domain/languageDetection';
 import type { LanguageCode } from '../../../src/domain/languages';
 import type { RichText } from '../../../src/domain/richText';
 import { layOutLines } from '../../typesetting/lineLayout';
@@ -9,6 +10,7 @@ import {
   type ShapedParagraph,
 } from '../../typesetting/typesetter';
 import type { TextUnit, WriteResult } from '../officeContent';
+import { getOfficeLanguage } from './officeLanguages';
 
 /** Lengths are in points. */
 export interface ParagraphMetrics {
@@ -42,6 +44,9 @@ interface Fit {
 const SINGLE_LINE_HEIGHT_EM = 1.2;
 const MIN_SCALE_PERCENT = 50;
 const SCALE_STEP_PERCENT = 2.5;
+
+/** The width of Latin text in the usual fonts of Office, relative to the font that measures it. */
+const OFFICE_FONT_WIDTH_SHARE = 0.88;
 
 /** Absorbs the rounding of shapes that were sized to their text. */
 const TOLERANCE_POINTS = 1;
@@ -92,8 +97,13 @@ export async function createTextMeasurers(
         : shapedSource,
     );
   }
+  // The error of the measuring font cancels out only where both texts are in that font.
+  const leavesLatinScript =
+    getOfficeLanguage(targetLanguage).scriptGroup !== 'latin' &&
+    detectScript(metrics.map(({ source }) => source.text).join(' ')) === 'latin';
+  const sourceWrapWidth = leavesLatinScript ? sourceWidth / OFFICE_FONT_WIDTH_SHARE : sourceWidth;
   return {
-    measureSource: (scale) => measureParagraphs(sources, metrics, sourceWidth, scale),
+    measureSource: (scale) => measureParagraphs(sources, metrics, sourceWrapWidth, scale),
     measureTranslation: (scale) =>
       measureParagraphs(translations, metrics, translationWidth, scale),
   };

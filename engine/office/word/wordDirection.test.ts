@@ -109,4 +109,10 @@ describe('Word direction', () => {
       expected,
     );
   });
+
+  it('keeps the direction of a paragraph that only anchors a floating shape', async () => {
+    const anchor = createParagraph('<w:r><w:drawing><wp:anchor/></w:drawing></w:r>');
+    const xml = await translateBody(anchor + createParagraph('Rent'), 'ar', { Rent: 'إيجار' });
+    expect(xml.match(/<w:bidi\/>/g)).toHaveLength(1);
+  });
 });

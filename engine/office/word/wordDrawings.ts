@@ -15,3 +15,10 @@ export function getDrawingSize(drawing: XmlElement): Size | undefined {
   const size = element?.name.startsWith('v:') ? readVmlSize(element) : readExtent(element);
   return size.width > 0 && size.height > 0 ? size : undefined;
 }
+
+export function hasFloatingShape(paragraph: XmlElement): boolean {
+  return findDescendants(paragraph, 'wp:anchor', 'v:shape', 'v:line', 'v:rect', 'v:group').some(
+    ({ name, attributes }) =>
+      name === 'wp:anchor' || attributes.style?.includes('position:absolute'),
+  );
+}

@@ -21,6 +21,7 @@ import {
   setSectionDirection,
   setTableDirection,
 } from './wordDirection';
+import { hasFloatingShape } from './wordDrawings';
 import type { WordParagraph } from './wordParagraph';
 import { getSectionTextWidth } from './wordSections';
 import { allowRowGrowth } from './wordTables';
@@ -77,6 +78,8 @@ export class WordWriter {
   alignUntranslatedParagraph(paragraph: LocatedParagraph, documentDirection: Direction): void {
     const { richText } = paragraph.content;
     if (hasLetters(richText.text) || getParagraphDirection(paragraph) === documentDirection) return;
+    // LibreOffice mirrors the positions of floating shapes, but not their arrowheads.
+    if (hasFloatingShape(paragraph.element)) return;
     const textDirection = isDirectionNeutral(getDisplayText(richText)) ? documentDirection : 'ltr';
     setParagraphDirection(paragraph, { textDirection, documentDirection, isStrict: this.isStrict });
     if (textDirection === 'rtl') copyComplexProperties(paragraph);
