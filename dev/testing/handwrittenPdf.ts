@@ -1,5 +1,5 @@
 /** Builds small PDFs for tests, from content streams written by hand. */
-import { PDFDocument, PDFName, StandardFonts, type PDFPage } from 'pdf-lib';
+import { PDFDocument, PDFName, PDFString, StandardFonts, type PDFPage } from 'pdf-lib';
 
 import { nodeRuntime, silentCallContext } from '../node/nodeRuntime';
 import type { ReadPage } from '../../src/domain/engine/documentApi';
@@ -46,6 +46,18 @@ export function addMappedFont(page: PDFPage, mapping: Record<string, string>): v
     ToUnicode: context.register(context.stream(cmap)),
   });
   page.node.setFontDictionary(PDFName.of('Mapped'), context.register(font));
+}
+
+/** Adds the optional content groups `Shown` and `Hidden`. */
+export function addLayers({ node, doc: { context, catalog } }: PDFPage): void {
+  const [Shown, Hidden] = ['Shown', 'Hidden'].map((name) =>
+    context.register(context.obj({ Type: 'OCG', Name: PDFString.of(name) })),
+  );
+  node.normalizedEntries().Resources.set(PDFName.of('Properties'), context.obj({ Shown, Hidden }));
+  catalog.set(
+    PDFName.of('OCProperties'),
+    context.obj({ OCGs: [Shown, Hidden], D: { OFF: [Hidden] } }),
+  );
 }
 
 export async function createTestPdf(...pages: TestPage[]): Promise<Uint8Array> {

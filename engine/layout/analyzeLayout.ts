@@ -1,5 +1,5 @@
 import type { PageContent, PageLayout, TableLayout } from '../../src/domain/blocks';
-import { continuesBlock } from '../../src/domain/continuation';
+import { continuesBlocks } from '../../src/domain/continuation';
 import type { Box } from '../../src/domain/geometry';
 import { collectCompounds } from './blockText';
 import { roundBox } from './boxes';
@@ -102,9 +102,7 @@ function toTableLayout(
 
 function addFlow(result: PageResult, scope: BlockScope, flow: Flow): void {
   const blocks = createBlocks(scope, flow);
-  const previous = result.blocks.at(-1);
-  if (flow.isNextColumn && previous)
-    blocks[0].continuesPrevious = continuesBlock(previous, blocks[0]);
+  if (flow.isNextColumn) blocks[0].continuesPrevious = continuesBlocks(result.blocks, blocks[0]);
   result.blocks.push(...blocks);
 }
 

@@ -6,7 +6,9 @@ import type { Word } from './segment';
 
 const SPACELESS_PATTERN =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}\u3000-\u303f\u30fc\uff00-\uff60]/u;
-const HANGUL_PAIR_PATTERN = /^\p{Script=Hangul}{2}$/u;
+const HANGUL_PAIR_PATTERN = /(?=(\p{Script=Hangul}{2}))/gu;
+/** Particles and endings that never stand alone. */
+const KOREAN_SUFFIX_PATTERN = /^(?:[는를을의에로]|에서|에는|에게|으로|니다)\P{L}*$/u;
 const SOFT_HYPHEN = '\u00ad';
 const HYPHENATED_PATTERN = /\p{L}[-\u2010\u00ad]$/u;
 const SUSPENDED_CONJUNCTION_PATTERN = /^(?:and|or|und|oder|bzw\.)$/;
@@ -32,10 +34,18 @@ function normalizeCompound(text: string): string {
   return text.toLowerCase().replace(/^\P{L}+|\P{L}+$/gu, '');
 }
 
-/** Returns the words that the page spells with a hyphen inside a line. */
+/** Returns what the page joins inside a line: hyphenated words, and pairs of Korean syllables. */
 export function collectCompounds(words: Word[]): Set<string> {
   const compounds = words.filter(({ text }) => /\p{L}-\p{L}/u.test(text));
-  return new Set(compounds.map(({ text }) => normalizeCompound(text)));
+  const syllablePairs = words.flatMap(({ text }) =>
+    [...text.matchAll(HANGUL_PAIR_PATTERN)].map(([, pair]) => pair),
+  );
+  return new Set([...compounds.map(({ text }) => normalizeCompound(text)), ...syllablePairs]);
+}
+
+/** Korean has spaces between words, but wraps between any two syllables. */
+function isKoreanWordBreak(head: string, tail: string, compounds: Set<string>): boolean {
+  return compounds.has(head.slice(-1) + tail[0]) || KOREAN_SUFFIX_PATTERN.test(tail);
 }
 
 function isTypographicHyphen(head: string, tail: string, compounds: Set<string>): boolean {
@@ -49,10 +59,8 @@ function isTypographicHyphen(head: string, tail: string, compounds: Set<string>)
 }
 
 /** Returns the text of a line's last word, and what separates it from the next line's first. */
-function joinAcrossLines(word: Word, tail: string, compounds: Set<string>): [string, string] {
-  const head = word.text;
-  // Korean has spaces between words, but wraps between any two syllables.
-  if (word.mayEndMidWord && HANGUL_PAIR_PATTERN.test(head.slice(-1) + tail[0])) return [head, ''];
+function joinAcrossLines(head: string, tail: string, compounds: Set<string>): [string, string] {
+  if (isKoreanWordBreak(head, tail, compounds)) return [head, ''];
   if (HYPHENATED_PATTERN.test(head)) {
     if (SUSPENDED_CONJUNCTION_PATTERN.test(tail)) return [head, ' '];
     return [isTypographicHyphen(head, tail, compounds) ? head.slice(0, -1) : head, ''];
@@ -76,7 +84,8 @@ export function joinLines(
       let [wordText, separator] = [word.text, ''];
       if (nextWord) separator = word.hasSpaceAfter && !nextWord.isLeader ? ' ' : '';
       else if (nextLine && keepsBreaks) separator = '\n';
-      else if (nextLine) [wordText, separator] = joinAcrossLines(word, nextLine[0].text, compounds);
+      else if (nextLine)
+        [wordText, separator] = joinAcrossLines(word.text, nextLine[0].text, compounds);
       wordText = wordText.replaceAll(SOFT_HYPHEN, '-');
       text += wordText + separator;
       return { word, start, end: start + wordText.length };

@@ -8,8 +8,6 @@ export interface InputWord {
   bbox: Box;
   /** False where no space separates it from the next word: CJK, Thai, a style change. */
   hasSpaceAfter: boolean;
-  /** True for the last word of a line that is known not to end with a space. */
-  mayEndMidWord?: boolean;
   /** In points. OCR estimates it from the height of the line. */
   fontSize: number;
   style: InlineStyle;

@@ -33,6 +33,28 @@ describe('paragraphs', () => {
     expect(getTexts(createLines(address, 72, 200))).toEqual(address);
   });
 
+  it.each([
+    ['that the page spells elsewhere', '보', '험금', '보험금'],
+    ['before a particle', '단계', '에', '단계에'],
+    ['but not two words', '돌입한', '와중', '돌입한 와중'],
+  ])('joins a wrapped Korean word %s', (_, head, tail, expected) => {
+    const filler = '국내 보험업계 '.repeat(8);
+    const [text] = getTexts(createLines([filler + head, `${tail} ${filler}`], 72, 200));
+    expect(text).toContain(` ${expected} `);
+  });
+
+  it('ends a block at a check box between two words', () => {
+    const input = createInput([createLine('Yes     No', 100, 200)], {
+      graphics: [[119, 201, 127, 209]],
+    });
+    expect(analyzeLayout(input).blocks.map(({ text }) => text)).toEqual(['Yes', 'No']);
+  });
+
+  it.each(['❖', '▷', '＊', '１．'])('takes %s for a list marker', (marker) => {
+    const lines = createLines([`${marker} Fever`, `${marker} Cough`], 72, 200);
+    expect(getTexts(lines)).toEqual(['Fever', 'Cough']);
+  });
+
   it('starts a paragraph at an indent', () => {
     expect(
       getTexts(createLines(BODY, 72, 200), createLine('The rent is due monthly.', 87, 224)),

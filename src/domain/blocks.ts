@@ -81,7 +81,7 @@ export interface Block extends RichText {
   confidence: number | null;
   /** False for text that must stay as it is: formulas, code, keys of spreadsheet lookups. */
   isTranslatable: boolean;
-  /** True if this continues the last body block before it, across a column or page break. */
+  /** True if this continues an earlier paragraph, across a column or page break and footnotes. */
   continuesPrevious: boolean;
 }
 

@@ -31,6 +31,13 @@ describe('markPageContinuation', () => {
     ]);
   });
 
+  it('links an unfinished sentence past a footnote', () => {
+    const footnote = createBlock('1 See the annex.', { style: { fontSize: 8 } });
+    const previous = [createBlock('The rent is due on the'), footnote];
+    const [next] = markPageContinuation(previous, [createBlock('first of the month.')]);
+    expect(next.continuesPrevious).toBe(true);
+  });
+
   it.each([
     [
       'a full line in a script without case',

@@ -118,6 +118,7 @@ export function applyCorrection<Corrected extends Block>(
     text,
     codes: moveCodes(block.codes, mapOffset),
     direction: classifyDirection(text),
+    confidence: null,
     geometry: block.geometry && { ...block.geometry, lines: moveLines(block.geometry) },
   };
 }

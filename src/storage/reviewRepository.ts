@@ -51,7 +51,7 @@ export function listReviewPairs(
     .select({
       ...POSITION_COLUMNS,
       pageLabel: pages.label,
-      source: { ...SOURCE_BLOCK_COLUMNS, tableRef: textBlocks.tableRef, style: textBlocks.style },
+      source: { ...SOURCE_BLOCK_COLUMNS, tableRef: textBlocks.tableRef },
       translation: { text, codes, warnings, edited },
     })
     .from(pages)

@@ -29,6 +29,7 @@ export const SOURCE_BLOCK_COLUMNS = {
   text: textBlocks.text,
   codes: textBlocks.codes,
   kind: textBlocks.kind,
+  style: textBlocks.style,
   isTranslatable: textBlocks.isTranslatable,
   continuesPrevious: textBlocks.continuesPrevious,
 };

@@ -2,6 +2,7 @@ import { degrees, PDFName, PDFString } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 
 import {
+  addLayers,
   addMappedFont,
   readTestPage,
   showLines,
@@ -49,6 +50,11 @@ describe('text', () => {
     expect(await readTexts({ content: redacted + clipped })).toEqual(['Signed by']);
   });
 
+  it('leaves out the text of a hidden layer', async () => {
+    const content = `/OC /Hidden BDC ${showText('Draft', 72, 700)} EMC /OC /Shown BDC ${showText('Final', 72, 600)} EMC`;
+    expect(await readTexts({ content, customize: addLayers })).toEqual(['Final']);
+  });
+
   it('keeps text under a translucent highlight', async () => {
     const texts = await readTexts({
       content: `${showText('Important', 72, 600)}/Highlight gs 1 1 0 rg 70 596 60 13 re f`,
@@ -81,6 +87,11 @@ describe('text', () => {
 });
 
 describe('right-to-left text', () => {
+  it('keeps a code point above U+FFFF between its letters', async () => {
+    const content = showText('DCBXDCBA', 400, 600, 'Mapped');
+    expect(await readMapped(content, { ...HEBREW, X: '😀' })).toEqual(['שלום😀לום']);
+  });
+
   it.each([
     ['a date', '12/03/2024 DCBA', 'שלום 12/03/2024'],
     ['a Latin name', 'DCBA acme ltd DCBA DCBA', 'שלום שלום acme ltd שלום'],

@@ -13,17 +13,23 @@ import { clusterDrawings, readGraphics, type PageGraphics } from './readGraphics
 import { createTextLines } from './textLines';
 import { filterVisible } from './visibility';
 
+type ReadContent = Omit<ReadPage, 'pageIndex'>;
+
+function createPendingContent(): ReadContent {
+  return { needsOcr: true, blocks: [], layout: null, figures: [] };
+}
+
 function readBlocks(
   page: PdfiumPage,
   graphics: PageGraphics,
   hiddenLayerNames: ReadonlySet<string>,
-): Omit<ReadPage, 'pageIndex'> {
+): ReadContent {
   const { pdfium, width, height } = page;
   const pageBox: Box = [0, 0, width, height];
   const characters = applyActualText(pdfium, graphics.textObjects, readCharacters(page));
   const visible = filterVisible(characters, graphics, pageBox, hiddenLayerNames);
   if (needsOcr({ pageBox, visible, graphics, hiddenCount: characters.length - visible.length })) {
-    return { needsOcr: true, blocks: [], layout: null, figures: [] };
+    return createPendingContent();
   }
   const { links, formFields } = readAnnotations(page);
   const content = analyzeLayout({
@@ -58,7 +64,12 @@ export function createPageReader(
       const graphics = readGraphics(page);
       const hasLayers = graphics.textObjects.some(({ layerNames }) => layerNames.length > 0);
       if (hasLayers && !hiddenLayerNames) return null;
-      return readBlocks(page, graphics, hiddenLayerNames ?? new Set());
+      try {
+        return readBlocks(page, graphics, hiddenLayerNames ?? new Set());
+      } catch {
+        // The page can still be rendered, so one failed analysis need not fail the document.
+        return createPendingContent();
+      }
     });
     if (content) return { ...content, pageIndex };
     hiddenLayerNames = await loadHiddenLayerNames(bytes);

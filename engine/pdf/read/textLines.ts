@@ -4,11 +4,10 @@ import { containsPoint, getBoxCenter, mergeBoxes } from '../../../src/domain/geo
 import type { Direction } from '../../../src/domain/languages';
 import { isSpaceless } from '../../layout/blockText';
 import { getBounds } from '../../layout/boxes';
-import { getLast } from '../../layout/collections';
 import type { InputLine, InputWord } from '../../layout/layoutInput';
 import { classifyMarker } from '../../layout/listMarkers';
 import { getDominantDirection } from '../../layout/segment';
-import { getMedian, getShare } from '../../layout/statistics';
+import { getMedian } from '../../layout/statistics';
 import { getTextStyle, type TextStyle } from './fontStyle';
 import { groupIntoLines, type GlyphLine } from './glyphLines';
 import { createGlyphs, createRotationMatrix, type Glyph } from './glyphs';
@@ -27,14 +26,11 @@ const MIN_SUPERSCRIPT_RISE_EM = 0.2;
 const MAX_SUPERSCRIPT_SIZE_RATIO = 0.9;
 const LEADER_PATTERN = /^[.·…‥・]{4,}$/u;
 const LEADER_WINDOW = 4;
-const MIN_TRAILING_SPACE_SHARE = 0.2;
 
 interface PageScope {
   direction: Direction;
   links: PdfLink[];
   styles: Map<TextObject, TextStyle>;
-  /** True if the page draws the space at which a line wraps, so that its absence has meaning. */
-  drawsTrailingSpaces: boolean;
 }
 
 /** Returns the letter spacing of a line, which must not be taken for spaces. */
@@ -149,10 +145,6 @@ function splitIntoWords(scope: PageScope, line: GlyphLine, items: LineItem[]): W
   return drafts;
 }
 
-function endsWithSpace({ glyphs }: GlyphLine): boolean {
-  return getLast(glyphs).text === ' ';
-}
-
 function createInputLine(scope: PageScope, line: GlyphLine): InputLine {
   const items = toLogicalOrder(insertSpaces(line), scope.direction);
   const drafts = splitIntoWords(scope, line, items);
@@ -170,8 +162,6 @@ function createInputLine(scope: PageScope, line: GlyphLine): InputLine {
     ...textStyle,
   }));
   const box = mergeBoxes(boxes);
-  const lastWord = words.at(-1);
-  if (lastWord && scope.drawsTrailingSpaces && !endsWithSpace(line)) lastWord.mayEndMidWord = true;
   return {
     words,
     bbox: transformBox(toDisplay, box),
@@ -182,12 +172,6 @@ function createInputLine(scope: PageScope, line: GlyphLine): InputLine {
 
 export function createTextLines(characters: PdfCharacter[], links: PdfLink[]): InputLine[] {
   const glyphs = createGlyphs(turnVerticalText(characters));
-  const lines = groupIntoLines(glyphs);
-  const scope: PageScope = {
-    links,
-    direction: getDominantDirection(glyphs, 'ltr'),
-    styles: new Map(),
-    drawsTrailingSpaces: getShare(lines, endsWithSpace) >= MIN_TRAILING_SPACE_SHARE,
-  };
-  return lines.map((line) => createInputLine(scope, line));
+  const scope = { links, direction: getDominantDirection(glyphs, 'ltr'), styles: new Map() };
+  return groupIntoLines(glyphs).map((line) => createInputLine(scope, line));
 }

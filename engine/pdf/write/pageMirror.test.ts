@@ -46,6 +46,16 @@ describe('a change to right-to-left', () => {
     expect((await findArabicBox(await writeArabic(HEADING)))[2]).toBeCloseTo(500, -0.5);
   });
 
+  it('keeps the page numbers of a table of contents clear of their dots', async () => {
+    const rows = [
+      showText(`Scope ${'.'.repeat(100)}`, 100, 600) + showText('3', 411.1, 600),
+      showText(`Terms ${'.'.repeat(96)}`, 100, 586) + showText('128', 400, 586),
+    ];
+    const bytes = await writeArabic(rows.join(''));
+    const [, , numberRight] = await findTextBox(bytes, '3');
+    expect(numberRight).toBeLessThan(600 - 411);
+  });
+
   it('puts list markers to the right of their text', async () => {
     const items = ['1.', '2.'].map(
       (marker, index) =>

@@ -21,6 +21,7 @@ import { getBlockBox, type PageBackground, type PageSource } from './pageBackgro
 import { chooseReflection, PageMirror } from './pageMirror';
 import { findTranslucentBlocks, isScanned, readPageSource } from './pageSource';
 import { positionLines } from './positionLines';
+import { findIllegibleBlocks, isPageIllegible } from './scan/legibility';
 import { createScanBackground } from './scan/scanBackground';
 import { makeSearchable } from './searchablePage';
 import { createTextFrame } from './textFrame';
@@ -130,7 +131,10 @@ async function createPageJob(
   const createBackground = hasScan ? createScanBackground : createVectorBackground;
   const background = await createBackground(session, source);
   const targetDirection = getLanguageDirection(target.language);
-  const reflection = chooseReflection(source.blocks, targetDirection, source.page.box);
+  // Mirroring an illegible page would flip the writing that OCR did not find.
+  const reflection = isPageIllegible(source.blocks)
+    ? IDENTITY
+    : chooseReflection(source.blocks, targetDirection, source.page.box);
   const mirror = new PageMirror(
     reflection,
     reflection === IDENTITY ? [] : background.findRigidBoxes(),
@@ -164,13 +168,16 @@ export async function translatePage(
   translatedPage: TranslatedPage,
   target: TranslationTarget,
 ): Promise<PageTranslation> {
-  const replacedPairs = translatedPage.pairs.filter(isReplaceable);
+  const blocks = translatedPage.pairs.map((pair) => pair.source);
+  const illegibleBlocks = findIllegibleBlocks(blocks);
+  const replacedPairs = translatedPage.pairs.filter(
+    (pair) => isReplaceable(pair) && !illegibleBlocks.has(pair.source),
+  );
   if (replacedPairs.length > 0) {
     const source = readPageSource(pdfPage, translatedPage, replacedPairs);
     return replaceText(await createPageJob(session, source, target), replacedPairs);
   }
   await makeSearchable(session, pdfPage, translatedPage);
-  const blocks = translatedPage.pairs.map((pair) => pair.source);
   return {
     report: blocks.map((block) => reportBlock(translatedPage.pageIndex, block)),
     blockBoxes: Object.fromEntries(blocks.map((block) => [block.anchor, getBlockBox(block)])),

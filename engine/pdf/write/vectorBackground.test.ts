@@ -1,7 +1,12 @@
-import { PDFName, PDFString, type PDFPage } from 'pdf-lib';
+import { PDFName, type PDFPage } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 
-import { createTestPdf, readAllPages, showText } from '../../../dev/testing/handwrittenPdf';
+import {
+  addLayers,
+  createTestPdf,
+  readAllPages,
+  showText,
+} from '../../../dev/testing/handwrittenPdf';
 import { containsBox } from '../../layout/boxes';
 import { padBox } from '../../../src/domain/geometry';
 import { loadPdf } from '../objects/pdfFile';
@@ -10,6 +15,7 @@ import { describePage } from './sourcePage';
 import { countChangedPixels } from '../../../dev/testing/changedPixels';
 import {
   dumpObjects,
+  extractWithPdfium,
   extractWithPoppler,
   findCharacters,
   findTextBox,
@@ -21,6 +27,7 @@ import {
 } from '../../../dev/testing/writtenPdf';
 
 const NOTICE = showText('Notice', 100, 600, 'Regular', 12);
+const DRAFT = showText('Draft', 100, 400);
 
 function translateNotice(text: string): string | null {
   return text === 'Notice' ? 'Hinweis' : null;
@@ -176,24 +183,15 @@ describe('a page whose direction stays', () => {
     expect(textObject.opacity).toBeCloseTo(0.2);
   });
 
-  it('does not reveal text of a hidden layer', async () => {
-    const source = await createTestPdf({
-      content: `/OC /Draft BDC ${NOTICE} EMC`,
-      customize({ node, doc }) {
-        const layer = doc.context.register(
-          doc.context.obj({ Type: 'OCG', Name: PDFString.of('Draft') }),
-        );
-        node
-          .normalizedEntries()
-          .Resources.set(PDFName.of('Properties'), doc.context.obj({ Draft: layer }));
-        doc.catalog.set(
-          PDFName.of('OCProperties'),
-          doc.context.obj({ OCGs: [layer], D: { OFF: [layer] } }),
-        );
-      },
-    });
-    const image = await renderWithPoppler((await writeTestPdf(source, translateNotice)).bytes);
-    expect(getDarkestValue(image, [90, 180, 200, 210])).toBe(255);
+  it.each([
+    ['on a hidden layer', `/OC /Hidden BDC ${DRAFT} EMC`],
+    ['under a black box', `${DRAFT} 90 390 100 30 re f`],
+    ['that is clipped away', `q 0 0 10 10 re W n ${DRAFT} Q`],
+    ['that is not painted', `q 3 Tr ${DRAFT} Q`],
+  ])('loses source text %s', async (_, content) => {
+    const source = await createTestPdf({ content: NOTICE + content, customize: addLayers });
+    const { bytes } = await writeTestPdf(source, translateNotice);
+    expect(await extractWithPdfium(bytes)).toBe('Hinweis');
   });
 
   it('keeps the color of a list marker', async () => {

@@ -1,3 +1,4 @@
+import { isSmallerText } from '../../../src/domain/continuation';
 import type { RichText } from '../../../src/domain/richText';
 import type { OutlineImage } from './outline';
 import type { PageBlock } from './paragraphVersions';
@@ -17,8 +18,12 @@ function joinRichTexts(first: RichText, second: RichText): RichText {
 
 function canJoin(first: PageBlock, second: PageBlock): boolean {
   const isInTable = first.source.tableRef !== null || second.source.tableRef !== null;
+  const isFootnote = isSmallerText(first.source, second.source);
   return (
-    second.source.continuesPrevious && !isInTable && !first.translation === !second.translation
+    second.source.continuesPrevious &&
+    !isInTable &&
+    !isFootnote &&
+    !first.translation === !second.translation
   );
 }
 

@@ -1,4 +1,5 @@
 /** A paragraph that a column or page break splits is translated whole, then split again. */
+import { findPredecessorIndex } from '../continuation';
 import type { LanguageCode } from '../languages';
 import type { InlineCode, RichText } from '../richText';
 import type { SourceBlock } from './segments';
@@ -16,21 +17,21 @@ import {
   isWordBoundary,
 } from './textBoundaries';
 
-/** Groups each block with the blocks that continue it. Headers and footers between are skipped. */
+/** Groups each block with the blocks that continue it, past headers, footers and footnotes. */
 export function groupContinuedBlocks<B extends SourceBlock>(blocks: B[]): B[][] {
-  const groups: B[][] = [];
-  let bodyGroup: B[] | null = null;
+  const groupsByBlock = new Map<B, B[]>();
+  const earlierBlocks: B[] = [];
   for (const block of blocks) {
-    const isBody = block.kind !== 'header' && block.kind !== 'footer';
-    if (isBody && block.continuesPrevious && block.isTranslatable && bodyGroup) {
-      bodyGroup.push(block);
-      continue;
-    }
-    const group = [block];
-    groups.push(group);
-    if (isBody) bodyGroup = block.isTranslatable ? group : null;
+    const isContinuation = block.continuesPrevious && block.isTranslatable;
+    const previous = isContinuation
+      ? earlierBlocks[findPredecessorIndex(earlierBlocks, block)]
+      : null;
+    const group = previous?.isTranslatable ? groupsByBlock.get(previous)! : [];
+    group.push(block);
+    groupsByBlock.set(block, group);
+    earlierBlocks.push(block);
   }
-  return groups;
+  return [...new Set(groupsByBlock.values())];
 }
 
 /** Each block's code ids are raised by its offset, to be unique in the joined text. */

@@ -36,6 +36,7 @@ function createBlock(text: string, overrides: Partial<PagedBlock> = {}): PagedBl
     codes: [],
     pageIndex: 0,
     kind: 'paragraph',
+    style: {},
     isTranslatable: true,
     continuesPrevious: false,
     ...overrides,
@@ -234,6 +235,15 @@ describe('a paragraph across a page break', () => {
 
   it('is sent whole, without the hyphen of the break', () => {
     expect(listSentMarkup(blocks)[0]).toBe('The tenant pays the deposit within <g1>30 days</g1>.');
+  });
+
+  it('is sent whole although a footnote stands between its parts', () => {
+    const parts = [
+      createBlock('The tenant pays', { style: { fontSize: 10 } }),
+      createBlock('See the annex.', { style: { fontSize: 8 } }),
+      createBlock('the rent.', { style: { fontSize: 10 }, continuesPrevious: true }),
+    ];
+    expect(listSentMarkup(parts)).toEqual(['The tenant pays the rent.', 'See the annex.']);
   });
 
   it('is split between words, and keeps its formatting', () => {

@@ -12,7 +12,7 @@ import { getWordSeparator } from './textBoundaries';
 
 export type SourceBlock = Pick<
   Block,
-  'text' | 'codes' | 'kind' | 'isTranslatable' | 'continuesPrevious'
+  'text' | 'codes' | 'kind' | 'style' | 'isTranslatable' | 'continuesPrevious'
 >;
 
 /** A paragraph to translate. It has several blocks if it runs across a column or page break. */

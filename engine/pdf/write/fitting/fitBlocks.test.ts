@@ -47,6 +47,17 @@ describe('fitting', () => {
     expect((await findCharacters(bytes, 'Ende'))[0].origin[1]).toBeCloseTo(100);
   });
 
+  it('shortens a blank to keep a longer label on its line', async () => {
+    const blank = '_'.repeat(60);
+    const source = await createTestPdf({ content: showText(`Name ${blank} Date`, 100, 700) });
+    const { bytes, report } = await writeTestPdf(
+      source,
+      () => `Name des Antragstellers ${blank} Datum`,
+    );
+    expect(report[0].outcome).toBe('fitted');
+    expect((await findCharacters(bytes, 'Datum'))[0].origin[1]).toBeCloseTo(100);
+  });
+
   it('pushes the next paragraph down instead of scaling', async () => {
     const source = await createTestPdf({
       content: showLines(PARAGRAPH, 100, 700) + showLines(PARAGRAPH, 100, 650),

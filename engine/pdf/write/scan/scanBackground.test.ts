@@ -72,6 +72,18 @@ describe('a translated scan', () => {
     expect(getPixel(image, 200, 196)[1]).toBeLessThan(PAPER_GREEN + 8);
   });
 
+  it('keeps the ink of a block that OCR could not read, and reports it', async () => {
+    const { bytes, pages } = await createScan(SENTENCE + showText('Lease', 100, 700, 'Bold', 20));
+    const [heading, sentence] = pages[0].blocks;
+    heading.confidence = 95;
+    sentence.confidence = 15;
+    const written = await writeTestPdf(bytes, () => 'عقد', { pages, language: 'ar' });
+    expect(written.report.map(({ outcome }) => outcome)).toEqual(['fitted', 'untranslated']);
+    const images = [await renderWithPoppler(bytes), await renderWithPoppler(written.bytes)];
+    for (const image of images)
+      expect(getDarkestValue(image, [120, 184, 270, 208])).toBeLessThan(120);
+  });
+
   it('erases light text into its dark band', async () => {
     const { bytes, pages } = await createScan(`0 0 .4 rg 90 595 300 18 re f 1 g ${SENTENCE}`);
     const image = await renderWithPoppler((await writeTestPdf(bytes, () => 'Ja', { pages })).bytes);
