@@ -86,6 +86,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['dev/testing/jestSetup.js'], languageOptions: { globals: { jest: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
