@@ -67,6 +67,23 @@ test('deleting a document from its own screen returns to the Library', async ({ 
   await expect(page.getByText('No documents yet')).toBeVisible();
 });
 
+test('deleting all data also clears the names of imported files', async ({ page }) => {
+  await pickFiles(
+    page,
+    ['Lease.txt', 'Will.txt'].map((name) =>
+      createFilePayload(name, Buffer.from('The rent is due.')),
+    ),
+  );
+  await expect(page.getByRole('button', { name: 'Open', exact: true })).toHaveCount(2);
+
+  await openTab(page, 'Settings');
+  await getButton(page, 'Delete all data').click();
+  await getButton(page, 'Delete everything').click();
+
+  await openTab(page, 'Import');
+  await expect(page.getByText('Will.txt')).toHaveCount(0);
+});
+
 test('choosing Arabic mirrors the interface', async ({ page }) => {
   await openTab(page, 'Settings');
 

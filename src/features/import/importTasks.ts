@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { toAppError, type AppError } from '../../domain/errors';
 import type { ExternalFile } from '../../services/deviceServices';
+import { findDocument } from '../../storage/documentRepository';
 import type { WorkflowContext } from '../../workflows/context';
 import { importDocument } from '../../workflows/import/importDocument';
 import { resumeWork } from '../../workflows/resumeWork';
@@ -53,6 +54,15 @@ export function removeImportTask({ id, files, abortController }: ImportTask): vo
   abortController.abort();
   files.forEach((file) => file.release());
   useImportTasks.setState(({ tasks }) => ({ tasks: tasks.filter((task) => task.id !== id) }));
+}
+
+export async function removeTasksOfDeletedDocuments({ database }: WorkflowContext): Promise<void> {
+  for (const task of useImportTasks.getState().tasks) {
+    if (task.state.status !== 'done') continue;
+    const { documentId } = task.state;
+    if (!(await database.read((session) => findDocument(session, documentId))))
+      removeImportTask(task);
+  }
 }
 
 /** Starts the first waiting task unless one is running. Resolves to its document's id on success. */

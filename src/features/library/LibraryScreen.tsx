@@ -12,7 +12,7 @@ import { BalanceChip } from '../../shared/BalanceChip';
 import { useDatabaseQuery } from '../../shared/useDatabaseQuery';
 import { usePreferences, useUpdatePreferences } from '../../shared/usePreferences';
 import { listLibraryItems } from '../../storage/libraryRepository';
-import { documents, pages } from '../../storage/schema/documents';
+import { documents, pages, textBlocks } from '../../storage/schema/documents';
 import { translatedBlocks, translations } from '../../storage/schema/translations';
 import { DocumentList } from './components/DocumentList';
 import { EmptyLibrary } from './components/EmptyLibrary';
@@ -31,7 +31,7 @@ export function LibraryScreen(): ReactElement {
   const [limit, setLimit] = useState(INITIAL_ITEM_COUNT);
   const { data, error, refetch } = useDatabaseQuery({
     key: ['library', query, sort, limit],
-    tables: [documents, pages, translations, translatedBlocks],
+    tables: [documents, pages, textBlocks, translations, translatedBlocks],
     read: async (session) => ({
       query,
       items: await listLibraryItems(session, { query, sort, limit }),

@@ -162,6 +162,16 @@ describe('exact layout', () => {
     expect(api.balance).toBe(balance - 1);
   });
 
+  test('leaves no file when the document is deleted during the download', async () => {
+    vi.spyOn(api, 'getJobPdf').mockImplementation(async () => {
+      await deleteDocument(context, request.documentId);
+      return api.convertedPdf;
+    });
+    const exporting = exportDocument(context, { ...request, usesExactLayout: true });
+    await expect(exporting).rejects.toMatchObject({ code: 'not_found' });
+    expect(files.listAllPaths()).toEqual([]);
+  });
+
   test('uploads nothing without the opt-in, or for a preview', async () => {
     const submitConversion = vi.spyOn(api, 'submitConversion');
     await exportDocument(context, request);

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../api/apiClient';
 import { CONVERSION_OPERATION_COUNT } from '../../domain/segments/estimate';
+import { findDocument } from '../../storage/documentRepository';
 import { getDocumentCacheDirectory } from '../../storage/fileStore';
 import { insertUniqueJob } from '../../storage/jobRepository';
 import type { WorkflowContext } from '../context';
@@ -33,6 +34,18 @@ function getConversionRequest({ documentId, format, bytes }: OfficeFile): Conver
   return { format, inputPath: `${basePath}.${format}`, outputPath: `${basePath}.pdf` };
 }
 
+/** Leaves no file if the document was deleted while `bytes` were being made or downloaded. */
+async function writeCacheFile(
+  { files, database }: WorkflowContext,
+  documentId: string,
+  path: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  await files.writeFile(path, bytes);
+  if (!(await database.read((session) => findDocument(session, documentId))))
+    await files.deletePath(getDocumentCacheDirectory(documentId));
+}
+
 const conversionHandler: JobHandler<ConversionRequest> = {
   kind: 'conversion',
   async submit(context, job) {
@@ -41,7 +54,8 @@ const conversionHandler: JobHandler<ConversionRequest> = {
   },
   async storeResults(context, job, response) {
     if (!response.chunks.some((chunk) => chunk.status === 'done')) return [];
-    await context.files.writeFile(job.request.outputPath, await context.api.getJobPdf(job.id));
+    const bytes = await context.api.getJobPdf(job.id);
+    await writeCacheFile(context, job.documentId, job.request.outputPath, bytes);
     await context.files.deletePath(job.request.inputPath);
     return [ITEM_ID];
   },
@@ -54,7 +68,7 @@ export async function convertOfficeFile(
 ): Promise<Uint8Array> {
   const request = getConversionRequest(file);
   if (!(await context.files.hasFile(request.outputPath))) {
-    await context.files.writeFile(request.inputPath, file.bytes);
+    await writeCacheFile(context, file.documentId, request.inputPath, file.bytes);
     const jobId = await context.database.write((session) =>
       insertUniqueJob(session, {
         id: context.createId(),

@@ -37,6 +37,7 @@ export function SupportedFormats({ maxFileBytes }: { maxFileBytes: number }): Re
               color="secondary"
               align="center"
               direction="ltr"
+              maxFontSizeMultiplier={1.3}
             >
               {name}
             </Text>

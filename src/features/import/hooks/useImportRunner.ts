@@ -1,11 +1,14 @@
+import { getTableName } from 'drizzle-orm';
 import { useNavigation, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { ExternalFile } from '../../../services/deviceServices';
 import { useWorkflowContext } from '../../../shared/appContext';
 import { useImportQueue } from '../../../shared/importQueue';
+import { documents } from '../../../storage/schema/documents';
 import {
   addImportTasks,
+  removeTasksOfDeletedDocuments,
   removeImportTask,
   runNextImportTask,
   useImportTasks,
@@ -43,6 +46,15 @@ export function useImportRunner(maxFileBytes: number): PhotoQuestion {
         removeFirstSelection().map((file) => [file]),
       );
   }, [context, selection, needsAnswer]);
+
+  useEffect(
+    () =>
+      context.database.subscribe((hasTableChanged) => {
+        if (hasTableChanged(getTableName(documents)))
+          removeTasksOfDeletedDocuments(context).catch(console.error);
+      }),
+    [context],
+  );
 
   useEffect(() => {
     void runNextImportTask(context, maxFileBytes).then((id) => {
