@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { openTextFile, readTextMarkups, readTextPages } from '../../dev/testing/textFiles';
+import { MAX_COUNTS } from './limits';
 
 const ENGLISH_TEXT = 'The tenant and the landlord have agreed to meet at the café in the morning.';
 
@@ -102,6 +103,18 @@ describe('pages', () => {
   test('refuses text for more pages than the limit', async () => {
     await expect(openTextFile('word '.repeat(1_300_000))).rejects.toMatchObject({
       code: 'too_many_pages',
+    });
+  });
+
+  test.each([
+    ['blocks', '', 'a\t'],
+    ['txtLines', '', 'a\n'],
+    ['htmlElements', '<html>', '<br>'],
+    ['rtfNodes', '{\\rtf1', '\\b'],
+  ] as const)('refuses more %s than the limit', async (name, prefix, part) => {
+    await expect(openTextFile(prefix + part.repeat(MAX_COUNTS[name] + 1))).rejects.toMatchObject({
+      code: 'file_too_complex',
+      message: expect.stringContaining(name),
     });
   });
 

@@ -2,6 +2,7 @@ import { defaultTreeAdapter, html, parse, type DefaultTreeAdapterTypes } from 'p
 
 import { AppError } from '../../../src/domain/errors';
 import { MAX_MARKUP_NESTING_DEPTH } from '../../../src/domain/limits';
+import { checkCount } from '../limits';
 
 type HtmlDocument = DefaultTreeAdapterTypes.Document;
 export type HtmlElement = DefaultTreeAdapterTypes.Element;
@@ -10,9 +11,14 @@ export type HtmlNode = DefaultTreeAdapterTypes.ChildNode;
 /** Builds a tree of plain objects: nothing is run and nothing is fetched. */
 export function parseHtmlTree(text: string): HtmlDocument {
   let depth = 0;
+  let elementCount = 0;
   return parse(text, {
     treeAdapter: {
       ...defaultTreeAdapter,
+      createElement(...parameters) {
+        checkCount('htmlElements', ++elementCount);
+        return defaultTreeAdapter.createElement(...parameters);
+      },
       onItemPush() {
         if (++depth <= MAX_MARKUP_NESTING_DEPTH) return;
         throw new AppError('file_too_complex', `HTML depth exceeds ${MAX_MARKUP_NESTING_DEPTH}`);

@@ -3,6 +3,7 @@ import { toByteArray } from 'base64-js';
 import type { Block, BlockKind, BlockStyle, TableRef } from '../../../src/domain/blocks';
 import { hasLetters } from '../../../src/domain/direction';
 import { createFlowBlock, POINTS_PER_PIXEL, type FlowImage } from '../flowDocument';
+import { checkCount } from '../limits';
 import { isBlockLevel, isOpaque, isVerbatim } from './elementKinds';
 import { locateCells } from './htmlTables';
 import { getAttribute, isElement, type HtmlElement, type HtmlNode } from './htmlTree';
@@ -175,6 +176,7 @@ export function readHtmlSegments(root: HtmlElement): HtmlSegments {
         isTranslatable,
       });
       segments.push({ block, element, nodes, content, keepsWhiteSpace });
+      checkCount('blocks', segments.length);
     }
     for (const node of nodes) readAttributes(node, scope);
   }

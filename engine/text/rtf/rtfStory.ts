@@ -6,6 +6,7 @@ import {
   type InlineContent,
   type InlineItem,
 } from '../../office/text/inlineContent';
+import { checkCount } from '../limits';
 import type { RtfFormat, RtfProperties } from './rtfState';
 import type { RtfControl, RtfNode } from './rtfTree';
 
@@ -81,6 +82,7 @@ export class RtfStory {
         followsPageBreak,
         notes,
       });
+      checkCount('blocks', this.paragraphs.length);
       this.followsPageBreak = false;
     } else {
       for (const note of notes) this.paragraphs.push(note);

@@ -1,5 +1,6 @@
 import { AppError } from '../../../src/domain/errors';
 import { MAX_MARKUP_NESTING_DEPTH } from '../../../src/domain/limits';
+import { checkCount } from '../limits';
 
 export interface RtfGroup {
   type: 'group';
@@ -39,9 +40,11 @@ export function parseRtfTree(source: string): RtfGroup {
   const openGroups: RtfGroup[] = [{ type: 'group', children: [] }];
   const pattern = new RegExp(TOKEN_PATTERN);
   pattern.lastIndex = source.indexOf('{') + 1;
+  let nodeCount = 0;
   for (let match = pattern.exec(source); match; match = pattern.exec(source)) {
     const [token, text, word, digits, symbol] = match;
     const { children } = openGroups[openGroups.length - 1];
+    if (!text && token !== '}') checkCount('rtfNodes', ++nodeCount);
     if (text) {
       appendText(children, text);
     } else if (token === '{') {

@@ -1,6 +1,7 @@
 import type { Block } from '../../../src/domain/blocks';
 import { FLOW_PAGE_CHARACTER_COUNT } from '../../../src/domain/limits';
 import { createFlowBlock } from '../flowDocument';
+import { checkCount } from '../limits';
 
 /** A range of the file's text. */
 interface TxtRange {
@@ -49,6 +50,7 @@ function splitLines(text: string): Line[] {
         isAdjacent,
         followsPageBreak,
       });
+      checkCount('txtLines', lines.length);
       followsPageBreak = false;
     }
     followsPageBreak ||= terminator === '\f';
@@ -130,6 +132,7 @@ export function readTxtBlocks(text: string): TxtBlock[] {
       lineStart: line.start,
       followsPageBreak: line.followsPageBreak && isFirstOfLine,
     });
+    checkCount('blocks', txtBlocks.length);
   }
 
   function addTableRow(line: Line, previous: Line | undefined): void {
