@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { LANGUAGE_CODES, matchLanguageTag } from '../../src/domain/languages';
 import type { ModelBehavior } from './behavior';
+import { recognizeBlocks } from './fakeOcr';
 import { alterDates, translateMarkup } from './fakeTranslation';
 
 const ocrContentSchema = z.tuple([
@@ -31,8 +32,6 @@ function translateSegments(message: string, behavior: ModelBehavior): object {
 }
 
 async function recognizeImage([hint, image]: z.infer<typeof ocrContentSchema>): Promise<object> {
-  // Loading the engine takes seconds, which only OCR requests should pay.
-  const { recognizeBlocks } = await import('./fakeOcr');
   const languageTag = hint.text.match(/\(([\w-]+)\)/)?.[1] ?? '';
   const imageBytes = Buffer.from(image.image_url.url.split(',')[1], 'base64');
   return { blocks: await recognizeBlocks(imageBytes, matchLanguageTag(languageTag)) };

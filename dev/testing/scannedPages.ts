@@ -4,7 +4,7 @@ import sharp, { type OverlayOptions } from 'sharp';
 import type { Box, Size } from '../../src/domain/geometry';
 import { LANGUAGES, type FontFamily, type LanguageCode } from '../../src/domain/languages';
 
-export const SCAN_PIXEL_SIZE: Size = { width: 1400, height: 800 };
+const SCAN_PIXEL_SIZE: Size = { width: 1400, height: 800 };
 export const SCAN_PIXELS_PER_POINT = 3;
 export const SCAN_PAGE_SIZE: Size = {
   width: SCAN_PIXEL_SIZE.width / SCAN_PIXELS_PER_POINT,

@@ -34,6 +34,10 @@ const HORIZONTAL_PADDING = 0.06;
 const SHORT_LINE_PADDING = 0.25;
 const MAX_SHORT_LINE_WIDTH = 2;
 const HALO = 0.06;
+const HAIRLINE_REACH = 0.25;
+
+/** Blurred hairlines are too light to be ink. What is darker in a glyph's box is another glyph. */
+const MIN_HAIRLINE_LEVEL = 170;
 
 /** The baseline is where the amount of ink drops most, in the lower half of the line. */
 function findBaselineIndex(counts: Float64Array): number {
@@ -68,17 +72,26 @@ export function renderLine(page: GrayImage, line: TextLine): LineImage {
   const inkBox: Box = [paddingX, paddingY, size.width - paddingX, size.height - paddingY];
   const image = { ...createGrayImage(size, WHITE), pageLeft: line.bbox[0] - paddingX, inkBox };
 
-  for (const run of line.components.flatMap((component) => component.runs)) {
-    const endX = Math.min(page.width, run.right + halo);
-    const endY = Math.min(page.height, run.y + halo + 1);
-    for (let x = Math.max(0, run.left - halo); x < endX; x++) {
+  function copyPixels([left, top, right, bottom]: Box, minLevel: number): void {
+    const endX = Math.min(page.width, right + halo);
+    const endY = Math.min(page.height, bottom + halo);
+    for (let x = Math.max(0, left - halo); x < endX; x++) {
       const rowShift = paddingY - line.top - Math.round(line.slope * x);
-      for (let y = Math.max(0, run.y - halo); y < endY; y++) {
+      for (let y = Math.max(0, top - halo); y < endY; y++) {
+        const level = page.data[y * page.width + x];
         // A typed array ignores the rare write above or below the image.
-        image.data[(y + rowShift) * size.width + x - image.pageLeft] =
-          page.data[y * page.width + x];
+        if (level >= minLevel) image.data[(y + rowShift) * size.width + x - image.pageLeft] = level;
       }
     }
+  }
+
+  const reach = Math.round(height * HAIRLINE_REACH);
+  for (const { bbox, runs } of line.components) {
+    // A whole glyph can be a hairline, such as the slash between two digits.
+    const start = Math.max(line.bbox[0], bbox[0] - reach);
+    const end = Math.min(line.bbox[2], bbox[2] + reach);
+    copyPixels([start, bbox[1], end, bbox[3]], MIN_HAIRLINE_LEVEL);
+    for (const { y, left, right } of runs) copyPixels([left, y, right, y + 1], 0);
   }
   return image;
 }
