@@ -10,6 +10,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/universal-single-thread';
 
 import { InMemoryServer } from '../../../dev/in-memory-server/inMemoryServer';
+import { createNodeEngine } from '../../../dev/node/nodeEngine';
 import { createNodeWorkflowContext } from '../../../dev/node/nodeWorkflowContext';
 import { createExportRequest, importTranslatedFile } from '../../../dev/testing/exportFixtures';
 import { createTestPdf, showText } from '../../../dev/testing/handwrittenPdf';
@@ -19,6 +20,7 @@ import {
   renderWithPoppler,
 } from '../../../dev/testing/independentReaders';
 import type { SourceKind } from '../../domain/documents';
+import type { EngineClient } from '../../domain/engine/engineApi';
 import { EXPORT_FORMATS, type ExportContent, type ExportFormat } from '../../domain/exports';
 import { updateDocument } from '../../storage/documentRepository';
 import type { WorkflowContext } from '../context';
@@ -44,6 +46,8 @@ const SOURCE_KINDS: SourceKind[] = [
 const CONTENTS: ExportContent[] = ['original', 'translated', 'sideBySide', 'interleaved'];
 const PICTURE_FORMATS: ExportFormat[] = ['image-pdf', 'jpg', 'png'];
 const LIBREOFFICE_FORMATS: ExportFormat[] = ['docx', 'xlsx', 'pptx', 'rtf', 'html'];
+/** Enough to show ink. At full resolution, pixels would take most of the time of this file. */
+const PIXEL_WIDTH = 700;
 const SETUP_TIMEOUT_MS = 600_000;
 
 let directory: string;
@@ -55,6 +59,18 @@ function getOutputPath(
   extension: string = format,
 ): string {
   return path.join(directory, `${sourceKind}-${format}-${content}.${extension}`);
+}
+
+function createLowResolutionEngine(): EngineClient {
+  const engine = createNodeEngine();
+  return {
+    call: (method, parameters, options) =>
+      engine.call(
+        method,
+        method === 'document.renderPage' ? { ...parameters, pixelWidth: PIXEL_WIDTH } : parameters,
+        options,
+      ),
+  };
 }
 
 async function createPdf(): Promise<Uint8Array> {
@@ -136,7 +152,7 @@ beforeAll(async () => {
   directory = await mkdtemp(path.join(tmpdir(), 'export-matrix-'));
   const api = new InMemoryServer('unlimited');
   api.translate = () => TRANSLATED_MARKUP;
-  const context = await createNodeWorkflowContext({ api });
+  const context = await createNodeWorkflowContext({ api, engine: createLowResolutionEngine() });
   for (const sourceKind of SOURCE_KINDS) await exportAllVersions(context, sourceKind);
   context.engineDocuments.closeIdleFiles();
   const officePaths = LIBREOFFICE_FORMATS.flatMap((format) =>
@@ -151,7 +167,7 @@ afterAll(() => rm(directory, { recursive: true }));
 
 describe.each(SOURCE_KINDS)('%s', (sourceKind) => {
   describe.each(CONTENTS)('%s', (content) => {
-    test.each(EXPORT_FORMATS.filter((format) => !PICTURE_FORMATS.includes(format)))(
+    test.concurrent.each(EXPORT_FORMATS.filter((format) => !PICTURE_FORMATS.includes(format)))(
       '%s holds the right text, as text',
       async (format) => {
         const text = await readText(sourceKind, format, content);
