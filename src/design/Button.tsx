@@ -72,7 +72,7 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({ colors, shadows, isDark }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -86,7 +86,7 @@ const useStyles = createStyles(({ colors, shadows, isDark }) => ({
   primary: { backgroundColor: colors.accent.base },
   raised: { boxShadow: shadows.accent },
   secondary: {
-    backgroundColor: isDark ? colors.input : colors.card,
+    backgroundColor: colors.card,
     borderWidth: 1,
     borderColor: colors.border,
   },

@@ -10,6 +10,7 @@ import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
 import { SPACING } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface ListRowProps {
   title: string;
@@ -36,6 +37,7 @@ function RowAccessory({ isSelected, onPress, trailing }: ListRowProps): ReactNod
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, description, value, icon, onPress, isSelected, isDestructive, disabled } = props;
   const styles = useStyles();
+  const isValueStacked = useIsTextLarge();
   const content = (
     <>
       {icon && <IconTile icon={icon} size={32} tone={isDestructive ? 'error' : 'accent'} />}
@@ -43,13 +45,14 @@ export function ListRow(props: ListRowProps): ReactElement {
         <Text weight={isSelected ? 'bold' : 'medium'} color={isDestructive ? 'error' : 'primary'}>
           {title}
         </Text>
+        {value && isValueStacked ? <Text color="secondary">{value}</Text> : null}
         {description ? (
           <Text variant="caption" color="secondary">
             {description}
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {value && !isValueStacked ? (
         <Text color="secondary" align="end" style={styles.value}>
           {value}
         </Text>

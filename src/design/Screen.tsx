@@ -1,7 +1,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
@@ -21,6 +28,12 @@ export function useTabBarPadding(): number {
 export function useGoBack(): () => void {
   const router = useRouter();
   return () => (router.canGoBack() ? router.back() : router.replace('/'));
+}
+
+/** Extends a bar to a tablet's edges, and keeps its content `padding` inside the screen's column. */
+export function useFullWidthStyle(padding: number): ViewStyle {
+  const sideMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
+  return { marginHorizontal: -sideMargin, paddingHorizontal: sideMargin + padding };
 }
 
 /** The root of a screen: background, top inset, keyboard avoidance and the width on tablets. */
@@ -109,8 +122,11 @@ export function ScreenContent({
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const fullWidthStyle = useFullWidthStyle(SPACING.lg);
   return (
-    <View style={[styles.actionBar, { paddingBottom: Math.max(bottom, SPACING.lg) }]}>
+    <View
+      style={[styles.actionBar, fullWidthStyle, { paddingBottom: Math.max(bottom, SPACING.lg) }]}
+    >
       {children}
     </View>
   );
@@ -138,7 +154,6 @@ const useStyles = createStyles(({ colors }) => ({
   actionBar: {
     gap: SPACING.sm,
     paddingTop: SPACING.md,
-    paddingHorizontal: SPACING.lg,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

@@ -31,6 +31,7 @@ export function SearchField({ style, ...props }: SearchFieldProps): ReactElement
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.3}
         style={styles.input}
         {...props}
       />

@@ -55,7 +55,7 @@ export const DARK_COLORS: Colors = {
   input: '#252535',
   track: '#252535',
   thumb: '#454560',
-  border: '#2A2A40',
+  border: '#34344C',
   faintBorder: '#222235',
   inputBorder: '#454560',
   text: '#F0F0F8',
@@ -89,6 +89,7 @@ export const SCANNER_COLORS = {
 export const PAPER_COLORS = {
   page: '#FFFFFF',
   ink: '#111827',
+  mutedInk: '#5B6270',
   faintInk: '#C5C9D3',
   rule: '#D9DBE1',
   shade: '#EEF1F7',

@@ -7,6 +7,7 @@ import { IconTile } from '../../../design/IconTile';
 import { Section } from '../../../design/Section';
 import { Text } from '../../../design/Text';
 import { SPACING } from '../../../design/tokens';
+import { useIsTextLarge } from '../../../design/useIsTextLarge';
 import { useOpenTool } from '../hooks/useOpenTool';
 import { TOOL_GROUPS, TOOL_ICONS, type ToolName } from '../toolCatalog';
 
@@ -16,13 +17,14 @@ const MIN_ROW_LAYOUT_WIDTH = 370;
 function ToolCard({ tool, onPress }: { tool: ToolName; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_ROW_LAYOUT_WIDTH;
+  const isTextLarge = useIsTextLarge();
+  const isRow = isTextLarge || width / fontScale >= MIN_ROW_LAYOUT_WIDTH;
   const title = t(`tools.${tool}`);
   const description = t(`tools.${tool}Description`);
   return (
     <TouchableCard
       label={`${title}, ${description}`}
-      style={[styles.card, isRow && styles.rowCard]}
+      style={[styles.card, isRow && styles.rowCard, isTextLarge && styles.wideCard]}
       onPress={onPress}
     >
       <IconTile icon={TOOL_ICONS[tool]} />
@@ -63,5 +65,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   card: { flexBasis: '40%', flexGrow: 1, gap: 10, padding: SPACING.md },
   rowCard: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.sm },
+  wideCard: { flexBasis: '100%' },
   texts: { flex: 1 },
 });

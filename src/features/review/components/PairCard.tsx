@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Badge } from '../../../design/Badge';
@@ -9,6 +9,7 @@ import { Icon } from '../../../design/Icon';
 import { Text } from '../../../design/Text';
 import { createStyles, useTheme } from '../../../design/theme';
 import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
+import { useIsTextLarge } from '../../../design/useIsTextLarge';
 import { getFirstStrongDirection } from '../../../domain/direction';
 import type { GlossaryEntry } from '../../../domain/translations';
 import { useReview } from '../reviewContext';
@@ -18,12 +19,9 @@ import { BlockText } from './BlockText';
 import { EditTarget } from './EditTarget';
 import { WarningPanel } from './WarningPanel';
 
-/** From this text size, two columns hold only a word or two on each line. */
-const MIN_STACKED_FONT_SCALE = 1.3;
-
 function PairColumns({ source, target }: { source: ReactNode; target: ReactNode }): ReactElement {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
+  const isStacked = useIsTextLarge();
   const sideStyle = [styles.side, !isStacked && styles.column];
   return (
     <View testID="pair" style={{ flexDirection: isStacked ? 'column' : 'row' }}>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFullWidthStyle } from '../../../design/Screen';
 import { createStyles } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
 import { useIsKeyboardVisible } from '../../../shared/useIsKeyboardVisible';
@@ -11,14 +12,14 @@ export function ToolBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = Math.max(useIsKeyboardVisible() ? 0 : bottom, SPACING.sm);
-  return <View style={[styles.bar, { paddingBottom }]}>{children}</View>;
+  const fullWidthStyle = useFullWidthStyle(SPACING.md);
+  return <View style={[styles.bar, fullWidthStyle, { paddingBottom }]}>{children}</View>;
 }
 
 const useStyles = createStyles(({ colors }) => ({
   bar: {
     gap: SPACING.xs,
     paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.md,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { PAPER_COLORS } from '../../../design/colors';
+import { Text } from '../../../design/Text';
+import { createStyles } from '../../../design/theme';
+import { RADIUS, SPACING } from '../../../design/tokens';
 import type { Block } from '../../../domain/blocks';
 import { intersectsBox, mergeBoxes, type Box } from '../../../domain/geometry';
 import { getRangeBoxes } from '../../../domain/rangeBoxes';
@@ -37,6 +42,7 @@ interface WarningCropProps {
 
 export function WarningCrop({ blockId, range }: WarningCropProps): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { data } = useDatabaseQuery({
     key: ['warningCrop', blockId],
     tables: [textBlocks, pages],
@@ -50,12 +56,29 @@ export function WarningCrop({ blockId, range }: WarningCropProps): ReactElement 
   const valueBoxes = range ? getRangeBoxes(data.block, range) : [];
   const valueBox = range ? mergeBoxes(valueBoxes) : data.block.bbox;
   return (
-    <PageCrop
-      page={data.page}
-      box={addLineContext(valueBox, data.block)}
-      highlightBox={valueBoxes[0]}
-      label={t('review.originalCrop')}
-      maxHeight={MAX_CROP_HEIGHT}
-    />
+    <View style={styles.frame}>
+      <Text variant="footnote" aria-hidden style={styles.caption}>
+        {t('review.originalCrop')}
+      </Text>
+      <PageCrop
+        page={data.page}
+        box={addLineContext(valueBox, data.block)}
+        highlightBox={valueBoxes[0]}
+        label={t('review.originalCrop')}
+        maxHeight={MAX_CROP_HEIGHT}
+      />
+    </View>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    gap: 2,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+    borderColor: colors.warning.border,
+    backgroundColor: PAPER_COLORS.page,
+  },
+  caption: { color: PAPER_COLORS.mutedInk },
+}));

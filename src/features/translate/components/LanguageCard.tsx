@@ -12,6 +12,9 @@ import type { LanguageCode } from '../../../domain/languages';
 import { usePreferences } from '../../../shared/usePreferences';
 import type { SetupValues } from '../setupValues';
 
+/** Two language names share one row. */
+const MAX_FONT_SCALE = 1.3;
+
 export type LanguageSide = 'source' | 'target';
 
 interface LanguageButtonProps {
@@ -37,10 +40,20 @@ function LanguageButton({
       onPress={onPress}
       style={styles.language}
     >
-      <Text variant="caption" color="secondary" align={align}>
+      <Text
+        variant="caption"
+        color="secondary"
+        align={align}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {caption}
       </Text>
-      <Text variant="title" color={isPlaceholder ? 'accent' : 'primary'} align={align}>
+      <Text
+        variant="title"
+        color={isPlaceholder ? 'accent' : 'primary'}
+        align={align}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {name}
       </Text>
     </Touchable>

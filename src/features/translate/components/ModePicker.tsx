@@ -10,6 +10,7 @@ import { Section } from '../../../design/Section';
 import { Text } from '../../../design/Text';
 import { createStyles, useTheme } from '../../../design/theme';
 import { RADIUS, SPACING } from '../../../design/tokens';
+import { useIsTextLarge } from '../../../design/useIsTextLarge';
 import type { TranslationMode } from '../../../domain/translations';
 
 const MODE_ICONS: Record<TranslationMode, IconName> = {
@@ -66,6 +67,7 @@ interface ModePickerProps {
 export function ModePicker({ mode: selectedMode, onChange }: ModePickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const radioButtons = MODES.map((mode) => ({
     id: mode,
     accessibilityLabel: `${t(`translate.mode_${mode}`)}, ${t(`translate.modeHint_${mode}`)}`,
@@ -73,7 +75,11 @@ export function ModePicker({ mode: selectedMode, onChange }: ModePickerProps): R
     // The card's border and fill show the selection, so the library's circle has no size.
     size: 0,
     borderSize: 0,
-    containerStyle: [styles.card, mode === selectedMode && styles.selectedCard],
+    containerStyle: [
+      styles.card,
+      isTextLarge && styles.wideCard,
+      mode === selectedMode && styles.selectedCard,
+    ],
   }));
   return (
     <Section title={t('translate.mode')}>
@@ -109,6 +115,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.small,
   },
+  wideCard: { flexBasis: '100%' },
   selectedCard: { borderColor: colors.accent.base, backgroundColor: colors.accent.tint },
   label: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },

@@ -10,7 +10,7 @@ export const reviewMessages = {
   values_added: 'أضافت الترجمة {{target, isolate}}.',
   useOriginal: 'استخدام الأصل',
   keepAsIs: 'إبقاء كما هو',
-  originalCrop: 'هذه القيمة في الصفحة الأصلية',
+  originalCrop: 'في الصفحة الأصلية',
   nextWarning: 'للمراجعة: {{count, number}}، الانتقال إلى التالي',
   ignoredTerm: 'يترجم مسردك «{{source, isolate}}» إلى «{{target, isolate}}».',
   translationField: 'الترجمة',

@@ -10,7 +10,7 @@ export const reviewMessages = {
   values_added: 'The translation adds {{target, isolate}}.',
   useOriginal: 'Use the original',
   keepAsIs: 'Keep as is',
-  originalCrop: 'This value on the original page',
+  originalCrop: 'On the original page',
   nextWarning: '{{count, number}} to check, go to the next',
   ignoredTerm: 'Your glossary translates “{{source, isolate}}” as “{{target, isolate}}”.',
   translationField: 'Translation',

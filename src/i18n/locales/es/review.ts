@@ -10,7 +10,7 @@ export const reviewMessages = {
   values_added: 'La traducción añade {{target, isolate}}.',
   useOriginal: 'Usar el original',
   keepAsIs: 'Dejar así',
-  originalCrop: 'Este valor en la página original',
+  originalCrop: 'En la página original',
   nextWarning: '{{count, number}} por revisar, ir al siguiente',
   ignoredTerm: 'Tu glosario traduce «{{source, isolate}}» como «{{target, isolate}}».',
   translationField: 'Traducción',

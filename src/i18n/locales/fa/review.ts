@@ -10,7 +10,7 @@ export const reviewMessages = {
   values_added: 'در ترجمه {{target, isolate}} اضافه شده است.',
   useOriginal: 'استفاده از اصل',
   keepAsIs: 'همین بماند',
-  originalCrop: 'این مقدار در صفحهٔ اصلی',
+  originalCrop: 'در صفحهٔ اصلی',
   nextWarning: '{{count, number}} مورد برای بررسی، رفتن به بعدی',
   ignoredTerm: 'واژه‌نامهٔ شما «{{source, isolate}}» را «{{target, isolate}}» ترجمه می‌کند.',
   translationField: 'ترجمه',

@@ -1,5 +1,5 @@
 export const libraryMessages = {
-  searchPlaceholder: 'חיפוש בכותרות ובטקסט',
+  searchPlaceholder: 'חיפוש כותרת או טקסט',
   sortDate: 'תאריך',
   sortName: 'שם',
   emptyTitle: 'עדיין אין מסמכים',

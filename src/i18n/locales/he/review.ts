@@ -10,7 +10,7 @@ export const reviewMessages = {
   values_added: 'בתרגום נוסף {{target, isolate}}.',
   useOriginal: 'שימוש במקור',
   keepAsIs: 'להשאיר כך',
-  originalCrop: 'הערך בעמוד המקורי',
+  originalCrop: 'בעמוד המקורי',
   nextWarning: '{{count, number}} לבדיקה, מעבר לבא',
   ignoredTerm: 'במילון המונחים שלך „{{source, isolate}}” מתורגם „{{target, isolate}}”.',
   translationField: 'תרגום',

@@ -10,7 +10,7 @@ export const reviewMessages = {
   values_added: 'ترجمے میں {{target, isolate}} کا اضافہ ہے۔',
   useOriginal: 'اصل استعمال کریں',
   keepAsIs: 'ایسے ہی رہنے دیں',
-  originalCrop: 'اصل صفحے پر یہ قدر',
+  originalCrop: 'اصل صفحے پر',
   nextWarning: '{{count, number}} جانچ کے لیے، اگلے پر جائیں',
   ignoredTerm: 'آپ کی فرہنگ میں ”{{source, isolate}}“ کا ترجمہ ”{{target, isolate}}“ ہے۔',
   translationField: 'ترجمہ',
