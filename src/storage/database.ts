@@ -22,6 +22,7 @@ export interface Database {
   subscribe(listener: CommitListener): () => void;
 }
 
+const PAGE_CACHE_KILOBYTES = 16 * 1024;
 const WRITTEN_TABLE_PATTERN = /^(?:insert into|update) "(\w+)"/i;
 const DISK_FULL_PATTERN = /database or disk is full/;
 
@@ -37,6 +38,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   await connection.executeStatement('pragma foreign_keys = on', []);
   // Overwrites deleted rows, so that a deleted document's text does not stay in the file.
   await connection.executeStatement('pragma secure_delete = on', []);
+  // Row ids are random, so a large import writes all over their index, which must fit in the cache.
+  await connection.executeStatement(`pragma cache_size = -${PAGE_CACHE_KILOBYTES}`, []);
   await migrateDatabase(connection);
 
   // There is one connection: a statement issued during a transaction would become part of it.
