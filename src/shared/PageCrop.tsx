@@ -10,6 +10,8 @@ import { PageBox, PhysicalLayer } from './PageBox';
 import { usePageImageUri } from './useImageUri';
 
 const PADDING_POINTS = 4;
+/** Narrower than a space, so that no part of a neighboring word shows. */
+const SIDE_PADDING_POINTS = 2;
 /** Beyond this many dp a point, the page image looks blurred. */
 const MAX_SCALE = 2.2;
 
@@ -40,13 +42,14 @@ export function PageCrop({
     width / getBoxWidth(visibleBox),
     maxHeight / getBoxHeight(visibleBox),
   );
+  const cropWidth = (getBoxWidth(box) + 2 * SIDE_PADDING_POINTS) * scale;
   const height = getBoxHeight(visibleBox) * scale;
   const [centerX, centerY] = getBoxCenter(visibleBox);
   const pageStyle = {
     width: page.width * scale,
     height: page.height * scale,
     transform: [
-      { translateX: width / 2 - centerX * scale },
+      { translateX: cropWidth / 2 - centerX * scale },
       { translateY: height / 2 - centerY * scale },
     ],
   };
@@ -58,20 +61,25 @@ export function PageCrop({
       style={[styles.frame, { height }]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <PhysicalLayer>
-        <View style={pageStyle}>
-          {uri && <Image aria-hidden source={{ uri }} resizeMode="stretch" style={styles.image} />}
-          {highlightBox && (
-            <PageBox box={padBox(highlightBox, 1)} pageSize={page} style={styles.highlight} />
-          )}
-        </View>
-      </PhysicalLayer>
+      <View style={[styles.crop, { width: cropWidth }]}>
+        <PhysicalLayer>
+          <View style={pageStyle}>
+            {uri && (
+              <Image aria-hidden source={{ uri }} resizeMode="stretch" style={styles.image} />
+            )}
+            {highlightBox && (
+              <PageBox box={padBox(highlightBox, 1)} pageSize={page} style={styles.highlight} />
+            )}
+          </View>
+        </PhysicalLayer>
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles(() => ({
   frame: { overflow: 'hidden', borderRadius: RADIUS.sm, backgroundColor: PAPER_COLORS.page },
+  crop: { flex: 1, alignSelf: 'center', overflow: 'hidden' },
   image: { width: '100%', height: '100%' },
   highlight: { borderRadius: 3, backgroundColor: PAPER_COLORS.highlight, mixBlendMode: 'multiply' },
 }));
