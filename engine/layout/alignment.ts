@@ -61,14 +61,14 @@ export function detectAlignment(context: PageContext, paragraph: Paragraph, flow
   const line = getAnchors(box, paragraph);
   const container = getAnchors(flow.container, paragraph);
   const freeStart = getAnchors(avoidObstacles(context, box, flow.container), paragraph).start;
-  const startRoom = line.start - container.start;
+  const startSlack = line.start - container.start;
   const followsObstacle = freeStart > container.start && line.start - freeStart < fontSize;
   const peerAlignment = alignByPeers(paragraph, flow, tolerance);
-  const isIndented = flow.columnLines === null && startRoom < MAX_INDENT_EM * fontSize;
+  const isIndented = flow.columnLines === null && startSlack < MAX_INDENT_EM * fontSize;
   if (followsObstacle || (isIndented && peerAlignment !== 'center')) return 'start';
   if (peerAlignment) return peerAlignment;
-  if (startRoom <= tolerance) return 'start';
+  if (startSlack <= tolerance) return 'start';
   const centerTolerance = tolerance + CENTER_TOLERANCE_SHARE * getBoxWidth(flow.container);
   if (Math.abs(line.center - container.center) <= centerTolerance) return 'center';
-  return container.end - line.end < Math.min(startRoom, fontSize) ? 'end' : 'start';
+  return container.end - line.end < Math.min(startSlack, fontSize) ? 'end' : 'start';
 }

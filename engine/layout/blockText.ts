@@ -14,7 +14,7 @@ const HYPHENATED_PATTERN = /\p{L}[-\u2010\u00ad]$/u;
 const SUSPENDED_CONJUNCTION_PATTERN = /^(?:and|or|und|oder|bzw\.)$/;
 const COMPOUND_PREFIX_PATTERN = /^(?:self|well|non|cross|long|short|high|low|third)-$/i;
 
-export interface PlacedWord {
+export interface IndexedWord {
   word: Word;
   start: number;
   end: number;
@@ -22,7 +22,7 @@ export interface PlacedWord {
 
 interface BlockText {
   text: string;
-  lines: PlacedWord[][];
+  lines: IndexedWord[][];
 }
 
 /** Returns true for a character of a script that puts no spaces between words. */
@@ -75,8 +75,8 @@ export function joinLines(
   keepsBreaks: boolean,
 ): BlockText {
   let text = '';
-  const placedLines = lines.map((words, lineIndex) =>
-    words.map((word, wordIndex): PlacedWord => {
+  const indexedLines = lines.map((words, lineIndex) =>
+    words.map((word, wordIndex): IndexedWord => {
       const start = text.length;
       if (word.isLeader) return { word, start, end: start };
       const nextWord: Word | undefined = words[wordIndex + 1];
@@ -91,7 +91,7 @@ export function joinLines(
       return { word, start, end: start + wordText.length };
     }),
   );
-  return { text, lines: placedLines };
+  return { text, lines: indexedLines };
 }
 
 function subtractStyle(style: InlineStyle, base: InlineStyle): InlineStyle {
@@ -107,7 +107,7 @@ function subtractStyle(style: InlineStyle, base: InlineStyle): InlineStyle {
 }
 
 /** Returns a span for each run of words whose style differs from `base`. */
-export function createInlineCodes(words: PlacedWord[], base: InlineStyle): InlineCode[] {
+export function createInlineCodes(words: IndexedWord[], base: InlineStyle): InlineCode[] {
   const styled = words
     .filter(({ start, end }) => end > start)
     .map(({ word, start, end }) => {

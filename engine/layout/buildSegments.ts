@@ -21,9 +21,9 @@ const MAX_STRETCHED_GAP_EM = 3;
 const MAX_MARKER_GAP_EM = 4;
 const MIN_GUTTER_EM = 0.55;
 const GUTTER_SEARCH_EM = 6;
-const GUTTER_REACH_EM = 2.5;
+const GUTTER_TOLERANCE_EM = 2.5;
 /** For a gap that is much wider than the spaces beside it, as between centered column titles. */
-const WIDE_GUTTER_REACH_EM = 6;
+const WIDE_GUTTER_TOLERANCE_EM = 6;
 const OUTLIER_GAP_EM = 1;
 const ADJACENT_LINE_EM = 1.7;
 const MIN_GUTTER_SUPPORT = 2;
@@ -113,7 +113,7 @@ function traceGap(pieces: Segment[], left: Segment, right: Segment): [number, nu
   let [start, end] = [left.box[2], right.box[0]];
   const isOutlier =
     end - start >= OUTLIER_GAP_EM * fontSize && left.words.length + right.words.length > 2;
-  const reach = (isOutlier ? WIDE_GUTTER_REACH_EM : GUTTER_REACH_EM) * fontSize;
+  const reach = (isOutlier ? WIDE_GUTTER_TOLERANCE_EM : GUTTER_TOLERANCE_EM) * fontSize;
   const counts: [number, number] = [0, 0];
   for (const { box } of pieces) {
     const isOnLeft = box[0] - start < end - box[2];

@@ -3,7 +3,7 @@ import type { Block, BlockKind, BlockLine, BlockStyle, OcrSource } from '../../s
 import { classifyDirection } from '../../src/domain/direction';
 import { getBoxCenter, mergeBoxes, type Box } from '../../src/domain/geometry';
 import { detectAlignment } from './alignment';
-import { createInlineCodes, joinLines, type PlacedWord } from './blockText';
+import { createInlineCodes, joinLines, type IndexedWord } from './blockText';
 import { getBounds, roundBox } from './boxes';
 import { isQuarterTurn, toPageBox, type Frame } from './frames';
 import { getMarkerText } from './listMarkers';
@@ -44,12 +44,12 @@ function mergeWordBoxes(words: Word[]): Box {
   return roundBox(mergeBoxes(words.map((word) => word.bbox)));
 }
 
-function createLine(placedWords: PlacedWord[], baseline: number): BlockLine {
-  const words = placedWords.map(({ word }) => word);
+function createLine(indexedWords: IndexedWord[], baseline: number): BlockLine {
+  const words = indexedWords.map(({ word }) => word);
   return {
     bbox: mergeWordBoxes(words),
     ascent: Math.round((baseline - getBounds(words)[1]) * 100) / 100,
-    words: placedWords.map(({ word, start, end }) => ({
+    words: indexedWords.map(({ word, start, end }) => ({
       start,
       end,
       bbox: roundBox(word.bbox),

@@ -8,8 +8,6 @@ const MIN_LEADER_LENGTH = 2;
 const DOTS_PATTERN = /^[.·…‥・]+$/u;
 const LEADER_LINE_PATTERN = /[^.·…‥・\s]\s*(?:[.·…‥・]\s?){4,}\s*(\S{1,12})?$/u;
 const PAGE_NUMBER_PATTERN = /\p{Nd}|^[ivxlc]+$/iu;
-/** Before a value that is no number, fewer dots may be an ellipsis. */
-const LONG_LEADER_PATTERN = /(?:[.·…‥・]\s?){12}/u;
 
 function markLeader(words: Word[], end: number): Word[] {
   let start = end;
@@ -23,9 +21,8 @@ function markLeader(words: Word[], end: number): Word[] {
  */
 export function splitAtLeader(segment: Segment): Segment[] {
   const { words, text } = segment;
-  const [leader, value] = LEADER_LINE_PATTERN.exec(text) ?? [];
-  if (!leader || !value) return [segment];
-  if (!PAGE_NUMBER_PATTERN.test(value) && !LONG_LEADER_PATTERN.test(leader)) return [segment];
+  const pageNumber = LEADER_LINE_PATTERN.exec(text)?.[1];
+  if (!pageNumber || !PAGE_NUMBER_PATTERN.test(pageNumber)) return [segment];
   const end = words.map((word) => DOTS_PATTERN.test(word.text)).lastIndexOf(true) + 1;
   if (end < 2 || end === words.length) return [segment];
   const title = createSegment(markLeader(words, end));

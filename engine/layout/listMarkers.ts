@@ -11,6 +11,7 @@ const DASH_PATTERN = /^[-–—*＊+»«°o¢®©→⇒]$/u;
 const MISREAD_BULLET_PATTERN = /^[*+»«°o¢®©]$/u;
 const NUMBER_PATTERN = /^(?:[(（]?\p{Nd}{1,3}[.)）、．]|\p{Nd}{1,2}(?:\.\p{Nd}{1,2})+\.?|[①-⑳])$/u;
 const LETTER_PATTERN = /^(?:\(?(?:[a-zа-яα-ωא-תء-ي가-하]|[ivx]{2,5})[.)]|[ア-ン])$/iu;
+const PHONE_NUMBER_PATTERN = /^\(\d{2,3}\)\d{3}/;
 const TAB_GAP_EM = 0.55;
 const MAX_DRAWN_BULLET_EM = 0.6;
 const MAX_DRAWN_BULLET_GAP_EM = 2;
@@ -45,7 +46,7 @@ function findMarkerCandidate({ words, fontSize }: Segment): ListMarker | null {
   const markerWords = words.slice(0, wordCount);
   const text = markerWords.map((word) => word.text).join('');
   const type = classifyMarker(text);
-  if (!type) return null;
+  if (!type || PHONE_NUMBER_PATTERN.test(text + words[wordCount].text)) return null;
   const gap = -getOverlapX(getBounds(markerWords), getBounds(words.slice(wordCount)));
   return { type, text, words: markerWords, isTabbed: gap >= TAB_GAP_EM * fontSize };
 }

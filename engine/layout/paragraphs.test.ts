@@ -43,6 +43,11 @@ describe('paragraphs', () => {
     expect(text).toContain(` ${expected} `);
   });
 
+  it('does not take an area code for a list marker', () => {
+    const lines = ['(605) 555-0184 Phone', '(605) 555-0107 Fax'];
+    expect(getTexts(createLines(lines, 72, 200))).toEqual(lines);
+  });
+
   it('ends a block at a check box between two words', () => {
     const input = createInput([createLine('Yes     No', 100, 200)], {
       graphics: [[119, 201, 127, 209]],

@@ -152,12 +152,12 @@ function isCenteredOn(stack: Stack, line: Segment, previous: Segment): boolean {
 }
 
 /** Returns true if the first word of `line` had room after `previous` within `limits`. */
-function hadRoom(stack: Stack, line: Segment, previous: Segment, limits: Box): boolean {
+function hasSlackForNextWord(stack: Stack, line: Segment, previous: Segment, limits: Box): boolean {
   const free = avoidObstacles(stack.context, previous.box, limits);
-  const startRoom = getStart(previous.box, stack.direction) - getStart(free, stack.direction);
-  const totalRoom = getBoxWidth(free) - getBoxWidth(previous.box);
-  const room = isCenteredOn(stack, line, previous) ? totalRoom : totalRoom - startRoom;
-  return room > getFirstWordWidth(line) + WRAP_SLACK_EM * line.fontSize;
+  const startSlack = getStart(previous.box, stack.direction) - getStart(free, stack.direction);
+  const totalSlack = getBoxWidth(free) - getBoxWidth(previous.box);
+  const slack = isCenteredOn(stack, line, previous) ? totalSlack : totalSlack - startSlack;
+  return slack > getFirstWordWidth(line) + WRAP_SLACK_EM * line.fontSize;
 }
 
 function isForcedBreak(stack: Stack, line: Segment, previous: Segment): boolean {
@@ -165,7 +165,7 @@ function isForcedBreak(stack: Stack, line: Segment, previous: Segment): boolean 
   if (BLANK_PATTERN.test(previous.text)) return true;
 
   const isComplete = endsSentence(previous.text) || ADDRESS_PATTERN.test(line.text);
-  return hadRoom(
+  return hasSlackForNextWord(
     stack,
     line,
     previous,

@@ -8,7 +8,7 @@ import type { PageContext } from './pageContext';
 import { findSection, isSegment, isTextBand, type Item, type Section } from './sections';
 import { getDominantDirection, getWords, type Segment } from './segment';
 import { getCellBox, type Cell, type Table } from './table';
-import { buildUnruledTable, placeColumnEdge } from './unruledTables';
+import { buildUnruledTable, chooseColumnEdge } from './unruledTables';
 import { isVerbatim } from './verbatim';
 
 const MAX_CELL_PADDING_POINTS = 4;
@@ -110,7 +110,7 @@ function getColumnBoxes(
   const padding = COLUMN_PADDING_EM * context.bodyFontSize;
   const gaps = section.gaps.map((gap) => {
     if (section.type === 'prose') return gap;
-    const edge = placeColumnEdge(context, gap, bands);
+    const edge = chooseColumnEdge(context, gap, bands);
     return { left: edge - padding, right: edge + padding };
   });
   const lefts = [bounds[0], ...gaps.map((gap) => gap.right)];

@@ -161,8 +161,10 @@ export function findRuledTables(rules: Rules, pageBox: Box, segments: Segment[])
     if (slotCount === 0 || slotCount > MAX_SLOT_COUNT) continue;
     const inside = result.remaining.filter(({ box }) => containsPoint(grid.box, getBoxCenter(box)));
     const table = splitUnruledRows(fillGrid(grid, connected, inside), connected, inside);
-    const holdsTable = result.tables.some(({ box }) => containsPoint(grid.box, getBoxCenter(box)));
-    if (holdsTable || isFrameGrid(table, pageBox)) {
+    const containsTable = result.tables.some(({ box }) =>
+      containsPoint(grid.box, getBoxCenter(box)),
+    );
+    if (containsTable || isFrameGrid(table, pageBox)) {
       result.frames.push(...table.cells.map((cell) => getCellBox(table, cell)));
       continue;
     }

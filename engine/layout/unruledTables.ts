@@ -29,7 +29,7 @@ function findBorders({ rules, panels }: PageContext, gap: Gap, text: Box): numbe
 }
 
 /** Returns where to divide `gap`: the blank goes to the side whose text can grow into it. */
-export function placeColumnEdge(
+export function chooseColumnEdge(
   context: PageContext,
   gap: Gap,
   bands: Band<{ box: Box }>[],
@@ -155,7 +155,7 @@ export function buildUnruledTable(
   const rowEdges = getRowEdges(context, rows.map(getBounds), bounds);
   const { left, right } = getOuterEdges(context, getBounds(bands), rowEdges, bounds);
   const innerEdges = findColumnGaps(bands, context.bodyFontSize).map((gap) =>
-    placeColumnEdge(context, gap, bands),
+    chooseColumnEdge(context, gap, bands),
   );
   const columnEdges = [left, ...innerEdges, right];
   const cells = rows.flatMap((rowBands, row) =>

@@ -6,7 +6,7 @@ import { getBoxHeight, getBoxWidth, mergeBoxes, type Box } from '../../../src/do
 import { listMarks, readMarkText } from './markedContent';
 import type { Pdfium, Pointer } from './pdfium';
 import type { PdfCharacter } from './readCharacters';
-import type { PlacedObject } from './readGraphics';
+import type { TextObjectBounds } from './readGraphics';
 
 /** A larger span replaces whole lines, whose own characters are better located. */
 const MAX_CLUSTER_SIZE_EM = 4;
@@ -18,7 +18,7 @@ interface Span {
 }
 
 /** Returns the span of each text object that has one. */
-function readSpans(pdfium: Pdfium, objects: PlacedObject[]): Map<Pointer, Span> {
+function readSpans(pdfium: Pdfium, objects: TextObjectBounds[]): Map<Pointer, Span> {
   const spansByMark = new Map<Pointer, Span>();
   const spans = new Map<Pointer, Span>();
   for (const object of objects) {
@@ -39,7 +39,7 @@ function readSpans(pdfium: Pdfium, objects: PlacedObject[]): Map<Pointer, Span> 
 /** Replaces the characters of each cluster by one character that has `actualText`. */
 export function applyActualText(
   pdfium: Pdfium,
-  objects: PlacedObject[],
+  objects: TextObjectBounds[],
   characters: PdfCharacter[],
 ): PdfCharacter[] {
   const spans = readSpans(pdfium, objects);

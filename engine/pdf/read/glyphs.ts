@@ -5,7 +5,7 @@ import { getLast, splitBefore } from '../../layout/collections';
 import { isQuarterTurn } from '../../layout/frames';
 import { getCharacterText } from './characterText';
 import { isTexExtensionFont } from './fontStyle';
-import { transformBox, transformPoint, type Matrix } from './matrix';
+import { createRotation, transformBox, transformPoint } from './matrix';
 import type { PdfCharacter, TextObject } from './readCharacters';
 
 const ASCENT_EM = 0.8;
@@ -31,15 +31,9 @@ export interface Glyph {
   textObject: TextObject;
 }
 
-export function createRotationMatrix(degrees: number): Matrix {
-  const radians = (degrees * Math.PI) / 180;
-  const [cosine, sine] = [Math.cos(radians), Math.sin(radians)];
-  return [cosine, sine, -sine, cosine, 0, 0];
-}
-
 function createGlyph(character: PdfCharacter, text: string): Glyph {
   const { textObject } = character;
-  const matrix = createRotationMatrix(-textObject.angle);
+  const matrix = createRotation(-textObject.angle);
   const [originX, originY] = transformPoint(matrix, character.origin);
   const advanceBox = transformBox(matrix, character.advanceBox);
   const ink = transformBox(matrix, character.box);

@@ -18,7 +18,7 @@ export interface ColoredFill {
 
 const MAX_HEIGHT_EM = 1.8;
 const MAX_OVERHANG_EM = 0.4;
-const RULE_REACH_POINTS = 1;
+const RULE_TOLERANCE_POINTS = 1;
 
 /** Unlike the shading of a cell or a paragraph, a highlight begins and ends with its words. */
 function applyHighlight(line: InputLine, { box, color }: ColoredFill): InputLine {
@@ -39,7 +39,7 @@ function applyHighlight(line: InputLine, { box, color }: ColoredFill): InputLine
 
 /** A fill along a rule that runs on past it is the shading of a narrow table cell. */
 function bordersRule({ box }: ColoredFill, rules: Box[]): boolean {
-  const reach = padBox(box, RULE_REACH_POINTS);
+  const reach = padBox(box, RULE_TOLERANCE_POINTS);
   return rules.some((rule) => intersectsBox(rule, reach) && !containsBox(reach, rule));
 }
 

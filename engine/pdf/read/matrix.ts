@@ -58,3 +58,9 @@ export function createDisplayMatrix(cropBox: Box, rotation: Rotation): Matrix {
       return [0, -1, -1, 0, maxY, maxX];
   }
 }
+
+/** Clockwise in display space, where y points down. */
+export function createRotation(degrees: number): Matrix {
+  const radians = (degrees * Math.PI) / 180;
+  return [Math.cos(radians), Math.sin(radians), -Math.sin(radians), Math.cos(radians), 0, 0];
+}

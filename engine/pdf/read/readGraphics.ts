@@ -23,7 +23,7 @@ const DRAWING_GAP_POINTS = 2;
 /** The parts of one drawing are drawn together, so only the latest clusters are searched. */
 const RECENT_CLUSTER_COUNT = 16;
 
-export interface PlacedObject {
+export interface TextObjectBounds {
   pointer: Pointer;
   bounds: Box;
   /** The bounds of its clipping paths. */
@@ -42,7 +42,7 @@ interface Cover {
 export interface PageGraphics extends Shapes {
   images: Box[];
   /** In drawing order. */
-  textObjects: PlacedObject[];
+  textObjects: TextObjectBounds[];
   covers: Cover[];
   coloredFills: ColoredFill[];
 }

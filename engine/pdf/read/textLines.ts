@@ -10,9 +10,9 @@ import { getDominantDirection } from '../../layout/segment';
 import { getMedian } from '../../layout/statistics';
 import { getTextStyle, type TextStyle } from './fontStyle';
 import { groupIntoLines, type GlyphLine } from './glyphLines';
-import { createGlyphs, createRotationMatrix, type Glyph } from './glyphs';
+import { createGlyphs, type Glyph } from './glyphs';
 import { toLogicalOrder, type LineItem } from './logicalOrder';
-import { transformBox, transformPoint } from './matrix';
+import { createRotation, transformBox, transformPoint } from './matrix';
 import type { PdfCharacter, TextObject } from './readCharacters';
 import type { PdfLink } from './readAnnotations';
 import { turnVerticalText } from './verticalText';
@@ -56,8 +56,8 @@ function isWordGap(previous: Glyph, glyph: Glyph, tracking: number): boolean {
 /** Word draws spaces that take no room, under the letters of a word. */
 function coversSpace(previous: Glyph, glyph: Glyph, spaceStart: number): boolean {
   if (previous.isInkOnly || glyph.isInkOnly) return false;
-  const room = glyph.start - spaceStart;
-  return spaceStart < previous.inkCenter || room < MIN_DRAWN_SPACE_EM * glyph.textObject.fontSize;
+  const slack = glyph.start - spaceStart;
+  return spaceStart < previous.inkCenter || slack < MIN_DRAWN_SPACE_EM * glyph.textObject.fontSize;
 }
 
 function insertSpaces({ glyphs, fontSize }: GlyphLine): LineItem[] {
@@ -96,7 +96,7 @@ function getGlyphStyle(scope: PageScope, line: GlyphLine, glyph: Glyph): TextSty
 
 function findLinkUrl(links: PdfLink[], { box, textObject }: Glyph): string | undefined {
   if (links.length === 0) return undefined;
-  const center = transformPoint(createRotationMatrix(textObject.angle), getBoxCenter(box));
+  const center = transformPoint(createRotation(textObject.angle), getBoxCenter(box));
   return links.find((link) => containsPoint(link.box, center))?.url;
 }
 
@@ -148,7 +148,7 @@ function splitIntoWords(scope: PageScope, line: GlyphLine, items: LineItem[]): W
 function createInputLine(scope: PageScope, line: GlyphLine): InputLine {
   const items = toLogicalOrder(insertSpaces(line), scope.direction);
   const drafts = splitIntoWords(scope, line, items);
-  const toDisplay = createRotationMatrix(line.angle);
+  const toDisplay = createRotation(line.angle);
   const boxes = drafts.map(({ glyphs }) => getBounds(glyphs));
   const words = drafts.map(({ glyphs, textStyle, hasSpaceAfter }, index): InputWord => ({
     text: glyphs

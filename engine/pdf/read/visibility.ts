@@ -8,7 +8,7 @@ import {
 } from '../../../src/domain/geometry';
 import { getBoxArea, intersectBoxes } from '../../layout/boxes';
 import type { PdfCharacter, TextObject } from './readCharacters';
-import type { PageGraphics, PlacedObject } from './readGraphics';
+import type { PageGraphics, TextObjectBounds } from './readGraphics';
 
 const INVISIBLE_RENDER_MODE = 3;
 const MIN_FONT_SIZE_POINTS = 1.5;
@@ -48,7 +48,7 @@ export function filterVisible(
     !layerNames.some((name) => hiddenLayerNames.has(name));
   const visibleCovers = covers.filter(isLayerVisible);
   const placements = new Map(
-    textObjects.map((object, index): [number, PlacedObject & { laterCovers: Box[] }] => {
+    textObjects.map((object, index): [number, TextObjectBounds & { laterCovers: Box[] }] => {
       const later = visibleCovers.filter(
         ({ box, textObjectCount }) => textObjectCount > index && intersectsBox(box, object.bounds),
       );

@@ -3,7 +3,7 @@ import { PDFRawStream, type PDFPage } from 'pdf-lib';
 import type { Size } from '../../../src/domain/geometry';
 import { lookUp, lookUpDictionary } from '../objects/dictionaries';
 import type { Content } from '../write/content/contentItems';
-import { describePage, readPage } from '../write/sourcePage';
+import { describePage, interpretPage } from '../write/sourcePage';
 
 /** The largest size in points at which each image is drawn, along the image's own axes. */
 export type DrawnSizes = Map<PDFRawStream, Size>;
@@ -28,5 +28,5 @@ function measureImages({ items, resources }: Content, sizes: DrawnSizes): void {
 
 /** Adds the images that `page` draws to `sizes`. */
 export function measureDrawnImages(page: PDFPage, sizes: DrawnSizes): void {
-  measureImages(readPage(describePage(page)), sizes);
+  measureImages(interpretPage(describePage(page)), sizes);
 }

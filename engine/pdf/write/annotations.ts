@@ -131,7 +131,7 @@ export function updateAnnotations(
       ? findTranslatedRuns(annotation, drawnRuns)
       : [];
     if (runs.length > 0) coverRuns(page, annotation, runs);
-    else moveAnnotation(page, annotation, mirror.placeRigid(annotation.box));
+    else moveAnnotation(page, annotation, mirror.getRigidTransform(annotation.box));
   }
 }
 

@@ -24,7 +24,7 @@ function listBlocksOn(image: Box, blocks: Block[]): Box[] {
 }
 
 /** Compares the pixels under `box` with those at its reflection in `image`. Boxes are in pixels. */
-function hasSameGroundWhenMirrored(gray: GrayImage, image: Box, box: Box): boolean {
+function hasSameBackgroundWhenMirrored(gray: GrayImage, image: Box, box: Box): boolean {
   const [left, top, right, bottom] = toPixelBox(box, gray);
   const axisSum = Math.round(image[0] + image[2]) - 1;
   let differingCount = 0;
@@ -61,7 +61,7 @@ export async function findBackdrops(
   return new Set(
     candidates.filter((image) =>
       listBlocksOn(image, blocks).every((box) =>
-        hasSameGroundWhenMirrored(gray, toPixels(image), toPixels(box)),
+        hasSameBackgroundWhenMirrored(gray, toPixels(image), toPixels(box)),
       ),
     ),
   );

@@ -18,17 +18,18 @@ import { getBlockBox } from './pageBackground';
 
 const MAX_RULE_THICKNESS_POINTS = 3;
 const MAX_ARROW_SLANT_COUNT = 4;
-const REACH_PER_HEIGHT = 0.6;
-const MAX_REACH_POINTS = 6;
+const TOLERANCE_PER_HEIGHT = 0.6;
+const MAX_TOLERANCE_POINTS = 6;
 /** A QR code, a bar code or a bitmap drawn as rectangles. */
 const MIN_MOSAIC_TILE_COUNT = 30;
 const MAX_MOSAIC_SIZE_POINTS = 200;
 const MIN_CHART_SIZE_POINTS = 45;
 /** Axes and frames are at most this much larger than what they hold. */
 const MAX_PART_SIZE_RATIO = 2.5;
-const PART_REACH_POINTS = 3;
+const PART_TOLERANCE_POINTS = 3;
 const GROWTH_ROUND_COUNT = 3;
-const LABEL_REACH_POINTS = 20;
+const LABEL_TOLERANCE_POINTS = 20;
+const MAX_EDGE_OFFSET_POINTS = 1;
 const MAX_LABEL_LENGTH = 40;
 const MAX_LABEL_LINE_COUNT = 2;
 
@@ -60,11 +61,11 @@ function findMosaics(paths: PathItem[]): Box[] {
 }
 
 /** Logos, icons, plots, codes and outlined text. A shape that holds text is a panel instead. */
-export function findDrawings(paths: PathItem[], holdsText: (box: Box) => boolean): Box[] {
+export function findDrawings(paths: PathItem[], containsText: (box: Box) => boolean): Box[] {
   const shapes = paths.filter((path) => !isSimpleShape(path)).map(({ box }) => box);
-  const boxes = [...shapes, ...findMosaics(paths)].filter((box) => !holdsText(box));
+  const boxes = [...shapes, ...findMosaics(paths)].filter((box) => !containsText(box));
   return clusterBoxes(boxes, (box) =>
-    Math.min(MAX_REACH_POINTS, getBoxHeight(box) * REACH_PER_HEIGHT),
+    Math.min(MAX_TOLERANCE_POINTS, getBoxHeight(box) * TOLERANCE_PER_HEIGHT),
   );
 }
 
@@ -74,9 +75,18 @@ function isLabel({ kind, text, geometry }: Block): boolean {
   return isShort && (kind === 'paragraph' || kind === 'table_cell');
 }
 
+/** The first line of an address under a logo stays with the other lines, not with the logo. */
+function isNextLine(lower: Box, upper: Box): boolean {
+  const gap = lower[1] - upper[3];
+  const isAligned = [0, 2].some(
+    (side) => Math.abs(lower[side] - upper[side]) <= MAX_EDGE_OFFSET_POINTS,
+  );
+  return isAligned && lower[1] > upper[1] && gap < getBoxHeight(upper);
+}
+
 function addTouchingParts(figure: Box, parts: Box[]): Box {
   const maxSize = MAX_PART_SIZE_RATIO * Math.max(getBoxWidth(figure), getBoxHeight(figure));
-  const reach = padBox(figure, PART_REACH_POINTS);
+  const reach = padBox(figure, PART_TOLERANCE_POINTS);
   const touching = parts.filter(
     (part) =>
       intersectsBox(part, reach) && Math.max(getBoxWidth(part), getBoxHeight(part)) <= maxSize,
@@ -90,6 +100,7 @@ function addTouchingParts(figure: Box, parts: Box[]): Box {
  */
 export function extendFigures(drawings: Box[], parts: Box[], blocks: Block[]): Box[] {
   const labelBoxes = blocks.filter(isLabel).map(getBlockBox);
+  const blockBoxes = blocks.map(getBlockBox);
   const proseCenters = blocks
     .filter((block) => !isLabel(block))
     .map((block) => getBoxCenter(getBlockBox(block)));
@@ -105,9 +116,13 @@ export function extendFigures(drawings: Box[], parts: Box[], blocks: Block[]): B
       if (countProse(grown) <= 1) figure = grown;
     }
     if (Math.min(getBoxWidth(figure), getBoxHeight(figure)) < MIN_CHART_SIZE_POINTS) return drawing;
-    const [left, , right, bottom] = padBox(figure, LABEL_REACH_POINTS);
+    const [left, , right, bottom] = padBox(figure, LABEL_TOLERANCE_POINTS);
     // A short line above is more often the end of the text before the figure.
-    const reach: Box = [left, figure[1] - PART_REACH_POINTS, right, bottom];
-    return mergeBoxes([figure, ...labelBoxes.filter((box) => intersectsBox(box, reach))]);
+    const reach: Box = [left, figure[1] - PART_TOLERANCE_POINTS, right, bottom];
+    const distantBoxes = blockBoxes.filter((box) => !intersectsBox(box, reach));
+    const labels = labelBoxes.filter(
+      (box) => intersectsBox(box, reach) && !distantBoxes.some((other) => isNextLine(other, box)),
+    );
+    return mergeBoxes([figure, ...labels]);
   });
 }

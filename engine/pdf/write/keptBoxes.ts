@@ -2,10 +2,9 @@ import type { Block } from '../../../src/domain/blocks';
 import { hasLetters } from '../../../src/domain/direction';
 import type { Box } from '../../../src/domain/geometry';
 import { groupBy, sortBy, splitBefore } from '../../layout/collections';
-import { transformBox } from '../read/matrix';
+import { createRotation, transformBox } from '../read/matrix';
 import { getBlockBox } from './pageBackground';
 import { hasLeader } from './textFrame';
-import { createRotation } from './transforms';
 
 const MAX_EDGE_STEP_POINTS = 1.5;
 

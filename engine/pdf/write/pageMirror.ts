@@ -30,13 +30,13 @@ export class PageMirror {
   }
 
   /** For rules, fills and translations, which are reflected unless they are part of a picture. */
-  placeShape(box: Box): Matrix {
+  getShapeTransform(box: Box): Matrix {
     const region = this.findRegion(box);
     return region ? this.createMove(region) : this.reflection;
   }
 
   /** For anything that must not be flipped. */
-  placeRigid(box: Box): Matrix {
+  getRigidTransform(box: Box): Matrix {
     return this.createMove(this.findRegion(box) ?? box);
   }
 

@@ -13,7 +13,7 @@ import { findGlyphOwners } from './content/glyphOwners';
 import { getKeptBoxes } from './keptBoxes';
 import type { PageSource } from './pageBackground';
 import { getSourceDirection } from './pageMirror';
-import { describePage, readPage } from './sourcePage';
+import { describePage, interpretPage } from './sourcePage';
 
 const MIN_SCAN_AREA_SHARE = 0.5;
 /** With fewer visible glyphs for each recognized character, the text is part of a picture. */
@@ -25,7 +25,7 @@ export function readPageSource(
   replacedPairs: BlockPair[],
 ): PageSource {
   const page = describePage(pdfPage);
-  const content = readPage(page);
+  const content = interpretPage(page);
   const items = flattenItems(content);
   const blocks = pairs.map((pair) => pair.source);
   const replacedBlocks = new Set(replacedPairs.map((pair) => pair.source));

@@ -77,7 +77,7 @@ function moveTextBox(
   const { frameToDisplay, displayToFrame, direction, block } = flow.frame;
   const blockBox = getBlockBox(block);
   const transform = multiplyMatrices(
-    multiplyMatrices(frameToDisplay, mirror.placeShape(blockBox)),
+    multiplyMatrices(frameToDisplay, mirror.getShapeTransform(blockBox)),
     displayToFrame,
   );
   const { fontSize } = lines[0];

@@ -22,9 +22,9 @@ export async function makeSearchable(
   const visibleText = findVisibleText(source);
   const rewritten = rewriteContent(source.content, {
     pageTransform: IDENTITY,
-    placeGlyph: (_, item) => (visibleText.has(item) ? IDENTITY : null),
-    placePaint: () => IDENTITY,
-    placeArea: () => IDENTITY,
+    getGlyphTransform: (_, item) => (visibleText.has(item) ? IDENTITY : null),
+    getPaintTransform: () => IDENTITY,
+    getAreaTransform: () => IDENTITY,
   });
   replaceContent(pdfPage, rewritten);
   for (const block of recognizedBlocks) await drawInvisibleText(session, source, block, IDENTITY);

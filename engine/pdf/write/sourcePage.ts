@@ -47,7 +47,7 @@ export function describePage(pdfPage: PDFPage): SourcePage {
   };
 }
 
-export function readPage({ pdfPage: { node }, userToDisplay, box }: SourcePage): Content {
+export function interpretPage({ pdfPage: { node }, userToDisplay, box }: SourcePage): Content {
   const inherited = node.context.obj({
     Resources: node.getInheritableAttribute(PDFName.Resources),
   });

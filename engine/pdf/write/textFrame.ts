@@ -10,8 +10,7 @@ import type { Direction } from '../../../src/domain/languages';
 import { isQuarterTurn } from '../../layout/frames';
 import { getBaseDirection } from '../../layout/segment';
 import { getMedian } from '../../layout/statistics';
-import { transformBox, transformPoint, type Matrix } from '../read/matrix';
-import { createRotation } from './transforms';
+import { createRotation, transformBox, transformPoint, type Matrix } from '../read/matrix';
 
 export interface FrameLine {
   left: number;

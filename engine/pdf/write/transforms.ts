@@ -8,12 +8,6 @@ export function createTranslation(x: number, y: number): Matrix {
   return [1, 0, 0, 1, x, y];
 }
 
-/** Clockwise in display space, where y points down. */
-export function createRotation(degrees: number): Matrix {
-  const radians = (degrees * Math.PI) / 180;
-  return [Math.cos(radians), Math.sin(radians), -Math.sin(radians), Math.cos(radians), 0, 0];
-}
-
 export function isSameMatrix(first: Matrix, second: Matrix): boolean {
   return first.every((value, index) => Math.abs(value - second[index]) < MATRIX_TOLERANCE);
 }

@@ -113,11 +113,11 @@ async function drawTranslation(
 }
 
 /** Makes the block searchable if it is only ink, and returns its box on the written page. */
-async function placeKeptBlock(
+async function writeKeptBlock(
   { session, source, mirror, hasScan }: PageJob,
   block: Block,
 ): Promise<Box> {
-  const transform = mirror.placeRigid(source.keptBoxes.get(block)!);
+  const transform = mirror.getRigidTransform(source.keptBoxes.get(block)!);
   if (hasScan) await drawInvisibleText(session, source, block, transform);
   return transformBox(transform, getBlockBox(block));
 }
@@ -154,7 +154,7 @@ async function replaceText(job: PageJob, pairs: BlockPair[]): Promise<PageTransl
     const fitted = fittedBlocks.get(block);
     const runs = fitted && (await drawTranslation(job, fitted, texts.get(block)!));
     if (runs) drawnRuns.set(block, runs);
-    blockBoxes[block.anchor] = runs ? getRunBounds(runs) : await placeKeptBlock(job, block);
+    blockBoxes[block.anchor] = runs ? getRunBounds(runs) : await writeKeptBlock(job, block);
   }
   updateAnnotations(page, listAnnotations(page), drawnRuns, job.mirror);
   const report = blocks.map((block) => reportBlock(pageIndex, block, fittedBlocks.get(block)));

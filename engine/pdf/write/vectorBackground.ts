@@ -25,10 +25,10 @@ import type { WriterSession } from './writerSession';
 interface UnownedContent {
   removedPaths: Set<PaintItem>;
   hiddenGlyphs: Set<Glyph>;
-  strayClusters: Box[];
+  unownedClusters: Box[];
 }
 
-const FORMULA_REACH_POINTS = 4;
+const FORMULA_TOLERANCE_POINTS = 4;
 const GLYPH_RADIUS_EM = 0.4;
 
 function listEdges([left, top, right, bottom]: Box): Box[] {
@@ -45,23 +45,23 @@ function getGlyphBox({ center: [x, y] }: Glyph, item: TextItem): Box {
 }
 
 /** Groups the glyphs outside all blocks, so that a word among them moves as a whole. */
-function clusterStrayGlyphs({ items, glyphOwners }: PageSource, hiddenGlyphs: Set<Glyph>): Box[] {
-  const isStray = (glyph: Glyph): boolean =>
+function clusterUnownedGlyphs({ items, glyphOwners }: PageSource, hiddenGlyphs: Set<Glyph>): Box[] {
+  const isUnowned = (glyph: Glyph): boolean =>
     !glyphOwners.has(glyph) && !glyph.isBlank && !hiddenGlyphs.has(glyph);
   const boxes = items
     .filter(isText)
-    .flatMap((item) => item.glyphs.filter(isStray).map((glyph) => getGlyphBox(glyph, item)));
+    .flatMap((item) => item.glyphs.filter(isUnowned).map((glyph) => getGlyphBox(glyph, item)));
   return clusterBoxes(boxes, (box) => getBoxHeight(box) / 2);
 }
 
 /** A white fill is an edge only inside a tinted panel. */
-function listObstacles(paints: PaintItem[], holdsText: (box: Box) => boolean): Box[] {
+function listObstacles(paints: PaintItem[], containsText: (box: Box) => boolean): Box[] {
   const tintedBoxes: Box[] = [];
   return paints.flatMap((item) => {
     const isWhite = item.kind === 'path' && item.paint === 'whiteFill';
     if (isWhite && !tintedBoxes.some((tinted) => containsBox(tinted, item.box))) return [];
     if (isThin(item.box)) return [item.box];
-    if (!holdsText(item.box)) return [item.box];
+    if (!containsText(item.box)) return [item.box];
     if (!isWhite && item.kind !== 'image') tintedBoxes.push(item.box);
     return listEdges(item.box);
   });
@@ -69,30 +69,32 @@ function listObstacles(paints: PaintItem[], holdsText: (box: Box) => boolean): B
 
 function writeVectorBackground(
   source: PageSource,
-  { removedPaths, hiddenGlyphs, strayClusters }: UnownedContent,
+  { removedPaths, hiddenGlyphs, unownedClusters }: UnownedContent,
   mirror: PageMirror,
 ): void {
   const { glyphOwners } = source;
-  const strayTransforms = strayClusters.map((cluster) => mirror.placeRigid(cluster));
+  const unownedTransforms = unownedClusters.map((cluster) => mirror.getRigidTransform(cluster));
   const blockTransforms = new Map(
-    [...source.keptBoxes].map(([block, box]) => [block, mirror.placeRigid(box)]),
+    [...source.keptBoxes].map(([block, box]) => [block, mirror.getRigidTransform(box)]),
   );
   const rewritten = rewriteContent(source.content, {
     pageTransform: mirror.reflection,
-    placeGlyph(glyph) {
+    getGlyphTransform(glyph) {
       const owner = glyphOwners.get(glyph);
       if (owner) return blockTransforms.get(owner) ?? null;
       // Hidden source text would only show up in searches, or move out from under its cover.
       if (hiddenGlyphs.has(glyph)) return null;
       if (mirror.reflection === IDENTITY) return IDENTITY;
-      const index = strayClusters.findIndex((cluster) => containsPoint(cluster, glyph.center));
-      return strayTransforms[index] ?? null;
+      const index = unownedClusters.findIndex((cluster) => containsPoint(cluster, glyph.center));
+      return unownedTransforms[index] ?? null;
     },
-    placePaint(item) {
+    getPaintTransform(item) {
       if (removedPaths.has(item)) return null;
-      return item.kind === 'image' ? mirror.placeRigid(item.box) : mirror.placeShape(item.box);
+      return item.kind === 'image'
+        ? mirror.getRigidTransform(item.box)
+        : mirror.getShapeTransform(item.box);
     },
-    placeArea: (box) => mirror.placeShape(box),
+    getAreaTransform: (box) => mirror.getShapeTransform(box),
   });
   replaceContent(source.page.pdfPage, rewritten);
 }
@@ -105,7 +107,8 @@ export async function createVectorBackground(
   const textCenters = blocks.map((block) =>
     getBoxCenter(block.geometry?.lines[0]?.bbox ?? getBlockBox(block)),
   );
-  const holdsText = (box: Box): boolean => textCenters.some((center) => containsPoint(box, center));
+  const containsText = (box: Box): boolean =>
+    textCenters.some((center) => containsPoint(box, center));
   const isDecoration = createDecorationTest(replacedBlocks);
   const allPaints = items.filter(isPaint).filter(({ box }) => box[0] <= box[2] && box[1] <= box[3]);
   const removedPaths = new Set(
@@ -121,20 +124,24 @@ export async function createVectorBackground(
   const paths = paints.filter((item) => item.kind === 'path');
   const backdrops = await findBackdrops(session, source, images);
   const hiddenGlyphs = findHiddenGlyphs(items, (glyph) => !source.glyphOwners.has(glyph));
-  const strayClusters = clusterStrayGlyphs(source, hiddenGlyphs);
+  const unownedClusters = clusterUnownedGlyphs(source, hiddenGlyphs);
   return {
-    obstacles: [...(layout?.graphics ?? []), ...strayClusters, ...listObstacles(paints, holdsText)],
+    obstacles: [
+      ...(layout?.graphics ?? []),
+      ...unownedClusters,
+      ...listObstacles(paints, containsText),
+    ],
     findRigidBoxes: () => [
       ...images.filter((image) => !backdrops.has(image)),
       ...extendFigures(
-        findDrawings(paths, holdsText),
+        findDrawings(paths, containsText),
         paths.map(({ box }) => box),
         blocks,
       ),
-      ...clusterBoxes(formulas, () => FORMULA_REACH_POINTS),
+      ...clusterBoxes(formulas, () => FORMULA_TOLERANCE_POINTS),
     ],
     inkColors: new Map(),
     write: async (mirror) =>
-      writeVectorBackground(source, { removedPaths, hiddenGlyphs, strayClusters }, mirror),
+      writeVectorBackground(source, { removedPaths, hiddenGlyphs, unownedClusters }, mirror),
   };
 }

@@ -14,10 +14,10 @@ import {
 export interface ContentPlan {
   /** The transform of most of the page. */
   pageTransform: Matrix;
-  placeGlyph(glyph: Glyph, item: TextItem): Matrix | null;
-  placePaint(item: PaintItem): Matrix | null;
+  getGlyphTransform(glyph: Glyph, item: TextItem): Matrix | null;
+  getPaintTransform(item: PaintItem): Matrix | null;
   /** For a clip, mask or form whose items go different ways. */
-  placeArea(box: Box): Matrix;
+  getAreaTransform(box: Box): Matrix;
 }
 
 /** Returns the transform of each scope: the one that all its items share, if there is one. */
@@ -33,12 +33,13 @@ export function planScopes(items: ContentItem[], plan: ContentPlan): (scope: Sco
   }
 
   for (const item of items) {
-    if (isPaint(item)) recordTransform(item.scope, plan.placePaint(item));
+    if (isPaint(item)) recordTransform(item.scope, plan.getPaintTransform(item));
     if (item.kind !== 'text' || !item.scope) continue;
-    for (const glyph of item.glyphs) recordTransform(item.scope, plan.placeGlyph(glyph, item));
+    for (const glyph of item.glyphs)
+      recordTransform(item.scope, plan.getGlyphTransform(glyph, item));
   }
   return (scope) => {
     const shared = sharedTransforms.get(scope);
-    return shared && shared !== 'mixed' ? shared : plan.placeArea(scope.box);
+    return shared && shared !== 'mixed' ? shared : plan.getAreaTransform(scope.box);
   };
 }

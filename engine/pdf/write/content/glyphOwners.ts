@@ -17,9 +17,9 @@ interface Target {
 const ROW_HEIGHT_POINTS = 16;
 const MAX_ROW_INDEX = 1000;
 /** Takes in trailing spaces, and marks that lie beside their letter. */
-const REACH_PER_THICKNESS = 0.5;
+const TOLERANCE_PER_THICKNESS = 0.5;
 /** A symbol beside the line, such as a check box, is not part of it. */
-const LETTER_REACH_PER_THICKNESS = 0.15;
+const LETTER_TOLERANCE_PER_THICKNESS = 0.15;
 const MAX_ANGLE_DIFFERENCE_DEGREES = 8;
 /** A larger glyph belongs to something drawn across the line, such as a watermark. */
 const MAX_FONT_SIZE_PER_THICKNESS = 2.2;
@@ -62,7 +62,7 @@ function canContain(target: Target, item: TextItem): boolean {
 export function findGlyphOwners(textItems: TextItem[], blocks: Block[]): Map<Glyph, Block> {
   const rows: Target[][] = [];
   for (const target of blocks.flatMap(listTargets)) {
-    const reach = target.thickness * REACH_PER_THICKNESS;
+    const reach = target.thickness * TOLERANCE_PER_THICKNESS;
     for (
       let row = getRowIndex(target.box[1] - reach);
       row <= getRowIndex(target.box[3] + reach);
@@ -75,7 +75,9 @@ export function findGlyphOwners(textItems: TextItem[], blocks: Block[]): Map<Gly
   for (const item of textItems) {
     for (const glyph of item.glyphs) {
       const reach =
-        glyph.hasAdvance && !glyph.isBlank ? LETTER_REACH_PER_THICKNESS : REACH_PER_THICKNESS;
+        glyph.hasAdvance && !glyph.isBlank
+          ? LETTER_TOLERANCE_PER_THICKNESS
+          : TOLERANCE_PER_THICKNESS;
       let nearestDistance = Infinity;
       for (const target of rows[getRowIndex(glyph.center[1])] ?? []) {
         const distance = getDistance(target.box, glyph.center);

@@ -46,7 +46,7 @@ class ContentRewriter {
   constructor(
     private readonly content: Content,
     private readonly plan: ContentPlan,
-    private readonly placeScope: (scope: Scope) => Matrix,
+    private readonly getScopeTransform: (scope: Scope) => Matrix,
     /** The transform in effect for the stream's drawing operators, and for its patterns. */
     private readonly transforms: { drawing: Matrix; patterns: Matrix },
   ) {
@@ -81,7 +81,7 @@ class ContentRewriter {
       case 'form':
         return this.rewriteForm(item);
       case 'softMask':
-        return this.moveItem(item, this.placeScope(item.ownScope));
+        return this.moveItem(item, this.getScopeTransform(item.ownScope));
       case 'structure':
         return this.rewriteStructure(item.operation);
       default:
@@ -110,7 +110,7 @@ class ContentRewriter {
 
   private rewriteText(item: TextItem): void {
     const { drawing } = this.transforms;
-    const transforms = item.glyphs.map((glyph) => this.plan.placeGlyph(glyph, item));
+    const transforms = item.glyphs.map((glyph) => this.plan.getGlyphTransform(glyph, item));
     if (transforms.includes(null)) this.removeReplacementText();
     if (item.renderMode >= FIRST_CLIP_RENDER_MODE && this.clipTextState !== 'kept') {
       this.clipTextState = transforms.some(Boolean) ? 'kept' : 'removed';
@@ -146,10 +146,10 @@ class ContentRewriter {
   }
 
   private rewritePath(item: PathItem): void {
-    const paintTransform = isPaint(item) ? this.plan.placePaint(item) : null;
+    const paintTransform = isPaint(item) ? this.plan.getPaintTransform(item) : null;
     if (paintTransform) this.movePatterns(item, paintTransform);
     else if (item.paint !== 'none') this.replaceOperation(item.operation, 'n');
-    const transform = paintTransform ?? (item.ownScope && this.placeScope(item.ownScope));
+    const transform = paintTransform ?? (item.ownScope && this.getScopeTransform(item.ownScope));
     if (transform) this.moveItem(item, transform);
   }
 
@@ -164,7 +164,7 @@ class ContentRewriter {
   }
 
   private rewriteImage(item: ImageItem): void {
-    const transform = this.plan.placePaint(item);
+    const transform = this.plan.getPaintTransform(item);
     if (!transform) return this.replaceOperation(item.operation, '');
     if (item.operation.operator === 'Do')
       this.resourceEditor.keepExternalObject(String(item.operation.operands[0]));
@@ -173,12 +173,12 @@ class ContentRewriter {
 
   /** An edited form is copied, since other pages may draw it too. */
   private rewriteForm(item: FormItem): void {
-    const transform = this.placeScope(item.ownScope);
+    const transform = this.getScopeTransform(item.ownScope);
     const transforms = { drawing: transform, patterns: transform };
     const form = new ContentRewriter(
       item.content,
       this.plan,
-      this.placeScope,
+      this.getScopeTransform,
       transforms,
     ).rewriteItems();
     const inheritsResources = !item.stream.dict.has(PDFName.of('Resources'));
@@ -216,12 +216,12 @@ function copyForm(source: PDFRawStream, { bytes, resources }: RewrittenContent):
 
 /** The result leaves the graphics state as it found it. */
 export function rewriteContent(content: Content, plan: ContentPlan): RewrittenContent {
-  const placeScope = planScopes(flattenItems(content), plan);
+  const getScopeTransform = planScopes(flattenItems(content), plan);
   const transforms = { drawing: plan.pageTransform, patterns: IDENTITY };
   const { bytes, resources } = new ContentRewriter(
     content,
     plan,
-    placeScope,
+    getScopeTransform,
     transforms,
   ).rewriteItems();
   const pageMatrix = getLocalTransform(content.matrix, plan.pageTransform, IDENTITY);

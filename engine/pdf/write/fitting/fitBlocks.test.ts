@@ -58,6 +58,16 @@ describe('fitting', () => {
     expect((await findCharacters(bytes, 'Datum'))[0].origin[1]).toBeCloseTo(100);
   });
 
+  it('lengthens a blank to keep the text after a shorter label in position', async () => {
+    const blank = '_'.repeat(70);
+    const source = await createTestPdf({
+      content: showText(`Name of applicant ${blank} Date`, 100, 700),
+    });
+    const { bytes } = await writeTestPdf(source, () => `Name ${blank} Date`);
+    const [before, after] = [await findTextBox(source, 'Date'), await findTextBox(bytes, 'Date')];
+    expect(Math.abs(after[2] - before[2])).toBeLessThan(6);
+  });
+
   it('pushes the next paragraph down instead of scaling', async () => {
     const source = await createTestPdf({
       content: showLines(PARAGRAPH, 100, 700) + showLines(PARAGRAPH, 100, 650),

@@ -62,12 +62,12 @@ function layOutStack(
   return null;
 }
 
-function listCrampedFlows({ slots }: Stack, scales: StyleScales): TextFlow[] {
+function listOversizedFlows({ slots }: Stack, scales: StyleScales): TextFlow[] {
   const layouts = layOutStack(slots, scales, [1]);
-  const crampedSlots = layouts
+  const oversizedSlots = layouts
     ?.filter(({ lines }) => lines.some((line) => line.hasBrokenWord))
     .map(({ slot }) => slot);
-  return (crampedSlots ?? slots).map((slot) => slot.flow);
+  return (oversizedSlots ?? slots).map((slot) => slot.flow);
 }
 
 /** Keeps as many lines as the slot holds, and always the first. */
@@ -120,13 +120,13 @@ export function fitBlocks(flows: TextFlow[], surroundings: Surroundings): Fitted
   const overflowingLabels: FittedBlock[] = [];
   const stacks: Stack[] = [];
   for (const stack of createPageStacks(flows, surroundings)) {
-    let crampedFlows = listCrampedFlows(stack, scales);
-    if (crampedFlows.length > 0 && isOverflowingLabel(stack)) {
+    let oversizedFlows = listOversizedFlows(stack, scales);
+    if (oversizedFlows.length > 0 && isOverflowingLabel(stack)) {
       overflowingLabels.push(truncateSlot(stack.slots[0], getSmallestScale(stack.slots[0].flow)));
       continue;
     }
-    while (crampedFlows.length > 0 && scales.reduceScales(crampedFlows)) {
-      crampedFlows = listCrampedFlows(stack, scales);
+    while (oversizedFlows.length > 0 && scales.reduceScales(oversizedFlows)) {
+      oversizedFlows = listOversizedFlows(stack, scales);
     }
     stacks.push(stack);
   }

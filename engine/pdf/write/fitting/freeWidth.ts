@@ -36,15 +36,16 @@ function getUsableGap(
   neighborSide: 'left' | 'right',
 ): number {
   const usableGap = Math.max(0, gap - CLEARANCE_EM * flow.frame.fontSize);
-  const isApproaching = neighbor && neighbor.side !== (neighborSide === 'left' ? 'right' : 'left');
-  if (!isApproaching) return usableGap;
+  const growsTowardFlow =
+    neighbor && neighbor.side !== (neighborSide === 'left' ? 'right' : 'left');
+  if (!growsTowardFlow) return usableGap;
   const { box, container } = neighbor.frame;
-  const neighborRoom =
+  const neighborSlack =
     CELL_PADDING_POINTS + (neighborSide === 'left' ? container[2] - box[2] : box[0] - container[0]);
   const neighborExcess = getExcessWidth(neighbor);
   const neighborShare =
     neighborExcess > 0 ? (usableGap * neighborExcess) / (neighborExcess + getExcessWidth(flow)) : 0;
-  return usableGap - Math.min(neighborShare, neighborExcess, Math.max(0, neighborRoom));
+  return usableGap - Math.min(neighborShare, neighborExcess, Math.max(0, neighborSlack));
 }
 
 function hasOversizedWord({ frame: { fontSize, container }, paragraph }: TextFlow): boolean {
@@ -119,12 +120,12 @@ export function widenFrame(flow: TextFlow, obstacles: Obstacle[]): Box {
   const [left, top, right, bottom] = flow.frame.box;
   const [leftLimit, rightLimit] = findSideLimits(flow, obstacles);
   const excess = getExcessWidth(flow);
-  const leftRoom = left - leftLimit;
-  const rightRoom = rightLimit - right;
-  const centeredGrowth = Math.min(excess / 2, leftRoom, rightRoom);
+  const leftSlack = left - leftLimit;
+  const rightSlack = rightLimit - right;
+  const centeredGrowth = Math.min(excess / 2, leftSlack, rightSlack);
   const [leftGrowth, rightGrowth] = {
-    left: [0, Math.min(excess, rightRoom)],
-    right: [Math.min(excess, leftRoom), 0],
+    left: [0, Math.min(excess, rightSlack)],
+    right: [Math.min(excess, leftSlack), 0],
     center: [centeredGrowth, centeredGrowth],
   }[flow.side];
   const area: Box = [left - leftGrowth, top, right + rightGrowth, bottom];

@@ -82,7 +82,7 @@ function isInMargin({ frame: { block } }: TextFlow): boolean {
 }
 
 /** A label stays level with its value, and a caption with its picture. */
-function isTiedToRow(
+function isAlignedWithRow(
   member: Member,
   obstacles: Obstacle[],
   { columns, bounds }: Surroundings,
@@ -124,7 +124,7 @@ function groupIntoStacks(
     const isFollower =
       stack &&
       canFollow(stack[0].flow, member.flow) &&
-      !isTiedToRow(member, obstacles, surroundings);
+      !isAlignedWithRow(member, obstacles, surroundings);
     if (isFollower) stack.push(member);
     else stacks.push([member]);
   }

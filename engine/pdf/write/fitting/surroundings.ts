@@ -2,11 +2,10 @@ import type { Block } from '../../../../src/domain/blocks';
 import { containsPoint, getBoxCenter, mergeBoxes, type Box } from '../../../../src/domain/geometry';
 import { isQuarterTurn } from '../../../layout/frames';
 import { getWeightedMode } from '../../../layout/statistics';
-import { transformBox } from '../../read/matrix';
+import { createRotation, transformBox } from '../../read/matrix';
 import { isObstacle, type Annotation } from '../annotations';
 import { getBlockBox, type PageBackground, type PageSource } from '../pageBackground';
 import { createTextFrame } from '../textFrame';
-import { createRotation } from '../transforms';
 import type { Surroundings } from './stacks';
 
 /** Text may grow until it is this share of the page's shorter side away from the edge. */
@@ -35,7 +34,7 @@ function getBodyBounds(blocks: Block[], innerPage: Box, bounds: Box): Box {
 }
 
 /** Tells a column of running text from one of labels or values. */
-function holdsProse(column: Box, blocks: Block[]): boolean {
+function containsProse(column: Box, blocks: Block[]): boolean {
   return blocks.some(
     (block) =>
       (block.geometry?.lines.length ?? 0) >= MIN_PROSE_LINE_COUNT &&
@@ -66,7 +65,7 @@ export function describeSurroundings(
     bounds,
     bodyBounds: getBodyBounds(blocks, innerPage, bounds),
     columns: (layout?.columnGroups ?? [])
-      .filter((group) => group.every((column) => holdsProse(column, blocks)))
+      .filter((group) => group.every((column) => containsProse(column, blocks)))
       .flat(),
   };
 }

@@ -9,7 +9,7 @@ import type { RichText } from '../../../../src/domain/richText';
 import { getSum } from '../../../layout/statistics';
 import type { ShapedParagraph, Typesetter } from '../../../typesetting/typesetter';
 import type { TextFrame } from '../textFrame';
-import { shortenBlanks } from './blanks';
+import { resizeBlanks } from './blanks';
 
 type Side = 'left' | 'center' | 'right';
 
@@ -72,7 +72,7 @@ export async function createTextFlow(
     direction: textDirection,
   });
   const sourceWidth = getSum(frame.lines.map(({ left, right }) => right - left));
-  const paragraph = shortenBlanks({ ...shaped, direction }, sourceWidth / frame.fontSize);
+  const paragraph = resizeBlanks({ ...shaped, direction }, sourceWidth / frame.fontSize);
   const shapeText = (text: string, textColor = color): Promise<ShapedParagraph> =>
     typesetter.shapeParagraph({ text, codes: [] }, { ...options, color: textColor });
   // Text in the other script that was set against the page's own margin follows that margin.

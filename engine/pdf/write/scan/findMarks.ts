@@ -26,8 +26,8 @@ const MIN_EDGE_CONTRAST = 32;
 const MIN_STRAIGHT_LENGTH_CELLS = 26;
 const MIN_MARK_SIZE_POINTS = 4;
 const MIN_MARK_AREA_CELLS = 6;
-const MARK_REACH_PER_HEIGHT = 0.8;
-const MAX_MARK_REACH_POINTS = 8;
+const MARK_TOLERANCE_PER_HEIGHT = 0.8;
+const MAX_MARK_TOLERANCE_POINTS = 8;
 /** Marks that reach this close to the border are the edge of the paper or its shadow. */
 const BORDER_POINTS = 3;
 const EDGE = 0;
@@ -126,7 +126,7 @@ export function findMarks(image: RgbaImage, page: Size, ignoredBoxes: Box[]): Sc
         Math.min(getBoxWidth(box), getBoxHeight(box)) >= MIN_MARK_SIZE_POINTS,
     );
   const marks = clusterBoxes(pieces, (box) =>
-    Math.min(MAX_MARK_REACH_POINTS, getBoxHeight(box) * MARK_REACH_PER_HEIGHT),
+    Math.min(MAX_MARK_TOLERANCE_POINTS, getBoxHeight(box) * MARK_TOLERANCE_PER_HEIGHT),
   );
   return { straightEdges, marks };
 }

@@ -86,14 +86,14 @@ async function writeScan(
   const visibleText = findVisibleText(source);
   const { bytes, resources } = rewriteContent(source.content, {
     pageTransform: IDENTITY,
-    placeGlyph(glyph, item) {
+    getGlyphTransform(glyph, item) {
       const owner = glyphOwners.get(glyph);
       return visibleText.has(item) && !(owner && source.replacedBlocks.has(owner))
         ? IDENTITY
         : null;
     },
-    placePaint: (item) => (signatures.has(item) ? mirror.placeRigid(item.box) : null),
-    placeArea: () => IDENTITY,
+    getPaintTransform: (item) => (signatures.has(item) ? mirror.getRigidTransform(item.box) : null),
+    getAreaTransform: () => IDENTITY,
   });
   const jpeg = await embedJpeg(
     document,
