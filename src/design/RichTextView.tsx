@@ -5,13 +5,11 @@ import { findIsolatedRanges } from '../domain/bidiIsolation';
 import type { Direction } from '../domain/languages';
 import type { InlineStyle, RichText } from '../domain/richText';
 import type { TextRange } from '../domain/search';
-import { Text, type TextProps } from './Text';
+import { DIRECTION_MARKS, Text, type TextProps } from './Text';
 import { getFontStyle } from './typography';
 
 const ISOLATE_STARTS: Record<Direction, string> = { ltr: '\u2066', rtl: '\u2067' };
 const ISOLATE_END = '\u2069';
-/** Android takes a paragraph's direction from its first strong character, not from its style. */
-const DIRECTION_MARKS: Record<Direction, string> = { ltr: '\u200e', rtl: '\u200f' };
 
 export interface TextHighlight extends TextRange {
   style: TextStyle;

@@ -6,6 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { getFirstStrongDirection, hasRtlLetters } from '../domain/direction';
 import type { Direction } from '../domain/languages';
 import type { Colors, Tone } from './colors';
 import { useTheme } from './theme';
@@ -27,6 +28,9 @@ export interface TextProps extends NativeTextProps {
 }
 
 const MAX_FONT_SCALE = 2;
+
+/** Android takes a paragraph's direction from its first strong character, not from its style. */
+export const DIRECTION_MARKS: Record<Direction, string> = { ltr: '\u200e', rtl: '\u200f' };
 
 function getTextColor(colors: Colors, color: TextColor): string {
   switch (color) {
@@ -56,6 +60,11 @@ function joinStrings(children: ReactNode): string {
     .join('');
 }
 
+/** True for a right-to-left sentence that starts with a Latin word, such as "PDF" or "Twinleaf". */
+function needsRtlMark(text: string, direction: Direction): boolean {
+  return direction === 'rtl' && getFirstStrongDirection(text) === 'ltr' && hasRtlLetters(text);
+}
+
 export function Text({
   variant = 'body',
   weight,
@@ -69,8 +78,9 @@ export function Text({
 }: TextProps): ReactElement {
   const theme = useTheme();
   const writingDirection = direction ?? theme.direction;
+  const text = joinStrings(children);
   const baseStyle: TextStyle = {
-    ...getFontStyle(variant, plainText ?? joinStrings(children), weight),
+    ...getFontStyle(variant, plainText ?? text, weight),
     color: getTextColor(theme.colors, color),
     textAlign: getTextAlign(align, writingDirection),
     writingDirection,
@@ -78,6 +88,7 @@ export function Text({
   };
   return (
     <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[baseStyle, style]} {...props}>
+      {plainText === undefined && needsRtlMark(text, writingDirection) && DIRECTION_MARKS.rtl}
       {children}
     </NativeText>
   );
