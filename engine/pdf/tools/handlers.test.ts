@@ -10,7 +10,7 @@ async function openPdf(bytes: Uint8Array): Promise<string> {
   return (await engine.call('document.open', { bytes, fileName: 'form.pdf' })).handle;
 }
 
-describe('tools.hasCertificateSignature', () => {
+describe('tools.inspect', () => {
   it.each([
     ['finds a signed field', { V: { ByteRange: [0, 1, 2, 3] } }, true],
     ['ignores a signature field that is not signed yet', {}, false],
@@ -20,9 +20,21 @@ describe('tools.hasCertificateSignature', () => {
       catalog.set(PDFName.of('AcroForm'), context.obj({ Fields: [{ Kids: [field] }] }));
     });
 
-    expect(
-      await engine.call('tools.hasCertificateSignature', { handle: await openPdf(bytes) }),
-    ).toBe(expected);
+    expect(await engine.call('tools.inspect', { handle: await openPdf(bytes) })).toEqual({
+      hasCertificateSignature: expected,
+      hasAttachments: false,
+    });
+  });
+
+  it('finds an attachment of the whole document', async () => {
+    const bytes = await createMarkedPdf(['ALPHA'], ({ catalog, context }) => {
+      const EmbeddedFiles = { Names: [PDFString.of('source.txt'), { Type: 'Filespec' }] };
+      catalog.set(PDFName.of('Names'), context.obj({ EmbeddedFiles }));
+    });
+
+    expect(await engine.call('tools.inspect', { handle: await openPdf(bytes) })).toMatchObject({
+      hasAttachments: true,
+    });
   });
 });
 

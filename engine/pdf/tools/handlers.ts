@@ -1,5 +1,5 @@
 import type { DocumentHandle } from '../../../src/domain/engine/documentApi';
-import type { PdfToolsApi } from '../../../src/domain/engine/pdfToolsApi';
+import type { PdfFeatures, PdfToolsApi } from '../../../src/domain/engine/pdfToolsApi';
 import { AppError } from '../../../src/domain/errors';
 import type { DocumentStore } from '../../document/documentStore';
 import type { OpenedDocument } from '../../document/openedDocument';
@@ -9,10 +9,17 @@ import { addSignature } from './addSignature';
 import { assemblePdf, type PageSelection } from './assemble/assemblePdf';
 import { loadSourcePdf, type SourcePdf } from './assemble/sourcePdf';
 import { compressPdf } from './compressPdf';
+import { readTree } from './pdfCollections';
 import { addWatermark, renderWatermarkText } from './watermark';
 
-function hasCertificateSignature({ fields }: SourcePdf): boolean {
-  return fields.some((field) => lookUp(lookUpDictionary(field, 'V'), 'ByteRange'));
+function inspectPdf({ document, fields }: SourcePdf): PdfFeatures {
+  const files = lookUpDictionary(lookUpDictionary(document.catalog, 'Names'), 'EmbeddedFiles');
+  return {
+    hasCertificateSignature: fields.some((field) =>
+      lookUp(lookUpDictionary(field, 'V'), 'ByteRange'),
+    ),
+    hasAttachments: readTree(files, 'Names').length > 0,
+  };
 }
 
 /** The user chose among PDFium's pages. Where pdf-lib finds others, an index names the wrong page. */
@@ -64,7 +71,6 @@ export function createPdfToolsHandlers(
     'tools.renderWatermarkText': (text) => renderWatermarkText(runtime, text),
     'tools.addSignature': async ({ handle, pngBytes, placement }) =>
       addSignature(await getCheckedBytes(handle), pngBytes, placement),
-    'tools.hasCertificateSignature': async ({ handle }) =>
-      hasCertificateSignature(await getSource(handle)),
+    'tools.inspect': async ({ handle }) => inspectPdf(await getSource(handle)),
   };
 }

@@ -1,7 +1,7 @@
 /** Arrays, name trees and number trees of a PDF, tolerant of entries of the wrong type. */
 import { PDFArray, PDFDict, PDFHexString, PDFName, PDFString, type PDFObject } from 'pdf-lib';
 
-import { listElements, lookUp } from '../objects/dictionaries';
+import { listElements, lookUp, lookUpDictionary } from '../objects/dictionaries';
 
 /** Returns the elements of the array at `key` without resolving references. */
 export function listRawElements(dictionary: PDFDict | undefined, key: string): PDFObject[] {
@@ -25,6 +25,16 @@ export function listWithDescendants(roots: PDFDict[]): PDFDict[] {
   const nodes = new Set(roots);
   // The iterator also visits the nodes that the loop adds, and a cycle adds nothing.
   for (const node of nodes) listDictionaries(node, 'Kids').forEach((child) => nodes.add(child));
+  return [...nodes];
+}
+
+/** Returns `leaves` and their ancestors through `Parent`. */
+export function listWithAncestors(leaves: PDFDict[]): PDFDict[] {
+  const nodes = new Set(leaves);
+  for (const node of nodes) {
+    const parent = lookUpDictionary(node, 'Parent');
+    if (parent) nodes.add(parent);
+  }
   return [...nodes];
 }
 

@@ -10,11 +10,11 @@ import { layOutLines, type TextLine } from '../../typesetting/lineLayout';
 import { TextPainter, type LinePlacement } from '../../typesetting/textPainter';
 import { loadTypesetter } from '../../typesetting/typesetter';
 import { createPdf, loadPdf, savePdf } from '../objects/pdfFile';
-import { multiplyMatrices, type Matrix } from '../read/matrix';
+import { createRotation, multiplyMatrices, type Matrix } from '../read/matrix';
 import { withPdfiumDocument } from '../read/pdfiumDocument';
 import { renderPage } from '../read/renderPage';
 import { describePage } from '../write/sourcePage';
-import { createRotation, createTranslation } from '../write/transforms';
+import { createTranslation } from '../write/transforms';
 import { drawOverlay } from './pageOverlay';
 
 /** Each channel of the text's color. */

@@ -19,6 +19,13 @@ export interface ImagePlacement {
   box: Box;
 }
 
+/** What an edit can invalidate or leave out. */
+export interface PdfFeatures {
+  hasCertificateSignature: boolean;
+  /** Files attached to the whole document, which a result without some pages lacks. */
+  hasAttachments: boolean;
+}
+
 /** Every handle is that of a PDF, which stays unchanged. Each `Uint8Array` result is a new PDF. */
 export interface PdfToolsApi {
   /** Joins the `pages` of each source in the given order. Nothing of any other page remains. */
@@ -38,5 +45,5 @@ export interface PdfToolsApi {
     pngBytes: Uint8Array;
     placement: ImagePlacement;
   }): Uint8Array;
-  'tools.hasCertificateSignature'(parameters: { handle: DocumentHandle }): boolean;
+  'tools.inspect'(parameters: { handle: DocumentHandle }): PdfFeatures;
 }

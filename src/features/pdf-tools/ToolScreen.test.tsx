@@ -5,7 +5,7 @@ import type { MemoryFileStore } from '../../../dev/memory/memoryFileStore';
 import { createScreenServices } from '../../../dev/testing/screenServices';
 import { insertTextDocument } from '../../../dev/testing/textDocuments';
 import type { EngineClient } from '../../domain/engine/engineApi';
-import type { SelectedPage } from '../../domain/engine/pdfToolsApi';
+import type { PdfFeatures, SelectedPage } from '../../domain/engine/pdfToolsApi';
 import type { Services } from '../../services/services';
 import { AppProviders } from '../../shell/AppProviders';
 import { updateDocument } from '../../storage/documentRepository';
@@ -17,12 +17,12 @@ const BYTES = Uint8Array.of(1, 2, 3);
 
 let services: Services;
 let documentId: string;
-let isSigned: boolean;
+let features: PdfFeatures;
 let assembledPages: SelectedPage[][];
 
 const engine = {
   async call(method: string, { sources }: { sources: { pages: SelectedPage[] }[] }) {
-    if (method === 'tools.hasCertificateSignature') return isSigned;
+    if (method === 'tools.inspect') return features;
     if (method !== 'tools.assemble')
       return {
         handle: 'handle',
@@ -44,7 +44,7 @@ beforeEach(async () => {
   await context.database.write((session) =>
     updateDocument(session, documentId, { sourceKind: 'pdf', sourceFilePath: 'source.pdf' }),
   );
-  isSigned = false;
+  features = { hasCertificateSignature: false, hasAttachments: false };
   assembledPages = [];
 });
 
@@ -119,11 +119,20 @@ it('keeps the sheet open with the cause when the storage is full', async () => {
 });
 
 it('warns before it invalidates a certificate signature', async () => {
-  isSigned = true;
+  features.hasCertificateSignature = true;
   renderTool('watermark');
   await press('Add watermark');
 
   expect(await screen.findByText('This will invalidate a digital signature')).toBeOnTheScreen();
+});
+
+it('warns that a split leaves out the attachments of the whole PDF', async () => {
+  features.hasAttachments = true;
+  renderTool('split');
+  await press('Equal parts', 'radio');
+  await press('Split');
+
+  expect(await screen.findByText(/Files attached to the whole PDF/)).toBeOnTheScreen();
 });
 
 it('shows both sizes and offers no copy of a file that cannot shrink', async () => {

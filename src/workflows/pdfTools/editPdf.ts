@@ -4,6 +4,7 @@ import type { CallOptions } from '../../domain/engine/engineApi';
 import type {
   CompressionLevel,
   ImagePlacement,
+  PdfFeatures,
   SelectedPage,
 } from '../../domain/engine/pdfToolsApi';
 import { AppError, toAppError } from '../../domain/errors';
@@ -130,17 +131,19 @@ export async function signDocument(
   }));
 }
 
-/** Returns true if any edit would make a certificate-based signature of one of `documents` invalid. */
-export async function hasCertificateSignature(
+/** Returns the features that at least one of `documents` has. */
+export async function inspectDocuments(
   { engine, engineDocuments }: WorkflowContext,
   documents: DocumentRecord[],
-): Promise<boolean> {
+): Promise<PdfFeatures> {
+  const combined = { hasCertificateSignature: false, hasAttachments: false };
   for (const { sourceFilePath } of documents) {
     if (!sourceFilePath) continue;
-    const isSigned = await engineDocuments.withFile(sourceFilePath, (handle) =>
-      engine.call('tools.hasCertificateSignature', { handle }),
+    const features = await engineDocuments.withFile(sourceFilePath, (handle) =>
+      engine.call('tools.inspect', { handle }),
     );
-    if (isSigned) return true;
+    combined.hasCertificateSignature ||= features.hasCertificateSignature;
+    combined.hasAttachments ||= features.hasAttachments;
   }
-  return false;
+  return combined;
 }

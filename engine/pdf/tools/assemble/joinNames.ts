@@ -22,9 +22,14 @@ function listSourceTree({ source }: PageImport, key: string): NamedObjects {
   return readTree(tree, 'Names').map(([name, value]) => [decodeText(name) ?? '', value]);
 }
 
+/** An attachment of the whole document, such as its source file, can hold any of its pages. */
+function listAttachments(pageImport: PageImport, key: string): NamedObjects {
+  return pageImport.removesPages ? [] : listSourceTree(pageImport, key);
+}
+
 const TREE_READERS: Record<string, (pageImport: PageImport, key: string) => NamedObjects> = {
   Dests: listDestinations,
-  EmbeddedFiles: listSourceTree,
+  EmbeddedFiles: listAttachments,
   JavaScript: listSourceTree,
 };
 

@@ -1,5 +1,6 @@
 import {
   PDFArray,
+  PDFCatalog,
   PDFDict,
   PDFNull,
   PDFPageLeaf,
@@ -10,6 +11,9 @@ import {
   type PDFName,
   type PDFObject,
 } from 'pdf-lib';
+
+/** Each leads to the rest of the file. A certificate signature refers to the catalog. */
+const DOCUMENT_NODE_TYPES = [PDFPageLeaf, PDFPageTree, PDFCatalog];
 
 export type Entries = Map<PDFName, PDFObject>;
 
@@ -22,7 +26,8 @@ export interface CopyFilter {
 
 /**
  * Copies objects to another file, each once, and leaves the source unchanged. Unlike pdf-lib's
- * copier it never follows a reference to a page: one that has no `setTarget` becomes null.
+ * copier it never follows a reference to a page or to the catalog: one that has no `setTarget`
+ * becomes null.
  */
 export class ObjectCopier {
   private readonly targetRefs = new Map<PDFObject, PDFRef>();
@@ -68,7 +73,7 @@ export class ObjectCopier {
     if (!isContainer) return object instanceof PDFRef ? PDFNull : object;
     const knownRef = this.targetRefs.get(object);
     if (knownRef) return knownRef;
-    if (object instanceof PDFPageLeaf || object instanceof PDFPageTree) return PDFNull;
+    if (DOCUMENT_NODE_TYPES.some((type) => object instanceof type)) return PDFNull;
     if (object instanceof PDFDict && this.filter?.isExcluded(object)) return undefined;
     if (object === value && !(object instanceof PDFRawStream)) return this.copyContent(object);
     const ref = this.target.nextRef();

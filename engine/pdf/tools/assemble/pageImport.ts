@@ -10,9 +10,9 @@ import {
 } from 'pdf-lib';
 
 import type { SelectedPage } from '../../../../src/domain/engine/pdfToolsApi';
-import { lookUp, lookUpDictionary, lookUpNumber } from '../../objects/dictionaries';
+import { lookUp, lookUpDictionary, lookUpName, lookUpNumber } from '../../objects/dictionaries';
 import { getPdfPage } from '../../write/writePdf';
-import { listDictionaries } from '../pdfCollections';
+import { listDictionaries, listWithAncestors } from '../pdfCollections';
 import { ObjectCopier, type CopyFilter, type Entries } from './objectCopier';
 import type { SourcePdf } from './sourcePdf';
 import { StructureFilter } from './structureFilter';
@@ -21,7 +21,8 @@ import { selectUsedResources } from './usedResources';
 const STRUCTURE_PARENT_KEYS = ['StructParents', 'StructParent'].map(PDFName.of);
 /** An editor's private data and the thumbnails in XMP metadata can show any page. */
 const CROSS_PAGE_KEYS = ['PieceInfo', 'Metadata'].map(PDFName.of);
-const ARTICLE_BEADS_KEY = PDFName.of('B');
+/** Article beads and document parts link a page with the data of the other pages. */
+const PAGE_LINK_KEYS = ['B', 'DPart'].map(PDFName.of);
 
 /** Copies some pages of one file, with what they refer to and nothing of its other pages. */
 export class PageImport implements CopyFilter {
@@ -32,8 +33,8 @@ export class PageImport implements CopyFilter {
   readonly structureParentNumbers = new Set<number>();
   private readonly keptPages: Set<PDFObject>;
   /** The annotations of the kept pages, and the fields that they belong to. */
-  private readonly keptAnnotations = new Set<PDFDict>();
-  private readonly fields: Set<PDFDict>;
+  private readonly keptAnnotations: Set<PDFDict>;
+  private hasCopiedPages = false;
 
   /** `structureParentOffset` keeps the numbers of this source apart from those of the others. */
   constructor(
@@ -47,13 +48,9 @@ export class PageImport implements CopyFilter {
     this.removesPages = source.document.getPages().some(({ node }) => !this.keptPages.has(node));
     this.copier = new ObjectCopier(source.document.context, target.context, this);
     this.structureFilter = new StructureFilter(this.keptPages);
-    this.fields = new Set(source.fields);
-    for (const annotation of nodes.flatMap((node) => listDictionaries(node, 'Annots'))) {
-      let node: PDFDict | undefined = annotation;
-      for (; node && !this.keptAnnotations.has(node); node = lookUpDictionary(node, 'Parent')) {
-        this.keptAnnotations.add(node);
-      }
-    }
+    this.keptAnnotations = new Set(
+      listWithAncestors(nodes.flatMap((node) => listDictionaries(node, 'Annots'))),
+    );
   }
 
   /** Appends the pages to the target. */
@@ -65,6 +62,7 @@ export class PageImport implements CopyFilter {
       return ref;
     });
     this.pages.forEach((page, index) => this.copyPage(page, refs[index]));
+    this.hasCopiedPages = true;
   }
 
   isRemovedPage(page: PDFObject | undefined): boolean {
@@ -73,9 +71,11 @@ export class PageImport implements CopyFilter {
 
   isExcluded(dictionary: PDFDict): boolean {
     if (!this.removesPages) return false;
-    const isAnnotation = this.source.annotations.has(dictionary) || this.fields.has(dictionary);
+    // The copier does not ask again about a layer that it copied with a kept page.
+    const isUnusedLayer = this.hasCopiedPages && lookUpName(dictionary, 'Type') === 'OCG';
     return (
-      (isAnnotation && !this.keptAnnotations.has(dictionary)) ||
+      isUnusedLayer ||
+      (this.source.annotations.has(dictionary) && !this.keptAnnotations.has(dictionary)) ||
       this.isRemovedPage(this.source.destinations.findPage(dictionary)) ||
       this.structureFilter.isExcluded(dictionary)
     );
@@ -88,7 +88,7 @@ export class PageImport implements CopyFilter {
     this.renumberStructureParents(entries, dictionary);
     if (!this.removesPages) return;
     for (const key of CROSS_PAGE_KEYS) entries.delete(key);
-    if (owner instanceof PDFPageLeaf) entries.delete(ARTICLE_BEADS_KEY);
+    if (owner instanceof PDFPageLeaf) PAGE_LINK_KEYS.forEach((key) => entries.delete(key));
     this.structureFilter.editEntries(entries, dictionary);
     const resources = dictionary.context.lookup(entries.get(PDFName.Resources));
     if (resources instanceof PDFDict)

@@ -2,7 +2,12 @@ import { PDFNumber, type PDFDict, type PDFDocument, type PDFObject } from 'pdf-l
 
 import { lookUpDictionary } from '../../objects/dictionaries';
 import { loadPdf } from '../../objects/pdfFile';
-import { listDictionaries, listWithDescendants, readTree } from '../pdfCollections';
+import {
+  listDictionaries,
+  listWithAncestors,
+  listWithDescendants,
+  readTree,
+} from '../pdfCollections';
 import { Destinations } from './destinations';
 
 /** A parsed file that is only read, so that every part of a split can be copied from it. */
@@ -11,7 +16,7 @@ export interface SourcePdf {
   destinations: Destinations;
   /** Form fields and their widgets, each parent before its children. */
   fields: PDFDict[];
-  /** The annotations of every page. */
+  /** The annotations of every page and all fields, including those that the form does not list. */
   annotations: Set<PDFDict>;
   /** The structure elements for each `StructParents` or `StructParent` number. */
   structureParents: Map<number, PDFObject>;
@@ -37,13 +42,15 @@ export async function loadSourcePdf(bytes: Uint8Array): Promise<SourcePdf> {
   const sharedBytes = new SharedBytes(bytes.buffer as ArrayBuffer, bytes.byteOffset, bytes.length);
   const document = await loadPdf(sharedBytes);
   const { catalog } = document;
+  const fields = listWithDescendants(
+    listDictionaries(lookUpDictionary(catalog, 'AcroForm'), 'Fields'),
+  );
+  const annotations = document.getPages().flatMap(({ node }) => listDictionaries(node, 'Annots'));
   return {
     document,
     destinations: new Destinations(document),
-    fields: listWithDescendants(listDictionaries(lookUpDictionary(catalog, 'AcroForm'), 'Fields')),
-    annotations: new Set(
-      document.getPages().flatMap(({ node }) => listDictionaries(node, 'Annots')),
-    ),
+    fields,
+    annotations: new Set([...fields, ...listWithDescendants(listWithAncestors(annotations))]),
     structureParents: readStructureParents(catalog),
   };
 }

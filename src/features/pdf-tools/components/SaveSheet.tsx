@@ -13,7 +13,7 @@ import { getErrorMessage } from '../../../i18n/errorMessage';
 import { useWorkflowContext } from '../../../shared/appContext';
 import { DiscardGuard } from '../../../shared/DiscardGuard';
 import type { DocumentRecord } from '../../../storage/schema/documents';
-import { hasCertificateSignature } from '../../../workflows/pdfTools/editPdf';
+import { inspectDocuments } from '../../../workflows/pdfTools/editPdf';
 import type { SaveTarget } from '../../../workflows/pdfTools/saveEditedPdf';
 import { resumeWork } from '../../../workflows/resumeWork';
 import { useOpenResult } from '../hooks/useOpenResult';
@@ -26,6 +26,8 @@ export interface SaveOptions {
   canReplace?: boolean;
   /** True if leaving the screen would lose the user's work. */
   hasChanges?: boolean;
+  /** True if a result lacks some pages of its source. */
+  removesPages?: boolean;
   /** Stays in the tool after saving, instead of opening the result. */
   keepsToolOpen?: boolean;
   /** Returns the id of each saved document. */
@@ -52,11 +54,12 @@ export function SaveSheet(props: SaveSheetProps): ReactElement {
   const replacedDocumentId =
     canReplace && prefersVersion && !isTranslating ? sources[0].id : undefined;
   const title = replacedDocumentId ? sources[0].title : (typedTitle ?? defaultTitle).trim();
-  const certificate = useQuery({
-    queryKey: ['certificateSignature', sources.map(({ id }) => id)],
-    queryFn: () => hasCertificateSignature(context, sources),
+  const features = useQuery({
+    queryKey: ['pdfFeatures', sources.map(({ id }) => id)],
+    queryFn: () => inspectDocuments(context, sources),
     enabled: isVisible,
   });
+  const isSigned = features.data?.hasCertificateSignature;
 
   const saving = useMutation({
     mutationFn: async () => [await save({ title, replacedDocumentId })].flat(),
@@ -83,20 +86,23 @@ export function SaveSheet(props: SaveSheetProps): ReactElement {
           <>
             {saving.error && <Notice tone="error" message={getErrorMessage(saving.error)} />}
             <Button
-              label={t(certificate.data ? 'tools.saveAnyway' : 'common.save')}
+              label={t(isSigned ? 'tools.saveAnyway' : 'common.save')}
               disabled={!title || saving.isSuccess}
-              isLoading={saving.isPending || certificate.isLoading}
+              isLoading={saving.isPending || features.isLoading}
               onPress={() => saving.mutate()}
             />
           </>
         }
       >
-        {certificate.data && (
+        {isSigned && (
           <Notice
             tone="warning"
             title={t('tools.certificateTitle')}
             message={t('tools.certificateMessage')}
           />
+        )}
+        {props.removesPages && features.data?.hasAttachments && (
+          <Notice tone="warning" message={t('tools.attachmentsMessage')} />
         )}
         {canReplace && (
           <ListGroup>

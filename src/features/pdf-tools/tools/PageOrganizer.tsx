@@ -132,6 +132,7 @@ export function PageOrganizer({ tool, document, pages }: PageOrganizerProps): Re
         })}
         canReplace={!isExtracting}
         hasChanges={hasChanges}
+        removesPages={savedItems.length < pages.length}
         keepsToolOpen={isExtracting && hasChanges}
         save={async (target) =>
           saveEditedPdf(context, await arrangePages(context, document.id, savedItems), target)

@@ -100,6 +100,7 @@ export function SplitTool({ document, pages }: DocumentWithPages): ReactElement 
         disabled={parts.length === 0}
         sources={[document]}
         defaultTitle={document.title}
+        removesPages={parts.some((part) => part.length < document.pageCount)}
         hasChanges={texts.ranges !== ''}
         save={({ title }) =>
           splitDocument(

@@ -131,6 +131,8 @@ export const toolsMessages = {
   newVersionUnavailable: 'تتاح بعد انتهاء الترجمة.',
   certificateTitle: 'سيؤدي هذا إلى إبطال توقيع رقمي',
   certificateMessage: 'المستند الأصلي موقّع بشهادة، ولن يكون ذلك التوقيع صالحًا في الملف المعدّل.',
+  attachmentsMessage:
+    'لن تُضمَّن الملفات المرفقة بملف PDF كله لأنها قد تحتوي على الصفحات الأخرى. وتبقى في المستند الأصلي.',
   saveAnyway: 'الحفظ على أي حال',
   savedDocument: 'تم الحفظ في المكتبة',
   savedVersion: 'تم الحفظ كنسخة جديدة',

@@ -132,6 +132,8 @@ export const toolsMessages = {
   certificateTitle: 'This will invalidate a digital signature',
   certificateMessage:
     'The original is signed with a certificate. That signature will not be valid in the edited PDF.',
+  attachmentsMessage:
+    'Files attached to the whole PDF are left out, because they can contain the other pages. They stay in the original.',
   saveAnyway: 'Save anyway',
   savedDocument: 'Saved to your Library',
   savedVersion: 'Saved as a new version',

@@ -133,6 +133,8 @@ export const toolsMessages = {
   certificateTitle: 'Esto invalidará una firma digital',
   certificateMessage:
     'El original está firmado con un certificado. Esa firma no será válida en el PDF editado.',
+  attachmentsMessage:
+    'Los archivos adjuntos al PDF completo se omiten porque pueden contener las demás páginas. Se conservan en el original.',
   saveAnyway: 'Guardar de todos modos',
   savedDocument: 'Guardado en tu Biblioteca',
   savedVersion: 'Guardado como versión nueva',

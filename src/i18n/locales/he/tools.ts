@@ -131,6 +131,8 @@ export const toolsMessages = {
   newVersionUnavailable: 'זמין לאחר סיום התרגום.',
   certificateTitle: 'הפעולה תבטל את תוקף החתימה הדיגיטלית',
   certificateMessage: 'המקור חתום באמצעות אישור. החתימה הזו לא תהיה תקפה בקובץ הערוך.',
+  attachmentsMessage:
+    'קבצים המצורפים ל-PDF כולו לא ייכללו, כי הם עשויים להכיל את שאר העמודים. הם נשארים במקור.',
   saveAnyway: 'לשמור בכל זאת',
   savedDocument: 'נשמר בספרייה',
   savedVersion: 'נשמר כגרסה חדשה',
