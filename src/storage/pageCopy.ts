@@ -4,7 +4,11 @@ import { splitIntoBatches } from './batches';
 import { insertBlocks, listPageBlocks } from './blockRepository';
 import type { Session } from './database';
 import { textBlocks, type BlockRecord } from './schema/documents';
-import { translatedBlocks, type TranslationRecord } from './schema/translations';
+import {
+  translatedBlocks,
+  type TranslatedBlockRecord,
+  type TranslationRecord,
+} from './schema/translations';
 
 export interface PageCopy {
   sourcePageId: string;
@@ -14,6 +18,8 @@ export interface PageCopy {
   translationIds: Map<string, string>;
   createId(): string;
   transformBlock?(block: BlockRecord): BlockRecord;
+  /** Returns the rows to copy, given those of the source page. */
+  selectTranslations?(rows: TranslatedBlockRecord[]): TranslatedBlockRecord[];
 }
 
 /** Copies the blocks of a page, with their translations, to a page of another document. */
@@ -24,6 +30,7 @@ export async function copyPageBlocks(session: Session, copy: PageCopy): Promise<
     translationIds,
     createId,
     transformBlock = (block) => block,
+    selectTranslations = (rows) => rows,
   } = copy;
   const sourceBlocks = await listPageBlocks(session, sourcePageId);
   const blockIds = new Map(sourceBlocks.map(({ id }) => [id, createId()]));
@@ -41,7 +48,7 @@ export async function copyPageBlocks(session: Session, copy: PageCopy): Promise<
     .from(translatedBlocks)
     .innerJoin(textBlocks, eq(textBlocks.id, translatedBlocks.blockId))
     .where(eq(textBlocks.pageId, sourcePageId));
-  const copies = sourceTranslations.map((row) => ({
+  const copies = selectTranslations(sourceTranslations).map((row) => ({
     ...row,
     translationId: translationIds.get(row.translationId)!,
     blockId: blockIds.get(row.blockId)!,

@@ -6,14 +6,16 @@ import type { Session } from '../../storage/database';
 import { copyPageBlocks, createTranslationCopy } from '../../storage/pageCopy';
 import { findPage, insertPages } from '../../storage/pageRepository';
 import type { BlockRecord, NewPage, PageRecord } from '../../storage/schema/documents';
-import type { TranslationRecord } from '../../storage/schema/translations';
+import type { TranslatedBlockRecord, TranslationRecord } from '../../storage/schema/translations';
 import {
   deleteTranslation,
   hasTranslatedBlocks,
   insertTranslation,
   listTranslations,
+  updateTranslation,
 } from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
+import { findCutParagraphs, trimCutTranslation } from './cutParagraphs';
 import type { EditedPage } from './editedPdf';
 
 type PageContentColumns = Pick<
@@ -26,33 +28,77 @@ export interface CopiedContent {
   hasTranslations: boolean;
 }
 
+interface TranslationCopies {
+  /** The id of each translation's copy, by the original's id. */
+  copyIds: Map<string, string>;
+  originals: Map<string, TranslationRecord>;
+  /** The copies that lack a paragraph which the original has. */
+  incompleteIds: Set<string>;
+}
+
+function joinTranslationRecords(
+  copy: TranslationRecord,
+  next: TranslationRecord,
+): TranslationRecord {
+  return {
+    ...copy,
+    sourceLang: copy.sourceLang === next.sourceLang ? copy.sourceLang : 'auto',
+    status: copy.status === next.status ? copy.status : 'partial',
+  };
+}
+
 /**
- * Returns the id of each translation's copy. The newest translations of the sources into one
+ * Inserts a copy of each translation. The newest translations of the sources into one
  * language become one translation, and so do the second newest.
  */
 async function copyTranslations(
   { createId }: WorkflowContext,
   session: Session,
-  sourceIds: Set<string>,
+  sourceIds: Iterable<string>,
   documentId: string,
-): Promise<Map<string, string>> {
+): Promise<TranslationCopies> {
   const copies = new Map<string, TranslationRecord>();
   const copyIds = new Map<string, string>();
+  const originals = new Map<string, TranslationRecord>();
   for (const sourceId of sourceIds) {
     const translations = await listTranslations(session, sourceId);
     for (const translation of translations) {
-      const { id, sourceLang, targetLang } = translation;
+      const { id, targetLang } = translation;
       const rank = translations
         .filter((other) => other.targetLang === targetLang)
         .indexOf(translation);
       const key = `${targetLang} ${rank}`;
       const copy = copies.get(key) ?? createTranslationCopy(translation, createId(), documentId);
-      copies.set(key, copy.sourceLang === sourceLang ? copy : { ...copy, sourceLang: 'auto' });
+      copies.set(key, joinTranslationRecords(copy, translation));
+      originals.set(id, translation);
       copyIds.set(id, copy.id);
     }
   }
   for (const copy of copies.values()) await insertTranslation(session, copy);
-  return copyIds;
+  return { copyIds, originals, incompleteIds: new Set() };
+}
+
+/** `keptTexts` is the result of `findCutParagraphs`. Adds to `incompleteIds` for a dropped row. */
+function selectTranslatedBlocks(
+  rows: TranslatedBlockRecord[],
+  keptTexts: Map<string, string>,
+  { copyIds, originals, incompleteIds }: TranslationCopies,
+): TranslatedBlockRecord[] {
+  return rows.flatMap((row) => {
+    const keptText = keptTexts.get(row.blockId);
+    if (keptText === undefined) return row;
+    const trimmedRow = trimCutTranslation(row, keptText, originals.get(row.translationId)!);
+    if (!trimmedRow) incompleteIds.add(copyIds.get(row.translationId)!);
+    return trimmedRow ?? [];
+  });
+}
+
+/** Returns the indexes of the pages that the result has, by the id of their document. */
+function groupPageIndexes(pages: EditedPage[]): Map<string, Set<number>> {
+  const indexes = new Map<string, Set<number>>();
+  for (const { documentId, index } of pages.map(({ source }) => source))
+    indexes.set(documentId, (indexes.get(documentId) ?? new Set<number>()).add(index));
+  return indexes;
 }
 
 /** A translation of pages that were all left out has no blocks. Returns true if another remains. */
@@ -103,8 +149,9 @@ export async function copyPageContent(
   pages: EditedPage[],
 ): Promise<CopiedContent> {
   const { createId } = context;
-  const sourceIds = new Set(pages.map(({ source }) => source.documentId));
-  const translationIds = await copyTranslations(context, session, sourceIds, documentId);
+  const keptIndexes = groupPageIndexes(pages);
+  const copies = await copyTranslations(context, session, keptIndexes.keys(), documentId);
+  const translationIds = copies.copyIds;
   let hasPendingPages = false;
   for (const [index, page] of pages.entries()) {
     const { source, rotation } = page;
@@ -121,14 +168,18 @@ export async function copyPageContent(
     ]);
     hasPendingPages ||= content.recognitionStatus === 'pending';
     if (!hasSameImage) continue;
+    const keptTexts = await findCutParagraphs(session, source, keptIndexes.get(source.documentId)!);
     await copyPageBlocks(session, {
       sourcePageId: source.id,
       targetPageId: id,
       translationIds,
       createId,
       transformBlock: createBlockTransform(page, pages[index - 1]?.source),
+      selectTranslations: (rows) => selectTranslatedBlocks(rows, keptTexts, copies),
     });
   }
+  for (const id of copies.incompleteIds)
+    await updateTranslation(session, id, { status: 'partial' });
   const hasTranslations = await deleteEmptyTranslations(session, new Set(translationIds.values()));
   return { hasPendingPages, hasTranslations };
 }
