@@ -38,6 +38,8 @@ export interface ChromiumEngine {
   measure<Result>(run: () => Promise<Result>): Promise<Measurement<Result>>;
   /** The resident memory of the engine's process. Linux only. */
   getMemoryMegabytes(): Promise<{ current: number; peak: number }>;
+  /** Frees the page's garbage and V8's caches, as Chromium does when memory is low. */
+  collectGarbage(): Promise<unknown>;
   close(): Promise<void>;
 }
 
@@ -59,7 +61,11 @@ export async function startChromiumEngine(): Promise<ChromiumEngine> {
   const page = await browser.newPage({ offline: true });
   const connection = new EngineConnection(nodeRuntime.loadAsset);
   page.on('pageerror', console.error);
-  await page.exposeFunction('receiveFrame', (frame: string) => connection.receiveFrame(frame));
+  // `exposeFunction` and `page.evaluate` would serialize each frame again inside the measured process.
+  const session = await page.context().newCDPSession(page);
+  session.on('Runtime.bindingCalled', ({ payload }) => connection.receiveFrame(payload));
+  await session.send('Runtime.enable');
+  await session.send('Runtime.addBinding', { name: 'receiveFrame' });
 
   let sendQueue: Promise<unknown> = page.goto(pageFile.url);
   function enqueue(action: () => Promise<unknown>): void {
@@ -68,7 +74,11 @@ export async function startChromiumEngine(): Promise<ChromiumEngine> {
       .catch((error: unknown) => page.isClosed() || console.error(error));
   }
   connection.attachPort({
-    sendFrame: (frame) => enqueue(() => page.evaluate(`deliverFrame(${JSON.stringify(frame)})`)),
+    // react-native-webview also delivers a frame as the source text of a script, on both platforms.
+    sendFrame: (frame) =>
+      enqueue(() =>
+        session.send('Runtime.evaluate', { expression: `deliverFrame(${JSON.stringify(frame)})` }),
+      ),
     reloadPage: () => enqueue(() => page.reload()),
   });
   await sendQueue;
@@ -85,6 +95,7 @@ export async function startChromiumEngine(): Promise<ChromiumEngine> {
       return { result, engineMs, transferMs: totalMs - engineMs };
     },
     getMemoryMegabytes: () => readRendererMemory(browser),
+    collectGarbage: () => session.send('HeapProfiler.collectGarbage'),
     async close() {
       await browser.close();
       connection.restartEngine();

@@ -8,8 +8,15 @@ declare const WORKER_SOURCES: Record<string, string>;
 /** Injected by react-native-webview. */
 declare const ReactNativeWebView: { postMessage(frame: string): void };
 
+/**
+ * The temporary strings of a frame this short are freed by minor garbage collections. Those of a
+ * 1 MB frame reach the old generation, and stay there at about twice the size of the file.
+ */
+const OUTGOING_FRAME_LENGTH = 32 * 1024;
+
 function sendToApp(message: MessageFromEngine): void {
-  for (const frame of encodeFrames(message)) ReactNativeWebView.postMessage(frame);
+  for (const frame of encodeFrames(message, OUTGOING_FRAME_LENGTH))
+    ReactNativeWebView.postMessage(frame);
 }
 
 const workers = new Map(

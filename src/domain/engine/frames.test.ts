@@ -37,6 +37,15 @@ describe('frames', () => {
     expect(Math.max(...frameLengths)).toBeLessThanOrEqual(MEGABYTE + 1);
   });
 
+  it('carry bytes and text in frames of the given length', () => {
+    const message = { bytes: Uint8Array.from({ length: 100 }, (_, index) => index), text: 'عقد' };
+    const decoder = new FrameDecoder();
+    const frames = [...encodeFrames(message, 8)];
+
+    expect(Math.max(...frames.map((frame) => frame.length))).toBe(9);
+    expect(frames.map((frame) => decoder.decodeFrame(frame)).at(-1)).toEqual(message);
+  });
+
   it('keep a surrogate pair at a frame boundary whole', () => {
     const text = '😀'.repeat(MEGABYTE);
 

@@ -4,8 +4,7 @@
  */
 import { fromByteArray, toByteArray } from 'base64-js';
 
-const MAX_FRAME_LENGTH = 1024 * 1024;
-const BYTES_PER_FRAME = (MAX_FRAME_LENGTH / 4) * 3;
+const DEFAULT_FRAME_LENGTH = 1024 * 1024;
 const ATTACHMENT_KEY = '$attachmentIndex';
 
 /** The first character of a frame. */
@@ -20,22 +19,27 @@ function isHighSurrogate(codeUnit: number): boolean {
   return codeUnit >= 0xd800 && codeUnit <= 0xdbff;
 }
 
-export function* encodeFrames(message: object): Generator<string> {
+/** `frameLength`, a multiple of 4, is the longest payload in characters. */
+export function* encodeFrames(
+  message: object,
+  frameLength = DEFAULT_FRAME_LENGTH,
+): Generator<string> {
+  const bytesPerFrame = (frameLength / 4) * 3;
   const attachments: Uint8Array[] = [];
   const json = JSON.stringify(message, (_key, value: unknown) =>
     value instanceof Uint8Array ? { [ATTACHMENT_KEY]: attachments.push(value) - 1 } : value,
   );
   for (const bytes of attachments) {
     yield FrameType.attachmentLength + bytes.length;
-    for (let offset = 0; offset < bytes.length; offset += BYTES_PER_FRAME) {
+    for (let offset = 0; offset < bytes.length; offset += bytesPerFrame) {
       yield (
-        FrameType.attachmentData + fromByteArray(bytes.subarray(offset, offset + BYTES_PER_FRAME))
+        FrameType.attachmentData + fromByteArray(bytes.subarray(offset, offset + bytesPerFrame))
       );
     }
   }
   let start = 0;
-  while (json.length - start > MAX_FRAME_LENGTH) {
-    let end = start + MAX_FRAME_LENGTH;
+  while (json.length - start > frameLength) {
+    let end = start + frameLength;
     // The native bridge converts to UTF-8, which would destroy half a surrogate pair.
     if (isHighSurrogate(json.charCodeAt(end - 1))) end -= 1;
     yield FrameType.jsonPart + json.slice(start, end);
