@@ -161,6 +161,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopStartRadius: RADIUS.xxl,
     borderTopEndRadius: RADIUS.xxl,
     backgroundColor: colors.screen,
+    // In the dark theme, the sheet and the dimmed screen behind it are almost the same color.
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   tall: { flexGrow: 1 },
   handle: {

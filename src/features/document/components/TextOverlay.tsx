@@ -12,6 +12,8 @@ import type { StoredPair } from '../pageView';
 
 /** The average advance of a character in the interface's fonts, in ems. */
 const CHARACTER_WIDTH_EMS = 0.5;
+/** A short word can be much wider than the average predicts. */
+const WIDTH_ALLOWANCE_EMS = 0.6;
 const BOX_PADDING_POINTS = 2;
 
 interface OverlayProps {
@@ -29,7 +31,8 @@ function OverlayLine({
   const start = line.words[0]?.start ?? 0;
   const text = block.text.slice(start, line.words.at(-1)?.end);
   const height = getBoxHeight(line.bbox) * scale;
-  const fittingSize = (getBoxWidth(line.bbox) * scale) / (text.length * CHARACTER_WIDTH_EMS);
+  const fittingSize =
+    (getBoxWidth(line.bbox) * scale) / (text.length * CHARACTER_WIDTH_EMS + WIDTH_ALLOWANCE_EMS);
   const fontSize = Math.max(1, Math.min(height, fittingSize));
   const highlights = line.words
     .filter(({ isUncertain }) => isUncertain)

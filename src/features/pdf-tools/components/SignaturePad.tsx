@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '../../../design/Button';
 import { LIGHT_COLORS, PAPER_COLORS } from '../../../design/colors';
+import { IconButton } from '../../../design/IconButton';
 import { Text } from '../../../design/Text';
 import { createStyles } from '../../../design/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../../design/tokens';
@@ -84,11 +85,9 @@ export function SignaturePad({ drawing, onChange }: SignaturePadProps): ReactEle
             </Touchable>
           ))}
         </View>
-        <Button
+        <IconButton
           label={t('common.undo')}
           icon="undo"
-          variant="secondary"
-          size="small"
           disabled={isEmpty}
           onPress={() => onChange({ color, strokes: strokes.slice(0, -1) })}
         />
