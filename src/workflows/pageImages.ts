@@ -1,7 +1,9 @@
 /** Pictures of pages for the screens. Each is rendered once and then read from the cache. */
 import { Mutex } from 'async-mutex';
 
+import type { DocumentHandle } from '../domain/engine/documentApi';
 import { throwIfCancelled } from '../domain/errors';
+import type { WrittenFile } from '../domain/exports';
 import { A4_PAGE_SIZE } from '../domain/geometry';
 import { limitPixelWidth, type EncodedImage } from '../domain/images';
 import { getDocument } from '../storage/documentRepository';
@@ -9,6 +11,7 @@ import type { DocumentRecord, PageRecord } from '../storage/schema/documents';
 import { getTranslatedPage } from '../storage/translatedPageRepository';
 import type { WorkflowContext } from './context';
 import { withPageHandle } from './documentPdf';
+import { retryAfterEngineRestart } from './engineDocuments';
 import { getPageCacheDirectory, writePageCacheFile } from './pageCache';
 
 export type PageImageSize = 'thumbnail' | 'full';
@@ -28,7 +31,7 @@ async function renderFlowPage(
   pixelWidth: number,
 ): Promise<EncodedImage> {
   const content = await context.database.read((session) => getTranslatedPage(session, page, null));
-  const { bytes } = await withPageHandle(context, document, page, (handle) =>
+  const writePdf = (handle: DocumentHandle | null): Promise<WrittenFile> =>
     context.engine.call('rebuild.write', {
       handle,
       format: 'pdf',
@@ -40,8 +43,11 @@ async function renderFlowPage(
       content: 'original',
       sourceLanguage: document.language,
       targetLanguage: null,
-    }),
-  );
+    });
+  // The source is opened only for its pictures, since a large workbook takes long to parse.
+  const { bytes } = await (page.figures.length > 0
+    ? withPageHandle(context, document, page, writePdf)
+    : retryAfterEngineRestart(() => writePdf(null)));
   return context.engineDocuments.withPdfBytes(bytes, (handle) =>
     context.engine.call('document.renderPage', {
       handle,
