@@ -14,9 +14,16 @@ export interface BadgeProps {
   tone?: Tone;
   icon?: IconName;
   size?: 'small' | 'large';
+  maxLineCount?: number;
 }
 
-export function Badge({ label, tone = 'accent', icon, size = 'small' }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone = 'accent',
+  icon,
+  size = 'small',
+  maxLineCount = 1,
+}: BadgeProps): ReactElement {
   const { tint, text } = useTheme().colors[tone];
   const isLarge = size === 'large';
   return (
@@ -32,7 +39,7 @@ export function Badge({ label, tone = 'accent', icon, size = 'small' }: BadgePro
       <Text
         variant={isLarge ? 'label' : 'badge'}
         color={tone}
-        numberOfLines={1}
+        numberOfLines={maxLineCount}
         maxFontSizeMultiplier={1.5}
         style={styles.label}
       >

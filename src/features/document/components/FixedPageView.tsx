@@ -24,7 +24,7 @@ interface PaperProps {
   uri: string | undefined;
   query: UseQueryResult;
   highlights: PageHighlight[];
-  /** The loading and error states keep to this height, which is the part of the page in view. */
+  /** Of the part of the page that is in view, where the loading and error states are centered. */
   visibleHeight: number;
   children?: ReactNode;
 }
@@ -42,7 +42,7 @@ function Paper({
   if (!uri) {
     return (
       <View style={styles.paper}>
-        <View style={[styles.state, { maxHeight: visibleHeight }]}>
+        <View style={{ minHeight: visibleHeight }}>
           {query.isError ? (
             <ErrorState error={query.error} onRetry={query.refetch} />
           ) : (
@@ -110,7 +110,7 @@ function Pages({
   const activeBox = highlights.find(({ isActive }) => isActive)?.box;
   const scale = getPageScale(page, viewport);
   const paneHeight = mode === 'bilingual' ? (viewport.height - PANE_GAP) / 2 : viewport.height;
-  const paper = { pageSize: page, visibleHeight: paneHeight };
+  const paper = { pageSize: page, visibleHeight: Math.min(paneHeight, page.height * scale) };
 
   const original = (
     <OriginalPaper
@@ -181,7 +181,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.small,
   },
-  state: { flex: 1 },
   image: { width: '100%', height: '100%' },
   highlight: { backgroundColor: PAPER_COLORS.highlight, borderRadius: 2, pointerEvents: 'none' },
   activeHighlight: { backgroundColor: PAPER_COLORS.activeHighlight },

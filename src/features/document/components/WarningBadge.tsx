@@ -11,7 +11,7 @@ export function WarningBadge({ translation }: { translation: TranslationSummary 
   const router = useRouter();
   const { id: translationId, documentId: id, warningCount } = translation;
   if (warningCount === 0)
-    return <Badge tone="success" icon="check" label={t('document.valuesMatch')} />;
+    return <Badge tone="success" icon="check" label={t('document.valuesMatch')} maxLineCount={2} />;
   return (
     <BadgeButton
       tone="warning"
