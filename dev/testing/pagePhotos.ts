@@ -4,7 +4,7 @@ import type { Point, Quad } from '../../src/domain/geometry';
 import { createHomography, projectPoint } from '../../src/domain/homography';
 import type { RgbaImage } from '../../src/domain/images';
 
-export const PHOTO_SIZE = { width: 300, height: 400 };
+const PHOTO_SIZE = { width: 300, height: 400 };
 
 export const PAGE_CORNERS: Quad = [
   [62, 58],

@@ -9,6 +9,7 @@ import { createMemoryFile } from '../../../dev/memory/memoryServices';
 import { createNodeWorkflowContext } from '../../../dev/node/nodeWorkflowContext';
 import { createCrashingEngine } from '../../../dev/testing/faults';
 import { createPhoto, drawScene } from '../../../dev/testing/pagePhotos';
+import { MAX_PAGE_COUNT } from '../../domain/limits';
 import { listDocumentBlocks } from '../../storage/blockRepository';
 import { getDocument } from '../../storage/documentRepository';
 import { listPages } from '../../storage/pageRepository';
@@ -89,6 +90,12 @@ describe('importDocument', () => {
       [0, 'pending'],
       [1, 'pending'],
     ]);
+  });
+
+  it('refuses more photos than a document has pages', async () => {
+    const photos = Array<Uint8Array>(MAX_PAGE_COUNT + 1).fill(await createPhoto());
+
+    await expect(importBytes('a.jpg', photos)).rejects.toMatchObject({ code: 'too_many_pages' });
   });
 
   it('converts a TIFF to PNG pages', async () => {

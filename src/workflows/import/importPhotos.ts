@@ -1,4 +1,5 @@
-import { throwIfCancelled } from '../../domain/errors';
+import { AppError, throwIfCancelled } from '../../domain/errors';
+import { MAX_PAGE_COUNT } from '../../domain/limits';
 import type { NewPage } from '../../storage/schema/documents';
 import type { WorkflowContext } from '../context';
 import { preparePhotoPage } from '../scan/photoPages';
@@ -13,6 +14,13 @@ export async function importPhotos(
   photoLoaders: PhotoLoader[],
   { signal, onProgress }: ImportProgress,
 ): Promise<ImportedContent> {
+  if (photoLoaders.length > MAX_PAGE_COUNT) {
+    throw new AppError(
+      'too_many_pages',
+      `photoCount=${photoLoaders.length} exceeds ${MAX_PAGE_COUNT}`,
+      { limit: MAX_PAGE_COUNT },
+    );
+  }
   const pages: NewPage[] = [];
   let totalSizeBytes = 0;
   for (const [index, loadPhoto] of photoLoaders.entries()) {
