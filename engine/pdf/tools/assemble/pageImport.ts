@@ -10,7 +10,7 @@ import {
 } from 'pdf-lib';
 
 import type { SelectedPage } from '../../../../src/domain/engine/pdfToolsApi';
-import { lookUp, lookUpDictionary, lookUpName, lookUpNumber } from '../../objects/dictionaries';
+import { lookUp, lookUpName, lookUpNumber } from '../../objects/dictionaries';
 import { getPdfPage } from '../../write/writePdf';
 import { listDictionaries, listWithAncestors } from '../pdfCollections';
 import { ObjectCopier, type CopyFilter, type Entries } from './objectCopier';
