@@ -35,7 +35,15 @@ function createPreview(photos: Promise<Uint8Array>[]): CameraService['Preview'] 
   };
 }
 
-/** `?camera=denied` or `?camera=blocked` in the preview's address refuses the permission. */
+function FailingPreview({ onError }: CameraPreviewProps): null {
+  useEffect(() => onError(new Error('The camera is in use.')), [onError]);
+  return null;
+}
+
+/**
+ * `?camera=denied` or `?camera=blocked` in the preview's address refuses the permission, and
+ * `?camera=failed` reports a camera that does not start.
+ */
 export function createSampleCamera(): CameraService {
   const setting = new URLSearchParams(window.location.search).get('camera');
   const permission: CameraPermission =
@@ -47,6 +55,6 @@ export function createSampleCamera(): CameraService {
   return {
     getPermission: async () => permission,
     requestPermission: async () => permission,
-    Preview: createPreview(photos),
+    Preview: setting === 'failed' ? FailingPreview : createPreview(photos),
   };
 }

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { t } from 'i18next';
 
 import type { Backend } from '../../dev/scripts/backend';
 import { setUpI18n } from '../../src/i18n/setup';
@@ -47,6 +48,9 @@ export function captureScreens(
         await visitScreens(
           page,
           async (screenName) => {
+            await expect(
+              page.getByRole('progressbar', { name: t('common.loading'), exact: true }),
+            ).toHaveCount(0);
             for (const viewport of VIEWPORTS) {
               await page.setViewportSize(viewport);
               await page.waitForTimeout(SETTLE_DELAY_MS);

@@ -37,7 +37,7 @@ captureScreens('Library, Import and Document Detail', async (page, capture) => {
   await pickFiles(page, SAMPLE_PHOTO_PATHS);
   await capture('import-photos');
   await getButton(page, t('importing.combine')).click();
-  await page.waitForURL(/documents/);
+  await expect(getButton(page, t('document.showText'))).toBeVisible();
   await capture('document-reading');
   await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: 180_000 });
   await getButton(page, t('document.showText')).click();

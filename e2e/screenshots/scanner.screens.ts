@@ -14,6 +14,10 @@ captureScreens('scanner', async (page, capture) => {
   await expect(getButton(page, t('common.openSettings'))).toBeVisible();
   await capture('scanner-permission');
 
+  await page.goto('/scan?camera=failed');
+  await expect(page.getByText(t('scanner.cameraFailedTitle'))).toBeVisible();
+  await capture('scanner-failed');
+
   await page.goto('/scan');
   await page.getByRole('switch', { name: t('scanner.autoCapture') }).click();
   await expect(page.getByText(t('scanner.ready'))).toBeVisible();

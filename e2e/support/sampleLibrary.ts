@@ -1,0 +1,74 @@
+import { readFileSync } from 'node:fs';
+
+import type { Page } from '@playwright/test';
+import { t } from 'i18next';
+
+import type { Backend } from '../../dev/scripts/backend';
+import type { LanguageCode } from '../../src/domain/languages';
+import {
+  getButton,
+  importFile,
+  openTab,
+  SAMPLE_DOCX_PATH,
+  SAMPLE_PDF_PATH,
+  SAMPLE_PHOTO_PATHS,
+} from './actions';
+import { createFilePayload } from './files';
+import { expect } from './fixtures';
+import { getBalanceChip, getStartButton, openTranslateSetup, purchasePro } from './translation';
+
+const RECOGNITION_TIMEOUT_MS = 180_000;
+
+export interface SampleDocumentIds {
+  lease: string;
+  insurance: string;
+  quote: string;
+}
+
+export async function returnToLibrary(page: Page): Promise<void> {
+  while (page.url().includes('/documents/')) {
+    const url = page.url();
+    await getButton(page, t('common.back')).click();
+    await expect(page).not.toHaveURL(url);
+  }
+  await openTab(page, t('common.library'));
+}
+
+async function importAndTranslate(
+  page: Page,
+  name: string,
+  filePath: string,
+  targetLanguage: LanguageCode,
+): Promise<string> {
+  const documentId = await importFile(page, createFilePayload(name, readFileSync(filePath)));
+  await expect(getButton(page, t('common.translate'))).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: RECOGNITION_TIMEOUT_MS });
+  await openTranslateSetup(page, targetLanguage);
+  await getStartButton(page, 1).click();
+  await page.waitForURL(/\/review\?/);
+  await returnToLibrary(page);
+  return documentId;
+}
+
+/** Starts on an empty Library. Buys Pro and translates the samples; the PDF gets one warning. */
+export async function createSampleLibrary(
+  page: Page,
+  { fakeModel }: Backend,
+): Promise<SampleDocumentIds> {
+  await getBalanceChip(page, 'free', 5).click();
+  await getButton(page, t('common.seePro')).click();
+  await purchasePro(page);
+  await getButton(page, t('common.back')).click();
+
+  const quote = await importAndTranslate(page, 'Furniture Quote.docx', SAMPLE_DOCX_PATH, 'ar');
+  fakeModel.setBehavior({ altersDates: true });
+  const insurance = await importAndTranslate(page, 'Insurance Renewal.pdf', SAMPLE_PDF_PATH, 'es');
+  fakeModel.setBehavior({});
+  const lease = await importAndTranslate(
+    page,
+    'Residential Lease.jpg',
+    SAMPLE_PHOTO_PATHS[0],
+    'ar',
+  );
+  return { lease, insurance, quote };
+}
