@@ -10,7 +10,7 @@ import { createMemoryFile } from '../memory/memoryServices';
 /** A module in `commands/` exports one of these as its default. It parses its own arguments. */
 export type Command = (context: WorkflowContext, commandArguments: string[]) => Promise<void>;
 
-export function printJsonLine(value: object): void {
+function printJsonLine(value: object): void {
   process.stdout.write(`${JSON.stringify(value)}\n`);
 }
 
