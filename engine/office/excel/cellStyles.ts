@@ -1,7 +1,7 @@
 import { format as formatNumber, isDateFormat, isValidFormat } from 'numfmt';
 
 import type { BlockStyle } from '../../../src/domain/blocks';
-import type { Direction } from '../../../src/domain/languages';
+import type { Direction, LanguageCode } from '../../../src/domain/languages';
 import type { Part } from '../package/relationships';
 import {
   cloneElement,
@@ -13,6 +13,7 @@ import {
   type XmlAttributes,
   type XmlElement,
 } from '../xml/xmlElement';
+import { createScriptFont } from './cellFonts';
 import { hasFontSwitch } from './cellText';
 
 const GENERAL_FORMAT = 'General';
@@ -111,8 +112,7 @@ export class CellStyles {
     const key = `${styleIndex} ${isNumber} ${isRtlSheet}`;
     const cached = this.blockStyles.get(key);
     if (cached) return cached;
-    const format = this.formats[styleIndex];
-    const font = this.fonts[getNumber(format, 'fontId') ?? 0];
+    const font = this.getFont(styleIndex);
     const horizontal = this.getAlignment(styleIndex).horizontal ?? 'general';
     const isAtEnd =
       horizontal === 'general' ? isNumber : horizontal === (isRtlSheet ? 'left' : 'right');
@@ -128,7 +128,7 @@ export class CellStyles {
 
   /** `isFitted` is true for text that already wraps, shrinks or is rotated. */
   getTextLayout(styleIndex: number): { fontSize: number | undefined; isFitted: boolean } {
-    const font = this.fonts[getNumber(this.formats[styleIndex], 'fontId') ?? 0];
+    const font = this.getFont(styleIndex);
     const { wrapText, shrinkToFit, horizontal, textRotation = '0' } = this.getAlignment(styleIndex);
     return {
       fontSize: getNumber(findChild(font, 'x:sz'), 'val'),
@@ -164,12 +164,23 @@ export class CellStyles {
 
   /** Like `deriveStyle`, for a font of `fontSize` points. */
   deriveFontSize(styleIndex: number, fontSize: number): number {
+    const sourceFont = this.getFont(styleIndex);
+    if (!sourceFont || !findChild(sourceFont, 'x:sz')) return styleIndex;
+    const font = cloneElement(sourceFont);
+    ensureChild(font, 'x:sz').attributes.val = String(fontSize);
+    return this.appendFont(styleIndex, `size ${fontSize}`, font);
+  }
+
+  /** Like `deriveStyle`, for a typeface that has the script of `language`. */
+  deriveScriptFont(styleIndex: number, language: LanguageCode): number {
+    const font = createScriptFont(this.getFont(styleIndex), language);
+    return font ? this.appendFont(styleIndex, `language ${language}`, font) : styleIndex;
+  }
+
+  private appendFont(styleIndex: number, editKey: string, font: XmlElement): number {
     const { fontList, fonts } = this;
-    const sourceFont = fonts[getNumber(this.formats[styleIndex], 'fontId') ?? 0];
-    if (!fontList || !findChild(sourceFont, 'x:sz')) return styleIndex;
-    return this.appendFormat(styleIndex, `size ${fontSize}`, (format) => {
-      const font = cloneElement(sourceFont);
-      ensureChild(font, 'x:sz').attributes.val = String(fontSize);
+    if (!fontList) return styleIndex;
+    return this.appendFormat(styleIndex, editKey, (format) => {
       const fontId = String(appendToList(fontList, fonts, font));
       Object.assign(format.attributes, { fontId, applyFont: '1' });
     });
@@ -193,6 +204,10 @@ export class CellStyles {
     const index = appendToList(formatList, formats, format);
     this.derivedIndexes.set(key, index);
     return index;
+  }
+
+  private getFont(styleIndex: number): XmlElement | undefined {
+    return this.fonts[getNumber(this.formats[styleIndex], 'fontId') ?? 0];
   }
 
   private getAlignment(styleIndex: number): XmlAttributes {

@@ -22,6 +22,7 @@ import {
   isTrue,
   type XmlElement,
 } from '../xml/xmlElement';
+import { createScriptFont } from './cellFonts';
 
 interface CellFormat extends RunFormat {
   /** Undefined for text in the font of its cell. */
@@ -115,7 +116,7 @@ export function createCellRuns(
   if (items.every(({ format }) => !format.properties)) return [createTextElement(texts.join(''))];
   return items.map(({ format: { properties } }, index) =>
     createElement('x:r', {}, [
-      ...(properties ? [properties] : []),
+      ...(properties ? [createScriptFont(properties, language) ?? properties] : []),
       createTextElement(texts[index]),
     ]),
   );

@@ -176,6 +176,25 @@ describe('writing cells', () => {
     expect(await readPart('xl/styles.xml')).toContain('<alignment horizontal="right"');
   });
 
+  it('gives a translated cell a typeface that has its script', async () => {
+    const content = createRoot(
+      'styleSheet',
+      '<fonts><font><name val="Georgia"/><scheme val="minor"/></font></fonts><cellXfs><xf/></cellXfs>',
+    );
+    const source = createXlsx([{ rows: [['Rent', 5]] }], {
+      ...STYLES,
+      parts: { 'xl/styles.xml': { content } },
+    });
+
+    const { readPart } = await translateOfficeFile(source, {
+      language: 'th',
+      translations: { Rent: 'ค่า' },
+    });
+
+    expect(await readPart('xl/sheet1.xml')).toMatch(/<c r="A1" t="s" s="1">.*<c r="B1">/);
+    expect(await readPart('xl/styles.xml')).toContain('<font><name val="Tahoma"/></font>');
+  });
+
   it('mirrors the view and the alignment of a sheet, and mirrors them back', async () => {
     const source = createXlsx(
       [{ rows: [[{ xml: 's="4" t="inlineStr"><is><t>Rent</t></is>' }]] }],

@@ -6,7 +6,7 @@ import type { OfficeContent, OfficePage, TextUnit, WriteResult } from '../office
 import { MAX_CELL_COUNT } from '../package/limits';
 import { readPartById, readPartByType, readPartsByType, type Part } from '../package/relationships';
 import { reportSharedUnits } from '../text/bilingualUnits';
-import { findChild, getChildren, isTrue } from '../xml/xmlElement';
+import { findChild, getNumber, getChildren, isTrue } from '../xml/xmlElement';
 import { CellFitter } from './cellFit';
 import { CellStyles } from './cellStyles';
 import { createCellUnits, type CellContext, type CellUnit } from './cellUnits';
@@ -99,6 +99,19 @@ function attachChartLabels(pages: SheetPage[]): void {
   }
 }
 
+function setScriptFonts(
+  { cellUnits }: SheetPage,
+  { styles, writer }: CellContext,
+  { targetLanguage }: WriteResult,
+): void {
+  for (const { cell } of cellUnits) {
+    if (!writer.getTranslation(cell)) continue;
+    const styleIndex = getNumber(cell.element, 's') ?? 0;
+    const newIndex = styles.deriveScriptFont(styleIndex, targetLanguage);
+    if (newIndex !== styleIndex) cell.element.attributes.s = String(newIndex);
+  }
+}
+
 function fitCells(
   { sheet, cellUnits }: SheetPage,
   { styles, writer }: CellContext,
@@ -130,6 +143,7 @@ export function readWorkbook(workbookPart: Part): OfficeContent {
     const translatedSheets = [...new Set(translatedPages.map(({ sheet }) => sheet))];
     writer.writeCells(translatedSheets, result);
     for (const page of translatedPages) {
+      setScriptFonts(page, context, result);
       fitCells(page, context, result);
       for (const frame of page.frames) await fitTextFrame(frame, result);
     }
