@@ -23,7 +23,7 @@ export interface Imaging {
   getImageSize(bytes: Uint8Array): Promise<Size>;
   /** Returns the image scaled down until neither side exceeds `maxSidePixels`. */
   readPixels(bytes: Uint8Array, maxSidePixels: number): Promise<RgbaImage>;
-  /** Crops a photo to the page's true aspect ratio at about 240 dpi and evens out its light. */
+  /** Crops a photo to the page's true aspect ratio at up to 240 dpi and evens out its light. */
   renderPage(bytes: Uint8Array, options: RenderPageOptions): Promise<EncodedImage>;
   /** Returns a JPEG that is at most `pixelWidth` wide. */
   createThumbnail(bytes: Uint8Array, pixelWidth: number): Promise<EncodedImage>;

@@ -2,8 +2,11 @@ import { rotateSize, type Quad, type Rotation, type Size } from '../domain/geome
 import { createHomography, projectPoint } from '../domain/homography';
 import { getFullQuad, getQuadArea, mapQuad } from '../domain/quads';
 
-/** A4 at 240 dpi. */
-const CROPPED_PIXEL_COUNT = 1984 * 2806;
+/**
+ * A4 at 180 and at 240 dpi. In this range a page keeps the pixel count that it has in the photo:
+ * upscaling adds no detail, and rendering time is proportional to the count.
+ */
+const CROPPED_PIXEL_COUNT = { min: 1488 * 2105, max: 1984 * 2806 };
 /** A little over A4 at 300 dpi, so that flatbed scans keep their pixels. */
 const MAX_UNCROPPED_PIXEL_COUNT = 9_000_000;
 const MAX_SIDE_PIXELS = 16_000;
@@ -59,7 +62,12 @@ export function limitPixelCount(size: Size, pixelCount: number): Size {
 
 function getCroppedGeometry(photoSize: Size, cropQuad: Quad): PageGeometry {
   const aspectRatio = estimateAspectRatio(cropQuad, photoSize);
-  const height = MAX_UPSCALE * Math.sqrt(getQuadArea(cropQuad) / aspectRatio);
+  const sourcePixelCount = getQuadArea(cropQuad);
+  const height = MAX_UPSCALE * Math.sqrt(sourcePixelCount / aspectRatio);
+  const pixelCount = Math.min(
+    CROPPED_PIXEL_COUNT.max,
+    Math.max(CROPPED_PIXEL_COUNT.min, sourcePixelCount),
+  );
   const homography = createHomography(cropQuad);
   const sourceQuad = mapQuad(getFullQuad({ width: 1, height: 1 }), ([x, y]) =>
     projectPoint(homography, [
@@ -67,7 +75,7 @@ function getCroppedGeometry(photoSize: Size, cropQuad: Quad): PageGeometry {
       Math.abs(y - CROP_INSET_FRACTION),
     ]),
   );
-  const pixelSize = limitPixelCount({ width: height * aspectRatio, height }, CROPPED_PIXEL_COUNT);
+  const pixelSize = limitPixelCount({ width: height * aspectRatio, height }, pixelCount);
   return { sourceQuad, pixelSize };
 }
 
