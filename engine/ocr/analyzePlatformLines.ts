@@ -6,6 +6,7 @@ import { loadPageSource } from './pageSource';
 import type { ReadLine } from './reading/lineWord';
 import { checkPlatformLine, getTotalWidth, listUnreadLines } from './reading/platformLines';
 import { readSecondScript } from './readSecondScript';
+import { readSkippedLines } from './readSkippedLines';
 import { skewBox } from './segmentation/skew';
 import { loadLineReader } from './tesseract/tesseract';
 import { toLayoutInput } from './toLayoutInput';
@@ -38,6 +39,8 @@ export async function analyzePlatformLines(
   }
 
   lines.push(...(await readSecondScript(runtime, page, listUnreadLines(page, lines), callContext)));
+  const skippedLines = listUnreadLines(page, lines);
+  lines.push(...(await readSkippedLines(runtime, page, skippedLines, language, callContext)));
 
   const readPage = { ...page, lines, colors: source.colors, rotation, hasConfidence: false };
   return {

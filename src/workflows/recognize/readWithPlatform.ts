@@ -5,6 +5,7 @@ import type {
   ProbeOptions,
   RecognizedPage,
 } from '../../domain/engine/ocrApi';
+import { detectFileSignature } from '../../domain/fileSignature';
 import {
   addRotations,
   invertRotation,
@@ -12,10 +13,12 @@ import {
   scaleBox,
   type Box,
   type Rotation,
+  type Size,
 } from '../../domain/geometry';
 import { countScriptLetters, detectLanguage, detectScript } from '../../domain/languageDetection';
 import { LANGUAGES, type LanguageCode } from '../../domain/languages';
 import { isPlatformScript, type PlatformLine, type PlatformScript } from '../../domain/recognition';
+import type { Imaging } from '../../imaging/imaging';
 import type { TextRecognizer } from '../../services/textRecognizer';
 import { TEMPORARY_DIRECTORY } from '../../storage/fileStore';
 import type { WorkflowContext } from '../context';
@@ -66,6 +69,16 @@ function findUprightRotation(lines: PlatformLine[]): Rotation {
   return (characterCounts.indexOf(Math.max(...characterCounts)) * 90) as Rotation;
 }
 
+/** An upright image is returned as it is: rendering blocks the JavaScript thread. */
+async function rotateImage(
+  imaging: Imaging,
+  bytes: Uint8Array,
+  rotation: Rotation,
+): Promise<Size & { bytes: Uint8Array }> {
+  if (rotation === 0) return { ...(await imaging.getImageSize(bytes)), bytes };
+  return imaging.renderPage(bytes, { cropQuad: null, rotation, filter: 'color', format: 'jpeg' });
+}
+
 /** The recognizer takes a file, and reads upright text best. Boxes are those of `imageBytes`. */
 async function readUprightImage(
   { files, imaging, createId }: WorkflowContext,
@@ -75,15 +88,10 @@ async function readUprightImage(
   isScriptKnown: boolean,
 ): Promise<PlatformLine[] | null> {
   const { rotation } = probe;
-  const image = await imaging.renderPage(imageBytes, {
-    cropQuad: null,
-    rotation,
-    filter: 'color',
-    format: 'jpeg',
-  });
+  const image = await rotateImage(imaging, imageBytes, rotation);
   const original = await imaging.getImageSize(imageBytes);
   const scale = Math.max(original.width, original.height) / Math.max(image.width, image.height);
-  const path = `${TEMPORARY_DIRECTORY}/${createId()}.jpg`;
+  const path = `${TEMPORARY_DIRECTORY}/${createId()}.${detectFileSignature(image.bytes)}`;
   await files.writeFile(path, image.bytes);
   try {
     const uri = await files.getUri(path);

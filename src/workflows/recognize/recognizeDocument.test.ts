@@ -301,6 +301,40 @@ describe('with the phone’s recognizer', () => {
     );
   });
 
+  it('restores a lone digit that it skipped', async () => {
+    const textRecognizer = createRecognizer({ latin: [createLine(SENTENCE, 80, 80, 1000)] });
+    const context = await createNodeWorkflowContext({ engine, textRecognizer });
+    const scan = await createScan([SENTENCE, { text: '4', position: [700, 400] }]);
+    const { blocks } = await recognizeFiles(context, [scan]);
+    expect(blocks.map(({ text }) => text)).toEqual([SENTENCE, '4']);
+  });
+
+  it('splits a line that spans two table cells', async () => {
+    const rows = [
+      ['Desk', 'Oak'],
+      ['Lamp', 'Steel'],
+    ].map((texts, row) =>
+      texts.map((text, column) => ({
+        text,
+        position: [500 + column * 120, 130 + row * 90] as [number, number],
+      })),
+    );
+    const latin = rows.map((cells) => ({
+      text: cells.map(({ text }) => text).join(' '),
+      angle: 0,
+      words: cells.flatMap(({ text, position }) => createLine(text, ...position, 95).words),
+    }));
+    const rectangles = [
+      ...[100, 605, 1100].map((x) => ({ box: [x, 100, x + 2, 282] as Box, color: '#000' })),
+      ...[100, 190, 280].map((y) => ({ box: [100, y, 1100, y + 2] as Box, color: '#000' })),
+    ];
+    const textRecognizer = createRecognizer({ latin });
+    const context = await createNodeWorkflowContext({ engine, textRecognizer });
+    const scan = await createScan(rows.flat(), { rectangles });
+    const { blocks } = await recognizeFiles(context, [scan]);
+    expect(blocks.map(({ text }) => text)).toEqual(['Desk', 'Oak', 'Lamp', 'Steel']);
+  });
+
   it('reports a page as unreadable when no model reads most of its lines', async () => {
     const context = await createNodeWorkflowContext({
       engine,
