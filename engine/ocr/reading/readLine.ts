@@ -4,7 +4,7 @@ import { splitListMarker } from './listMarker';
 import type { LineWord, ReadLine } from './lineWord';
 import { orderRightToLeft } from './logicalOrder';
 import { normalizeWord } from './normalizeWord';
-import { readWords, type ReadingContext } from './readWords';
+import { readWordsWithRetry, type ReadingContext } from './readWords';
 import { repairWords } from './repairWords';
 
 /** An Arabic-Indic zero is a raised dot too, but what follows it is a digit. */
@@ -12,7 +12,7 @@ const EASTERN_DIGIT_PATTERN = /^[٠-٩۰-۹]/;
 
 async function readOrderedWords(context: ReadingContext, line: TextLine): Promise<LineWord[]> {
   const { language } = context;
-  const repaired = await repairWords(context, line, await readWords(context, line, language));
+  const repaired = await repairWords(context, line, await readWordsWithRetry(context, line));
   const words = repaired.map((word) => ({ ...word, text: normalizeWord(word.text, language) }));
   return getLanguageDirection(language) === 'rtl' ? orderRightToLeft(words) : words;
 }

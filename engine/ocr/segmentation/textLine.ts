@@ -61,12 +61,16 @@ export function createTextLine(components: Component[]): TextLine {
   return { components, bbox, slope, top, baseline, bottom: top + counts.length };
 }
 
-/** Copies the line's ink, with the gray halo around it that thresholding left out. */
-export function renderLine(page: GrayImage, line: TextLine): LineImage {
+/**
+ * Copies the line's ink, with the gray halo around it that thresholding left out. `padding`, a
+ * share of the line's height, replaces the default on all sides.
+ */
+export function renderLine(page: GrayImage, line: TextLine, padding?: number): LineImage {
   const height = line.bottom - line.top;
   const isShort = getBoxWidth(line.bbox) <= MAX_SHORT_LINE_WIDTH * height;
-  const paddingX = Math.ceil(height * (isShort ? SHORT_LINE_PADDING : HORIZONTAL_PADDING));
-  const paddingY = Math.ceil(height * (isShort ? SHORT_LINE_PADDING : VERTICAL_PADDING));
+  const uniformPadding = padding ?? (isShort ? SHORT_LINE_PADDING : null);
+  const paddingX = Math.ceil(height * (uniformPadding ?? HORIZONTAL_PADDING));
+  const paddingY = Math.ceil(height * (uniformPadding ?? VERTICAL_PADDING));
   const halo = Math.min(paddingX, paddingY, Math.max(2, Math.round(height * HALO)));
   const size = { width: getBoxWidth(line.bbox) + 2 * paddingX, height: height + 2 * paddingY };
   const inkBox: Box = [paddingX, paddingY, size.width - paddingX, size.height - paddingY];
