@@ -88,8 +88,11 @@ export function ReviewList({
   useEffect(() => {
     if (!isLoaded || !pendingTarget || targetIndex < 0) return;
     let isCurrent = true;
-    void list.current
-      ?.scrollToIndex({ index: targetIndex, viewOffset: -SPACING.xxxl })
+    const scrollToTarget = async (): Promise<void> =>
+      list.current?.scrollToIndex({ index: targetIndex, viewOffset: -SPACING.xxxl });
+    // A long jump uses estimated heights and can end short. The second one uses measured heights.
+    void scrollToTarget()
+      .then(() => (isCurrent ? scrollToTarget() : undefined))
       .then(() => isCurrent && finishScroll(pendingTarget));
     return () => {
       isCurrent = false;
