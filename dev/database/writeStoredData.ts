@@ -45,13 +45,11 @@ async function writeStoredData(): Promise<void> {
   await importTranslatedFile(context, 'lease.png', await createScan(['Residential Lease']));
   await saveSignature(context, DRAWING);
   await context.database.write(async (session) => {
-    await session
-      .insert(glossaries)
-      .values({
-        id: context.createId(),
-        name: 'Rental terms',
-        entries: [{ source: 'deposit', target: 'fianza' }],
-      });
+    await session.insert(glossaries).values({
+      id: context.createId(),
+      name: 'Rental terms',
+      entries: [{ source: 'deposit', target: 'fianza' }],
+    });
     await updatePreferences(session, { appearance: 'dark' });
   });
   context.engineDocuments.closeIdleFiles();

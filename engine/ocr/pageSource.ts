@@ -1,6 +1,7 @@
 import type { Size } from '../../src/domain/geometry';
 import type { RgbaImage } from '../../src/domain/images';
 import type { EngineRuntime } from '../runtime';
+import { releaseBytes } from './releaseBytes';
 import { convertToGray } from './segmentation/grayImage';
 import { createPageSegmenter, type PageSegmenter } from './segmentation/pageSegmenter';
 import { sampleColors } from './style/inkColor';
@@ -17,11 +18,6 @@ export interface PageSource {
   segmenter: PageSegmenter;
 }
 
-/** Moves the memory to a new object, which the next minor garbage collection frees. */
-function releasePixels({ data }: RgbaImage): void {
-  structuredClone(data.buffer, { transfer: [data.buffer] });
-}
-
 export async function loadPageSource(
   { imageCodec }: EngineRuntime,
   imageBytes: Uint8Array,
@@ -35,6 +31,6 @@ export async function loadPageSource(
   const pixels = scale < 1 ? await imageCodec.resizeImage(decoded, size) : decoded;
   const colors = sampleColors(pixels);
   const gray = convertToGray(pixels);
-  for (const image of new Set([decoded, pixels])) releasePixels(image);
+  for (const image of new Set([decoded, pixels])) releaseBytes(image.data);
   return { size, scale, colors, segmenter: createPageSegmenter(gray) };
 }

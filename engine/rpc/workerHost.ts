@@ -4,6 +4,14 @@ import { answerBlobRequest, type BlobRequest } from './blobReader';
 /** WASM memory never shrinks, so a worker that has opened this much is replaced once it is idle. */
 const RECYCLE_THRESHOLD_BYTES = 16 * 1024 * 1024;
 
+/** Moving a file, image or asset instead of copying it leaves no garbage of its size in the page. */
+function listBuffers(message: MessageToEngine): Transferable[] {
+  const fields = message.type === 'call' ? (message.parameters as object) : message;
+  return Object.values(fields).flatMap((value) =>
+    value instanceof Uint8Array ? [value.buffer as ArrayBuffer] : [],
+  );
+}
+
 /** Runs one worker: starts it on the first call, and replaces it after a crash or a large job. */
 export class WorkerHost {
   private worker: Worker | null = null;
@@ -25,10 +33,7 @@ export class WorkerHost {
       this.worker ??= this.startWorker();
       this.trackCall(message.id, message.method, message.parameters);
     }
-    // Moving a file instead of copying it leaves no garbage of its size in the page.
-    const isOpenCall = message.type === 'call' && message.method === 'document.open';
-    const transfer = isOpenCall ? [(message.parameters as { bytes: Uint8Array }).bytes.buffer] : [];
-    this.worker?.postMessage(message, transfer);
+    this.worker?.postMessage(message, listBuffers(message));
   }
 
   private startWorker(): Worker {

@@ -9,6 +9,7 @@ import { simd as supportsSimd } from 'wasm-feature-detect';
 import { LANGUAGES, type LanguageCode, type Script } from '../../../src/domain/languages';
 import { cachePerRuntime, type EngineRuntime } from '../../runtime';
 import type { LineWord } from '../reading/lineWord';
+import { releaseBytes } from '../releaseBytes';
 import type { GrayImage } from '../segmentation/grayImage';
 import type { LineImage } from '../segmentation/textLine';
 import { parseWords } from './parseWords';
@@ -39,10 +40,12 @@ async function loadModule(runtime: EngineRuntime): Promise<TesseractModule> {
 
 function createApi(module: TesseractModule, model: string, modelBytes: Uint8Array): TessBaseApi {
   const modelPath = `/${model}.traineddata`;
-  module.FS.writeFile(modelPath, gunzipSync(modelBytes));
+  const unpackedBytes = gunzipSync(modelBytes);
+  module.FS.writeFile(modelPath, unpackedBytes, { canOwn: true });
   const api = new module.TessBaseAPI();
   const status = api.Init('/', model, LSTM_ENGINE_MODE);
   module.FS.unlink(modelPath);
+  [modelBytes, unpackedBytes].forEach(releaseBytes);
   if (status !== 0) throw new Error(`Tesseract Init failed: model=${model}, status=${status}`);
   api.SetPageSegMode(RAW_LINE_SEGMENTATION_MODE);
   // Line images are always dark on light, so the second, inverted pass only costs time.

@@ -13,7 +13,10 @@ declare module 'tesseract.js-core/*' {
   }
 
   export interface TesseractModule {
-    FS: { writeFile(path: string, bytes: Uint8Array): void; unlink(path: string): void };
+    FS: {
+      writeFile(path: string, bytes: Uint8Array, options?: { canOwn: boolean }): void;
+      unlink(path: string): void;
+    };
     TessBaseAPI: new () => TessBaseApi;
     destroy(api: TessBaseApi): void;
   }

@@ -1,0 +1,4 @@
+/** Moves the memory to a new object, which the next minor garbage collection frees. */
+export function releaseBytes({ buffer }: Uint8Array): void {
+  structuredClone(buffer, { transfer: [buffer as ArrayBuffer] });
+}
