@@ -16,3 +16,13 @@ it.each([
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+it('writes a Latin title left to right in a right-to-left interface', () => {
+  render(
+    <ThemeContext value={createTheme(false, 'rtl')}>
+      <Text>Lease (2)</Text>
+    </ThemeContext>,
+  );
+
+  expect(screen.getByText('Lease (2)')).toHaveStyle({ writingDirection: 'ltr' });
+});

@@ -6,7 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { getFirstStrongDirection, hasRtlLetters } from '../domain/direction';
+import { getFirstStrongDirection, getUniformDirection, hasRtlLetters } from '../domain/direction';
 import type { Direction } from '../domain/languages';
 import type { Colors, Tone } from './colors';
 import { useTheme } from './theme';
@@ -77,12 +77,13 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const theme = useTheme();
-  const writingDirection = direction ?? theme.direction;
   const text = joinStrings(children);
+  // A title in the other script aligns with the interface, but is ordered and cut in its own direction.
+  const writingDirection = direction ?? getUniformDirection(text) ?? theme.direction;
   const baseStyle: TextStyle = {
     ...getFontStyle(variant, plainText ?? text, weight),
     color: getTextColor(theme.colors, color),
-    textAlign: getTextAlign(align, writingDirection),
+    textAlign: getTextAlign(align, direction ?? theme.direction),
     writingDirection,
     includeFontPadding: false,
   };

@@ -26,11 +26,14 @@ export function classifyDirection(text: string): BlockDirection {
   return LTR_LETTER_PATTERN.test(text) ? 'mixed' : 'rtl';
 }
 
+/** Returns the direction that all letters of `text` share, or null if they differ or it has none. */
+export function getUniformDirection(text: string): Direction | null {
+  return classifyDirection(text) === 'mixed' ? null : getFirstStrongDirection(text);
+}
+
 /** A translation takes its language's direction, unless all its letters run the other way. */
 export function getTranslationDirection(text: string, targetLanguage: LanguageCode): Direction {
-  const firstDirection = getFirstStrongDirection(text);
-  const isUniform = firstDirection !== null && classifyDirection(text) !== 'mixed';
-  return isUniform ? firstDirection : getLanguageDirection(targetLanguage);
+  return getUniformDirection(text) ?? getLanguageDirection(targetLanguage);
 }
 
 /** Returns the direction that most of the characters of `texts` start in, or null without letters. */
