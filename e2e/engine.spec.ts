@@ -1,4 +1,4 @@
-/** The shipped engine page, loaded from a file:// address with the network off, over string frames. */
+/** The shipped engine page, loaded from a file:// address with the network off. */
 import { expect, test, type Worker } from '@playwright/test';
 
 import { startChromiumEngine, type ChromiumEngine } from '../dev/node/chromiumEngine';
@@ -17,7 +17,7 @@ test.beforeEach(async () => {
 
 test.afterEach(() => chromiumEngine.close());
 
-test('runs every kind of job without a request', async () => {
+test('runs every kind of job without a network request', async () => {
   const requestedUrls: string[] = [];
   chromiumEngine.page.on('request', (request) => requestedUrls.push(request.url()));
   const context = await createNodeWorkflowContext({ engine: chromiumEngine.engine });
@@ -25,7 +25,7 @@ test('runs every kind of job without a request', async () => {
   for (const [name, runJob] of Object.entries(ENGINE_JOBS))
     await test.step(name, () => runJob(context));
 
-  expect(requestedUrls.filter((url) => !url.startsWith('blob:'))).toEqual([]);
+  expect(requestedUrls.filter((url) => !/^(blob|file):/.test(url))).toEqual([]);
 });
 
 /** Recognizes a page, and calls `interrupt` once its worker has started. */

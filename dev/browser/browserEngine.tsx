@@ -14,7 +14,7 @@ export async function loadPreviewAsset(name: string): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-/** Runs the shipped engine page in an iframe, over the same string transport as the phone. */
+/** Runs the shipped engine page in an iframe, over the phone's transport with Blobs as its files. */
 export function EngineFrame({ connection }: { connection: EngineConnection }): null {
   useEffect(() => {
     const pageHtml = fetch(Asset.fromModule(ENGINE_PAGE_MODULE).uri).then((response) =>
@@ -39,6 +39,8 @@ export function EngineFrame({ connection }: { connection: EngineConnection }): n
     window.addEventListener('message', receiveMessage);
     connection.attachPort({
       sendFrame: (text) => frame?.contentWindow?.postMessage(text, '*'),
+      createFile: (bytes) => URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>])),
+      deleteFile: (url) => URL.revokeObjectURL(url),
       reloadPage: () => void loadPage(),
     });
     void loadPage();

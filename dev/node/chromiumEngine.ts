@@ -6,8 +6,11 @@ import { chromium, type Browser, type Page } from '@playwright/test';
 import type { EngineClient } from '../../src/domain/engine/engineApi';
 import { EngineConnection } from '../../src/services/engineConnection';
 import { getChromiumOptions } from './chromium';
-import { writeEnginePage } from './enginePageFile';
+import { createEngineDirectory } from './engineDirectory';
 import { nodeRuntime } from './nodeRuntime';
+
+/** Sets the same preference as the WebView's `allowFileAccessFromFileURLs`. */
+const FILE_ACCESS_FLAG = '--allow-file-access-from-files';
 
 /** Adds up the time between the last frame of a call and the first frame of its result. */
 const BRIDGE_SCRIPT = `
@@ -28,7 +31,7 @@ export interface Measurement<Result> {
   result: Result;
   /** Time inside the engine. Valid for calls made one after another. */
   engineMs: number;
-  /** The rest: base64 frames over the DevTools protocol, and the caller's own work. */
+  /** The rest: files, base64 frames over the DevTools protocol, and the caller's own work. */
   transferMs: number;
 }
 
@@ -38,8 +41,6 @@ export interface ChromiumEngine {
   measure<Result>(run: () => Promise<Result>): Promise<Measurement<Result>>;
   /** The resident memory of the engine's process. Linux only. */
   getMemoryMegabytes(): Promise<{ current: number; peak: number }>;
-  /** Frees the page's garbage and V8's caches, as Chromium does when memory is low. */
-  collectGarbage(): Promise<unknown>;
   close(): Promise<void>;
 }
 
@@ -56,8 +57,8 @@ async function readRendererMemory(browser: Browser): Promise<{ current: number; 
 }
 
 export async function startChromiumEngine(): Promise<ChromiumEngine> {
-  const pageFile = await writeEnginePage(BRIDGE_SCRIPT);
-  const browser = await chromium.launch(getChromiumOptions());
+  const directory = await createEngineDirectory(BRIDGE_SCRIPT);
+  const browser = await chromium.launch(getChromiumOptions([FILE_ACCESS_FLAG]));
   const page = await browser.newPage({ offline: true });
   const connection = new EngineConnection(nodeRuntime.loadAsset);
   page.on('pageerror', console.error);
@@ -67,13 +68,15 @@ export async function startChromiumEngine(): Promise<ChromiumEngine> {
   await session.send('Runtime.enable');
   await session.send('Runtime.addBinding', { name: 'receiveFrame' });
 
-  let sendQueue: Promise<unknown> = page.goto(pageFile.url);
+  let sendQueue: Promise<unknown> = page.goto(directory.pageUrl);
   function enqueue(action: () => Promise<unknown>): void {
     sendQueue = sendQueue
       .then(action)
       .catch((error: unknown) => page.isClosed() || console.error(error));
   }
   connection.attachPort({
+    createFile: directory.createFile,
+    deleteFile: directory.deleteFile,
     // react-native-webview also delivers a frame as the source text of a script, on both platforms.
     sendFrame: (frame) =>
       enqueue(() =>
@@ -95,11 +98,10 @@ export async function startChromiumEngine(): Promise<ChromiumEngine> {
       return { result, engineMs, transferMs: totalMs - engineMs };
     },
     getMemoryMegabytes: () => readRendererMemory(browser),
-    collectGarbage: () => session.send('HeapProfiler.collectGarbage'),
     async close() {
       await browser.close();
       connection.restartEngine();
-      await pageFile.remove();
+      await directory.remove();
     },
   };
 }

@@ -6,7 +6,7 @@ const RPC_DIRECTORY = path.resolve(__dirname, '../rpc');
 const WORKER_NAMES = ['edges', 'ocr', 'document'];
 
 const CONTENT_SECURITY_POLICY =
-  "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval' blob:; worker-src blob:";
+  "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval' blob:; worker-src blob:; connect-src file: blob:";
 
 async function bundleScript(
   entryPath: string,

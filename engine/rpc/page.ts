@@ -1,6 +1,9 @@
 /** The script of the engine's HTML page. It only routes messages between the app and the workers. */
-import { encodeFrames, FrameDecoder } from '../../src/domain/engine/frames';
+import { Mutex } from 'async-mutex';
+
+import { encodeFrames, FrameDecoder, getAttachmentUrl } from '../../src/domain/engine/frames';
 import type { MessageFromEngine, MessageToEngine } from '../../src/domain/engine/messages';
+import { readLocalFile } from './readLocalFile';
 import { WorkerHost } from './workerHost';
 
 /** The bundled script of each worker, by name. Defined by `buildEngine`. */
@@ -15,7 +18,7 @@ declare const ReactNativeWebView: { postMessage(frame: string): void };
 const OUTGOING_FRAME_LENGTH = 32 * 1024;
 
 function sendToApp(message: MessageFromEngine): void {
-  for (const frame of encodeFrames(message, OUTGOING_FRAME_LENGTH))
+  for (const frame of encodeFrames(message, { frameLength: OUTGOING_FRAME_LENGTH }))
     ReactNativeWebView.postMessage(frame);
 }
 
@@ -38,13 +41,30 @@ function routeMessage(message: MessageToEngine): void {
   }
 }
 
+async function receiveAttachment(url: string): Promise<void> {
+  try {
+    decoder.addAttachment(await readLocalFile(url));
+    sendToApp({ type: 'attachmentRead', url });
+  } catch {
+    sendToApp({ type: 'attachmentUnreadable' });
+  }
+}
+
+async function receiveFrame(frame: string): Promise<void> {
+  const url = getAttachmentUrl(frame);
+  if (url) return receiveAttachment(url);
+  const message = decoder.decodeFrame(frame);
+  if (message) routeMessage(message);
+}
+
+/** Keeps frames in order while a file is read. */
+const frameMutex = new Mutex();
+
 // Android dispatches on `document` without bubbling and iOS on `window`. Capturing receives both.
 window.addEventListener(
   'message',
-  ({ data: frame }: MessageEvent<string>) => {
-    const message = decoder.decodeFrame(frame);
-    if (message) routeMessage(message);
-  },
+  ({ data: frame }: MessageEvent<string>) =>
+    void frameMutex.runExclusive(() => receiveFrame(frame)),
   { capture: true },
 );
 

@@ -2,15 +2,20 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { encodeFrames, FrameDecoder } from '../domain/engine/frames';
 import type { MessageFromEngine, MessageToEngine } from '../domain/engine/messages';
-import { EngineConnection } from './engineConnection';
+import { EngineConnection, type EnginePort } from './engineConnection';
+
+const LARGE_FILE = { bytes: new Uint8Array(100_000).fill(7), fileName: 'a.pdf' };
 
 function createConnection() {
   const connection = new EngineConnection(async () => Uint8Array.of(7));
   const decoder = new FrameDecoder<MessageToEngine>();
   const sentMessages: MessageToEngine[] = [];
   const reloadPage = vi.fn();
+  const createFile = vi.fn<EnginePort['createFile']>();
   connection.attachPort({
     reloadPage,
+    createFile,
+    deleteFile: vi.fn(),
     sendFrame(frame) {
       const message = decoder.decodeFrame(frame);
       if (message) sentMessages.push(message);
@@ -20,6 +25,7 @@ function createConnection() {
     connection,
     sentMessages,
     reloadPage,
+    createFile,
     receiveMessage: (message: MessageFromEngine) =>
       [...encodeFrames(message)].forEach((frame) => connection.receiveFrame(frame)),
     startCall: (signal?: AbortSignal) =>
@@ -83,6 +89,37 @@ describe('EngineConnection', () => {
 
     await expect(call).rejects.toMatchObject({ code: 'engine_restarted' });
     expect(reloadPage).toHaveBeenCalledOnce();
+  });
+
+  it('sends a large file as frames when the disk is full', () => {
+    const { connection, receiveMessage, sentMessages, createFile } = createConnection();
+    createFile.mockImplementation(() => {
+      throw new Error('No space left on device');
+    });
+    receiveMessage({ type: 'ready' });
+
+    void connection.call('document.open', LARGE_FILE);
+
+    expect(sentMessages).toMatchObject([{ parameters: LARGE_FILE }]);
+  });
+
+  it('restarts the engine when its page cannot read a file', async () => {
+    const { startCall, receiveMessage } = createConnection();
+    const call = startCall();
+
+    receiveMessage({ type: 'attachmentUnreadable' });
+
+    await expect(call).rejects.toMatchObject({ code: 'engine_restarted' });
+  });
+
+  it('creates no more files for a page that could not read one', () => {
+    const { connection, receiveMessage, createFile } = createConnection();
+    receiveMessage({ type: 'attachmentUnreadable' });
+    receiveMessage({ type: 'ready' });
+
+    void connection.call('document.open', LARGE_FILE);
+
+    expect(createFile).not.toHaveBeenCalled();
   });
 
   it('times out after two minutes of silence', async () => {

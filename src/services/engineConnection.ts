@@ -10,10 +10,15 @@ import { AppError, throwIfCancelled, type ErrorCode } from '../domain/errors';
 /** Counted in timer ticks rather than by the clock, so that time in the background does not count. */
 const TIMEOUT_SECONDS = 120;
 const LARGE_FRAME_LENGTH = 1_000_000;
+/** Below this size, as for a camera frame, base64 costs less than a file. */
+const MIN_ATTACHMENT_FILE_BYTES = 64 * 1024;
 
 /** The view that shows the engine page: a WebView on the phone. */
 export interface EnginePort {
   sendFrame(frame: string): void;
+  /** Returns the URL of a new temporary file that the page can read. */
+  createFile(bytes: Uint8Array): string;
+  deleteFile(url: string): void;
   /** Replaces the page with a new one. */
   reloadPage(): void;
 }
@@ -28,6 +33,7 @@ interface PendingCall {
 export class EngineConnection implements EngineClient {
   private port: EnginePort | null = null;
   private isReady = false;
+  private canPageReadFiles = true;
   private decoder = new FrameDecoder<MessageFromEngine>();
   private outbox: Generator<string>[] = [];
   private isSending = false;
@@ -91,6 +97,12 @@ export class EngineConnection implements EngineClient {
         if (this.isReady) this.dropPageState('engine_restarted');
         this.isReady = true;
         return void this.flushOutbox();
+      case 'attachmentRead':
+        return this.port?.deleteFile(message.url);
+      case 'attachmentUnreadable':
+        // The repeated call must not fail in the same way.
+        this.canPageReadFiles = false;
+        return this.restartEngine();
       case 'result':
         return this.takeCall(message.id)?.resolve(message.result);
       case 'error':
@@ -129,8 +141,24 @@ export class EngineConnection implements EngineClient {
     if (this.silentSeconds >= TIMEOUT_SECONDS) this.restartEngine('engine_timeout');
   }
 
+  /**
+   * The WebView runs each frame as a script, which V8's compilation cache keeps: 2.7 bytes of memory
+   * for each byte sent. A file avoids that, and Hermes does not have to encode it.
+   */
+  private storeAttachment(bytes: Uint8Array): string | null {
+    if (!this.canPageReadFiles || bytes.length < MIN_ATTACHMENT_FILE_BYTES) return null;
+    try {
+      return this.port?.createFile(bytes) ?? null;
+    } catch {
+      // Documents must still open when the disk is full.
+      return null;
+    }
+  }
+
   private sendMessage(message: MessageToEngine): void {
-    this.outbox.push(encodeFrames(message));
+    this.outbox.push(
+      encodeFrames(message, { storeAttachment: (bytes) => this.storeAttachment(bytes) }),
+    );
     void this.flushOutbox();
   }
 

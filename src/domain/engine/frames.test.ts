@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { encodeFrames, FrameDecoder } from './frames';
+import { encodeFrames, FrameDecoder, getAttachmentUrl } from './frames';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -40,10 +40,27 @@ describe('frames', () => {
   it('carry bytes and text in frames of the given length', () => {
     const message = { bytes: Uint8Array.from({ length: 100 }, (_, index) => index), text: 'عقد' };
     const decoder = new FrameDecoder();
-    const frames = [...encodeFrames(message, 8)];
+    const frames = [...encodeFrames(message, { frameLength: 8 })];
 
     expect(Math.max(...frames.map((frame) => frame.length))).toBe(9);
     expect(frames.map((frame) => decoder.decodeFrame(frame)).at(-1)).toEqual(message);
+  });
+
+  it('name the file of a stored byte array, and keep the order of the arrays', () => {
+    const message = { inline: Uint8Array.of(1), stored: Uint8Array.of(2, 3) };
+    const files = new Map([['file:///stored', message.stored]]);
+    const decoder = new FrameDecoder();
+
+    const results = [
+      ...encodeFrames(message, {
+        storeAttachment: (bytes) => (bytes === message.stored ? 'file:///stored' : null),
+      }),
+    ].map((frame) => {
+      const url = getAttachmentUrl(frame);
+      return url ? decoder.addAttachment(files.get(url)!) : decoder.decodeFrame(frame);
+    });
+
+    expect(results.at(-1)).toEqual(message);
   });
 
   it('keep a surrogate pair at a frame boundary whole', () => {

@@ -1,6 +1,6 @@
 /**
  * Carries messages over a WebView bridge, which takes only strings. A message is its byte arrays,
- * each as base64 frames, followed by its JSON, so that no file is ever held as one string.
+ * each as base64 frames or as the URL of a file, followed by its JSON.
  */
 import { fromByteArray, toByteArray } from 'base64-js';
 
@@ -11,31 +11,42 @@ const ATTACHMENT_KEY = '$attachmentIndex';
 const FrameType = {
   attachmentLength: 'a',
   attachmentData: 'b',
+  attachmentUrl: 'u',
   jsonPart: 'j',
   jsonEnd: 'e',
 } as const;
+
+interface EncodingOptions {
+  /** The longest payload in characters, a multiple of 4. */
+  frameLength?: number;
+  /** Returns the URL of a file that holds `bytes`, or null to have them sent as base64. */
+  storeAttachment?: (bytes: Uint8Array) => string | null;
+}
 
 function isHighSurrogate(codeUnit: number): boolean {
   return codeUnit >= 0xd800 && codeUnit <= 0xdbff;
 }
 
-/** `frameLength`, a multiple of 4, is the longest payload in characters. */
+function* encodeAttachment(bytes: Uint8Array, frameLength: number): Generator<string> {
+  const bytesPerFrame = (frameLength / 4) * 3;
+  yield FrameType.attachmentLength + bytes.length;
+  for (let offset = 0; offset < bytes.length; offset += bytesPerFrame) {
+    yield FrameType.attachmentData + fromByteArray(bytes.subarray(offset, offset + bytesPerFrame));
+  }
+}
+
 export function* encodeFrames(
   message: object,
-  frameLength = DEFAULT_FRAME_LENGTH,
+  { frameLength = DEFAULT_FRAME_LENGTH, storeAttachment }: EncodingOptions = {},
 ): Generator<string> {
-  const bytesPerFrame = (frameLength / 4) * 3;
   const attachments: Uint8Array[] = [];
   const json = JSON.stringify(message, (_key, value: unknown) =>
     value instanceof Uint8Array ? { [ATTACHMENT_KEY]: attachments.push(value) - 1 } : value,
   );
   for (const bytes of attachments) {
-    yield FrameType.attachmentLength + bytes.length;
-    for (let offset = 0; offset < bytes.length; offset += bytesPerFrame) {
-      yield (
-        FrameType.attachmentData + fromByteArray(bytes.subarray(offset, offset + bytesPerFrame))
-      );
-    }
+    const url = storeAttachment?.(bytes);
+    if (url) yield FrameType.attachmentUrl + url;
+    else yield* encodeAttachment(bytes, frameLength);
   }
   let start = 0;
   while (json.length - start > frameLength) {
@@ -48,17 +59,26 @@ export function* encodeFrames(
   yield FrameType.jsonEnd + json.slice(start);
 }
 
+/** If `frame` names a file, its receiver reads that and calls `addAttachment`, not `decodeFrame`. */
+export function getAttachmentUrl(frame: string): string | null {
+  return frame[0] === FrameType.attachmentUrl ? frame.slice(1) : null;
+}
+
 export class FrameDecoder<Message> {
   private attachments: Uint8Array[] = [];
   private attachmentOffset = 0;
   private json = '';
+
+  addAttachment(bytes: Uint8Array): void {
+    this.attachments.push(bytes);
+  }
 
   /** Returns the message that `frame` completes, or null. */
   decodeFrame(frame: string): Message | null {
     const payload = frame.slice(1);
     switch (frame[0]) {
       case FrameType.attachmentLength:
-        this.attachments.push(new Uint8Array(Number(payload)));
+        this.addAttachment(new Uint8Array(Number(payload)));
         this.attachmentOffset = 0;
         return null;
       case FrameType.attachmentData: {

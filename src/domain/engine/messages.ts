@@ -20,6 +20,8 @@ export type MessageToEngine =
 
 export type MessageFromEngine =
   | { type: 'ready' }
+  | { type: 'attachmentRead'; url: string }
+  | { type: 'attachmentUnreadable' }
   | { type: 'result'; id: number; result: unknown }
   | { type: 'error'; id: number; error: SerializedError }
   | { type: 'progress'; id: number; fraction: number }

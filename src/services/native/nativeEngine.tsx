@@ -1,18 +1,14 @@
-import { Asset, useAssets } from 'expo-asset';
-import { File } from 'expo-file-system';
 import { useEffect, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import { ENGINE_PAGE_MODULE } from '../../../assets/generated/enginePage';
-import { ASSET_MODULES } from '../../../assets/generated/phoneAssets';
 import type { EngineConnection } from '../engineConnection';
-
-export async function loadBundledAsset(name: string): Promise<Uint8Array> {
-  const { localUri } = await Asset.fromModule(ASSET_MODULES[name]).downloadAsync();
-  if (!localUri) throw new Error(`The asset name=${name} has no local file`);
-  return new File(localUri).bytes();
-}
+import {
+  createEngineFile,
+  deleteEngineFile,
+  ENGINE_DIRECTORY,
+  installEnginePage,
+} from './nativeEngineFiles';
 
 interface EnginePageProps {
   connection: EngineConnection;
@@ -21,8 +17,13 @@ interface EnginePageProps {
 
 /** iOS suspends a view that is hidden, so this one is 1 by 1 and transparent. */
 function EnginePage({ connection, ref }: EnginePageProps): ReactElement | null {
-  const [assets] = useAssets(ENGINE_PAGE_MODULE);
-  const uri = assets?.[0].localUri;
+  const [uri, setUri] = useState<string | null>(null);
+
+  useEffect(() => {
+    // Without a page, the first call times out, and the restart installs it again.
+    installEnginePage().then(setUri, console.error);
+  }, []);
+
   if (!uri) return null;
   return (
     <View style={styles.container} aria-hidden>
@@ -32,7 +33,8 @@ function EnginePage({ connection, ref }: EnginePageProps): ReactElement | null {
         source={{ uri }}
         originWhitelist={['file://*']}
         allowFileAccess
-        allowingReadAccessToURL={uri}
+        allowFileAccessFromFileURLs
+        allowingReadAccessToURL={ENGINE_DIRECTORY.uri}
         onMessage={({ nativeEvent }) => connection.receiveFrame(nativeEvent.data)}
         onContentProcessDidTerminate={() => connection.restartEngine()}
         onRenderProcessGone={() => connection.restartEngine()}
@@ -48,11 +50,12 @@ export function EngineWebView({ connection }: { connection: EngineConnection }):
   useEffect(() => {
     connection.attachPort({
       sendFrame: (frame) => webView.current?.postMessage(frame),
+      createFile: createEngineFile,
+      deleteFile: deleteEngineFile,
       reloadPage: () => setRestartCount((count) => count + 1),
     });
   }, [connection]);
 
-  // A restart also copies the page again: Android keeps it in a cache that the system may empty.
   return <EnginePage key={restartCount} ref={webView} connection={connection} />;
 }
 
