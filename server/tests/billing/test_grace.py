@@ -70,3 +70,28 @@ def test_verifier_outage_does_not_revive_a_lapsed_plan(pro_device, clock, store)
     store.is_available = False
     clock.advance_time(hours=1)
     assert pro_device.get_plan_and_balance() == ("free", 5)
+
+
+def test_verifier_outage_in_a_granted_period_is_not_grace(device, clock, store):
+    device.subscribe("pro_yearly")
+    store.is_available = False
+    clock.advance_time(days=2)
+    state = device.sync_credits()
+    assert (state["entitlementState"], state["periodResetAt"]) == ("active", "2027-02-15T10:00:00Z")
+
+
+def test_verifier_outage_does_not_end_a_granted_period_early(pro_device, clock, store):
+    store.is_available = False
+    clock.advance_time(days=2)
+    pro_device.sync_credits()
+    clock.set_time("2027-02-15T09:59:59")
+    assert pro_device.get_plan_and_balance() == ("pro_monthly", 100)
+
+
+def test_verifier_outage_becomes_grace_at_the_instant_of_the_refill(device, clock, store):
+    device.subscribe("pro_yearly")
+    store.is_available = False
+    clock.set_time("2027-02-15T09:59:59")
+    device.sync_credits()
+    clock.set_time("2027-02-15T10:00")
+    assert device.sync_credits()["entitlementState"] == "grace"

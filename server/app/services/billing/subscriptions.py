@@ -114,9 +114,21 @@ def _schedule_verification(
     return min(now + interval, period_end, entitlement.expires_at)
 
 
+def _get_granted_until(subscription: Subscription) -> datetime:
+    """Return the end of the latest granted period, or the expiry if that is earlier."""
+    anchor = subscription.anchor_at
+    _, period_end = get_current_period(anchor, subscription.granted_period_start or anchor)
+    return min(period_end, subscription.expires_at)
+
+
 def _record_outage(subscription: Subscription, now: datetime) -> None:
     subscription.next_verification_at = now + UNPAID_VERIFICATION_INTERVAL
     if subscription.state not in PRO_STATES:
+        return
+    granted_until = _get_granted_until(subscription)
+    if subscription.state == EntitlementState.ACTIVE and now < granted_until:
+        # Neither a grant nor a renewal waits for the store's answer.
+        subscription.next_verification_at = min(subscription.next_verification_at, granted_until)
         return
     # Counting from the expiry at the latest keeps an outage from reviving a long-lapsed plan.
     started_at = subscription.outage_started_at or min(now, subscription.expires_at)
