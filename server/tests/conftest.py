@@ -4,7 +4,7 @@ import pytest
 
 from dev.database import prepare_database
 from tests.support.database import Database, create_temporary_database
-from tests.support.server import Server
+from tests.support.server import TEST_SETTINGS, Server
 
 
 @pytest.fixture(scope="session")
@@ -20,7 +20,7 @@ def shared_server(database):
     """One replica for the run, because a new one spends 100 ms on building routes and SQL."""
     server = Server(database)
     yield server
-    server.shut_down()
+    server.close()
 
 
 @pytest.fixture
@@ -51,10 +51,17 @@ def start_server(database, clock, store, model):
 
         def start_replica(**settings):
             server = Server(database, clock, store, model, **settings)
-            stack.callback(server.shut_down)
+            stack.callback(server.close)
             return server
 
         yield start_replica
+
+
+@pytest.fixture
+def server_environment(database, monkeypatch):
+    """Set the environment variables that an entry point reads its settings from."""
+    for name, value in (TEST_SETTINGS | {"database_url": database.url}).items():
+        monkeypatch.setenv(name.upper(), str(value))
 
 
 @pytest.fixture

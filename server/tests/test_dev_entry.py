@@ -5,13 +5,10 @@ from fastapi.testclient import TestClient
 
 from dev.main import create_dev_app
 from tests.support.client import DeviceClient, get_error, read_json
-from tests.support.server import TEST_SETTINGS
 
 
 @pytest.fixture
-def start_dev_app(database, monkeypatch):
-    for name, value in (TEST_SETTINGS | {"database_url": database.url}).items():
-        monkeypatch.setenv(name.upper(), str(value))
+def start_dev_app(server_environment):
     return lambda: TestClient(create_dev_app())
 
 

@@ -53,7 +53,7 @@ def test_registration_limit_uses_the_trusted_forwarded_address(
     start_server, peer, forwarded_addresses, expected_status
 ):
     server = start_server(registrations_per_hour=1)
-    server.shut_down()
+    server.close()
     app = ProxyHeadersMiddleware(server.app, trusted_hosts=PROXY_ADDRESS)
     with TestClient(app, client=(peer, 1)) as http:
         statuses = [
@@ -89,7 +89,7 @@ def test_declared_size_over_the_limit_is_refused_unread(start_server, path):
     )
 
 
-def test_endless_body_is_cut_off_while_it_is_read():
+def test_unbounded_body_is_refused_while_it_is_read():
     async def generate_body():
         while True:
             yield b" " * 65_536

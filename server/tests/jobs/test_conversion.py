@@ -18,6 +18,7 @@ from tests.support.office import (
 )
 
 PIXEL_IMAGE = b"P6 1 1 255 \xff\x00\x00"
+WRITE_PDF_SCRIPT = 'echo %PDF > "$HOME/document.pdf"'
 
 
 @pytest.fixture(autouse=True)
@@ -74,12 +75,21 @@ def run_poppler(*command, pdf):
     return subprocess.run(command, input=pdf, capture_output=True, check=True).stdout.decode()
 
 
-def test_docx_becomes_a_pdf_for_one_operation_and_leaves_no_file(device, temporary_directory):
-    job = convert_file(device, build_docx("Quarterly report"))
-    pdf = download_pdf(device, job).content
+def test_docx_becomes_a_pdf_with_its_text(device):
+    pdf = download_pdf(device, convert_file(device, build_docx("Quarterly report"))).content
     assert "Quarterly report" in run_poppler("pdftotext", "-", "-", pdf=pdf)
-    assert device.acknowledge_job(job)["opsCharged"] == 1
+
+
+def test_conversion_leaves_no_file(device, temporary_directory):
+    assert convert_file(device, build_docx("Text"))["status"] == "done"
     assert list(temporary_directory.iterdir()) == []
+
+
+def test_downloaded_pdf_costs_one_operation(start_with_script):
+    device = start_with_script(WRITE_PDF_SCRIPT)
+    job = convert_file(device, build_docx("Text"))
+    download_pdf(device, job)
+    assert device.acknowledge_job(job)["opsCharged"] == 1
 
 
 @pytest.mark.parametrize(
@@ -104,7 +114,7 @@ def test_linked_local_file_is_not_embedded(device, tmp_path, build_file):
 
 
 def test_pdf_that_was_never_downloaded_is_refunded(start_with_script):
-    device = start_with_script('echo %PDF > "$HOME/document.pdf"')
+    device = start_with_script(WRITE_PDF_SCRIPT)
     job = convert_file(device, build_docx("Text"))
     assert (job["status"], device.acknowledge_job(job)["opsCharged"]) == ("done", 0)
     assert get_error(download_pdf(device, job)) == (404, "result_not_found")
@@ -126,12 +136,12 @@ def test_interrupted_conversion_leaves_no_file(start_with_script, temporary_dire
     device = start_with_script("sleep 600")
     submit_file(device, build_docx("Text"))
     wait_until(lambda: any(temporary_directory.glob("*/profile")))
-    device.server.shut_down()
+    device.server.close()
     assert list(temporary_directory.iterdir()) == []
 
 
 def test_damaged_package_is_refunded(start_with_script):
-    device = start_with_script('echo %PDF > "$HOME/document.pdf"')
+    device = start_with_script(WRITE_PDF_SCRIPT)
     job = convert_file(device, build_package({"[Content_Types].xml": "", "_rels/.rels": "<"}))
     assert (job["failureCode"], device.get_balance()) == ("conversion_failed", 5)
 
@@ -154,5 +164,5 @@ def test_server_without_libreoffice_answers_503_and_charges_nothing(start_server
     ],
     ids=["empty", "legacy", "other ZIP", "too many entries", "bzip2", "large .rels"],
 )
-def test_file_that_is_no_office_package_is_refused(start_with_script, content):
+def test_invalid_office_package_is_refused(start_with_script, content):
     assert get_error(submit_file(start_with_script("exit 1"), content)) == (422, "invalid_file")

@@ -117,7 +117,7 @@ def test_any_replica_settles_a_device_that_never_calls_again(start_server, devic
 def test_graceful_shutdown_refunds_running_jobs_at_once(start_server, server):
     pro_device = start_server().register_pro_device()
     body = pro_device.start_stalled_job("text", STALL)
-    pro_device.server.shut_down()
+    pro_device.server.close()
     pro_device.server = server
     job = pro_device.poll_job(body)
     assert (job["status"], job["failureCode"]) == ("partial", "interrupted")

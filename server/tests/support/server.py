@@ -67,5 +67,5 @@ class Server:
         for fake in (self.clock, self.store, self.model):
             fake.reset_state()
 
-    def shut_down(self):
+    def close(self):
         self._exit_stack.close()

@@ -48,9 +48,7 @@ def apply_store_answers(
     """Update `entitlements`, which are sorted by starts_at, from their `purchases`."""
     for index, (entitlement, purchase) in enumerate(zip(entitlements, purchases, strict=True)):
         if purchase is None:
-            # Stores forget tokens some time after their expiry.
-            if entitlement.state != EntitlementState.EXPIRED:
-                entitlement.state = EntitlementState.REVOKED
+            entitlement.state = _get_rejected_state(entitlement, now)
             continue
         if _is_resubscribed(entitlement, purchase):
             subscription.anchor_at = purchase.purchased_at
@@ -61,6 +59,13 @@ def apply_store_answers(
             earliest_start = max(period_start, get_paid_until(entitlements[:index]) or period_start)
             entitlement.starts_at = min(entitlement.starts_at, earliest_start)
         _apply_purchase(subscription.anchor_at, entitlement, purchase, now)
+
+
+def _get_rejected_state(entitlement: Entitlement, now: datetime) -> EntitlementState:
+    """Stores delete a token some time after its expiry, so only an earlier rejection revokes it."""
+    if entitlement.state == EntitlementState.REVOKED or now < entitlement.expires_at:
+        return EntitlementState.REVOKED
+    return EntitlementState.EXPIRED
 
 
 def _is_resubscribed(entitlement: Entitlement, purchase: StorePurchase) -> bool:

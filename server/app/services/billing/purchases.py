@@ -35,7 +35,7 @@ async def attach_purchase(
     purchase_token: str,
     now: datetime,
 ) -> Account:
-    """Verify `purchase_token`, and give its subscription to the device unless it has a better."""
+    """Verify `purchase_token`, and attach its subscription unless the device's ranks higher."""
     # A new token has no row to lock yet, and two devices may present it at once.
     await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(purchase_token, 0))))
     device = await lock_device(session, device_id)
@@ -48,14 +48,19 @@ async def attach_purchase(
     except VerifierUnavailableError:
         raise ApiError(ErrorCode.VERIFIER_UNAVAILABLE, "the store did not answer") from None
 
-    current = subscription
-    if device.subscription_id is not None:
-        current = await session.get_one(Subscription, device.subscription_id)
-    if STATE_RANKS[subscription.state] >= STATE_RANKS[current.state]:
-        device.subscription_id = subscription.id
-        current = subscription
+    if device.subscription_id not in (None, subscription.id):
+        attached = await session.get_one(Subscription, device.subscription_id)
+        if await _get_rank(session, attached) > await _get_rank(session, subscription):
+            subscription = attached
+    device.subscription_id = subscription.id
     await session.commit()
-    return Account(device.id, current)
+    return Account(device.id, subscription)
+
+
+async def _get_rank(session: AsyncSession, subscription: Subscription) -> tuple[int, datetime]:
+    """Order by state, then by paid time, so that the order of restored tokens does not matter."""
+    paid_until = get_paid_until(await list_entitlements(session, subscription.id))
+    return STATE_RANKS[subscription.state], paid_until or subscription.anchor_at
 
 
 async def _create_entitlement(
