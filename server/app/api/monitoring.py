@@ -2,10 +2,13 @@
 
 from fastapi import APIRouter, Response
 from prometheus_client import CONTENT_TYPE_LATEST, generate_latest
+from sqlalchemy.exc import ProgrammingError
 from sqlmodel import select
 
 from app.api.dependencies import Session
+from app.errors import ApiError
 from app.models import Device
+from app.schemas.errors import ErrorCode
 
 router = APIRouter(include_in_schema=False)
 
@@ -18,7 +21,10 @@ async def get_health() -> dict[str, str]:
 @router.get("/ready")
 async def get_readiness(session: Session) -> dict[str, str]:
     """Succeed only if the database answers and has the schema."""
-    await session.exec(select(Device.id).limit(1))
+    try:
+        await session.exec(select(Device.id).limit(1))
+    except ProgrammingError:
+        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "the database is not migrated") from None
     return {"status": "ok"}
 
 
