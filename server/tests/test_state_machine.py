@@ -16,6 +16,7 @@ from hypothesis.stateful import (
 )
 
 from app.services.billing.periods import count_paid_periods
+from dev.verifier import MONTH_COUNTS
 from tests.support.client import (
     UNIT_SIZE,
     DeviceClient,
@@ -23,7 +24,7 @@ from tests.support.client import (
     build_text,
     get_translations,
 )
-from tests.support.fakes import FAIL, MONTH_COUNTS, STALL, START_TIME
+from tests.support.fakes import FAIL, STALL, START_TIME
 from tests.support.server import HIGH_LIMIT
 
 DEVICE_INDEXES = st.integers(0, 1)

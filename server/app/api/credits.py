@@ -10,7 +10,10 @@ from app.services.billing.accounts import get_credit_state, read_account
 from app.services.billing.ledger import list_ledger_entries
 from app.services.billing.purchases import attach_purchase
 
+# The largest integer that JavaScript represents exactly.
 MAX_CURSOR = 2**53 - 1
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 100
 
 router = APIRouter(tags=["credits"], responses=describe_errors(ErrorCode.UNAUTHORIZED))
 
@@ -27,7 +30,7 @@ async def list_ledger(
     session: Session,
     caller: CurrentCaller,
     cursor: Annotated[int | None, Query(ge=1, le=MAX_CURSOR)] = None,
-    limit: Annotated[int, Query(ge=1, le=100)] = 50,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> LedgerPage:
     """List the grants, charges and refunds of the device and of its subscription."""
     return await list_ledger_entries(

@@ -9,7 +9,9 @@ from app.schemas.jobs import JobSubmission
 
 MAX_BLOCK_COUNT = 30_000
 MAX_CONTEXT_LENGTH = 6_000
+MAX_GLOSSARY_ENTRY_COUNT = 500
 MAX_GLOSSARY_TERM_LENGTH = 500
+MAX_INSTRUCTIONS_LENGTH = 500
 
 
 class TranslationMode(StrEnum):
@@ -49,9 +51,9 @@ class TranslationRequest(JobSubmission):
     mode: TranslationMode
     blocks: list[SourceBlock] = Field(min_length=1, max_length=MAX_BLOCK_COUNT)
     """In reading order, with unique ids. A retry sends all of them again, unchanged."""
-    custom_instructions: str | None = Field(default=None, max_length=500)
+    custom_instructions: str | None = Field(default=None, max_length=MAX_INSTRUCTIONS_LENGTH)
     """Used in the `custom` mode only."""
-    glossary: list[GlossaryEntry] | None = Field(default=None, max_length=500)
+    glossary: list[GlossaryEntry] | None = Field(default=None, max_length=MAX_GLOSSARY_ENTRY_COUNT)
     context: RetranslationContext | None = None
     """Makes the job a re-translation. `blocks` then holds one block: the selected part of the
     source or of the current translation. The result is the new translation of that part only."""

@@ -3,14 +3,8 @@ import zipfile
 
 import pytest
 
-from app.services.conversion.external_links import (
-    write_package_without_links,
-)
-from tests.support.office import (
-    build_package,
-    build_relationships,
-    build_svg,
-)
+from app.services.conversion.external_links import write_package_without_links
+from tests.support.office import build_package, build_relationships, build_svg
 
 URL = "https://example.invalid/target"
 RELATIONSHIPS_NAME = "word/_rels/document.xml.rels"

@@ -63,7 +63,7 @@ def test_paid_block_that_was_lost_reruns_free_once(device):
     assert get_error(response) == (409, "rerun_limit_reached")
 
 
-def test_failed_rerun_does_not_use_up_the_free_one(device, model):
+def test_failed_rerun_does_not_count_toward_the_rerun_limit(device, model):
     body = build_job()
     device.run_job(body)
     model.scripted_replies = [ConnectionError()]

@@ -108,7 +108,7 @@ def test_devices_sharing_a_subscription_cannot_overspend_it(start_server, store)
 
 
 @pytest.mark.parametrize("method", ["GET", "DELETE"])
-def test_device_cannot_reach_the_job_of_another(server, device, method):
+def test_device_cannot_access_the_job_of_another(server, device, method):
     body = build_job()
     device.run_job(body)
     response = server.register_device().send_request(method, f"/v1/jobs/{body['jobId']}?attempt=1")

@@ -11,9 +11,9 @@ from app.schemas.credits import ProductId
 from app.services.billing.periods import get_period_start
 from app.services.billing.verifier import StorePurchase, VerifierUnavailableError
 from app.services.translation.markup import CODE_PATTERN
+from dev.verifier import MONTH_COUNTS
 
 START_TIME = datetime(2027, 1, 15, 10, tzinfo=UTC)
-MONTH_COUNTS = {"pro_monthly": 1, "pro_yearly": 12}
 
 # A request whose segments contain one of these stalls or fails, until end_faults is called.
 STALL = "stall"

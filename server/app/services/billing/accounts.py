@@ -27,7 +27,7 @@ _SELECT_SUBSCRIPTION = select(Subscription).where(col(Subscription.id) == bindpa
 @dataclass(frozen=True)
 class Account:
     device_id: UUID
-    # Also set after a lapse.
+    # Also set after a lapse, unlike pro_subscription.
     subscription: Subscription | None
 
     @property

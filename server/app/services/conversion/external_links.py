@@ -55,7 +55,7 @@ def _read_part(package: zipfile.ZipFile, name: str) -> bytes:
 
 
 def _read_source_part(package: zipfile.ZipFile, relationships_name: str) -> bytes:
-    """Return `word/document.xml` for `word/_rels/document.xml.rels`, or nothing if missing."""
+    """Return `word/document.xml` for `word/_rels/document.xml.rels`, or b"" if it is missing."""
     match = RELATIONSHIPS_NAME_PATTERN.fullmatch(relationships_name)
     try:
         return _read_part(package, match["directory"] + match["name"]) if match else b""

@@ -30,7 +30,7 @@ class ConversionWork:
         self._file_format = file_format
         self._libreoffice = libreoffice
         self.item_weights = [1]
-        # A retry has only one thing to ask for.
+        # The file is the only item, so every attempt runs it.
         self.missing_indexes: list[int] | None = [0]
 
     def serialize_content(self) -> bytes:

@@ -61,7 +61,7 @@ async def deliver_job(session: AsyncSession, caller: Caller, job_id: UUID) -> Jo
         response = build_job_response(job, await list_chunks(session, job))
     else:
         chunks = await list_chunks(session, job, with_results=True)
-        payloads = _take_payloads(job, chunks, JobKeys(caller.token, job_id))
+        payloads = _deliver_payloads(job, chunks, JobKeys(caller.token, job_id))
         response = build_job_response(job, chunks, payloads)
     await session.commit()
     return response
@@ -72,7 +72,7 @@ async def deliver_pdf(session: AsyncSession, caller: Caller, job_id: UUID) -> by
     payloads = {}
     if job.kind == JobKind.CONVERSION:
         chunks = await list_chunks(session, job, with_results=True)
-        payloads = _take_payloads(job, chunks, JobKeys(caller.token, job_id))
+        payloads = _deliver_payloads(job, chunks, JobKeys(caller.token, job_id))
     if not payloads:
         raise ApiError(ErrorCode.RESULT_NOT_FOUND, f"job {job_id} has no PDF")
     await session.commit()
@@ -119,7 +119,9 @@ async def _lock_caller_job(session: AsyncSession, caller: Caller, job_id: UUID) 
     return job
 
 
-def _take_payloads(job: JobRecord, chunks: Sequence[JobChunk], keys: JobKeys) -> dict[int, bytes]:
+def _deliver_payloads(
+    job: JobRecord, chunks: Sequence[JobChunk], keys: JobKeys
+) -> dict[int, bytes]:
     """Decrypt the results of `chunks` by chunk index, and record them as delivered."""
     delivery_counts = list(job.delivery_counts)
     payloads = {}

@@ -1,4 +1,4 @@
-"""The daily limit on work that the server did and nobody paid for."""
+"""The daily limit on operations that ran but were not charged."""
 
 from datetime import datetime, timedelta
 

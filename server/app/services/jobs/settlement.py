@@ -23,7 +23,7 @@ from app.services.jobs.refund_limit import record_unpaid_work
 from app.services.jobs.work import count_operations
 
 RESULT_RETENTION = timedelta(hours=1)
-# These are not the caller's doing, so they do not count toward the refund limit.
+# The caller does not cause these, so they do not count toward the refund limit.
 SERVER_FAILURE_CODES = (FailureCode.MODEL_UNAVAILABLE, FailureCode.INTERRUPTED)
 
 _DELETE_CHUNKS = (
@@ -54,7 +54,7 @@ async def finish_attempt(
     else:
         job.status = JobStatus.DONE
     job.due_at = job.attempt_started_at + RESULT_RETENTION
-    _refund_other_items(session, job, billable_indexes, now)
+    _refund_unbillable_items(session, job, billable_indexes, now)
     failed_operation_count = _count_item_operations(job, _get_failed_indexes(chunks))
     await record_unpaid_work(session, _get_allowance(job), failed_operation_count, now)
 
@@ -80,7 +80,7 @@ async def close_attempt(
     if _get_undelivered_indexes(chunks):
         job.status, job.failure_code = JobStatus.PARTIAL, job.failure_code or reason
     job.due_at = None
-    _refund_other_items(session, job, _get_delivered_indexes(job), now)
+    _refund_unbillable_items(session, job, _get_delivered_indexes(job), now)
     await record_unpaid_work(
         session, _get_allowance(job), _count_undelivered_work(job, chunks), now
     )
@@ -117,7 +117,7 @@ def _count_item_operations(job: JobRecord, item_indexes: Iterable[int]) -> int:
     return count_operations(sum(job.item_weights[index] for index in item_indexes), job.unit_size)
 
 
-def _refund_other_items(
+def _refund_unbillable_items(
     session: AsyncSession, job: JobRecord, billable_indexes: set[int], now: datetime
 ) -> None:
     # Deliveries are never undone, so this is at most the current attempt's reservation.

@@ -8,6 +8,7 @@ from app.schemas.translation import GlossaryEntry, TranslationMode, TranslationR
 from app.services.translation.markup import get_plain_text
 from app.services.translation.segmentation import Segment
 
+NEIGHBOR_SEGMENT_COUNT = 2
 NEIGHBOR_CONTEXT_LENGTH = 300
 MAX_GLOSSARY_LENGTH = 6_000
 
@@ -78,9 +79,10 @@ class MessageBuilder:
     def build_message(self, segment_indexes: list[int]) -> str:
         request = self._request
         segments = [self._segments[index] for index in segment_indexes]
-        first_index, last_index = segment_indexes[0], segment_indexes[-1]
-        text_before = _join_plain_text(self._segments[max(0, first_index - 2) : first_index])
-        text_after = _join_plain_text(self._segments[last_index + 1 : last_index + 3])
+        start, end = segment_indexes[0], segment_indexes[-1] + 1
+        context_start = max(0, start - NEIGHBOR_SEGMENT_COUNT)
+        text_before = _join_plain_text(self._segments[context_start:start])
+        text_after = _join_plain_text(self._segments[end : end + NEIGHBOR_SEGMENT_COUNT])
         is_custom = request.mode == TranslationMode.CUSTOM
         message = {
             "targetLanguage": request.target_lang,

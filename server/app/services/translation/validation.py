@@ -11,6 +11,8 @@ WIDE_CHARACTER_WEIGHT = 3
 MAX_LENGTH_RATIO = 4
 # Short labels and abbreviations can grow or shrink by any ratio.
 LENGTH_MARGIN = 60
+# A reply that grew by more than this may hold an acknowledgement besides the translation.
+MAX_UNCOMMENTED_LENGTH_RATIO = 2
 
 # Dot leaders and runs of spaces are layout, which a translation may shorten.
 LAYOUT_PATTERN = regex.compile(r"[^\p{L}\p{M}\p{N}]+")
@@ -57,5 +59,6 @@ def _has_commentary(source_text: str, translated_text: str) -> bool:
     has_added_colon = _count_colons(translated_text) > _count_colons(source_text)
     if has_added_colon and LABELLED_COMMENT_PATTERN.search(translated_text):
         return True
-    has_added_text = _measure_length(translated_text) > 2 * _measure_length(source_text)
+    max_length = MAX_UNCOMMENTED_LENGTH_RATIO * _measure_length(source_text)
+    has_added_text = _measure_length(translated_text) > max_length
     return has_added_text and ACKNOWLEDGEMENT_PATTERN.search(translated_text) is not None
