@@ -3,8 +3,11 @@ import { writeFileSync } from 'node:fs';
 
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 
-const migrationsFolder = 'src/storage/migrations';
-const statements = readMigrationFiles({ migrationsFolder }).map(({ sql }) =>
+const MIGRATIONS_DIRECTORY = 'src/storage/migrations';
+const statements = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(({ sql }) =>
   sql.map((statement) => statement.trim()),
 );
-writeFileSync(`${migrationsFolder}/statements.json`, `${JSON.stringify(statements, null, 2)}\n`);
+writeFileSync(
+  `${MIGRATIONS_DIRECTORY}/statements.json`,
+  `${JSON.stringify(statements, null, 2)}\n`,
+);

@@ -25,7 +25,7 @@ function createErrorReply(status: number, message: string): Reply {
 }
 
 /** Port 0 picks a free port. */
-export async function startFakeModel(port: number = 0): Promise<FakeModel> {
+export async function startFakeModel(port = 0): Promise<FakeModel> {
   const behaviorChanges = new EventEmitter().setMaxListeners(0);
   let behavior: ModelBehavior = {};
   let requestCount = 0;
@@ -41,7 +41,9 @@ export async function startFakeModel(port: number = 0): Promise<FakeModel> {
     if (requestCount > (behavior.stallsAfterRequestCount ?? Infinity)) {
       await once(behaviorChanges, 'change');
     }
-    if (behavior.failsWithStatus) return createErrorReply(behavior.failsWithStatus, 'On command');
+    if (behavior.failsWithStatus) {
+      return createErrorReply(behavior.failsWithStatus, 'failsWithStatus is set');
+    }
     const [completion] = await Promise.all([
       createCompletion(body, behavior),
       sleep(behavior.delayMs ?? 0),

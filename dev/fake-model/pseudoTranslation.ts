@@ -37,7 +37,7 @@ function hashText(text: string): number {
   return hash >>> 8;
 }
 
-function chooseWord(words: string[], remainingWidth: number, seed: number): string {
+function selectWord(words: string[], remainingWidth: number, seed: number): string {
   const shortestWidth = Math.min(...words.map(measureWidth));
   const maxWidth = Math.max(shortestWidth, remainingWidth + WIDTH_TOLERANCE);
   const candidates = words.filter((word) => measureWidth(word) <= maxWidth);
@@ -54,19 +54,19 @@ function translatePhrase(phrase: string, words: string[], language: LanguageCode
   const separator = UNSPACED_SCRIPTS.includes(LANGUAGES[language].script) ? '' : ' ';
   let remainingWidth = measureWidth(phrase) * EXPANSION_RATIO;
   let seed = hashText(phrase);
-  const chosenWords: string[] = [];
+  const selectedWords: string[] = [];
   do {
-    const unrepeatedWords = words.filter((word) => word !== chosenWords.at(-1));
-    const word = chooseWord(unrepeatedWords, remainingWidth, seed);
-    chosenWords.push(word);
+    const unrepeatedWords = words.filter((word) => word !== selectedWords.at(-1));
+    const word = selectWord(unrepeatedWords, remainingWidth, seed);
+    selectedWords.push(word);
     remainingWidth -= measureWidth(word) + separator.length;
-    seed = hashText(`${seed}${chosenWords.length}`);
+    seed = hashText(`${seed}${selectedWords.length}`);
   } while (remainingWidth > WIDTH_TOLERANCE);
-  return matchCase(phrase, chosenWords.join(separator), language);
+  return matchCase(phrase, selectedWords.join(separator), language);
 }
 
 /** Returns the vocabulary without the words of `markup`, as long as two remain to alternate. */
-function selectWords(markup: string, language: LanguageCode): string[] {
+function listVocabulary(markup: string, language: LanguageCode): string[] {
   const sourceWords = new Set(markup.toLowerCase().match(new RegExp(WORD_SOURCE, 'gu')));
   const words = VOCABULARY[language].split(' ');
   const newWords = words.filter((word) => !sourceWords.has(word.toLowerCase()));
@@ -74,7 +74,7 @@ function selectWords(markup: string, language: LanguageCode): string[] {
 }
 
 export function pseudoTranslateMarkup(markup: string, language: LanguageCode): string {
-  const words = selectWords(markup, language);
+  const words = listVocabulary(markup, language);
 
   function translateText(text: string): string {
     return text.replace(PHRASE_PATTERN, (phrase) => translatePhrase(phrase, words, language));

@@ -20,10 +20,10 @@ import { translateMarkup } from '../fake-model/fakeTranslation';
 type Submission = Pick<ConversionQuery, 'jobId' | 'attempt'>;
 type ChunkResults = Partial<Pick<Schemas['Chunk'], 'blocks' | 'pages'>>;
 
-/** Each item is one chunk. `run` returns null for a failure. */
+/** Each item is one chunk. `runItem` returns null for a failure. */
 interface Work {
   itemIds: string[];
-  run(itemId: string): ChunkResults | null;
+  runItem(itemId: string): ChunkResults | null;
   countOperations(itemIds: string[]): number;
 }
 
@@ -43,7 +43,7 @@ const LIMITS = {
 };
 
 export class InMemoryServer implements ApiClient {
-  balance: number;
+  balance = 0;
   /** While false, every call rejects with `server_unavailable`. */
   isReachable = true;
   /** How many chunks finish for each response. */
@@ -62,7 +62,6 @@ export class InMemoryServer implements ApiClient {
   private readonly ledger: LedgerEntry[] = [];
 
   constructor(private plan: Plan | 'unlimited' = 'free') {
-    this.balance = 0;
     this.grantAllowance();
   }
 
@@ -103,9 +102,9 @@ export class InMemoryServer implements ApiClient {
     this.translationRequests.push(request);
     const markupById = new Map(request.blocks.map(({ id, text }) => [id, text]));
     const sourceLanguage = request.sourceLang === 'auto' ? null : request.sourceLang;
-    return this.submit(request, request.missingBlockIds, {
+    return this.submitJob(request, request.missingBlockIds, {
       itemIds: [...markupById.keys()],
-      run: (id) => {
+      runItem: (id) => {
         const text = this.translate(markupById.get(id) ?? '', request);
         return text === null ? null : { blocks: [{ id, text }] };
       },
@@ -120,17 +119,21 @@ export class InMemoryServer implements ApiClient {
   }
 
   async submitOcr(request: Schemas['OcrRequest']): Promise<JobResponse> {
-    return this.submit(request, request.missingPageIds, {
+    return this.submitJob(request, request.missingPageIds, {
       itemIds: request.pages.map((page) => page.id),
-      run: (id) => this.recognizedBlocks && { pages: [{ id, blocks: this.recognizedBlocks }] },
+      runItem: (id) => this.recognizedBlocks && { pages: [{ id, blocks: this.recognizedBlocks }] },
       countOperations: (ids) => estimateOcrOperations(ids.length),
     });
   }
 
   async submitConversion(query: ConversionQuery): Promise<JobResponse> {
     if (!this.convertedPdf) throw new AppError('conversion_unavailable', 'convertedPdf is null');
-    const work: Work = { itemIds: ['pdf'], run: () => ({}), countOperations: (ids) => ids.length };
-    return this.submit(query, null, work);
+    const work: Work = {
+      itemIds: ['pdf'],
+      runItem: () => ({}),
+      countOperations: (ids) => ids.length,
+    };
+    return this.submitJob(query, null, work);
   }
 
   async getJobPdf(jobId: string): Promise<Uint8Array> {
@@ -143,7 +146,7 @@ export class InMemoryServer implements ApiClient {
     const { response, work, attemptItemIds, deliveredIds } = this.getStoredJob(jobId);
     const pendingChunks = response.chunks.filter((chunk) => chunk.status === 'pending');
     for (const chunk of pendingChunks.slice(0, this.chunksPerResponse)) {
-      const results = work.run(attemptItemIds[chunk.index]);
+      const results = work.runItem(attemptItemIds[chunk.index]);
       Object.assign(chunk, results, { status: results ? 'done' : 'failed' });
       if (results) deliveredIds.add(attemptItemIds[chunk.index]);
     }
@@ -166,7 +169,7 @@ export class InMemoryServer implements ApiClient {
     return { ...response };
   }
 
-  private submit(
+  private submitJob(
     { jobId, attempt }: Submission,
     missingIds: string[] | null | undefined,
     work: Work,
@@ -177,10 +180,10 @@ export class InMemoryServer implements ApiClient {
     const opsCharged = previous?.response.opsCharged ?? 0;
     const cost = work.countOperations(work.itemIds);
     if (cost > LIMITS[this.plan].maxOpsPerRequest) {
-      throw new AppError('request_over_cap', `The job costs ${cost} operations`);
+      throw new AppError('request_over_cap', `cost=${cost} is over the cap of plan=${this.plan}`);
     }
     if (cost - opsCharged > this.balance) {
-      throw new AppError('insufficient_balance', `The balance is ${this.balance}`);
+      throw new AppError('insufficient_balance', `cost=${cost} is over balance=${this.balance}`);
     }
     const attemptItemIds = missingIds ?? work.itemIds;
     const chunks = attemptItemIds.map((_, index): Schemas['Chunk'] => ({

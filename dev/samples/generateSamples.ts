@@ -1,9 +1,10 @@
-/** Writes `files/` from `sampleContent.ts`. Run with `npx tsx dev/samples/generateSamples.ts`. */
+/** Writes `files/` from `sampleContent.ts`. Run with `npm run generate:samples`. */
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
 
+import { getChromiumOptions } from '../node/chromium';
 import { FURNITURE_QUOTE, INSURANCE_RENEWAL, LEASE } from './sampleContent';
 import { createDocx } from './sampleDocx';
 import { renderDeskHtml, renderPageHtml, renderStyles } from './sampleHtml';
@@ -11,6 +12,7 @@ import { renderDeskHtml, renderPageHtml, renderStyles } from './sampleHtml';
 const OUTPUT_DIRECTORY = path.join(__dirname, 'files');
 const LEASE_FONT_SIZE_POINTS = 14;
 const PDF_FONT_SIZE_POINTS = 11;
+const JPEG_QUALITY = 78;
 const PAGE_TRANSFORMS = [
   'scale(0.82) rotateX(11deg) rotateY(-4deg) rotateZ(-2deg)',
   'scale(0.83) rotateX(8deg) rotateY(5deg) rotateZ(2.5deg)',
@@ -22,7 +24,7 @@ async function writeLeasePhotos(page: Page): Promise<void> {
     const desk = renderDeskHtml(renderPageHtml(LEASE, pageIndex), transform);
     await page.setContent(renderStyles(LEASE_FONT_SIZE_POINTS) + desk);
     const outputPath = path.join(OUTPUT_DIRECTORY, `lease-${pageIndex + 1}.jpg`);
-    await page.screenshot({ path: outputPath, quality: 78 });
+    await page.screenshot({ path: outputPath, quality: JPEG_QUALITY });
   }
 }
 
@@ -35,7 +37,7 @@ async function writeInsurancePdf(page: Page): Promise<void> {
 }
 
 async function generateSamples(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(getChromiumOptions());
   try {
     const viewport = { width: 900, height: 1200 };
     const page = await browser.newPage({ viewport, deviceScaleFactor: 2 });

@@ -64,10 +64,7 @@ async function runDatabaseCommand(command: 'prepare' | 'drop', databaseUrl: stri
 }
 
 /** Returns `port`, or a free port for 0. Rejects if `port` is in use. */
-export async function findFreePort(
-  port: number = 0,
-  host: string = LOOPBACK_HOST,
-): Promise<number> {
+export async function findFreePort(port = 0, host = LOOPBACK_HOST): Promise<number> {
   const server = createServer().listen(port, host);
   await once(server, 'listening');
   const address = server.address() as AddressInfo;

@@ -22,6 +22,7 @@ async function startMetro(
   port: number,
   expoArguments: string[],
 ): Promise<ChildProcess> {
+  // Another process on the port would answer the readiness check below.
   await findFreePort(port);
   const cliPath = require.resolve('expo/bin/cli');
   const metro = startProcess(

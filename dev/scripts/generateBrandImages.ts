@@ -20,11 +20,11 @@ async function generateBrandImages(): Promise<void> {
   const mark = await readFile('assets/brand/mark.svg', 'utf8');
   for (const { name, color, markPercent, isOpaque } of IMAGES) {
     const margin = (100 - markPercent) / 2;
-    const placedMark = mark.replace(
+    const positionedMark = mark.replace(
       '<svg ',
       `<svg x="${margin}" y="${margin}" width="${markPercent}" height="${markPercent}" color="${color}" `,
     );
-    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${SIZE_PIXELS}" height="${SIZE_PIXELS}" viewBox="0 0 100 100">${isOpaque ? GRADIENT : ''}${placedMark}</svg>`;
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${SIZE_PIXELS}" height="${SIZE_PIXELS}" viewBox="0 0 100 100">${isOpaque ? GRADIENT : ''}${positionedMark}</svg>`;
     await sharp(Buffer.from(svg))
       .flatten(isOpaque)
       .png({ compressionLevel: 9 })

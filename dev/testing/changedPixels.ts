@@ -1,6 +1,6 @@
+import { createBoxMask } from '../../engine/pdf/write/scan/pixelRegion';
 import { padBox, type Box } from '../../src/domain/geometry';
 import type { RgbaImage } from '../../src/domain/images';
-import { createBoxMask } from '../../engine/pdf/write/scan/pixelRegion';
 
 const MAX_CHANNEL_DIFFERENCE = 16;
 const ANTIALIASING_PIXELS = 2;
@@ -15,11 +15,16 @@ export function countChangedPixels(
     ignoredBoxes.map((box) => padBox(box, ANTIALIASING_PIXELS)),
     before,
   );
-  const differs = (offset: number): boolean =>
+  const isChannelChanged = (offset: number): boolean =>
     Math.abs(before.data[offset] - after.data[offset]) > MAX_CHANNEL_DIFFERENCE;
   let changedCount = 0;
   for (let index = 0; index < mask.length; index++) {
-    if (!mask[index] && (differs(index * 4) || differs(index * 4 + 1) || differs(index * 4 + 2)))
+    if (
+      !mask[index] &&
+      (isChannelChanged(index * 4) ||
+        isChannelChanged(index * 4 + 1) ||
+        isChannelChanged(index * 4 + 2))
+    )
       changedCount++;
   }
   return changedCount;

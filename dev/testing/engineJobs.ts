@@ -93,7 +93,7 @@ export const ENGINE_JOBS: Record<string, EngineJob> = {
 
   'recognizes Arabic': ({ engine }) => checkRecognition(engine, ARABIC_LINES, 'ar'),
 
-  async 'recognizes text at the foot of an image that is larger than an iOS canvas'({ engine }) {
+  async 'recognizes text at the bottom of an image that is larger than an iOS canvas'({ engine }) {
     const scan = sharp(await createScan(ENGLISH_LINES)).extend({ top: 1500, background: 'white' });
     const enlarged = sharp(await scan.toBuffer()).resize(4200);
     const { blocks } = await engine.call('ocr.recognizePage', {

@@ -66,8 +66,8 @@ export async function runWithFault(
 
   const context = await createWorkflowContext({
     ...services,
-    files: precedeCalls(services.files, enterStep),
-    engine: precedeCalls(services.engine, enterStep),
+    files: wrapMethods(services.files, enterStep),
+    engine: wrapMethods(services.engine, enterStep),
     openSqlConnection: async () => ({
       executeStatement: (sql, parameters) =>
         enterStep(sql).then(() => connection.executeStatement(sql, parameters)),
@@ -88,7 +88,7 @@ export async function runWithFault(
 }
 
 /** Returns `target` with each of its methods awaiting `enterStep(methodName)` first. */
-function precedeCalls<Target extends object>(
+function wrapMethods<Target extends object>(
   target: Target,
   enterStep: (step: string) => Promise<void>,
 ): Target {

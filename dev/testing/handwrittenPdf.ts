@@ -1,9 +1,9 @@
-/** Builds small PDFs for tests, from content streams written by hand. */
+/** Builds small PDFs for tests, from literal content streams. */
 import { PDFDocument, PDFName, PDFString, StandardFonts, type PDFPage } from 'pdf-lib';
 
-import { nodeRuntime, silentCallContext } from '../node/nodeRuntime';
-import type { ReadPage } from '../../src/domain/engine/documentApi';
 import { openPdfDocument } from '../../engine/pdf/read/openPdfDocument';
+import type { ReadPage } from '../../src/domain/engine/documentApi';
+import { nodeRuntime, silentCallContext } from '../node/nodeRuntime';
 
 const PAGE_SIZE: [number, number] = [600, 800];
 const FONTS = {

@@ -6,9 +6,9 @@ import path from 'node:path';
 
 import { PDFDocument, PDFName, PDFString, StandardFonts, type PDFRef } from 'pdf-lib';
 
-import { selectUnrotated } from '../../src/workflows/pdfTools/editPdf';
 import { assemblePdf } from '../../engine/pdf/tools/assemble/assemblePdf';
 import { loadSourcePdf } from '../../engine/pdf/tools/assemble/sourcePdf';
+import { selectUnrotated } from '../../src/workflows/pdfTools/editPdf';
 
 /** Throws if qpdf reports an error or a warning. Returns its output. */
 export function runQpdf(bytes: Uint8Array, options: string[]): string {
@@ -117,7 +117,7 @@ export async function createMarkedPdf(
   customize?: (document: PDFDocument) => void,
 ): Promise<Uint8Array> {
   const document = await PDFDocument.create();
-  for (const add of [addPages, addNavigation, addForm, addTags]) add(document, markers);
+  for (const addPart of [addPages, addNavigation, addForm, addTags]) addPart(document, markers);
   customize?.(document);
   return document.save({ updateFieldAppearances: false });
 }

@@ -1,6 +1,8 @@
 import JSZip from 'jszip';
 
-import { nodeRuntime, silentCallContext } from '../node/nodeRuntime';
+import type { OpenedDocument } from '../../engine/document/openedDocument';
+import { openOfficeDocument } from '../../engine/office/openOfficeDocument';
+import { translatePages } from '../../engine/office/testing/translatePages';
 import type { Block } from '../../src/domain/blocks';
 import type {
   DocumentInfo,
@@ -10,9 +12,7 @@ import type {
 import type { BlockReport } from '../../src/domain/exports';
 import type { LanguageCode } from '../../src/domain/languages';
 import { formatMarkup } from '../../src/domain/markup';
-import type { OpenedDocument } from '../../engine/document/openedDocument';
-import { openOfficeDocument } from '../../engine/office/openOfficeDocument';
-import { translatePages } from '../../engine/office/testing/translatePages';
+import { nodeRuntime, silentCallContext } from '../node/nodeRuntime';
 
 export interface ReadFile {
   document: Required<OpenedDocument>;

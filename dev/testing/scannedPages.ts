@@ -1,4 +1,4 @@
-/** Pictures of printed pages, typeset in the bundled Noto fonts. */
+/** Images of printed pages, typeset in the bundled Noto fonts. */
 import sharp, { type OverlayOptions } from 'sharp';
 
 import type { Box, Size } from '../../src/domain/geometry';
@@ -63,7 +63,7 @@ async function renderText(
   return { input, left, top };
 }
 
-/** Returns a PNG of `SCAN_PIXEL_SIZE`, before it is turned by `angle`. */
+/** Returns a PNG of `SCAN_PIXEL_SIZE`, before it is rotated by `angle`. */
 export async function createScan(
   lines: (string | PrintedText)[],
   { language = 'en', rectangles = [], angle = 0 }: ScanOptions = {},

@@ -1,7 +1,4 @@
 /** Stores and reads documents for the tests of the PDF tools' workflows. */
-
-import { createMemoryFile } from '../memory/memoryServices';
-import { createTestPdf, showText } from './handwrittenPdf';
 import type { Drawing } from '../../src/domain/strokes';
 import { listDocumentBlocks } from '../../src/storage/blockRepository';
 import { getDocument } from '../../src/storage/documentRepository';
@@ -9,6 +6,8 @@ import type { WorkflowContext } from '../../src/workflows/context';
 import { importDocument } from '../../src/workflows/import/importDocument';
 import type { EditedPdf } from '../../src/workflows/pdfTools/editedPdf';
 import { saveEditedPdf } from '../../src/workflows/pdfTools/saveEditedPdf';
+import { createMemoryFile } from '../memory/memoryServices';
+import { createTestPdf, showText } from './handwrittenPdf';
 
 export const BLUE_LINE: Drawing = {
   strokes: [

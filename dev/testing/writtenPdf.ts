@@ -3,8 +3,11 @@ import { execFileSync } from 'node:child_process';
 
 import { PDFRawStream, PDFString, type PDFPage } from 'pdf-lib';
 
-import { readAllPages } from './handwrittenPdf';
-import { nodeRuntime, silentCallContext } from '../node/nodeRuntime';
+import { loadPdf } from '../../engine/pdf/objects/pdfFile';
+import { decodeStream } from '../../engine/pdf/objects/streams';
+import { withPage, withPdfiumDocument } from '../../engine/pdf/read/pdfiumDocument';
+import { readCharacters, type PdfCharacter } from '../../engine/pdf/read/readCharacters';
+import { writePdf } from '../../engine/pdf/write/writePdf';
 import type { Block, PageContent, TranslatedPage } from '../../src/domain/blocks';
 import { hasLetters } from '../../src/domain/direction';
 import type { ExportContent, WrittenFile } from '../../src/domain/exports';
@@ -12,11 +15,8 @@ import { mergeBoxes, type Box } from '../../src/domain/geometry';
 import type { RgbaImage } from '../../src/domain/images';
 import type { LanguageCode } from '../../src/domain/languages';
 import { parseMarkup } from '../../src/domain/markup';
-import { loadPdf } from '../../engine/pdf/objects/pdfFile';
-import { decodeStream } from '../../engine/pdf/objects/streams';
-import { withPage, withPdfiumDocument } from '../../engine/pdf/read/pdfiumDocument';
-import { readCharacters, type PdfCharacter } from '../../engine/pdf/read/readCharacters';
-import { writePdf } from '../../engine/pdf/write/writePdf';
+import { nodeRuntime, silentCallContext } from '../node/nodeRuntime';
+import { readAllPages } from './handwrittenPdf';
 
 /** Returns the markup of a block's translation, or null for none. */
 type Translate = (text: string, block: Block) => string | null;

@@ -61,8 +61,8 @@ function parseSettings(commandArguments: string[]): Settings & { inputPaths: str
   };
 }
 
-/** Numbers `name` until its path is not in `usedPaths`, so that no input or output is replaced. */
-function claimOutputPath(directory: string, name: string, usedPaths: Set<string>): string {
+/** Appends a number to `name` until its path is not in `usedPaths`, so that no input or output is replaced. */
+function reserveOutputPath(directory: string, name: string, usedPaths: Set<string>): string {
   const { name: stem, ext } = path.parse(name);
   let outputPath = path.join(directory, name);
   for (let number = 2; usedPaths.has(path.resolve(outputPath)); number++) {
@@ -95,7 +95,7 @@ async function exportPath(
   });
   const outputPaths: string[] = [];
   for (const file of result.files) {
-    const outputPath = claimOutputPath(settings.outputDirectory, file.name, usedPaths);
+    const outputPath = reserveOutputPath(settings.outputDirectory, file.name, usedPaths);
     await writeFile(outputPath, await context.files.readFile(file.path));
     outputPaths.push(outputPath);
   }
