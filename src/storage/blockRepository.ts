@@ -4,6 +4,7 @@ import type { Block } from '../domain/blocks';
 import { normalizeForSearch } from '../domain/search';
 import { splitIntoBatches } from './batches';
 import type { Session } from './database';
+import { selectJsonRows, toJsonObject } from './jsonRows';
 import { pages, textBlocks, type BlockRecord } from './schema/documents';
 
 export type DocumentBlock = BlockRecord & { pageIndex: number };
@@ -24,15 +25,17 @@ export function createBlockRecord(
 }
 
 export async function insertBlocks(session: Session, blocks: BlockRecord[]): Promise<void> {
-  for (const batch of splitIntoBatches(blocks)) await session.insert(textBlocks).values(batch);
+  for (const batch of splitIntoBatches(blocks))
+    await session.insert(textBlocks).select(selectJsonRows(textBlocks, batch));
 }
 
-export function listPageBlocks(session: Session, pageId: string): Promise<BlockRecord[]> {
-  return session
-    .select()
+export async function listPageBlocks(session: Session, pageId: string): Promise<BlockRecord[]> {
+  const rows = await session
+    .select({ block: toJsonObject(getTableColumns(textBlocks)) })
     .from(textBlocks)
     .where(eq(textBlocks.pageId, pageId))
     .orderBy(textBlocks.index);
+  return rows.map(({ block }) => block);
 }
 
 /** Returns every block of the document in reading order. */

@@ -3,6 +3,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import { splitIntoBatches } from './batches';
 import { insertBlocks, listPageBlocks } from './blockRepository';
 import type { Session } from './database';
+import { selectJsonRows } from './jsonRows';
 import { textBlocks, type BlockRecord } from './schema/documents';
 import {
   translatedBlocks,
@@ -54,7 +55,7 @@ export async function copyPageBlocks(session: Session, copy: PageCopy): Promise<
     blockId: blockIds.get(row.blockId)!,
   }));
   for (const batch of splitIntoBatches(copies))
-    await session.insert(translatedBlocks).values(batch);
+    await session.insert(translatedBlocks).select(selectJsonRows(translatedBlocks, batch));
 }
 
 /** Returns `translation` as a row of another document. No job runs for the copy. */

@@ -7,7 +7,7 @@ import type { ValueWarning } from '../domain/translations';
 import type { Session } from './database';
 import { pages, textBlocks, type BlockRecord } from './schema/documents';
 import { translatedBlocks, type TranslationRecord } from './schema/translations';
-import { SOURCE_BLOCK_COLUMNS } from './translationRepository';
+import { MAY_HAVE_LETTERS, SOURCE_BLOCK_COLUMNS } from './translationRepository';
 
 type TranslationKey = Pick<TranslationRecord, 'id' | 'documentId'>;
 
@@ -117,7 +117,7 @@ export function listUntranslatedBlocks(
         eq(pages.documentId, documentId),
         isNull(translatedBlocks.blockId),
         eq(textBlocks.isTranslatable, true),
-        sql`${textBlocks.searchText} glob '*[^ -@]*'`,
+        MAY_HAVE_LETTERS,
       ),
     );
 }

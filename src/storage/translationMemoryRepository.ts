@@ -2,6 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import { splitIntoBatches } from './batches';
 import type { Session } from './database';
+import { selectJsonRows } from './jsonRows';
 import { translationMemory, translations } from './schema/translations';
 
 export type MemoryEntry = Omit<typeof translationMemory.$inferSelect, 'translationId'>;
@@ -34,7 +35,10 @@ export async function addMemoryEntries(
 ): Promise<void> {
   for (const batch of splitIntoBatches(entries)) {
     const rows = batch.map((entry) => ({ ...entry, translationId }));
-    await session.insert(translationMemory).values(rows).onConflictDoNothing();
+    await session
+      .insert(translationMemory)
+      .select(selectJsonRows(translationMemory, rows))
+      .onConflictDoNothing();
   }
 }
 

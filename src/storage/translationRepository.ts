@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, inArray, ne, or, sql } from 'drizzle-orm';
 
 import { AppError } from '../domain/errors';
 import type { RichText } from '../domain/richText';
@@ -8,6 +8,7 @@ import type { SourceBlock } from '../domain/segments/segments';
 import type { ValueWarning } from '../domain/translations';
 import { splitIntoBatches } from './batches';
 import type { Session } from './database';
+import { selectJsonRows, toJsonObject } from './jsonRows';
 import { pages, textBlocks } from './schema/documents';
 import {
   translatedBlocks,
@@ -77,19 +78,30 @@ export async function deleteTranslation(session: Session, translationId: string)
   await session.delete(translations).where(eq(translations.id, translationId));
 }
 
-/** Returns blocks in reading order. */
-export function listSourceBlocks(
+/** False for text of only ASCII digits and signs. */
+export const MAY_HAVE_LETTERS = sql`${textBlocks.searchText} glob '*[^ -@]*'`;
+
+/**
+ * Returns blocks in reading order, without the cells that plainly need no translation: a workbook
+ * is mostly numbers, and no paragraph continues a cell.
+ */
+export async function listSourceBlocks(
   session: Session,
   documentId: string,
   range?: PageRange,
 ): Promise<StoredSourceBlock[]> {
   const isInRange = range && between(pages.index, range.firstPageIndex, range.lastPageIndex);
-  return session
-    .select({ ...SOURCE_BLOCK_COLUMNS, pageIndex: pages.index })
+  const isTextOrNoCell = or(
+    ne(textBlocks.kind, 'table_cell'),
+    and(eq(textBlocks.isTranslatable, true), MAY_HAVE_LETTERS),
+  );
+  const rows = await session
+    .select({ block: toJsonObject({ ...SOURCE_BLOCK_COLUMNS, pageIndex: pages.index }) })
     .from(textBlocks)
     .innerJoin(pages, eq(pages.id, textBlocks.pageId))
-    .where(and(eq(pages.documentId, documentId), isInRange))
+    .where(and(eq(pages.documentId, documentId), isInRange, isTextOrNoCell))
     .orderBy(pages.index, textBlocks.index);
+  return rows.map(({ block }) => block);
 }
 
 export async function getSourceBlock(
@@ -164,7 +176,7 @@ export async function storeModelTranslations(
   for (const batch of splitIntoBatches(blocks)) {
     await session
       .insert(translatedBlocks)
-      .values(batch)
+      .select(selectJsonRows(translatedBlocks, batch))
       .onConflictDoUpdate({
         target: [translatedBlocks.translationId, translatedBlocks.blockId],
         set: {

@@ -30,15 +30,15 @@ async function renderFlowPage(
   page: PageRecord,
   pixelWidth: number,
 ): Promise<EncodedImage> {
-  const content = await context.database.read((session) => getTranslatedPage(session, page, null));
+  const content = await context.database.read((session) =>
+    getTranslatedPage(session, page, null, MAX_FLOW_PAGE_BLOCK_COUNT),
+  );
   const writePdf = (handle: DocumentHandle | null): Promise<WrittenFile> =>
     context.engine.call('rebuild.write', {
       handle,
       format: 'pdf',
       title: document.title,
-      pages: [
-        { ...content, ...A4_PAGE_SIZE, pairs: content.pairs.slice(0, MAX_FLOW_PAGE_BLOCK_COUNT) },
-      ],
+      pages: [{ ...content, ...A4_PAGE_SIZE }],
       paperScale: FLOW_PAGE_PAPER_SCALE,
       content: 'original',
       sourceLanguage: document.language,

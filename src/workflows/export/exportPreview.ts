@@ -1,6 +1,7 @@
 import { hasFixedLayout, type SourceKind } from '../../domain/documents';
 import type { CallOptions } from '../../domain/engine/engineApi';
 import type { EncodedImage } from '../../domain/images';
+import { getDocument } from '../../storage/documentRepository';
 import type { WorkflowContext } from '../context';
 import { withPageHandle } from '../documentPdf';
 import { withExportDirectory } from './exportDirectory';
@@ -55,12 +56,20 @@ export async function renderExportCover(
   options: ExportOptions,
   call: CallOptions,
 ): Promise<EncodedImage[]> {
-  const source = await loadExportSource(context, options, 1);
-  const { document, pages } = source;
-  if (showsSourcePages(document.sourceKind, options))
-    return renderSourcePages(context, source, call);
-  const page = { ...pages[0], pairs: pages[0].pairs.slice(0, MAX_COVER_BLOCK_COUNT) };
-  const { bytes } = await rebuildDocument(context, { ...source, pages: [page] }, 'pdf', call);
+  const { sourceKind } = await context.database.read((session) =>
+    getDocument(session, options.documentId),
+  );
+  if (showsSourcePages(sourceKind, options))
+    return renderSourcePages(
+      context,
+      await loadExportSource(context, options, { maxPageCount: 1 }),
+      call,
+    );
+  const source = await loadExportSource(context, options, {
+    maxPageCount: 1,
+    maxBlockCount: MAX_COVER_BLOCK_COUNT,
+  });
+  const { bytes } = await rebuildDocument(context, source, 'pdf', call);
   const image = await context.engineDocuments.withPdfBytes(bytes, (handle) =>
     context.engine.call(
       'document.renderPage',

@@ -20,10 +20,16 @@ export interface ExportSource {
   targetLanguage: LanguageCode | null;
 }
 
+interface SourceLimits {
+  maxPageCount?: number;
+  /** For each page. */
+  maxBlockCount?: number;
+}
+
 export function loadExportSource(
   context: WorkflowContext,
   { documentId, content, translationId }: ExportOptions,
-  maxPageCount = Infinity,
+  { maxPageCount, maxBlockCount }: SourceLimits = {},
 ): Promise<ExportSource> {
   return context.database.read(async (session) => {
     const document = await getDocument(session, documentId);
@@ -32,7 +38,7 @@ export function loadExportSource(
     const pageRecords = (await listPages(session, documentId)).slice(0, maxPageCount);
     const pages: StoredTranslatedPage[] = [];
     for (const page of pageRecords)
-      pages.push(await getTranslatedPage(session, page, translation?.id ?? null));
+      pages.push(await getTranslatedPage(session, page, translation?.id ?? null, maxBlockCount));
     return {
       document,
       pageRecords,

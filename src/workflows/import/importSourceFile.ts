@@ -4,14 +4,16 @@ import { limitPixelWidth } from '../../domain/images';
 import { splitIntoBatches } from '../../storage/batches';
 import { createBlockRecord } from '../../storage/blockRepository';
 import { getDocumentDirectory } from '../../storage/fileStore';
-import type { BlockRecord, NewPage } from '../../storage/schema/documents';
+import type { NewPage } from '../../storage/schema/documents';
 import type { WorkflowContext } from '../context';
+import { mapInSlices } from '../mapInSlices';
 import type { ImportedContent, ImportProgress } from './importedContent';
 import { importPhotos } from './importPhotos';
 
 const PAGES_PER_CALL = 20;
 /** A longer PDF opens after its first page is read; `recognizeDocument` reads the rest. */
 const MAX_IMMEDIATE_PDF_PAGE_COUNT = 10;
+const ROW_SLICE_CHARACTER_COUNT = 200_000;
 
 type OpenedFile = DocumentInfo & { handle: DocumentHandle };
 
@@ -40,29 +42,44 @@ async function readInitialPages(
   return readPages;
 }
 
-function createRows(
+function createPageRow(
+  page: Omit<NewPage, 'recognitionStatus'>,
+  content: ReadPage | undefined,
+): NewPage {
+  if (!content || content.needsOcr)
+    return { ...page, recognitionStatus: 'pending', isTextLayerUnread: !content };
+  return { ...page, layout: content.layout, figures: content.figures, recognitionStatus: 'done' };
+}
+
+async function createRows(
   context: WorkflowContext,
   documentId: string,
   file: OpenedFile,
   readPages: ReadPage[],
-): Pick<ImportedContent, 'pages' | 'blocks'> {
-  const pages: NewPage[] = [];
-  const blocks: BlockRecord[] = [];
-  for (const [pageIndex, pageInfo] of file.pages.entries()) {
-    const pageId = context.createId();
-    const page = { ...pageInfo, id: pageId, documentId, index: pageIndex };
-    const content = readPages.at(pageIndex);
-    if (!content || content.needsOcr) {
-      pages.push({ ...page, recognitionStatus: 'pending', isTextLayerUnread: !content });
-      continue;
-    }
-    const { layout, figures, blocks: pageBlocks } = content;
-    pages.push({ ...page, layout, figures, recognitionStatus: 'done' });
+): Promise<Pick<ImportedContent, 'pages' | 'blocks'>> {
+  const pages = file.pages.map((pageInfo, index) =>
+    createPageRow({ ...pageInfo, id: context.createId(), documentId, index }, readPages.at(index)),
+  );
+  const entries = readPages.flatMap(({ needsOcr, blocks }, pageIndex) => {
+    if (needsOcr) return [];
+    const pageId = pages[pageIndex].id;
     const previousBlocks = readPages[pageIndex - 1]?.blocks ?? [];
-    for (const [index, block] of markPageContinuation(previousBlocks, pageBlocks).entries()) {
-      blocks.push(createBlockRecord(block, { id: context.createId(), pageId, index }));
-    }
-  }
+    return markPageContinuation(previousBlocks, blocks).map((block, index) => ({
+      block,
+      pageId,
+      index,
+    }));
+  });
+  const blocks = await mapInSlices(
+    entries,
+    {
+      maxCharacterCount: ROW_SLICE_CHARACTER_COUNT,
+      countCharacters: ({ block }) => block.text.length,
+    },
+    // Ids with a common prefix are neighbors in their index; random ones would be written all over it.
+    ({ block, pageId, index }) =>
+      createBlockRecord(block, { id: `${pageId}-${index}`, pageId, index }),
+  );
   return { pages, blocks };
 }
 
@@ -109,7 +126,7 @@ export async function importSourceFile(
     engineDocuments.adoptHandle(sourceFilePath, handle);
     return {
       document: { sourceKind: format, sourceFilePath, sizeBytes: bytes.length, hasTrackedChanges },
-      ...createRows(context, documentId, file, readPages),
+      ...(await createRows(context, documentId, file, readPages)),
     };
   } catch (error) {
     engineDocuments.closeHandle(handle);

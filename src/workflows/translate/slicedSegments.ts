@@ -11,7 +11,7 @@ import {
 } from '../../domain/segments/segments';
 import type { ValueWarning } from '../../domain/translations';
 import type { LanguagePair } from '../../domain/values/checkValues';
-import { mapInSlices } from './mapInSlices';
+import { mapInSlices } from '../mapInSlices';
 
 interface BlockTranslation<B> {
   block: B;
