@@ -1,5 +1,5 @@
-import { useRouter } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation, useRouter } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -15,19 +15,34 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
+import { useSystemBack } from './useSystemBack';
 
 /** The height that the floating tab bar covers above the bottom inset. */
-const TAB_BAR_CLEARANCE = 112;
+const TAB_BAR_INSET = 112;
 
 /** Returns the bottom padding that keeps a tab's content clear of the tab bar. */
 export function useTabBarPadding(): number {
-  return useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
+  return useSafeAreaInsets().bottom + TAB_BAR_INSET;
 }
 
 /** Returns a function that goes back, or to the Library if the screen was opened by a link. */
 export function useGoBack(): () => void {
   const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace('/'));
+  const navigation = useNavigation();
+  return () => {
+    // A second tap, or a task that ends after the user has left, must not close another screen.
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace('/');
+  };
+}
+
+/** Goes back after the render in which `isDone` becomes true, which also releases a `DiscardGuard`. */
+export function useGoBackWhen(isDone: boolean): void {
+  const goBack = useEffectEvent(useGoBack());
+  useEffect(() => {
+    if (isDone) goBack();
+  }, [isDone]);
 }
 
 /** Extends a bar to a tablet's edges, and keeps its content `padding` inside the screen's column. */
@@ -49,7 +64,7 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
 
 interface ScreenHeaderProps {
   title: string;
-  /** The default goes back. */
+  /** Replaces going back, also for Android's back button. */
   onBack?(): void;
   /** Controls at the trailing edge. */
   children?: ReactNode;
@@ -59,6 +74,7 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const goBack = useGoBack();
+  useSystemBack(onBack);
   return (
     <View style={styles.header}>
       <IconButton icon="back" label={t('common.back')} onPress={onBack ?? goBack} />

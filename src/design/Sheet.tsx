@@ -1,8 +1,10 @@
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   PanResponder,
+  Platform,
   Pressable,
   ScrollView,
   useWindowDimensions,
@@ -23,7 +25,7 @@ export interface SheetProps {
   isVisible: boolean;
   title: string;
   subtitle?: string;
-  /** Asks the owner to set `isVisible` to false. */
+  /** Asks the parent to set `isVisible` to false. */
   onClose(): void;
   /** Runs once the sheet is gone. iOS cannot open another sheet or a system dialog before that. */
   onClosed?(): void;
@@ -53,6 +55,10 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const durationMs = useReducedMotion() ? 1 : DURATION_MS.normal;
+  // KeyboardAvoidingView does not measure a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    if (isVisible && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isVisible]);
   const dragResponder = useMemo(
     () =>
       PanResponder.create({
@@ -66,7 +72,8 @@ export function Sheet({
       isVisible={isVisible}
       aria-label={title}
       onBackButtonPress={onClose}
-      onModalHide={onClosed}
+      // On iOS, `onModalHide` runs before the native dismissal, during which no modal can open.
+      {...(Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed })}
       customBackdrop={
         <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={onClose} />
       }

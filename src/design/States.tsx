@@ -1,7 +1,9 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { hasErrorCode } from '../domain/errors';
 import { getErrorMessage } from '../i18n/errorMessage';
 import { Button } from './Button';
 import type { Tone } from './colors';
@@ -54,7 +56,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry?(): voi
       title={t('common.errorTitle')}
       message={getErrorMessage(error)}
     >
-      {onRetry && (
+      {onRetry && !hasErrorCode(error, 'not_found') && (
         <Button label={t('common.retry')} icon="retry" variant="secondary" onPress={onRetry} />
       )}
     </EmptyState>
@@ -74,6 +76,15 @@ export function LoadingState({ message }: { message?: string }): ReactElement {
       ) : null}
     </View>
   );
+}
+
+/** Stands in for the data of a query that is loading or has failed. */
+export function QueryFallback({
+  query: { error, refetch },
+}: {
+  query: Pick<UseQueryResult, 'error' | 'refetch'>;
+}): ReactElement {
+  return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
 }
 
 const styles = StyleSheet.create({

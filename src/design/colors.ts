@@ -13,12 +13,11 @@ export interface Colors extends Record<Tone, ToneColors> {
   screen: string;
   card: string;
   input: string;
-  /** The groove of a segmented control or progress bar. */
+  /** The background of a segmented control or progress bar. */
   track: string;
   /** The selected segment, which is lighter than its `track`. */
   thumb: string;
   border: string;
-  faintBorder: string;
   inputBorder: string;
   text: string;
   secondaryText: string;
@@ -35,7 +34,6 @@ export const LIGHT_COLORS: Colors = {
   track: '#E8E7E1',
   thumb: '#FFFFFF',
   border: '#E8E7E1',
-  faintBorder: '#F0EFE9',
   inputBorder: '#CFCEC6',
   text: '#111827',
   secondaryText: '#5B6270',
@@ -56,7 +54,6 @@ export const DARK_COLORS: Colors = {
   track: '#252535',
   thumb: '#454560',
   border: '#34344C',
-  faintBorder: '#222235',
   inputBorder: '#454560',
   text: '#F0F0F8',
   secondaryText: '#A9A9C0',
@@ -78,7 +75,6 @@ export const SCANNER_COLORS = {
   good: '#22C55E',
   fair: '#EAB308',
   poor: '#F97316',
-  error: '#EF4444',
   torch: '#FFD60A',
   text: '#FFFFFF',
   hint: 'rgba(255, 255, 255, 0.7)',

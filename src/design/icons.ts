@@ -19,7 +19,6 @@ import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
 import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { CloudIcon } from 'phosphor-react-native/src/icons/Cloud';
 import { ColumnsIcon } from 'phosphor-react-native/src/icons/Columns';
@@ -50,7 +49,6 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { ScalesIcon } from 'phosphor-react-native/src/icons/Scales';
@@ -71,7 +69,6 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 
 export const ICONS = {
   add: PlusIcon,
-  appearance: CircleHalfIcon,
   arrow: ArrowRightIcon,
   back: CaretLeftIcon,
   briefcase: BriefcaseIcon,
@@ -117,7 +114,6 @@ export const ICONS = {
   photos: ImagesIcon,
   plan: CrownIcon,
   privacy: ShieldCheckIcon,
-  remove: MinusIcon,
   reorder: ArrowsOutCardinalIcon,
   retry: ArrowsClockwiseIcon,
   review: ColumnsIcon,

@@ -7,4 +7,4 @@ export const TOUCH_TARGET = 44;
 /** On tablets, content is centered at this width. */
 export const MAX_CONTENT_WIDTH = 720;
 
-export const DURATION_MS = { fast: 160, normal: 240, slow: 360 } as const;
+export const DURATION_MS = { fast: 160, normal: 240 } as const;

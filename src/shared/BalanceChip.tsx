@@ -17,7 +17,7 @@ export function BalanceChip(): ReactElement {
       icon="credits"
       tone={balance === 0 ? 'warning' : 'accent'}
       label={t(credits.plan === 'free' ? 'plan.freeBalance' : 'plan.proBalance', { balance })}
-      onPress={() => router.push('/plan')}
+      onPress={() => router.navigate('/plan')}
     />
   );
 }

@@ -7,7 +7,7 @@ import type { IconName } from '../design/icons';
 import { ListGroup, ListRow } from '../design/ListRow';
 import { Sheet, useActionAfterClose } from '../design/Sheet';
 import { showErrorToast, showSuccessToast } from '../design/Toast';
-import { formatFileSize, formatPageCount } from '../i18n/format';
+import { formatDocumentDetails } from '../i18n/format';
 import type { DocumentRecord } from '../storage/schema/documents';
 import { deleteDocument } from '../workflows/library/deleteDocument';
 import { duplicateDocument } from '../workflows/library/duplicateDocument';
@@ -18,6 +18,8 @@ import { RenameSheet } from './RenameSheet';
 export interface DocumentAction {
   title: string;
   icon: IconName;
+  /** Null hides the caret, for an action that opens no screen. */
+  trailing?: null;
   run(): void;
 }
 
@@ -59,13 +61,12 @@ export function DocumentActionsSheet({
     onError: showErrorToast,
   });
 
-  const subtitle = `${formatPageCount(document.pageCount, document.sourceKind)} · ${formatFileSize(document.sizeBytes)}`;
   return (
     <>
       <Sheet
         isVisible={isVisible}
         title={title}
-        subtitle={subtitle}
+        subtitle={formatDocumentDetails(document)}
         onClose={onClose}
         onClosed={runAction}
       >

@@ -6,6 +6,7 @@ import { IconButton } from '../design/IconButton';
 import { SearchField } from '../design/SearchField';
 import { Text } from '../design/Text';
 import { SPACING, TOUCH_TARGET } from '../design/tokens';
+import { useSystemBack } from '../design/useSystemBack';
 import type { DocumentSearch } from './useDocumentSearch';
 
 interface DocumentSearchBarProps {
@@ -16,13 +17,11 @@ interface DocumentSearchBarProps {
 
 export function DocumentSearchBar({ search, children }: DocumentSearchBarProps): ReactElement {
   const { t } = useTranslation();
+  const closeSearch = (): void => search.setQuery(null);
+  useSystemBack(closeSearch);
   return (
     <View style={styles.bar}>
-      <IconButton
-        icon="back"
-        label={t('document.closeSearch')}
-        onPress={() => search.setQuery(null)}
-      />
+      <IconButton icon="back" label={t('document.closeSearch')} onPress={closeSearch} />
       <SearchField
         placeholder={t('document.search')}
         value={search.query ?? ''}

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { PAPER_COLORS } from '../design/colors';
-import { createStyles } from '../design/theme';
 import { RADIUS } from '../design/tokens';
+import { useLayoutSize } from '../design/useLayoutSize';
 import { getBoxCenter, getBoxHeight, getBoxWidth, padBox, type Box } from '../domain/geometry';
 import type { PageRecord } from '../storage/schema/documents';
 import { PageBox, PhysicalLayer } from './PageBox';
@@ -33,9 +33,8 @@ export function PageCrop({
   label,
   maxHeight = 220,
 }: PageCropProps): ReactElement {
-  const styles = useStyles();
   const { data: uri } = usePageImageUri(page, 'full');
-  const [width, setWidth] = useState(0);
+  const [{ width }, handleLayout] = useLayoutSize();
   const visibleBox = padBox(box, PADDING_POINTS);
   const scale = Math.min(
     MAX_SCALE,
@@ -59,7 +58,7 @@ export function PageCrop({
       role="img"
       aria-label={label}
       style={[styles.frame, { height }]}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={handleLayout}
     >
       <View style={[styles.crop, { width: cropWidth }]}>
         <PhysicalLayer>
@@ -77,9 +76,9 @@ export function PageCrop({
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: RADIUS.sm, backgroundColor: PAPER_COLORS.page },
   crop: { flex: 1, alignSelf: 'center', overflow: 'hidden' },
   image: { width: '100%', height: '100%' },
   highlight: { borderRadius: 3, backgroundColor: PAPER_COLORS.highlight, mixBlendMode: 'multiply' },
-}));
+});

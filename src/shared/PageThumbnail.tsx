@@ -5,10 +5,9 @@ import { PAPER_COLORS } from '../design/colors';
 import { Icon } from '../design/Icon';
 import { createStyles } from '../design/theme';
 import { RADIUS } from '../design/tokens';
+import { A4_PAGE_SIZE } from '../domain/geometry';
 import type { PageRecord } from '../storage/schema/documents';
 import { usePageImageUri } from './useImageUri';
-
-const A4_ASPECT_RATIO = 210 / 297;
 
 interface PageThumbnailProps {
   page: PageRecord;
@@ -22,7 +21,7 @@ interface PageThumbnailProps {
 export function PageThumbnail({
   page,
   width,
-  height = Math.round(width / A4_ASPECT_RATIO),
+  height = Math.round((width * A4_PAGE_SIZE.height) / A4_PAGE_SIZE.width),
   style,
 }: PageThumbnailProps): ReactElement {
   const styles = useStyles();

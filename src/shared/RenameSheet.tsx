@@ -22,7 +22,7 @@ export function RenameSheet({ isVisible, document, onClose }: RenameSheetProps):
   const { database } = useWorkflowContext();
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
   const title = (typedTitle ?? document.title).trim();
-  const renaming = useMutation({
+  const renameMutation = useMutation({
     mutationFn: () =>
       database.write((session) =>
         updateDocument(session, document.id, { title, hasDefaultTitle: false }),
@@ -31,21 +31,26 @@ export function RenameSheet({ isVisible, document, onClose }: RenameSheetProps):
   });
 
   function saveTitle(): void {
-    if (title) renaming.mutate();
+    if (title) renameMutation.mutate();
   }
 
-  const saveError = renaming.error ? getErrorMessage(renaming.error) : undefined;
+  function resetForm(): void {
+    setTypedTitle(null);
+    renameMutation.reset();
+  }
+
+  const saveError = renameMutation.error ? getErrorMessage(renameMutation.error) : undefined;
   return (
     <Sheet
       isVisible={isVisible}
       title={t('library.rename')}
       onClose={onClose}
-      onClosed={() => setTypedTitle(null)}
+      onClosed={resetForm}
       footer={
         <Button
           label={t('common.save')}
           disabled={!title}
-          isLoading={renaming.isPending}
+          isLoading={renameMutation.isPending}
           onPress={saveTitle}
         />
       }

@@ -4,7 +4,7 @@ import type { PageRecord } from '../storage/schema/documents';
 import { getPageImagePath, type PageImageSize } from '../workflows/pageImages';
 import { useWorkflowContext } from './appContext';
 
-/** Returns an address for the stored file at `path`, for use in an `Image`. */
+/** Returns a URI for the stored file at `path`, for use in an `Image`. */
 export function useFileUri(path: string | null): string | undefined {
   const { files } = useWorkflowContext();
   return useQuery({
@@ -14,7 +14,7 @@ export function useFileUri(path: string | null): string | undefined {
   }).data;
 }
 
-/** Returns an address for the picture of the untranslated `page`, rendering it if necessary. */
+/** Returns a URI for the image of the untranslated `page`, rendering it if necessary. */
 export function usePageImageUri(page: PageRecord, size: PageImageSize): UseQueryResult<string> {
   const context = useWorkflowContext();
   return useQuery({

@@ -42,7 +42,12 @@ export function RootLayout(): ReactElement {
         value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.screen } }}
       >
         <Stack
-          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? 'fade' : 'default',
+            // From iOS 26, a swipe anywhere goes back, which competes with paging, cropping and signing.
+            fullScreenGestureEnabled: false,
+          }}
         />
       </ThemeProvider>
     </LocaleProvider>

@@ -16,7 +16,7 @@ import { Touchable } from '../design/Touchable';
 const BAR_HEIGHT = 68;
 const SCAN_BUTTON_SIZE = 62;
 /** How far the scan button stands above the bar. */
-const SCAN_BUTTON_RISE = 20;
+const SCAN_BUTTON_OFFSET = 20;
 
 function TabLabel({ label, isActive }: { label: string; isActive: boolean }): ReactElement {
   return (
@@ -57,7 +57,7 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement
         role="tab"
         label={label}
         aria-selected={isActive}
-        style={[styles.slot, styles.tab]}
+        style={[styles.item, styles.tab]}
         onPress={() => {
           playHaptic('press');
           onSelect(routeName);
@@ -97,10 +97,10 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement
         <Touchable
           role="tab"
           label={t('common.scan')}
-          style={styles.slot}
+          style={styles.item}
           onPress={() => {
             playHaptic('capture');
-            router.push('/scan');
+            router.navigate('/scan');
           }}
         >
           <View style={styles.scanButton}>
@@ -131,7 +131,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     alignItems: 'flex-end',
     width: '100%',
     maxWidth: 480,
-    height: BAR_HEIGHT + SCAN_BUTTON_RISE,
+    height: BAR_HEIGHT + SCAN_BUTTON_OFFSET,
     paddingHorizontal: SPACING.xs,
     pointerEvents: 'box-none',
   },
@@ -147,7 +147,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.medium,
   },
-  slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingBottom: 10 },
+  item: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingBottom: 10 },
   tab: { height: BAR_HEIGHT },
   iconPill: {
     width: 46,

@@ -1,19 +1,25 @@
+import { setStringAsync } from 'expo-clipboard';
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Modal } from 'react-native';
 
 import { createScreenServices } from '../../dev/testing/screenServices';
 import { insertTextDocument } from '../../dev/testing/textDocuments';
+import { INITIAL_CREDIT_STATE } from '../domain/credits';
+import { getFullQuad } from '../domain/quads';
 import type { ToolName } from '../features/pdf-tools/toolCatalog';
 import type { Services } from '../services/services';
+import { saveCreditState } from '../storage/creditRepository';
 import { updateDocument } from '../storage/documentRepository';
 import { updatePage } from '../storage/pageRepository';
 import { glossaries } from '../storage/schema/glossaries';
 import { createWorkflowContext } from '../workflows/context';
 import { translateDocument } from '../workflows/translate/translateDocument';
 import { AppProviders } from './AppProviders';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const RENDER_TIMEOUT_MS = 5000;
 
@@ -74,7 +80,11 @@ beforeAll(async () => {
   await services.files.writeFile('photo.jpg', readFileSync('dev/samples/files/lease-1.jpg'));
   await context.database.write(async (session) => {
     await updateDocument(session, documentId, { sourceKind: 'scan' });
-    await updatePage(session, `${documentId}-0`, { photoPath: 'photo.jpg', imagePath: 'page.jpg' });
+    await updatePage(session, `${documentId}-0`, {
+      photoPath: 'photo.jpg',
+      imagePath: 'page.jpg',
+      cropQuad: getFullQuad({ width: 100, height: 100 }),
+    });
     await session.insert(glossaries).values({ id: documentId, name: 'Legal terms', entries: [] });
   });
 });
@@ -132,6 +142,50 @@ it('hides the tab bar while the keyboard is visible', async () => {
 
   act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
   expect(screen.getByText('PDF Tools')).toBeOnTheScreen();
+});
+
+it('shows no renewal date in Settings while the renewal is overdue', async () => {
+  const graceServices = await createScreenServices({
+    network: { isOnline: () => false, subscribe: () => () => undefined },
+  });
+  const { database } = await createWorkflowContext(graceServices);
+  await database.write((session) =>
+    saveCreditState(session, {
+      ...INITIAL_CREDIT_STATE,
+      plan: 'pro_monthly',
+      entitlementState: 'grace',
+      expiresAt: new Date().toISOString(),
+    }),
+  );
+
+  renderApp('/settings', graceServices);
+
+  await expectText('Pro · Monthly');
+  expect(screen.queryByText('Renewal')).toBeNull();
+});
+
+it('asks before it discards a changed crop', async () => {
+  renderApp('/scan/crop?documentId=[id]&pageId=[id]-0');
+  await expectText('Whole photo');
+  fireEvent.press(screen.getByRole('button', { name: 'Whole photo' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  await expectText('Discard your changes?');
+});
+
+it('copies the text of the page that is shown', async () => {
+  renderApp('/documents/[id]');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Original' }));
+  fireEvent.press(screen.getByRole('button', { name: 'More actions' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Copy this page’s text' }));
+  await act(() => jest.advanceTimersByTimeAsync(RENDER_TIMEOUT_MS));
+  screen.UNSAFE_getAllByType(Modal).forEach((modal) => fireEvent(modal, 'dismiss'));
+
+  await waitFor(() =>
+    expect(setStringAsync).toHaveBeenCalledWith('The rent is due on 12/03/2024.'),
+  );
 });
 
 it('follows the language of the device', async () => {

@@ -1,37 +1,28 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Screen, ScreenHeader } from '../../design/Screen';
-import { ErrorState, LoadingState } from '../../design/States';
-import { useDatabaseQuery } from '../../shared/useDatabaseQuery';
+import { QueryFallback } from '../../design/States';
 import { useDocument } from '../../shared/useDocument';
-import { listTranslationSummaries } from '../../storage/documentSummaryRepository';
-import { translatedBlocks, translations } from '../../storage/schema/translations';
+import { useTranslationSummaries } from '../../shared/useTranslationSummaries';
 import { DocumentView } from './components/DocumentView';
 
 export function DocumentScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const documentQuery = useDocument(id);
-  const translationsQuery = useDatabaseQuery({
-    key: ['translationSummaries', id],
-    tables: [translations, translatedBlocks],
-    read: (session) => listTranslationSummaries(session, id),
-  });
-  const error = documentQuery.error ?? translationsQuery.error;
-
-  if (error || !documentQuery.data || !translationsQuery.data) {
+  const translationsQuery = useTranslationSummaries(id);
+  // A scan has no pages only while the scanner stores its first one, or deletes the document.
+  if (documentQuery.isSuccess && documentQuery.data.pages.length > 0 && translationsQuery.data) {
     return (
       <Screen>
-        <ScreenHeader title="" />
-        {error ? <ErrorState error={error} /> : <LoadingState />}
+        <DocumentView {...documentQuery.data} translations={translationsQuery.data} />
       </Screen>
     );
   }
-  if (documentQuery.data.pages.length === 0)
-    return <Redirect href={{ pathname: '/scan', params: { documentId: id } }} />;
   return (
     <Screen>
-      <DocumentView {...documentQuery.data} translations={translationsQuery.data} />
+      <ScreenHeader title="" />
+      <QueryFallback query={documentQuery.isError ? documentQuery : translationsQuery} />
     </Screen>
   );
 }

@@ -54,8 +54,8 @@ function fitColumns<Pair extends BlockPair>(
   const minWidths = scaleWidths(estimateColumnWidths(rows, Infinity), fontScale);
   const minSum = sumWidths(minWidths);
   if (minSum >= availableWidth) return isSheet ? preferredWidths : minWidths;
-  const share = (availableWidth - minSum) / (preferredSum - minSum);
-  return minWidths.map((width, index) => width + share * (preferredWidths[index] - width));
+  const extraFraction = (availableWidth - minSum) / (preferredSum - minSum);
+  return minWidths.map((width, index) => width + extraFraction * (preferredWidths[index] - width));
 }
 
 export function layOutFlowItems<Pair extends BlockPair>(

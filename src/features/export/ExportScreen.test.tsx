@@ -68,17 +68,24 @@ async function countTemporaryFiles(): Promise<number> {
   return (await services.files.listFiles(TEMPORARY_DIRECTORY)).length;
 }
 
-it('saves the file under its name, and deletes it on leaving', async () => {
+it('saves the file under its name', async () => {
   const saveToFiles = jest.fn(async () => undefined);
   services.sharing = { ...services.sharing, saveToFiles };
   renderExport();
   await pressButton('Export as TXT');
   await pressButton('Save to Files');
+
   await waitFor(() =>
     expect(saveToFiles).toHaveBeenCalledWith([
       expect.objectContaining({ name: 'Lease (Español).txt' }),
     ]),
   );
+});
+
+it('deletes the exported file on leaving', async () => {
+  renderExport();
+  await pressButton('Export as TXT');
+  await screen.findByText('Ready to share');
   expect(await countTemporaryFiles()).toBe(1);
 
   await pressButton('Back');

@@ -6,10 +6,11 @@ import { View } from 'react-native';
 import { BadgeButton } from '../../design/Badge';
 import { Button } from '../../design/Button';
 import { Screen, ScreenHeader, useGoBack } from '../../design/Screen';
-import { ErrorState, LoadingState } from '../../design/States';
+import { QueryFallback } from '../../design/States';
 import { LANGUAGES } from '../../domain/languages';
 import { useWorkflowContext } from '../../shared/appContext';
 import { useDocument, type DocumentWithPages } from '../../shared/useDocument';
+import { useTranslationSummaries } from '../../shared/useTranslationSummaries';
 import type { TranslationSummary } from '../../storage/documentSummaryRepository';
 import { exportDocument, type ExportResult } from '../../workflows/export/exportDocument';
 import { isPageFormat } from '../../workflows/export/exportPlan';
@@ -21,7 +22,6 @@ import { PreviewModal } from './components/PreviewModal';
 import { parseFormat, resolveOptions, type ExportChoices } from './exportChoices';
 import { useExportBlocker } from './hooks/useExportBlocker';
 import { useExportTask } from './hooks/useExportTask';
-import { useExportTranslations } from './hooks/useExportTranslations';
 
 interface LoadedExportProps extends DocumentWithPages {
   translations: TranslationSummary[];
@@ -39,8 +39,8 @@ function LoadedExport({
   const goBack = useGoBack();
   const context = useWorkflowContext();
   const [choices, setChoices] = useState(initialChoices);
-  const exporting = useExportTask<ExportResult>();
-  const previewing = useExportTask<ExportPreview>();
+  const exportTask = useExportTask<ExportResult>();
+  const previewTask = useExportTask<ExportPreview>();
   const options = resolveOptions(document, translations, choices);
   const blocker = useExportBlocker(pages, options);
   const translation = translations.find(({ id }) => id === options.translationId);
@@ -49,13 +49,13 @@ function LoadedExport({
 
   /** A file that is being written, or is finished, no longer matches after a change. */
   function changeChoices(changes: ExportChoices): void {
-    exporting.reset();
+    exportTask.reset();
     setChoices((previous) => ({ ...previous, ...changes }));
   }
 
   function openReview(blockId?: string): void {
-    exporting.reset();
-    router.push({
+    exportTask.reset();
+    router.navigate({
       pathname: '/documents/[id]/review',
       params: {
         id: document.id,
@@ -66,13 +66,13 @@ function LoadedExport({
   }
 
   function startPreview(): void {
-    previewing.start((call) => createExportPreview(context, options, call));
+    previewTask.start((call) => createExportPreview(context, options, call));
   }
 
-  if (exporting.state.status === 'done') {
+  if (exportTask.state.status === 'done') {
     return (
       <Screen>
-        <ScreenHeader title={t('export.readyTitle')} onBack={exporting.reset}>
+        <ScreenHeader title={t('export.readyTitle')} onBack={exportTask.reset}>
           <View>
             <Button label={t('common.done')} size="small" variant="text" onPress={goBack} />
           </View>
@@ -80,8 +80,8 @@ function LoadedExport({
         <ExportedFiles
           sourceKind={document.sourceKind}
           options={options}
-          result={exporting.state.result}
-          onShare={exporting.retainFiles}
+          result={exportTask.state.result}
+          onShare={exportTask.retainFiles}
           onOpenBlock={openReview}
         />
       </Screen>
@@ -110,18 +110,18 @@ function LoadedExport({
       />
       <ExportAction
         options={options}
-        state={exporting.state}
+        state={exportTask.state}
         blocker={blocker}
         onStart={() =>
-          exporting.start((call) => exportDocument(context, { ...options, fileName }, call))
+          exportTask.start((call) => exportDocument(context, { ...options, fileName }, call))
         }
-        onCancel={exporting.reset}
+        onCancel={exportTask.reset}
       />
       <PreviewModal
-        state={previewing.state}
+        state={previewTask.state}
         isApproximate={!isPageFormat(options.format) || options.usesExactLayout}
         onRetry={startPreview}
-        onClose={previewing.reset}
+        onClose={previewTask.reset}
       />
     </Screen>
   );
@@ -135,15 +135,14 @@ export function ExportScreen(): ReactElement {
     format?: string;
   }>();
   const documentQuery = useDocument(id);
-  const translationsQuery = useExportTranslations(id);
-  const failedQuery = [documentQuery, translationsQuery].find((query) => query.isError);
-  if (!failedQuery && documentQuery.data && translationsQuery.data) {
+  const translationsQuery = useTranslationSummaries(id);
+  if (documentQuery.isSuccess && translationsQuery.data) {
     // A link that names only a format, such as "PDF to images", means the document as it is.
     const content = format && !translationId ? 'original' : undefined;
     return (
       <LoadedExport
         {...documentQuery.data}
-        translations={translationsQuery.data}
+        translations={translationsQuery.data.filter(({ blockCount }) => blockCount > 0)}
         initialChoices={{ translationId, content, format: parseFormat(format) }}
       />
     );
@@ -151,11 +150,7 @@ export function ExportScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('common.export')} />
-      {failedQuery ? (
-        <ErrorState error={failedQuery.error} onRetry={() => void failedQuery.refetch()} />
-      ) : (
-        <LoadingState />
-      )}
+      <QueryFallback query={documentQuery.isError ? documentQuery : translationsQuery} />
     </Screen>
   );
 }

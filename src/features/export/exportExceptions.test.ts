@@ -13,7 +13,7 @@ describe('listKeptCells', () => {
     expect(listKeptCells(report).map(({ text }) => text)).toEqual(['Paid', 'Q1 sales']);
   });
 
-  it('leaves out values, and text that needs no translation', () => {
+  it('omits values, and text that needs no translation', () => {
     const values = ['12.50', '3-Jan-24', 'TRUE'].map((text) => createKeptBlock(text));
     expect(listKeptCells([...values, createKeptBlock('anna@example.com', true)])).toEqual([]);
   });

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,16 +26,13 @@ interface SourceCardProps {
   icon: IconName;
   title: string;
   description: string;
-  pick(): Promise<ExternalFile[]>;
+  disabled: boolean;
+  onPress(): void;
 }
 
-function SourceCard({ icon, title, description, pick }: SourceCardProps): ReactElement {
+function SourceCard({ icon, title, description, ...props }: SourceCardProps): ReactElement {
   return (
-    <TouchableCard
-      label={`${title}, ${description}`}
-      style={styles.source}
-      onPress={() => pick().then(queueImport, showErrorToast)}
-    >
+    <TouchableCard label={`${title}, ${description}`} style={styles.source} {...props}>
       <IconTile icon={icon} size={48} />
       <View>
         <Text variant="title">{title}</Text>
@@ -51,7 +49,12 @@ export function ImportScreen(): ReactElement {
   const { filePicker } = useServices();
   const { maxFileBytes } = useCreditState();
   const { tasks } = useImportTasks();
-  const { photos, answer } = useImportRunner(maxFileBytes);
+  const { photos, chooseGrouping } = useImportRunner(maxFileBytes);
+  const pickMutation = useMutation({
+    mutationFn: (pickFiles: () => Promise<ExternalFile[]>) => pickFiles(),
+    onSuccess: queueImport,
+    onError: showErrorToast,
+  });
   return (
     <Screen>
       <TabHeader title={t('common.import')} />
@@ -63,13 +66,21 @@ export function ImportScreen(): ReactElement {
               <Text variant="title">{t('importing.photoCount', { count: photos.length })}</Text>
               <Text color="secondary">{t('importing.combineQuestion')}</Text>
             </View>
-            <Button label={t('importing.combine')} icon="merge" onPress={() => answer('combine')} />
+            <Button
+              label={t('importing.combine')}
+              icon="merge"
+              onPress={() => chooseGrouping('combine')}
+            />
             <Button
               label={t('importing.separate')}
               variant="secondary"
-              onPress={() => answer('separate')}
+              onPress={() => chooseGrouping('separate')}
             />
-            <Button label={t('common.cancel')} variant="text" onPress={() => answer('cancel')} />
+            <Button
+              label={t('common.cancel')}
+              variant="text"
+              onPress={() => chooseGrouping('cancel')}
+            />
           </Card>
         )}
         {tasks.length > 0 && (
@@ -84,13 +95,15 @@ export function ImportScreen(): ReactElement {
             icon="folder"
             title={t('importing.files')}
             description={t('importing.filesDescription')}
-            pick={filePicker.pickFiles}
+            disabled={pickMutation.isPending}
+            onPress={() => pickMutation.mutate(filePicker.pickFiles)}
           />
           <SourceCard
             icon="photos"
             title={t('importing.photos')}
             description={t('importing.photosDescription')}
-            pick={filePicker.pickPhotos}
+            disabled={pickMutation.isPending}
+            onPress={() => pickMutation.mutate(filePicker.pickPhotos)}
           />
         </View>
         <SupportedFormats maxFileBytes={maxFileBytes} />

@@ -47,7 +47,7 @@ export function PaywallScreen(): ReactElement {
           label={t('settings.privacy')}
           size="small"
           variant="text"
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
           style={styles.privacy}
         />
       </View>

@@ -6,6 +6,7 @@ import { createScreenServices } from '../../../dev/testing/screenServices';
 import { insertTextDocument } from '../../../dev/testing/textDocuments';
 import type { EngineClient } from '../../domain/engine/engineApi';
 import type { PdfFeatures, SelectedPage } from '../../domain/engine/pdfToolsApi';
+import { AppError } from '../../domain/errors';
 import type { Services } from '../../services/services';
 import { AppProviders } from '../../shell/AppProviders';
 import { updateDocument } from '../../storage/documentRepository';
@@ -18,11 +19,13 @@ const BYTES = Uint8Array.of(1, 2, 3);
 let services: Services;
 let documentId: string;
 let features: PdfFeatures;
+let inspectionError: AppError | null;
 let assembledPages: SelectedPage[][];
 
 const engine = {
   async call(method: string, { sources }: { sources: { pages: SelectedPage[] }[] }) {
-    if (method === 'tools.inspect') return features;
+    if (method === 'tools.inspect')
+      return inspectionError ? Promise.reject(inspectionError) : features;
     if (method !== 'tools.assemble')
       return {
         handle: 'handle',
@@ -45,6 +48,7 @@ beforeEach(async () => {
     updateDocument(session, documentId, { sourceKind: 'pdf', sourceFilePath: 'source.pdf' }),
   );
   features = { hasCertificateSignature: false, hasAttachments: false };
+  inspectionError = null;
   assembledPages = [];
 });
 
@@ -60,7 +64,7 @@ function renderTool(tool: ToolName): void {
   renderRouter(routes, { initialUrl: `/tools/${tool}?documentId=${documentId}`, wrapper });
 }
 
-async function press(name: string, role = 'button'): Promise<void> {
+async function pressControl(name: string, role = 'button'): Promise<void> {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
   fireEvent.press(controls[controls.length - 1]);
 }
@@ -71,15 +75,15 @@ async function renderGrid(): Promise<void> {
   fireEvent(await screen.findByTestId('reorder-grid'), 'layout', { nativeEvent: { layout } });
 }
 
-it('reorders pages with buttons, and undoes a deletion', async () => {
+it('saves the order and rotation that remain after an undo', async () => {
   await renderGrid();
-  await press('Page 1', 'checkbox');
-  await press('Later');
-  await press('Rotate');
-  await press('Delete');
-  await press('Undo');
-  await press('Save changes');
-  await press('Save');
+  await pressControl('Page 1', 'checkbox');
+  await pressControl('Later');
+  await pressControl('Rotate');
+  await pressControl('Delete');
+  await pressControl('Undo');
+  await pressControl('Save changes');
+  await pressControl('Save');
 
   await screen.findByText('Saved to your Library');
   expect(assembledPages).toMatchObject([
@@ -89,7 +93,7 @@ it('reorders pages with buttons, and undoes a deletion', async () => {
 
 it('does not delete the last pages', async () => {
   await renderGrid();
-  await press('Select all');
+  await pressControl('Select all');
 
   expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
 });
@@ -97,8 +101,8 @@ it('does not delete the last pages', async () => {
 it('splits by ranges that are typed in Arabic digits', async () => {
   renderTool('split');
   fireEvent.changeText(await screen.findByLabelText('Page ranges'), '١-٢، ٣');
-  await press('Split');
-  await press('Save');
+  await pressControl('Split');
+  await pressControl('Save');
 
   await screen.findByText('Saved to your Library');
   expect(assembledPages.map((pages) => pages.map(({ pageIndex }) => pageIndex))).toEqual([
@@ -109,10 +113,10 @@ it('splits by ranges that are typed in Arabic digits', async () => {
 
 it('keeps the sheet open with the cause when the storage is full', async () => {
   renderTool('split');
-  await press('Equal parts', 'radio');
-  await press('Split');
+  await pressControl('Equal parts', 'radio');
+  await pressControl('Split');
   (services.files as MemoryFileStore).remainingWriteCount = 0;
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
@@ -121,16 +125,28 @@ it('keeps the sheet open with the cause when the storage is full', async () => {
 it('warns before it invalidates a certificate signature', async () => {
   features.hasCertificateSignature = true;
   renderTool('watermark');
-  await press('Add watermark');
+  await pressControl('Add watermark');
 
   expect(await screen.findByText('This will invalidate a digital signature')).toBeOnTheScreen();
+});
+
+it('offers no save until the check for a certificate signature has succeeded', async () => {
+  features.hasCertificateSignature = true;
+  inspectionError = new AppError('engine_timeout', 'tools.inspect timed out');
+  renderTool('watermark');
+  await pressControl('Add watermark');
+  await screen.findByText(/took too long/);
+  inspectionError = null;
+  await pressControl('Try again');
+
+  expect(await screen.findByRole('button', { name: 'Save anyway' })).toBeOnTheScreen();
 });
 
 it('warns that a split leaves out the attachments of the whole PDF', async () => {
   features.hasAttachments = true;
   renderTool('split');
-  await press('Equal parts', 'radio');
-  await press('Split');
+  await pressControl('Equal parts', 'radio');
+  await pressControl('Split');
 
   expect(await screen.findByText(/Files attached to the whole PDF/)).toBeOnTheScreen();
 });

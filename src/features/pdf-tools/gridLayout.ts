@@ -1,7 +1,7 @@
 import type { Point } from '../../domain/geometry';
 import type { Direction } from '../../domain/languages';
 
-/** Lengths are in points. */
+/** Lengths are in dp. */
 export interface GridLayout {
   columnCount: number;
   cellWidth: number;
@@ -11,6 +11,7 @@ export interface GridLayout {
 
 export const GRID_GUTTER = 10;
 
+const PHONE_COLUMN_COUNT = 3;
 const MIN_CELL_WIDTH = 100;
 const MAX_CELL_WIDTH = 150;
 const CELL_HEIGHT_PER_WIDTH = 1.45;
@@ -19,7 +20,7 @@ export function createGridLayout(width: number, direction: Direction): GridLayou
   const innerWidth = Math.max(MIN_CELL_WIDTH, width - 2 * GRID_GUTTER);
   const columnCount = Math.max(
     Math.ceil(innerWidth / MAX_CELL_WIDTH),
-    Math.min(3, Math.floor(innerWidth / MIN_CELL_WIDTH)),
+    Math.min(PHONE_COLUMN_COUNT, Math.floor(innerWidth / MIN_CELL_WIDTH)),
   );
   const cellWidth = innerWidth / columnCount;
   return {

@@ -8,16 +8,16 @@ import {
   type Size,
 } from '../../domain/geometry';
 
-export const MIN_WIDTH_SHARE = 0.05;
+export const MIN_WIDTH_FRACTION = 0.05;
 
-const INITIAL_WIDTH_SHARE = 0.36;
-const MAX_INITIAL_HEIGHT_SHARE = 0.12;
-const INITIAL_CENTER_SHARES: Point = [0.5, 0.75];
+const INITIAL_WIDTH_FRACTION = 0.36;
+const MAX_INITIAL_HEIGHT_FRACTION = 0.12;
+const INITIAL_CENTER_FRACTIONS: Point = [0.5, 0.75];
 
 /** Returns the box nearest to one of `width` around `center`. */
 function fitBox([x, y]: Point, width: number, aspectRatio: number, page: Size): Box {
   const maxWidth = Math.min(page.width, page.height * aspectRatio);
-  const fittedWidth = Math.min(maxWidth, Math.max(MIN_WIDTH_SHARE * page.width, width));
+  const fittedWidth = Math.min(maxWidth, Math.max(MIN_WIDTH_FRACTION * page.width, width));
   const height = fittedWidth / aspectRatio;
   const left = Math.max(0, Math.min(page.width - fittedWidth, x - fittedWidth / 2));
   const top = Math.max(0, Math.min(page.height - height, y - height / 2));
@@ -31,12 +31,12 @@ function getAspectRatio(box: Box): number {
 export function createSignatureBox(image: Size, page: Size): Box {
   const aspectRatio = image.width / image.height;
   const width = Math.min(
-    INITIAL_WIDTH_SHARE * page.width,
-    MAX_INITIAL_HEIGHT_SHARE * page.height * aspectRatio,
+    INITIAL_WIDTH_FRACTION * page.width,
+    MAX_INITIAL_HEIGHT_FRACTION * page.height * aspectRatio,
   );
   const center: Point = [
-    INITIAL_CENTER_SHARES[0] * page.width,
-    INITIAL_CENTER_SHARES[1] * page.height,
+    INITIAL_CENTER_FRACTIONS[0] * page.width,
+    INITIAL_CENTER_FRACTIONS[1] * page.height,
   ];
   return fitBox(center, width, aspectRatio, page);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../design/Notice';
 import { Screen, ScreenContent, ScreenHeader } from '../../design/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../../design/States';
+import { EmptyState, QueryFallback } from '../../design/States';
 import { hasFixedLayout } from '../../domain/documents';
 import type { Rotation } from '../../domain/geometry';
 import { getJobStatus } from '../../domain/jobs';
@@ -84,10 +84,9 @@ function RecognizeForm({ state }: { state: RecognitionState }): ReactElement {
 
 function RecognizeContent({ documentId }: { documentId: string }): ReactElement {
   const { t } = useTranslation();
-  const { data, error, refetch } = useRecognitionState(documentId);
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!data) return <LoadingState />;
-  if (hasFixedLayout(data.document.sourceKind)) return <RecognizeForm state={data} />;
+  const query = useRecognitionState(documentId);
+  if (!query.isSuccess) return <QueryFallback query={query} />;
+  if (hasFixedLayout(query.data.document.sourceKind)) return <RecognizeForm state={query.data} />;
   return (
     <EmptyState
       icon="text"

@@ -28,11 +28,15 @@ it('offers the current page, the unreadable pages and all pages', () => {
   ]);
 });
 
+it('offers a current page that was read well after all pages', () => {
+  expect(listOptions(['done', 'done'], {}, 1)).toEqual(['all:01', 'page:1']);
+});
+
 it('offers each set of pages once', () => {
   expect(listOptions(['unreadable'], {}, 0)).toEqual(['all:0']);
 });
 
-it('leaves out pages that have their own text', () => {
+it('omits pages that have their own text', () => {
   expect(listOptions(['done', 'done'], { nativePageIds: ['0'] })).toEqual(['all:1']);
 });
 

@@ -18,6 +18,14 @@ export interface ScopeOption<Page> {
   pages: Page[];
 }
 
+function isUnreadable({ recognitionStatus }: ScopePage): boolean {
+  return recognitionStatus === 'unreadable' || recognitionStatus === 'failed';
+}
+
+function joinIds(pages: ScopePage[]): string {
+  return pages.map(({ id }) => id).join();
+}
+
 /** Returns the distinct sets of pages that the user can choose from, the likeliest first. */
 export function listScopeOptions<Page extends ScopePage>(
   { pages, nativePageIds, cloudPageIds }: PageSources<Page>,
@@ -25,20 +33,19 @@ export function listScopeOptions<Page extends ScopePage>(
 ): ScopeOption<Page>[] {
   const scannedPages = pages.filter(({ id }) => !nativePageIds.includes(id));
   const allPages = scannedPages.length > 0 ? scannedPages : pages;
-  const isUnreadable = ({ recognitionStatus }: Page): boolean =>
-    recognitionStatus === 'unreadable' || recognitionStatus === 'failed';
+  const currentPages = pages.filter(({ index }) => index === currentPageIndex);
   const partialOptions: ScopeOption<Page>[] = [
-    { scope: 'page', pages: pages.filter(({ index }) => index === currentPageIndex) },
+    { scope: 'page', pages: currentPages.filter(isUnreadable) },
     { scope: 'unreadable', pages: allPages.filter(isUnreadable) },
     { scope: 'remaining', pages: allPages.filter(({ id }) => !cloudPageIds.includes(id)) },
   ];
-  const getKey = (option: { pages: Page[] }): string => option.pages.map(({ id }) => id).join();
-  const options = partialOptions.filter(
-    (option, index) =>
-      option.pages.length > 0 &&
-      ![{ pages: allPages }, ...partialOptions.slice(0, index)]
-        .map(getKey)
-        .includes(getKey(option)),
+  const options: ScopeOption<Page>[] = [
+    ...partialOptions.filter((option) => joinIds(option.pages) !== joinIds(allPages)),
+    { scope: 'all', pages: allPages },
+    { scope: 'page', pages: currentPages },
+  ];
+  const keys = options.map((option) => joinIds(option.pages));
+  return options.filter(
+    (option, index) => option.pages.length > 0 && keys.indexOf(keys[index]) === index,
   );
-  return [...options, { scope: 'all', pages: allPages }];
 }

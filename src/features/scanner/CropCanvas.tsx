@@ -39,19 +39,23 @@ export function CropCanvas({
   const { t } = useTranslation();
   const [drag, setDrag] = useState<{ index: number; origin: Point } | null>(null);
   const scale = size.width / getBoxWidth(bounds);
-  const toView = ([x, y]: Point): Point => [(x - bounds[0]) * scale, (y - bounds[1]) * scale];
-  const corners = mapQuad(quad, toView);
-  const photoBox: Box = [...toView([0, 0]), ...toView([photoSize.width, photoSize.height])];
+  const toViewPoint = ([x, y]: Point): Point => [(x - bounds[0]) * scale, (y - bounds[1]) * scale];
+  const corners = mapQuad(quad, toViewPoint);
+  const photoBox: Box = [
+    ...toViewPoint([0, 0]),
+    ...toViewPoint([photoSize.width, photoSize.height]),
+  ];
   const outline = `M${corners.flat().join(' ')}Z`;
 
-  function placeCorner(index: number, target: Point): void {
-    onChange(moveCorner(quad, index, target, bounds) ?? quad);
+  function setCorner(index: number, target: Point): void {
+    const movedQuad = moveCorner(quad, index, target, bounds);
+    if (movedQuad) onChange(movedQuad);
   }
 
   function stepCorner(index: number, isOutward: boolean): void {
     const [[x, y], [oppositeX, oppositeY]] = [quad[index], quad[(index + 2) % 4]];
     const step = isOutward ? -ACCESSIBLE_STEP : ACCESSIBLE_STEP;
-    placeCorner(index, [x + (oppositeX - x) * step, y + (oppositeY - y) * step]);
+    setCorner(index, [x + (oppositeX - x) * step, y + (oppositeY - y) * step]);
   }
 
   function createDragGesture(index: number): ReturnType<typeof Gesture.Pan> {
@@ -63,8 +67,8 @@ export function CropCanvas({
         setDrag({ index, origin: quad[index] });
       })
       .onUpdate(({ translationX, translationY }) => {
-        if (drag?.index !== index) return;
-        placeCorner(index, [
+        if (drag?.index !== index || (translationX === 0 && translationY === 0)) return;
+        setCorner(index, [
           drag.origin[0] + translationX / scale,
           drag.origin[1] + translationY / scale,
         ]);

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../design/Button';
-import { ScreenHeader, useGoBack } from '../../design/Screen';
+import { ScreenHeader, useGoBack, useGoBackWhen } from '../../design/Screen';
 import { Text } from '../../design/Text';
 import { showErrorToast } from '../../design/Toast';
 import { SPACING } from '../../design/tokens';
 import { getBoxHeight, getBoxWidth, type Quad, type Size } from '../../domain/geometry';
 import { getFullQuad } from '../../domain/quads';
 import { useWorkflowContext } from '../../shared/appContext';
+import { DiscardGuard } from '../../shared/DiscardGuard';
 import type { PageRecord } from '../../storage/schema/documents';
 import { cropPage } from '../../workflows/scan/editPages';
 import { detectPageCorners } from '../../workflows/scan/photoPages';
@@ -42,15 +43,17 @@ function CropEditor({ page, photo }: { page: PageRecord; photo: Photo }): ReactE
     setBounds(getCropBounds(photo.size, newQuad ?? fullQuad));
   }
 
-  const detecting = useMutation({
+  const detectMutation = useMutation({
     mutationFn: async () => detectPageCorners(context, await context.files.readFile(photo.path)),
     onSuccess: (corners) => corners && replaceQuad(corners),
     onError: showErrorToast,
   });
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: () => cropPage(context, page.id, quad),
     onError: showErrorToast,
   });
+  useGoBackWhen(saveMutation.isSuccess);
+  const isChanged = quad !== page.cropQuad;
 
   return (
     <>
@@ -73,17 +76,17 @@ function CropEditor({ page, photo }: { page: PageRecord; photo: Photo }): ReactE
         <Text
           role="status"
           variant="caption"
-          color={detecting.data === null ? 'warning' : 'secondary'}
+          color={detectMutation.data === null ? 'warning' : 'secondary'}
           align="center"
         >
-          {t(detecting.data === null ? 'scanner.noEdges' : 'scanner.cropHint')}
+          {t(detectMutation.data === null ? 'scanner.noEdges' : 'scanner.cropHint')}
         </Text>
         <View style={styles.tiles}>
           <ActionTile
             icon="scan"
             label={t('scanner.findEdges')}
-            disabled={detecting.isPending}
-            onPress={() => detecting.mutate()}
+            disabled={detectMutation.isPending}
+            onPress={() => detectMutation.mutate()}
           />
           <ActionTile
             icon="fileImage"
@@ -93,12 +96,14 @@ function CropEditor({ page, photo }: { page: PageRecord; photo: Photo }): ReactE
         </View>
         <Button
           label={t('common.save')}
-          isLoading={saving.isPending}
-          onPress={
-            quad === page.cropQuad ? goBack : () => saving.mutate(undefined, { onSuccess: goBack })
-          }
+          isLoading={saveMutation.isPending}
+          onPress={isChanged ? () => saveMutation.mutate() : goBack}
         />
       </View>
+      <DiscardGuard
+        hasChanges={isChanged && !saveMutation.isSuccess}
+        message={t('tools.discardMessage')}
+      />
     </>
   );
 }

@@ -24,7 +24,7 @@ export function LeaveScanSheet({ scan, isVisible, onClose }: LeaveScanSheetProps
       onClosed={runAction}
       footer={
         <>
-          <Button label={t('common.save')} onPress={() => closeThen(scan.finish)} />
+          <Button label={t('common.save')} onPress={() => closeThen(scan.finishAndOpen)} />
           <Button
             label={t('scanner.discard')}
             variant="danger"

@@ -9,7 +9,7 @@ const DIAMETER = 112;
 const RADIUS = DIAMETER / 2;
 const ZOOM = 2.6;
 /** Between the corner and the magnifier, so that the finger does not cover it. */
-const FINGER_CLEARANCE = 36;
+const CORNER_OFFSET = 36;
 
 interface MagnifierProps {
   photoUri: string;
@@ -21,12 +21,12 @@ interface MagnifierProps {
 }
 
 function getPosition([x, y]: Point, parentWidth: number): { left: number; top: number } {
-  const top = y - FINGER_CLEARANCE - DIAMETER;
-  if (top >= -FINGER_CLEARANCE) {
+  const top = y - CORNER_OFFSET - DIAMETER;
+  if (top >= -CORNER_OFFSET) {
     return { left: Math.min(Math.max(x - RADIUS, 0), parentWidth - DIAMETER), top };
   }
-  const left = x < parentWidth / 2 ? x + FINGER_CLEARANCE : x - FINGER_CLEARANCE - DIAMETER;
-  return { left, top: -FINGER_CLEARANCE };
+  const left = x < parentWidth / 2 ? x + CORNER_OFFSET : x - CORNER_OFFSET - DIAMETER;
+  return { left, top: -CORNER_OFFSET };
 }
 
 export function Magnifier({
@@ -36,14 +36,14 @@ export function Magnifier({
   focus,
   parentWidth,
 }: MagnifierProps): ReactElement {
-  const magnify = ([x, y]: Point): Point => [
+  const magnifyPoint = ([x, y]: Point): Point => [
     (x - focus[0]) * ZOOM + RADIUS,
     (y - focus[1]) * ZOOM + RADIUS,
   ];
-  const [left, top] = magnify([photoBox[0], photoBox[1]]);
+  const [left, top] = magnifyPoint([photoBox[0], photoBox[1]]);
   const photoSize = { width: getBoxWidth(photoBox) * ZOOM, height: getBoxHeight(photoBox) * ZOOM };
   return (
-    <View aria-hidden style={[styles.lens, getPosition(focus, parentWidth)]}>
+    <View aria-hidden style={[styles.magnifier, getPosition(focus, parentWidth)]}>
       <Image
         source={{ uri: photoUri }}
         fadeDuration={0}
@@ -51,7 +51,7 @@ export function Magnifier({
       />
       <Svg width={DIAMETER} height={DIAMETER} style={StyleSheet.absoluteFill}>
         <Polygon
-          points={corners.map(magnify).join(' ')}
+          points={corners.map(magnifyPoint).join(' ')}
           fill="none"
           stroke={SCANNER_COLORS.accent}
           strokeWidth={1.5}
@@ -78,7 +78,7 @@ export function Magnifier({
 }
 
 const styles = StyleSheet.create({
-  lens: {
+  magnifier: {
     position: 'absolute',
     width: DIAMETER,
     height: DIAMETER,

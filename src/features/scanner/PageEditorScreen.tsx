@@ -55,23 +55,23 @@ function PageEditor({ page, pages }: { page: PageRecord; pages: PageRecord[] }):
   const goBack = useGoBack();
   const context = useWorkflowContext();
   const [openSheet, setOpenSheet] = useState<'move' | 'delete' | null>(null);
-  const editing = useMutation({
+  const editMutation = useMutation({
     mutationFn: (edit: () => Promise<void>) => edit(),
     onError: showErrorToast,
   });
-  const filtering = useMutation({
+  const filterMutation = useMutation({
     mutationFn: ({ pageIds, filter }: { pageIds: string[]; filter: PageFilter }) =>
       setPagesFilter(context, pageIds, filter),
     onError: showErrorToast,
   });
   const { documentId } = page;
   const pendingFilter =
-    filtering.isPending && filtering.variables.pageIds.includes(page.id)
-      ? filtering.variables.filter
+    filterMutation.isPending && filterMutation.variables.pageIds.includes(page.id)
+      ? filterMutation.variables.filter
       : null;
   const filter = pendingFilter ?? page.filter;
-  const isApplyingToAll = filtering.isPending && filtering.variables.pageIds.length > 1;
-  const isBusy = editing.isPending || filter !== page.filter || isAwaitingCrop(page);
+  const isApplyingToAll = filterMutation.isPending && filterMutation.variables.pageIds.length > 1;
+  const isBusy = editMutation.isPending || filter !== page.filter || isAwaitingCrop(page);
 
   async function deletePage(): Promise<void> {
     const neighbor = pages[page.index + 1] ?? pages[page.index - 1];
@@ -92,7 +92,7 @@ function PageEditor({ page, pages }: { page: PageRecord; pages: PageRecord[] }):
         )}
         <Button label={t('common.done')} size="small" style={styles.done} onPress={goBack} />
       </ScreenHeader>
-      <View style={styles.stage}>
+      <View style={styles.previewArea}>
         <PagePreview page={page} isBusy={isBusy} />
         {pages.some((other) => other.id !== page.id && other.filter !== filter) && (
           <Button
@@ -102,7 +102,7 @@ function PageEditor({ page, pages }: { page: PageRecord; pages: PageRecord[] }):
             variant="tinted"
             isLoading={isApplyingToAll}
             style={styles.applyToAll}
-            onPress={() => filtering.mutate({ pageIds: pages.map(({ id }) => id), filter })}
+            onPress={() => filterMutation.mutate({ pageIds: pages.map(({ id }) => id), filter })}
           />
         )}
       </View>
@@ -116,7 +116,7 @@ function PageEditor({ page, pages }: { page: PageRecord; pages: PageRecord[] }):
           label={t('scanner.filter')}
           options={FILTERS.map((value) => ({ value, label: t(`scanner.${value}`) }))}
           value={filter}
-          onChange={(value) => filtering.mutate({ pageIds: [page.id], filter: value })}
+          onChange={(value) => filterMutation.mutate({ pageIds: [page.id], filter: value })}
         />
         <View style={styles.tiles}>
           <ActionTile
@@ -124,13 +124,13 @@ function PageEditor({ page, pages }: { page: PageRecord; pages: PageRecord[] }):
             label={t('scanner.crop')}
             disabled={isAwaitingCrop(page)}
             onPress={() =>
-              router.push({ pathname: '/scan/crop', params: { documentId, pageId: page.id } })
+              router.navigate({ pathname: '/scan/crop', params: { documentId, pageId: page.id } })
             }
           />
           <ActionTile
             icon="rotate"
             label={t('scanner.rotate')}
-            onPress={() => editing.mutate(() => rotatePageClockwise(context, page.id))}
+            onPress={() => editMutation.mutate(() => rotatePageClockwise(context, page.id))}
           />
           <ActionTile
             icon="camera"
@@ -150,7 +150,9 @@ function PageEditor({ page, pages }: { page: PageRecord; pages: PageRecord[] }):
         isVisible={openSheet === 'move'}
         pageIndex={page.index}
         pageCount={pages.length}
-        onMove={(targetIndex) => editing.mutate(() => moveScanPage(context, page, targetIndex))}
+        onMove={(targetIndex) =>
+          editMutation.mutate(() => moveScanPage(context, page, targetIndex))
+        }
         onClose={() => setOpenSheet(null)}
       />
       <ConfirmSheet
@@ -159,7 +161,7 @@ function PageEditor({ page, pages }: { page: PageRecord; pages: PageRecord[] }):
         title={t('scanner.deleteTitle', { number: page.index + 1 })}
         message={t('scanner.deleteMessage')}
         confirmLabel={t('common.delete')}
-        onConfirm={() => editing.mutate(deletePage)}
+        onConfirm={() => editMutation.mutate(deletePage)}
         onClose={() => setOpenSheet(null)}
       />
     </>
@@ -183,7 +185,7 @@ export function PageEditorScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   done: { alignSelf: 'center', minWidth: 72, marginStart: SPACING.xs },
-  stage: { flex: 1 },
+  previewArea: { flex: 1 },
   preview: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
   page: {
     flex: 1,

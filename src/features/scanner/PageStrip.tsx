@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -10,6 +10,7 @@ import { useTheme } from '../../design/theme';
 import { showErrorToast } from '../../design/Toast';
 import { RADIUS, SPACING } from '../../design/tokens';
 import { Touchable } from '../../design/Touchable';
+import { useLayoutSize } from '../../design/useLayoutSize';
 import { formatNumber } from '../../i18n/format';
 import { useWorkflowContext } from '../../shared/appContext';
 import { PageThumbnail } from '../../shared/PageThumbnail';
@@ -17,12 +18,13 @@ import type { PageRecord } from '../../storage/schema/documents';
 import { moveScanPage } from '../../workflows/scan/scanPages';
 import { isAwaitingCrop } from '../../workflows/scan/scanRecords';
 
-const THUMBNAIL = { width: 46, height: 64 };
+const THUMBNAIL_SIZE = { width: 46, height: 64 };
 const FRAME_WIDTH = 4;
-const ITEM_WIDTH = THUMBNAIL.width + 2 * FRAME_WIDTH;
+const ITEM_WIDTH = THUMBNAIL_SIZE.width + 2 * FRAME_WIDTH;
 const LONG_PRESS_MS = 300;
+const DRAGGED_SCALE = 1.12;
 
-export const PAGE_STRIP_HEIGHT = THUMBNAIL.height + 2 * FRAME_WIDTH + 2 * SPACING.sm;
+export const PAGE_STRIP_HEIGHT = THUMBNAIL_SIZE.height + 2 * FRAME_WIDTH + 2 * SPACING.sm;
 
 interface Drag {
   pageId: string;
@@ -48,7 +50,7 @@ function Thumbnail({ page }: { page: PageRecord }): ReactElement {
           <ActivityIndicator aria-hidden color={SCANNER_COLORS.hint} />
         </View>
       ) : (
-        <PageThumbnail page={page} {...THUMBNAIL} />
+        <PageThumbnail page={page} {...THUMBNAIL_SIZE} />
       )}
       <View style={styles.number}>
         <Text variant="tab" align="center" maxFontSizeMultiplier={1.2}>
@@ -65,12 +67,14 @@ interface PageStripProps {
   onSelect(page: PageRecord): void;
 }
 
-/** A tap selects a page; a long press lifts it, to be dragged to another position. */
+/** A tap selects a page; a long press starts to drag it to another position. */
 export function PageStrip({ pages, selectedPage, onSelect }: PageStripProps): ReactElement {
   const { t } = useTranslation();
   const context = useWorkflowContext();
   const itemStep = useTheme().direction === 'rtl' ? -ITEM_WIDTH : ITEM_WIDTH;
   const scrollRef = useRef<ScrollView>(null);
+  const [{ width }, handleLayout] = useLayoutSize();
+  const [contentWidth, setContentWidth] = useState(0);
   const [drag, setDrag] = useState<Drag | null>(null);
   // A dropped page stays displaced until the list shows it in its new position.
   if (drag && pages[drag.index]?.id !== drag.pageId) setDrag(null);
@@ -99,14 +103,19 @@ export function PageStrip({ pages, selectedPage, onSelect }: PageStripProps): Re
       .onUpdate(({ translationX }) =>
         setDrag({ pageId, index, distance: getDistance(translationX) }),
       )
-      .onEnd(({ translationX }) => {
-        void dropPage(page, index + Math.round(getDistance(translationX)));
+      .onEnd(({ translationX }, isCompleted) => {
+        if (isCompleted) void dropPage(page, index + Math.round(getDistance(translationX)));
+        else setDrag(null);
       });
   }
 
-  function revealNewestPage(): void {
-    if (selectedPage === pages.at(-1)) scrollRef.current?.scrollToEnd();
-  }
+  // Offsets count from the left edge in a mirrored interface too.
+  const scrollToSelectedPage = useEffectEvent(() => {
+    if (!selectedPage) return;
+    const itemsOnLeft = itemStep < 0 ? pages.length - 1 - selectedPage.index : selectedPage.index;
+    scrollRef.current?.scrollTo({ x: SPACING.md + (itemsOnLeft + 0.5) * ITEM_WIDTH - width / 2 });
+  });
+  useEffect(() => scrollToSelectedPage(), [selectedPage?.id, width, contentWidth]);
 
   return (
     <ScrollView
@@ -114,20 +123,21 @@ export function PageStrip({ pages, selectedPage, onSelect }: PageStripProps): Re
       horizontal
       showsHorizontalScrollIndicator={false}
       scrollEnabled={!drag}
-      onContentSizeChange={revealNewestPage}
+      onLayout={handleLayout}
+      onContentSizeChange={setContentWidth}
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
       {pages.map((page) => {
         const isSelected = page.id === selectedPage?.id;
-        const isLifted = page.index === drag?.index;
+        const isDragged = page.index === drag?.index;
         const translateX = getDisplacement(page.index, drag) * itemStep;
         return (
           <GestureDetector key={page.id} gesture={createDragGesture(page)} touchAction="pan-x">
             <View
               style={{
-                zIndex: Number(isLifted),
-                transform: [{ translateX }, { scale: isLifted ? 1.12 : 1 }],
+                zIndex: Number(isDragged),
+                transform: [{ translateX }, { scale: isDragged ? DRAGGED_SCALE : 1 }],
               }}
             >
               <Touchable
@@ -157,7 +167,7 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: SCANNER_COLORS.accent },
   placeholder: {
-    ...THUMBNAIL,
+    ...THUMBNAIL_SIZE,
     justifyContent: 'center',
     borderRadius: RADIUS.sm,
     backgroundColor: SCANNER_COLORS.surface,

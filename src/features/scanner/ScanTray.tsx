@@ -75,7 +75,7 @@ export function ScanTray({ scan }: { scan: Scan }): ReactElement {
       pages={pages}
       selectedPage={pages.at(-1)}
       onSelect={({ id }) =>
-        router.push({ pathname: '/scan/edit', params: { documentId, pageId: id } })
+        router.navigate({ pathname: '/scan/edit', params: { documentId, pageId: id } })
       }
     />
   );

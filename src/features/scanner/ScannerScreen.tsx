@@ -61,7 +61,7 @@ function BottomBar({ scan, shutter }: { scan: Scan; shutter: ReactElement | null
             disabled={isBusy}
             isLoading={scan.isFinishing}
             style={styles.done}
-            onPress={scan.finish}
+            onPress={scan.finishAndOpen}
           />
         )}
       </View>
@@ -102,7 +102,7 @@ export function ScannerScreen(): ReactElement {
 
   usePreventRemove(scan.pages.length > 0, ({ data }) => {
     if (scan.newPages.length > 0 && !scan.isFinishing) setIsLeaving(true);
-    else scan.finishThen(() => navigation.dispatch(data.action));
+    else scan.finishAndLeave(() => navigation.dispatch(data.action));
   });
 
   function renderCamera(): ReactElement {

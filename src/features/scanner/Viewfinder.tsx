@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -54,10 +54,13 @@ function Hint({
   const { t } = useTranslation();
   const readyHint = isAutomatic ? 'holdStill' : 'ready';
   const key = status === 'moving' || status === 'steady' ? readyHint : status;
+  const hint = t(`scanner.${key}`);
+  // A live region would reach only Android's screen reader.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(hint), [hint]);
   return (
-    <View role="status" aria-live="polite" style={styles.hint}>
+    <View role="status" style={styles.hint}>
       <Text variant="label" align="center" maxFontSizeMultiplier={1.5}>
-        {t(`scanner.${key}`)}
+        {hint}
       </Text>
     </View>
   );

@@ -20,7 +20,7 @@ describe('moveCorner', () => {
     expect(moveCorner(QUAD, 2, [140, 95], BOUNDS)?.[2]).toEqual([100, 95]);
   });
 
-  it('refuses a position that folds the outline', () => {
+  it('returns null for a position that makes the quad concave', () => {
     expect(moveCorner(QUAD, 0, [70, 70], BOUNDS)).toBeNull();
   });
 });

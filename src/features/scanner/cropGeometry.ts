@@ -2,7 +2,7 @@ import { mergeBoxes, type Box, type Point, type Quad, type Size } from '../../do
 import { isConvexQuad, mapQuad } from '../../domain/quads';
 
 /** How close a corner may come to the diagonal between its neighbors, as a fraction of the photo. */
-const MIN_CORNER_CLEARANCE = 0.03;
+const MIN_DIAGONAL_DISTANCE_FRACTION = 0.03;
 
 /** Returns the area that the editor shows: the photo, and any corner that lies outside it. */
 export function getCropBounds({ width, height }: Size, quad: Quad): Box {
@@ -19,6 +19,6 @@ export function moveCorner(
   const [left, top, right, bottom] = bounds;
   const target: Point = [Math.min(Math.max(x, left), right), Math.min(Math.max(y, top), bottom)];
   const moved = mapQuad(quad, (corner, index) => (index === cornerIndex ? target : corner));
-  const clearance = MIN_CORNER_CLEARANCE * Math.min(right - left, bottom - top);
-  return isConvexQuad(moved, clearance) ? moved : null;
+  const minDistance = MIN_DIAGONAL_DISTANCE_FRACTION * Math.min(right - left, bottom - top);
+  return isConvexQuad(moved, minDistance) ? moved : null;
 }

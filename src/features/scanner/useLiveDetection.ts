@@ -11,8 +11,8 @@ import {
 import type { CameraSession } from '../../services/camera';
 import { useServices } from '../../shared/appContext';
 
-const FRAME_PAUSE_MS = 150;
-const RETRY_PAUSE_MS = 1000;
+const FRAME_DELAY_MS = 150;
+const RETRY_DELAY_MS = 1000;
 
 interface LiveDetection {
   state: CaptureState;
@@ -29,32 +29,32 @@ export function useLiveDetection(session: CameraSession | null): LiveDetection {
     let isRunning = true;
     let timer: ReturnType<typeof setTimeout>;
 
-    function forgetFrame(): void {
+    function clearFrame(): void {
       setState(({ capturedFingerprint }) => ({ ...INITIAL_CAPTURE_STATE, capturedFingerprint }));
     }
 
     async function analyzeNextFrame(camera: CameraSession): Promise<void> {
-      let pauseMs = FRAME_PAUSE_MS;
+      let delayMs = FRAME_DELAY_MS;
       try {
         const imageBytes = await camera.captureFrame(FRAME_PIXEL_WIDTH);
         const frame = await engine.call('edges.analyzeFrame', { imageBytes });
         if (isRunning) setState((previous) => advanceCaptureState(previous, frame));
       } catch {
         // Frames fail while the camera or the engine restarts. The shutter works without them.
-        forgetFrame();
-        pauseMs = RETRY_PAUSE_MS;
+        clearFrame();
+        delayMs = RETRY_DELAY_MS;
       }
-      if (isRunning) timer = setTimeout(analyzeNextFrame, pauseMs, camera);
+      if (isRunning) timer = setTimeout(analyzeNextFrame, delayMs, camera);
     }
 
     void analyzeNextFrame(session);
     // A countdown must not run on a frame from before the app left the foreground.
-    const subscription = AppState.addEventListener('change', forgetFrame);
+    const subscription = AppState.addEventListener('change', clearFrame);
     return () => {
       isRunning = false;
       clearTimeout(timer);
       subscription.remove();
-      forgetFrame();
+      clearFrame();
     };
   }, [engine, session]);
 

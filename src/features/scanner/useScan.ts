@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,9 +26,9 @@ export interface Scan {
   addLibraryPhotos(): void;
   cancelRetake(): void;
   /** Starts OCR and opens the document. */
-  finish(): void;
+  finishAndOpen(): void;
   /** Starts OCR, and calls `leave` even if that fails. */
-  finishThen(leave: () => void): void;
+  finishAndLeave(leave: () => void): void;
   discardNewPages(): void;
 }
 
@@ -36,7 +36,6 @@ export function useScan(): Scan {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
-  const queryClient = useQueryClient();
   const context = useWorkflowContext();
   const { filePicker } = useServices();
   const parameters = useLocalSearchParams<{ documentId?: string; retakePageId?: string }>();
@@ -70,19 +69,15 @@ export function useScan(): Scan {
     }
   }
 
-  const adding = useMutation({
+  const addMutation = useMutation({
     mutationFn: (store: () => Promise<void>) => store(),
     onError: showErrorToast,
   });
-  const finishing = useMutation({
-    async mutationFn() {
-      await finishScan(context, documentId);
-      // Document Detail returns to the scanner for as long as its copy says `isCapturing`.
-      await queryClient.refetchQueries({ queryKey: ['document', documentId] });
-    },
+  const finishMutation = useMutation({
+    mutationFn: () => finishScan(context, documentId),
     onError: showErrorToast,
   });
-  const discarding = useMutation({
+  const discardMutation = useMutation({
     mutationFn: () => deleteScanPages(context, documentId, newPageIds),
     onError: showErrorToast,
   });
@@ -92,17 +87,19 @@ export function useScan(): Scan {
     pages,
     newPages: pages.filter((page) => newPageIds.includes(page.id)),
     retakenPage,
-    isAdding: adding.isPending,
-    isFinishing: [finishing, discarding].some(({ isPending, isSuccess }) => isPending || isSuccess),
+    isAdding: addMutation.isPending,
+    isFinishing: [finishMutation, discardMutation].some(
+      ({ isPending, isSuccess }) => isPending || isSuccess,
+    ),
     addPhoto: (takePhoto) =>
-      adding.mutate(async () => storePhoto(await takePhoto(), retakenPage?.id)),
-    addLibraryPhotos: () => adding.mutate(storeLibraryPhotos),
+      addMutation.mutate(async () => storePhoto(await takePhoto(), retakenPage?.id)),
+    addLibraryPhotos: () => addMutation.mutate(storeLibraryPhotos),
     cancelRetake: () => router.setParams({ retakePageId: '' }),
-    finish: () =>
-      finishing.mutate(undefined, {
+    finishAndOpen: () =>
+      finishMutation.mutate(undefined, {
         onSuccess: () => router.dismissTo(`/documents/${documentId}`),
       }),
-    finishThen: (leave) => finishing.mutate(undefined, { onSettled: leave }),
-    discardNewPages: () => discarding.mutate(undefined, { onSuccess: goBack }),
+    finishAndLeave: (leave) => finishMutation.mutate(undefined, { onSettled: leave }),
+    discardNewPages: () => discardMutation.mutate(undefined, { onSuccess: goBack }),
   };
 }

@@ -30,12 +30,12 @@ export function SettingsScreen(): ReactElement {
             <ListRow
               icon="privacy"
               title={t('settings.privacy')}
-              onPress={() => router.push('/privacy')}
+              onPress={() => router.navigate('/privacy')}
             />
             <ListRow
               icon="file"
               title={t('settings.licenses')}
-              onPress={() => router.push('/licenses')}
+              onPress={() => router.navigate('/licenses')}
             />
           </ListGroup>
         </Section>

@@ -78,12 +78,15 @@ export function BlockSheet({
   const blockId = source.id;
   const correction = {
     label: t('document.correct'),
-    open: () => router.push({ pathname: '/documents/[id]/correct', params: { id, blockId } }),
+    open: () => router.navigate({ pathname: '/documents/[id]/correct', params: { id, blockId } }),
   };
   const review = {
     label: t('common.edit'),
     open: () =>
-      router.push({ pathname: '/documents/[id]/review', params: { id, translationId, blockId } }),
+      router.navigate({
+        pathname: '/documents/[id]/review',
+        params: { id, translationId, blockId },
+      }),
   };
   return (
     <Sheet

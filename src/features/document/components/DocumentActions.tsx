@@ -4,53 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../design/Button';
-import { Icon } from '../../../design/Icon';
-import type { IconName } from '../../../design/icons';
 import { ActionBar } from '../../../design/Screen';
-import { Text } from '../../../design/Text';
-import { useTheme } from '../../../design/theme';
-import { TOUCH_TARGET } from '../../../design/tokens';
-import { Touchable } from '../../../design/Touchable';
+import { ToolbarButton } from '../../../design/ToolbarButton';
 import { hasFixedLayout } from '../../../domain/documents';
 import type { DocumentRecord } from '../../../storage/schema/documents';
-
-interface ToolButtonProps {
-  icon: IconName;
-  label: string;
-  /** Shown instead of a `label` that is too wide for a quarter of the bar. */
-  shortLabel?: string;
-  isActive?: boolean;
-  onPress(): void;
-}
-
-function ToolButton({
-  icon,
-  label,
-  shortLabel = label,
-  isActive,
-  onPress,
-}: ToolButtonProps): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Touchable label={label} style={styles.tool} onPress={onPress}>
-      <Icon
-        name={icon}
-        size={22}
-        weight={isActive ? 'bold' : 'regular'}
-        color={isActive ? colors.accent.text : colors.secondaryText}
-      />
-      <Text
-        variant="badge"
-        weight="semibold"
-        color={isActive ? 'accent' : 'secondary'}
-        align="center"
-        maxFontSizeMultiplier={1.3}
-      >
-        {shortLabel}
-      </Text>
-    </Touchable>
-  );
-}
 
 interface DocumentActionsProps {
   document: DocumentRecord;
@@ -69,23 +26,23 @@ export function DocumentActions({
   const { t } = useTranslation();
   const router = useRouter();
   const params = translationId ? { id, translationId } : { id };
-  const translate = {
+  const translateAction = {
     icon: 'translate',
     label: t('common.translate'),
-    onPress: () => router.push(`/documents/${id}/translate`),
+    onPress: () => router.navigate(`/documents/${id}/translate`),
   } as const;
-  const exportFile = {
+  const exportAction = {
     icon: 'export',
     label: t('common.export'),
-    onPress: () => router.push({ pathname: '/documents/[id]/export', params }),
+    onPress: () => router.navigate({ pathname: '/documents/[id]/export', params }),
   } as const;
   const isFixed = hasFixedLayout(sourceKind);
   if (!isFixed && !translationId) {
     return (
       <ActionBar>
         <View style={styles.buttons}>
-          <Button {...exportFile} variant="secondary" style={styles.button} />
-          <Button {...translate} style={styles.button} />
+          <Button {...exportAction} variant="secondary" style={styles.button} />
+          <Button {...translateAction} style={styles.button} />
         </View>
       </ActionBar>
     );
@@ -94,31 +51,31 @@ export function DocumentActions({
     <ActionBar>
       <View style={styles.tools}>
         {isFixed && (
-          <ToolButton
+          <ToolbarButton
             icon="text"
             label={t(showsText ? 'document.hideText' : 'document.showText')}
-            isActive={showsText}
+            tone={showsText ? 'accent' : 'neutral'}
             onPress={onToggleText}
           />
         )}
         {translationId && (
-          <ToolButton
+          <ToolbarButton
             icon="review"
             label={t('common.review')}
-            onPress={() => router.push({ pathname: '/documents/[id]/review', params })}
+            onPress={() => router.navigate({ pathname: '/documents/[id]/review', params })}
           />
         )}
-        <ToolButton {...(translationId ? translate : exportFile)} />
+        <ToolbarButton {...(translationId ? translateAction : exportAction)} />
         {isFixed && (
-          <ToolButton
+          <ToolbarButton
             icon="tools"
             label={t('common.pdfTools')}
             shortLabel={t('common.pdfToolsShort')}
-            onPress={() => router.push(`/documents/${id}/tools`)}
+            onPress={() => router.navigate(`/documents/${id}/tools`)}
           />
         )}
       </View>
-      <Button {...(translationId ? exportFile : translate)} />
+      <Button {...(translationId ? exportAction : translateAction)} />
     </ActionBar>
   );
 }
@@ -127,5 +84,4 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: 10 },
   button: { flex: 1 },
   tools: { flexDirection: 'row' },
-  tool: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', gap: 3 },
 });

@@ -42,7 +42,7 @@ function NoticeRow({ tone, message, fraction, href }: NoticeRowProps): ReactElem
   );
   if (!href) return <View style={style}>{content}</View>;
   return (
-    <Touchable label={message} style={style} onPress={() => router.push(href)}>
+    <Touchable label={message} style={style} onPress={() => router.navigate(href)}>
       {content}
     </Touchable>
   );

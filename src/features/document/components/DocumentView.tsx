@@ -47,9 +47,10 @@ export function DocumentView({
     readableTranslations.find(({ id }) => id === requestedTranslationId) ??
     readableTranslations.at(0) ??
     null;
+  const translationId = translation?.id ?? null;
   const mode = translation ? requestedMode : 'original';
   const page = pages[Math.max(0, Math.min(requestedPageIndex, pages.length - 1))];
-  const search = useDocumentSearch(document.id, translation?.id ?? null, params.query ?? null);
+  const search = useDocumentSearch(document.id, translationId, params.query ?? null);
 
   useOnChange(params.pageIndex, (pageIndex) => pageIndex && setPageIndex(Number(pageIndex) || 0));
   useOnChange(params.translationId, setTranslationId);
@@ -78,6 +79,8 @@ export function DocumentView({
           />
           <DocumentMenu
             document={document}
+            page={page}
+            shownTranslationId={mode === 'original' ? null : translationId}
             otherTranslations={readableTranslations.filter((other) => other !== translation)}
             onShowTranslation={setTranslationId}
           />
@@ -132,7 +135,7 @@ export function DocumentView({
       {!isSearching && (
         <DocumentActions
           document={document}
-          translationId={translation?.id ?? null}
+          translationId={translationId}
           showsText={showsText && mode !== 'translated'}
           onToggleText={toggleText}
         />

@@ -1,12 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
 import { PAPER_COLORS } from '../../../design/colors';
-import { ErrorState, LoadingState } from '../../../design/States';
+import { QueryFallback } from '../../../design/States';
 import { createStyles } from '../../../design/theme';
 import { RADIUS, SPACING } from '../../../design/tokens';
+import { useLayoutSize } from '../../../design/useLayoutSize';
 import { getBoxCenter, padBox, scaleBox, type Size } from '../../../domain/geometry';
 import { PageBox, PhysicalLayer } from '../../../shared/PageBox';
 import { usePageImageUri } from '../../../shared/useImageUri';
@@ -18,7 +19,7 @@ import { PANE_GAP, ZoomableView } from './ZoomableView';
 
 const MIN_PAGE_WIDTH = 288;
 
-interface PaperProps {
+interface PageImageProps {
   pageSize: Size;
   label: string;
   uri: string | undefined;
@@ -29,7 +30,7 @@ interface PaperProps {
   children?: ReactNode;
 }
 
-function Paper({
+function PageImage({
   pageSize,
   label,
   uri,
@@ -37,23 +38,19 @@ function Paper({
   highlights,
   visibleHeight,
   children,
-}: PaperProps): ReactElement {
+}: PageImageProps): ReactElement {
   const styles = useStyles();
   if (!uri) {
     return (
-      <View style={styles.paper}>
+      <View style={styles.page}>
         <View style={{ minHeight: visibleHeight }}>
-          {query.isError ? (
-            <ErrorState error={query.error} onRetry={query.refetch} />
-          ) : (
-            <LoadingState />
-          )}
+          <QueryFallback query={query} />
         </View>
       </View>
     );
   }
   return (
-    <View style={styles.paper}>
+    <View style={styles.page}>
       <Image
         accessible
         accessibilityLabel={label}
@@ -77,12 +74,12 @@ function Paper({
   );
 }
 
-function OriginalPaper({
+function OriginalPageImage({
   page,
   ...props
-}: Pick<PageViewProps, 'page'> & Omit<PaperProps, 'uri' | 'query'>): ReactElement {
+}: Pick<PageViewProps, 'page'> & Omit<PageImageProps, 'uri' | 'query'>): ReactElement {
   const query = usePageImageUri(page, 'full');
-  return <Paper {...props} uri={query.data} query={query} />;
+  return <PageImage {...props} uri={query.data} query={query} />;
 }
 
 /** Returns dp for each point. On a short screen the page stays legible and can be dragged. */
@@ -110,11 +107,11 @@ function Pages({
   const activeBox = highlights.find(({ isActive }) => isActive)?.box;
   const scale = getPageScale(page, viewport);
   const paneHeight = mode === 'bilingual' ? (viewport.height - PANE_GAP) / 2 : viewport.height;
-  const paper = { pageSize: page, visibleHeight: Math.min(paneHeight, page.height * scale) };
+  const imageProps = { pageSize: page, visibleHeight: Math.min(paneHeight, page.height * scale) };
 
   const original = (
-    <OriginalPaper
-      {...paper}
+    <OriginalPageImage
+      {...imageProps}
       key="original"
       page={page}
       label={t('document.originalPage', { number: page.index + 1 })}
@@ -128,11 +125,11 @@ function Pages({
           onSelectBlock={onSelectBlock}
         />
       )}
-    </OriginalPaper>
+    </OriginalPageImage>
   );
   const translated = (
-    <Paper
-      {...paper}
+    <PageImage
+      {...imageProps}
       key="translated"
       label={t('document.translatedPage', { number: page.index + 1 })}
       uri={translatedQuery.data?.uri}
@@ -157,22 +154,17 @@ function Pages({
 /** A PDF or scanned page: the original, its translation, or the same part of both. */
 export function FixedPageView(props: FixedPageViewProps): ReactElement {
   const styles = useStyles();
-  const [viewport, setViewport] = useState<Size | null>(null);
+  const [viewport, handleLayout] = useLayoutSize();
   return (
-    <View
-      style={styles.viewport}
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setViewport({ width: layout.width, height: layout.height })
-      }
-    >
-      {viewport && <Pages {...props} viewport={viewport} />}
+    <View style={styles.viewport} onLayout={handleLayout}>
+      {viewport.width > 0 && <Pages {...props} viewport={viewport} />}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   viewport: { flex: 1 },
-  paper: {
+  page: {
     flex: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.sm,

@@ -94,7 +94,7 @@ export function FlowPageView(view: PageViewProps): ReactElement {
 
   return (
     <View
-      style={styles.paper}
+      style={styles.page}
       onLayout={({ nativeEvent }) =>
         setAvailableWidth(Math.floor(nativeEvent.layout.width) - 2 * (BORDER_WIDTH + PAGE_PADDING))
       }
@@ -134,7 +134,7 @@ export function FlowPageView(view: PageViewProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  paper: {
+  page: {
     flex: 1,
     overflow: 'hidden',
     marginHorizontal: SPACING.lg,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ErrorState, LoadingState } from '../../../design/States';
+import { QueryFallback } from '../../../design/States';
 import { hasFixedLayout } from '../../../domain/documents';
 import { useDatabaseQuery } from '../../../shared/useDatabaseQuery';
 import { pages, textBlocks } from '../../../storage/schema/documents';
@@ -22,11 +22,7 @@ export function PageViewer({ showsText, onSwipe, ...props }: PageViewerProps): R
   const translationId = translation?.id ?? null;
   const [selectedPair, setSelectedPair] = useState<StoredPair | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const {
-    data: content,
-    error,
-    refetch,
-  } = useDatabaseQuery({
+  const contentQuery = useDatabaseQuery({
     key: [
       'pageContent',
       page.id,
@@ -38,15 +34,14 @@ export function PageViewer({ showsText, onSwipe, ...props }: PageViewerProps): R
     tables: [pages, textBlocks, translatedBlocks],
     read: (session) => getTranslatedPage(session, page, translationId),
   });
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!content) return <LoadingState />;
+  if (!contentQuery.isSuccess) return <QueryFallback query={contentQuery} />;
 
-  function onSelectBlock(pair: StoredPair): void {
+  function selectBlock(pair: StoredPair): void {
     setSelectedPair(pair);
     setIsSheetVisible(true);
   }
 
-  const view = { ...props, content, onSelectBlock };
+  const view = { ...props, content: contentQuery.data, onSelectBlock: selectBlock };
   return (
     <>
       {hasFixedLayout(document.sourceKind) ? (

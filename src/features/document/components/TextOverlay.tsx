@@ -14,6 +14,7 @@ import type { StoredPair } from '../pageView';
 const CHARACTER_WIDTH_EMS = 0.5;
 /** A short word can be much wider than the average predicts. */
 const WIDTH_ALLOWANCE_EMS = 0.6;
+const LINE_HEIGHT_EMS = 1.35;
 const BOX_PADDING_POINTS = 2;
 
 interface OverlayProps {
@@ -53,7 +54,7 @@ function OverlayLine({
         ellipsizeMode="clip"
         adjustsFontSizeToFit
         allowFontScaling={false}
-        style={[styles.text, { fontSize, lineHeight: fontSize * 1.35 }]}
+        style={[styles.text, { fontSize, lineHeight: fontSize * LINE_HEIGHT_EMS }]}
       />
     </PageBox>
   );

@@ -19,7 +19,7 @@ export function WarningBadge({ translation }: { translation: TranslationSummary 
       size="small"
       label={t('common.warningCount', { count: warningCount })}
       onPress={() =>
-        router.push({ pathname: '/documents/[id]/review', params: { id, translationId } })
+        router.navigate({ pathname: '/documents/[id]/review', params: { id, translationId } })
       }
     />
   );

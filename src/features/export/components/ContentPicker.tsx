@@ -94,7 +94,7 @@ export function ContentPicker(props: ContentPickerProps): ReactElement {
           <ListRow
             icon="translate"
             title={t('export.translateFirst')}
-            onPress={() => router.push(`/documents/${documentId}/translate`)}
+            onPress={() => router.navigate(`/documents/${documentId}/translate`)}
           />
         </ListGroup>
       )}

@@ -55,7 +55,7 @@ export function ExactLayoutOption({
             label={t('common.seePro')}
             size="small"
             variant="secondary"
-            onPress={() => router.push('/paywall')}
+            onPress={() => router.navigate('/paywall')}
           />
         </Notice>
       )}

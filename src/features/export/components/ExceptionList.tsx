@@ -67,12 +67,12 @@ export function ExceptionList({
 }: ExceptionListProps): ReactElement | null {
   const { t } = useTranslation();
   if (exceptions.length === 0) return null;
-  const isCut = exceptions.length > MAX_ROW_COUNT;
+  const isTruncated = exceptions.length > MAX_ROW_COUNT;
   return (
     <Section
       title={t('export.exceptions')}
       footer={
-        isCut
+        isTruncated
           ? t('export.shownExceptions', { shown: MAX_ROW_COUNT, total: exceptions.length })
           : undefined
       }

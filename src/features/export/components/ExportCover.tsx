@@ -1,22 +1,23 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, Image, useWindowDimensions, View } from 'react-native';
 
 import { PAPER_COLORS } from '../../../design/colors';
 import { Icon } from '../../../design/Icon';
 import { createStyles, useTheme } from '../../../design/theme';
 import { RADIUS, SPACING } from '../../../design/tokens';
+import { useLayoutSize } from '../../../design/useLayoutSize';
 import type { SourceKind } from '../../../domain/documents';
+import { A4_PAGE_SIZE } from '../../../domain/geometry';
 import type { ExportOptions } from '../../../workflows/export/exportPlan';
 import { useExportCover } from '../hooks/useExportCover';
 
-/** As fractions of the window's height. */
-const PAGE_HEIGHTS = { small: 0.19, large: 0.3 };
-const A4_ASPECT_RATIO = 210 / 297;
+/** Relative to the window's height. */
+const PAGE_HEIGHT_FRACTIONS = { small: 0.19, large: 0.3 };
 
 interface ExportCoverProps {
   sourceKind: SourceKind;
   options: ExportOptions;
-  size?: keyof typeof PAGE_HEIGHTS;
+  size?: keyof typeof PAGE_HEIGHT_FRACTIONS;
   /** Shown below the pages. */
   children: ReactNode;
 }
@@ -31,21 +32,21 @@ export function ExportCover({
   const styles = useStyles();
   const { colors } = useTheme();
   const windowHeight = useWindowDimensions().height;
-  const pageHeight = PAGE_HEIGHTS[size] * windowHeight;
+  const pageHeight = PAGE_HEIGHT_FRACTIONS[size] * windowHeight;
   const { data: pages, isPlaceholderData, isError } = useExportCover(sourceKind, options);
-  const [stageWidth, setStageWidth] = useState(0);
+  const [{ width: rowWidth }, handleLayout] = useLayoutSize();
   const totalAspectRatio = (pages ?? []).reduce((sum, page) => sum + page.aspectRatio, 0);
-  const height = Math.min(pageHeight, Math.max(stageWidth - 2 * SPACING.xl, 0) / totalAspectRatio);
+  const height = Math.min(pageHeight, Math.max(rowWidth - 2 * SPACING.xl, 0) / totalAspectRatio);
   return (
     <View style={styles.card}>
       <View
         aria-hidden
         style={[
-          styles.stage,
-          { minHeight: PAGE_HEIGHTS.small * windowHeight + 2 * SPACING.lg },
+          styles.pageRow,
+          { minHeight: PAGE_HEIGHT_FRACTIONS.small * windowHeight + 2 * SPACING.lg },
           options.content === 'sideBySide' && styles.joined,
         ]}
-        onLayout={({ nativeEvent }) => setStageWidth(nativeEvent.layout.width)}
+        onLayout={handleLayout}
       >
         {pages?.map(({ uri, aspectRatio }, index) => (
           <View key={index} style={[styles.page, isPlaceholderData && styles.outdated]}>
@@ -76,20 +77,19 @@ const useStyles = createStyles(({ colors, shadows, direction }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.small,
   },
-  stage: {
+  pageRow: {
     // The pages keep the order that they have in the file.
     flexDirection: direction === 'rtl' ? 'row-reverse' : 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-
     paddingVertical: SPACING.lg,
     backgroundColor: colors.accent.tint,
   },
   joined: { gap: 1 },
   page: { backgroundColor: PAPER_COLORS.page, boxShadow: shadows.medium },
   blankPage: {
-    aspectRatio: A4_ASPECT_RATIO,
+    aspectRatio: A4_PAGE_SIZE.width / A4_PAGE_SIZE.height,
     alignItems: 'center',
     justifyContent: 'center',
   },

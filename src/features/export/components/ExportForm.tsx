@@ -68,7 +68,6 @@ export function ExportForm({
   onPreview,
 }: ExportFormProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { sourceKind } = document;
   const { format } = options;
   const fidelity = getLayoutFidelity(sourceKind, options);
@@ -107,7 +106,6 @@ export function ExportForm({
         value={fileName}
         hint={t('export.savedAs', { name: `${createBaseName(fileName, extension)}.${extension}` })}
         maxLength={MAX_FILE_NAME_LENGTH}
-        style={{ backgroundColor: colors.card }}
         autoCorrect={false}
         selectTextOnFocus
         returnKeyType="done"

@@ -31,7 +31,7 @@ interface ExportedFilesProps {
   onOpenBlock(blockId: string): void;
 }
 
-/** The finished export, with the places that it can go. */
+/** The finished export, with a button for each destination. */
 export function ExportedFiles({
   sourceKind,
   options,

@@ -45,14 +45,14 @@ interface ImportFailureProps {
 export function ImportFailure({ task, error, maxFileBytes }: ImportFailureProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const retry = (): void => retryImportTask(task, task.password);
+  const retryImport = (): void => retryImportTask(task, task.password);
   if (hasErrorCode(error, 'password_required', 'password_incorrect'))
     return <PasswordForm task={task} error={error} />;
 
   const largestFileBytes = Math.max(...task.files.map(({ sizeBytes }) => sizeBytes));
   const isTooLarge = error.code === 'file_too_large';
   if (isTooLarge && largestFileBytes <= maxFileBytes)
-    return <Button label={t('importing.importNow')} icon="import" onPress={retry} />;
+    return <Button label={t('importing.importNow')} icon="import" onPress={retryImport} />;
 
   const fitsPro =
     isTooLarge && largestFileBytes <= PRO_LIMITS.maxFileMegabytes * BYTES_PER_MEGABYTE;
@@ -64,16 +64,20 @@ export function ImportFailure({ task, error, maxFileBytes }: ImportFailureProps)
     'unexpected',
   );
   const message = fitsPro
-    ? `${getErrorMessage(error)} ${t('importing.proLimit')}`
+    ? `${getErrorMessage(error)} ${t('importing.proLimit', PRO_LIMITS)}`
     : getErrorMessage(error);
   return (
     <>
       <Notice tone={isTooLarge ? 'warning' : 'error'} message={message} />
       {fitsPro && (
-        <Button label={t('common.seePro')} icon="plan" onPress={() => router.push('/paywall')} />
+        <Button
+          label={t('common.seePro')}
+          icon="plan"
+          onPress={() => router.navigate('/paywall')}
+        />
       )}
       {mayBeTemporary && (
-        <Button label={t('common.retry')} icon="retry" variant="secondary" onPress={retry} />
+        <Button label={t('common.retry')} icon="retry" variant="secondary" onPress={retryImport} />
       )}
     </>
   );

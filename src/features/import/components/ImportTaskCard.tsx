@@ -53,7 +53,7 @@ export function ImportTaskCard({
             variant="tinted"
             size="small"
             onPress={() =>
-              router.push({ pathname: '/documents/[id]', params: { id: state.documentId } })
+              router.navigate({ pathname: '/documents/[id]', params: { id: state.documentId } })
             }
           />
         ) : (

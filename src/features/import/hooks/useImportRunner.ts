@@ -17,10 +17,10 @@ import {
 /** Only decides whether to offer combining. The content decides the type. */
 const PHOTO_NAME_PATTERN = /\.(jpe?g|png|hei[cf])$/i;
 
-interface PhotoQuestion {
+interface PhotoGrouping {
   /** Several photos that may become one document, or one each. */
   photos: ExternalFile[] | null;
-  answer(choice: 'combine' | 'separate' | 'cancel'): void;
+  chooseGrouping(choice: 'combine' | 'separate' | 'cancel'): void;
 }
 
 function removeFirstSelection(): ExternalFile[] {
@@ -30,22 +30,22 @@ function removeFirstSelection(): ExternalFile[] {
 }
 
 /** Turns queued selections into tasks, runs them in order, and opens the document of a single one. */
-export function useImportRunner(maxFileBytes: number): PhotoQuestion {
+export function useImportRunner(maxFileBytes: number): PhotoGrouping {
   const context = useWorkflowContext();
   const router = useRouter();
   const navigation = useNavigation();
   const { tasks } = useImportTasks();
   const [selection] = useImportQueue().selections;
-  const needsAnswer =
+  const needsGroupingChoice =
     selection?.length > 1 && selection.every(({ name }) => PHOTO_NAME_PATTERN.test(name));
 
   useEffect(() => {
-    if (selection && !needsAnswer)
+    if (selection && !needsGroupingChoice)
       addImportTasks(
         context,
         removeFirstSelection().map((file) => [file]),
       );
-  }, [context, selection, needsAnswer]);
+  }, [context, selection, needsGroupingChoice]);
 
   useEffect(
     () =>
@@ -62,13 +62,13 @@ export function useImportRunner(maxFileBytes: number): PhotoQuestion {
       if (!id || currentTasks.length !== 1 || !navigation.isFocused()) return;
       removeImportTask(currentTasks[0]);
       router.navigate('/');
-      router.push({ pathname: '/documents/[id]', params: { id } });
+      router.navigate({ pathname: '/documents/[id]', params: { id } });
     });
   }, [context, tasks, maxFileBytes, navigation, router]);
 
   return {
-    photos: needsAnswer ? selection : null,
-    answer(choice) {
+    photos: needsGroupingChoice ? selection : null,
+    chooseGrouping(choice) {
       const files = removeFirstSelection();
       if (choice === 'cancel') files.forEach((file) => file.release());
       else addImportTasks(context, choice === 'combine' ? [files] : files.map((file) => [file]));

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../design/Badge';
 import { TouchableCard } from '../../../design/Card';
 import { Icon } from '../../../design/Icon';
+import { IconButton } from '../../../design/IconButton';
 import { RichTextView } from '../../../design/RichTextView';
 import { Text } from '../../../design/Text';
 import { useTheme } from '../../../design/theme';
-import { SPACING } from '../../../design/tokens';
+import { SPACING, TOUCH_TARGET } from '../../../design/tokens';
 import { getFirstStrongDirection } from '../../../domain/direction';
 import { createSnippet, findMatches } from '../../../domain/search';
 import { formatPageCount, formatRecentDate } from '../../../i18n/format';
@@ -76,42 +77,53 @@ export function DocumentCard({
   onShowActions,
 }: DocumentCardProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { document, firstPage, matchingText } = item;
   const badge = getDocumentBadge(item);
   const details = `${formatPageCount(document.pageCount, document.sourceKind)} · ${formatRecentDate(document.updatedAt)}`;
   return (
-    <TouchableCard
-      label={[document.title, details, badge.label].join(', ')}
-      accessibilityActions={[{ name: 'longpress', label: t('common.more') }]}
-      onAccessibilityAction={onShowActions}
-      onPress={onOpen}
-      onLongPress={onShowActions}
-      style={styles.card}
-    >
-      {firstPage ? (
-        <PageThumbnail page={firstPage} {...THUMBNAIL_SIZE} />
-      ) : (
-        <View style={THUMBNAIL_SIZE} />
-      )}
-      <View style={styles.texts}>
-        <Text variant="strong" numberOfLines={2}>
-          {document.title}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {details}
-        </Text>
-        {matchingText ? <Snippet text={matchingText} query={query} /> : null}
-        <View style={styles.footer}>
-          <LanguagePair item={item} />
-          <Badge {...badge} />
+    <View style={styles.item}>
+      <TouchableCard
+        label={[document.title, details, badge.label].join(', ')}
+        onPress={onOpen}
+        onLongPress={onShowActions}
+        style={styles.card}
+      >
+        {firstPage ? (
+          <PageThumbnail page={firstPage} {...THUMBNAIL_SIZE} />
+        ) : (
+          <View style={THUMBNAIL_SIZE} />
+        )}
+        <View style={styles.texts}>
+          <Text variant="strong" numberOfLines={2} style={styles.title}>
+            {document.title}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {details}
+          </Text>
+          {matchingText ? <Snippet text={matchingText} query={query} /> : null}
+          <View style={styles.footer}>
+            <LanguagePair item={item} />
+            <Badge {...badge} />
+          </View>
         </View>
-      </View>
-    </TouchableCard>
+      </TouchableCard>
+      <IconButton
+        icon="more"
+        label={`${t('common.more')}, ${document.title}`}
+        color={colors.secondaryText}
+        style={styles.menuButton}
+        onPress={onShowActions}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, marginBottom: 10 },
+  item: { marginBottom: 10 },
+  card: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  title: { marginEnd: TOUCH_TARGET - SPACING.md },
+  menuButton: { position: 'absolute', top: 2, end: 2 },
   texts: { flex: 1, gap: 2, justifyContent: 'center' },
   footer: {
     flexDirection: 'row',

@@ -23,9 +23,12 @@ export function DocumentList({ items, query, onEndReached }: DocumentListProps):
   const [areActionsVisible, setAreActionsVisible] = useState(false);
 
   function openDocument({ document: { id, isCapturing }, matchingText }: LibraryItem): void {
-    if (isCapturing) router.push({ pathname: '/scan', params: { documentId: id } });
+    if (isCapturing) router.navigate({ pathname: '/scan', params: { documentId: id } });
     else
-      router.push({ pathname: '/documents/[id]', params: matchingText ? { id, query } : { id } });
+      router.navigate({
+        pathname: '/documents/[id]',
+        params: matchingText ? { id, query } : { id },
+      });
   }
 
   function showActions({ document }: LibraryItem): void {

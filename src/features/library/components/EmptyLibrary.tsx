@@ -22,7 +22,7 @@ export function EmptyLibrary(): ReactElement {
         title={t('library.emptyTitle')}
         message={t('library.emptyMessage')}
       >
-        <Button label={t('common.scan')} icon="scan" onPress={() => router.push('/scan')} />
+        <Button label={t('common.scan')} icon="scan" onPress={() => router.navigate('/scan')} />
         <Button
           label={t('common.import')}
           icon="import"

@@ -43,7 +43,7 @@ export function PlanSummary(): ReactElement {
           <Button
             label={t('common.seePro')}
             icon="plan"
-            onPress={() => router.push('/paywall')}
+            onPress={() => router.navigate('/paywall')}
             style={styles.offer}
           />
         )}

@@ -16,9 +16,10 @@ import { Text } from '../../../design/Text';
 import { useTheme } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
 import { normalizeForSearch } from '../../../domain/search';
+import { formatDocumentDetails } from '../../../i18n/format';
 import type { DocumentCover } from '../../../storage/documentCoverRepository';
 import { useInlineImport } from '../hooks/useInlineImport';
-import { DocumentSummary, formatDocumentDetails } from './DocumentSummary';
+import { DocumentSummary } from './DocumentSummary';
 import { SelectionMark } from './SelectionMark';
 
 /** A shorter list fits on the screen. */
@@ -71,14 +72,14 @@ export function DocumentPicker({
   const router = useRouter();
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const importing = useInlineImport(onPick);
+  const importMutation = useInlineImport(onPick);
   const importButton = {
     label: t('tools.importPdf'),
     icon: 'import',
-    isLoading: importing.isPending,
-    onPress: () => importing.mutate(),
+    isLoading: importMutation.isPending,
+    onPress: () => importMutation.mutate(),
   } as const;
-  const formatNotice = importing.data?.hasOtherDocuments && (
+  const formatNotice = importMutation.data?.hasOtherDocuments && (
     <Notice tone="accent" message={t('tools.notPdf')} />
   );
 
@@ -96,7 +97,7 @@ export function DocumentPicker({
             label={t('common.scan')}
             icon="scan"
             variant="secondary"
-            onPress={() => router.push('/scan')}
+            onPress={() => router.navigate('/scan')}
           />
         </EmptyState>
       </ScreenContent>

@@ -4,20 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../design/Card';
 import { Text } from '../../../design/Text';
 import { SPACING } from '../../../design/tokens';
-import { formatFileSize, formatPageCount } from '../../../i18n/format';
+import { formatDocumentDetails } from '../../../i18n/format';
 import { PageThumbnail } from '../../../shared/PageThumbnail';
 import type { DocumentCover } from '../../../storage/documentCoverRepository';
-import type { DocumentRecord } from '../../../storage/schema/documents';
 
 const THUMBNAIL_WIDTH = 44;
-
-export function formatDocumentDetails({
-  pageCount,
-  sourceKind,
-  sizeBytes,
-}: DocumentRecord): string {
-  return `${formatPageCount(pageCount, sourceKind)} · ${formatFileSize(sizeBytes)}`;
-}
 
 interface DocumentSummaryProps extends DocumentCover {
   /** The default is the document's title. */

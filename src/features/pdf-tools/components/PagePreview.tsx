@@ -25,7 +25,7 @@ export function PagePreview({ page, children }: PagePreviewProps): ReactElement 
   const { data: uri, error, refetch } = usePageImageUri(page, 'full');
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   return (
-    <FittedBox aspectRatio={page.width / page.height} style={styles.room}>
+    <FittedBox aspectRatio={page.width / page.height} style={styles.container}>
       {(size) => (
         <View style={styles.page}>
           {uri ? (
@@ -47,6 +47,6 @@ export function PagePreview({ page, children }: PagePreviewProps): ReactElement 
 }
 
 const useStyles = createStyles(({ shadows }) => ({
-  room: { minHeight: 120, marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
+  container: { minHeight: 120, marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
   page: { flex: 1, backgroundColor: PAPER_COLORS.page, boxShadow: shadows.medium },
 }));

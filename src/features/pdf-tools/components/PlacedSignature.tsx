@@ -20,8 +20,8 @@ const MOVE_STEPS = {
 } satisfies Record<string, Point>;
 type MoveName = keyof typeof MOVE_STEPS;
 
-/** Makes a small signature large enough to grab, in points of the screen. */
-const GRAB_PADDING = 14;
+/** Makes a small signature large enough to drag, in points of the screen. */
+const DRAG_TARGET_PADDING = 14;
 /** The handle's target lies mostly outside the box, so that it does not cover a small signature. */
 const HANDLE_INSET = 12;
 const HANDLE_SIZE = 18;
@@ -48,21 +48,21 @@ export function PlacedSignature({
   const uri = useFileUri(imagePath);
   const [startBox, setStartBox] = useState(box);
 
-  function createDrag(change: (offset: Point) => Box): PanGesture {
+  function createDragGesture(getBox: (offset: Point) => Box): PanGesture {
     return Gesture.Pan()
       .runOnJS(true)
       .minDistance(1)
       .onBegin(() => setStartBox(box))
       .onUpdate(({ translationX, translationY }) =>
-        onChange(change([translationX / scale, translationY / scale])),
+        onChange(getBox([translationX / scale, translationY / scale])),
       );
   }
 
-  const tap = Gesture.Tap()
+  const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .onStart(({ x, y }) => onChange(centerBox(box, [x / scale, y / scale], pageSize)));
-  const move = createDrag((offset) => moveBox(startBox, offset, pageSize));
-  const resize = createDrag(([deltaX]) =>
+  const moveGesture = createDragGesture((offset) => moveBox(startBox, offset, pageSize));
+  const resizeGesture = createDragGesture(([deltaX]) =>
     resizeBox(startBox, getBoxWidth(startBox) + 2 * deltaX, pageSize),
   );
   const handlePosition = {
@@ -71,15 +71,15 @@ export function PlacedSignature({
   };
   return (
     <>
-      <GestureDetector gesture={tap}>
+      <GestureDetector gesture={tapGesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
       <PageBox box={box} pageSize={pageSize} style={styles.frame}>
         {uri && <Image aria-hidden source={{ uri }} resizeMode="stretch" style={styles.image} />}
       </PageBox>
-      <GestureDetector gesture={move}>
+      <GestureDetector gesture={moveGesture}>
         <PageBox
-          box={padBox(box, GRAB_PADDING / scale)}
+          box={padBox(box, DRAG_TARGET_PADDING / scale)}
           pageSize={pageSize}
           accessible
           role="img"
@@ -93,7 +93,7 @@ export function PlacedSignature({
           }
         />
       </GestureDetector>
-      <GestureDetector gesture={resize}>
+      <GestureDetector gesture={resizeGesture}>
         <View aria-hidden style={[styles.handleTarget, handlePosition]}>
           <View style={styles.handle} />
         </View>

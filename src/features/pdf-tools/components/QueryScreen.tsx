@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Screen, ScreenHeader } from '../../../design/Screen';
-import { ErrorState, LoadingState } from '../../../design/States';
+import { QueryFallback } from '../../../design/States';
 
 interface QueryScreenProps<Data> {
   title: string;
@@ -21,11 +21,7 @@ export function QueryScreen<Data>({
   return (
     <Screen>
       <ScreenHeader title={title} />
-      {query.isError ? (
-        <ErrorState error={query.error} onRetry={query.refetch} />
-      ) : (
-        <LoadingState />
-      )}
+      <QueryFallback query={query} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useTheme } from '../../../design/theme';
 import { SPACING } from '../../../design/tokens';
-import type { Size } from '../../../domain/geometry';
+import { useLayoutSize } from '../../../design/useLayoutSize';
 import { PhysicalLayer } from '../../../shared/PageBox';
 import { splitIntoBatches } from '../../../storage/batches';
 import { moveItem, type Identified } from '../arrangement';
@@ -15,7 +15,7 @@ import type { Arrangement } from '../hooks/useArrangement';
 import { useGridDrag } from '../hooks/useGridDrag';
 import { GridCell, type CellContent } from './GridCell';
 
-const LIFTED_SCALE = 1.08;
+const DRAGGED_SCALE = 1.08;
 
 interface ReorderGridProps<Item> {
   arrangement: Arrangement<Item>;
@@ -31,7 +31,7 @@ export function ReorderGrid<Item extends Identified>({
   describeItem,
 }: ReorderGridProps<Item>): ReactElement {
   const [list, setList] = useState<FlashListRef<Item[]> | null>(null);
-  const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
+  const [viewport, handleLayout] = useLayoutSize();
   const layout = createGridLayout(viewport.width, useTheme().direction);
   const getScrollOffset = (): number => list?.getAbsoluteLastScrollOffset() ?? 0;
   const { gesture, drag, pointer } = useGridDrag({
@@ -44,11 +44,11 @@ export function ReorderGrid<Item extends Identified>({
     onMove: (fromIndex, toIndex) => changeItems((current) => moveItem(current, fromIndex, toIndex)),
   });
   const { cellWidth, cellHeight, columnCount } = layout;
-  const liftedStyle = useAnimatedStyle(() => ({
+  const draggedStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: pointer.get()[0] - cellWidth / 2 },
       { translateY: pointer.get()[1] - cellHeight / 2 },
-      { scale: LIFTED_SCALE },
+      { scale: DRAGGED_SCALE },
     ],
   }));
   const shownItems = drag ? moveItem(items, drag.fromIndex, drag.toIndex) : items;
@@ -69,14 +69,7 @@ export function ReorderGrid<Item extends Identified>({
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        testID="reorder-grid"
-        style={styles.viewport}
-        // A screen that is covered by another can report a size of 0.
-        onLayout={({ nativeEvent }) =>
-          nativeEvent.layout.width > 0 && setViewport(nativeEvent.layout)
-        }
-      >
+      <View testID="reorder-grid" style={styles.viewport} onLayout={handleLayout}>
         <FlashList
           ref={setList}
           data={viewport.width > 0 ? splitIntoBatches(shownItems, columnCount) : []}
@@ -92,7 +85,7 @@ export function ReorderGrid<Item extends Identified>({
         />
         {drag && (
           <PhysicalLayer aria-hidden>
-            <Animated.View style={[styles.lifted, liftedStyle]}>
+            <Animated.View style={[styles.dragged, draggedStyle]}>
               <GridCell
                 {...describeItem(items[drag.fromIndex], drag.toIndex)}
                 layout={layout}
@@ -110,5 +103,5 @@ const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   content: { paddingBottom: SPACING.lg },
   row: { flexDirection: 'row', paddingHorizontal: GRID_GUTTER },
-  lifted: { alignSelf: 'flex-start', pointerEvents: 'none' },
+  dragged: { alignSelf: 'flex-start', pointerEvents: 'none' },
 });

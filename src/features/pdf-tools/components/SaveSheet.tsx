@@ -54,14 +54,14 @@ export function SaveSheet(props: SaveSheetProps): ReactElement {
   const replacedDocumentId =
     canReplace && prefersVersion && !isTranslating ? sources[0].id : undefined;
   const title = replacedDocumentId ? sources[0].title : (typedTitle ?? defaultTitle).trim();
-  const features = useQuery({
+  const featuresQuery = useQuery({
     queryKey: ['pdfFeatures', sources.map(({ id }) => id)],
     queryFn: () => inspectDocuments(context, sources),
     enabled: isVisible,
   });
-  const isSigned = features.data?.hasCertificateSignature;
+  const isSigned = featuresQuery.data?.hasCertificateSignature;
 
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: async () => [await save({ title, replacedDocumentId })].flat(),
     onSuccess(documentIds) {
       resumeWork(context);
@@ -70,8 +70,10 @@ export function SaveSheet(props: SaveSheetProps): ReactElement {
     },
   });
 
+  const error = featuresQuery.error ?? saveMutation.error;
+
   function resetForm(): void {
-    saving.reset();
+    saveMutation.reset();
     setTypedTitle(null);
   }
 
@@ -80,17 +82,21 @@ export function SaveSheet(props: SaveSheetProps): ReactElement {
       <Sheet
         isVisible={isVisible}
         title={t('tools.saveTitle')}
-        onClose={() => !saving.isPending && onClose()}
+        onClose={() => !saveMutation.isPending && onClose()}
         onClosed={runAction}
         footer={
           <>
-            {saving.error && <Notice tone="error" message={getErrorMessage(saving.error)} />}
-            <Button
-              label={t(isSigned ? 'tools.saveAnyway' : 'common.save')}
-              disabled={!title || saving.isSuccess}
-              isLoading={saving.isPending || features.isLoading}
-              onPress={() => saving.mutate()}
-            />
+            {error && <Notice tone="error" message={getErrorMessage(error)} />}
+            {featuresQuery.isError ? (
+              <Button label={t('common.retry')} icon="retry" onPress={featuresQuery.refetch} />
+            ) : (
+              <Button
+                label={t(isSigned ? 'tools.saveAnyway' : 'common.save')}
+                disabled={!title || saveMutation.isSuccess}
+                isLoading={saveMutation.isPending || featuresQuery.isLoading}
+                onPress={() => saveMutation.mutate()}
+              />
+            )}
           </>
         }
       >
@@ -101,7 +107,7 @@ export function SaveSheet(props: SaveSheetProps): ReactElement {
             message={t('tools.certificateMessage')}
           />
         )}
-        {props.removesPages && features.data?.hasAttachments && (
+        {props.removesPages && featuresQuery.data?.hasAttachments && (
           <Notice tone="warning" message={t('tools.attachmentsMessage')} />
         )}
         {canReplace && (
@@ -138,7 +144,7 @@ export function SaveSheet(props: SaveSheetProps): ReactElement {
         )}
       </Sheet>
       <DiscardGuard
-        hasChanges={Boolean(hasChanges) && !saving.isSuccess}
+        hasChanges={Boolean(hasChanges) && !saveMutation.isSuccess}
         message={t('tools.discardMessage')}
       />
     </>

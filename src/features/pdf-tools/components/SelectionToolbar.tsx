@@ -2,60 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { playHaptic } from '../../../design/haptics';
-import { Icon } from '../../../design/Icon';
-import type { IconName } from '../../../design/icons';
-import { Text } from '../../../design/Text';
-import { useTheme } from '../../../design/theme';
-import { TOUCH_TARGET } from '../../../design/tokens';
-import { Touchable } from '../../../design/Touchable';
+import { ToolbarButton, type ToolbarButtonProps } from '../../../design/ToolbarButton';
 import { canShiftItems, shiftItems, type Identified, type MoveStep } from '../arrangement';
 import type { Arrangement } from '../hooks/useArrangement';
-
-interface ToolbarAction {
-  icon: IconName;
-  label: string;
-  disabled?: boolean;
-  isDestructive?: boolean;
-  onPress(): void;
-}
-
-function ToolbarButton({
-  icon,
-  label,
-  disabled,
-  isDestructive,
-  onPress,
-}: ToolbarAction): ReactElement {
-  const { colors } = useTheme();
-  const tone = isDestructive ? 'error' : 'accent';
-  return (
-    <Touchable
-      label={label}
-      disabled={disabled}
-      style={styles.button}
-      onPress={() => {
-        playHaptic('selection');
-        onPress();
-      }}
-    >
-      <Icon name={icon} size={22} color={disabled ? colors.secondaryText : colors[tone].text} />
-      <Text
-        variant="tab"
-        color={disabled ? 'secondary' : tone}
-        align="center"
-        maxFontSizeMultiplier={1.3}
-      >
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
 
 interface SelectionToolbarProps<Item> {
   arrangement: Arrangement<Item>;
   /** Shown between the buttons that move and the one that deletes. */
-  actions?: ToolbarAction[];
+  actions?: ToolbarButtonProps[];
   /** A PDF needs at least one page. */
   canDeleteAll?: boolean;
 }
@@ -68,7 +22,7 @@ export function SelectionToolbar<Item extends Identified>({
 }: SelectionToolbarProps<Item>): ReactElement {
   const { t } = useTranslation();
 
-  function createMoveAction(step: MoveStep): ToolbarAction {
+  function createMoveAction(step: MoveStep): ToolbarButtonProps {
     return {
       icon: step < 0 ? 'back' : 'forward',
       label: t(step < 0 ? 'tools.moveEarlier' : 'tools.moveLater'),
@@ -84,10 +38,10 @@ export function SelectionToolbar<Item extends Identified>({
     };
   }
 
-  const deleteAction: ToolbarAction = {
+  const deleteAction: ToolbarButtonProps = {
     icon: 'delete',
     label: t('common.delete'),
-    isDestructive: true,
+    tone: 'error',
     disabled: !canDeleteAll && selectedIds.size === items.length,
     onPress: () => changeItems((current) => current.filter(({ id }) => !selectedIds.has(id))),
   };
@@ -96,6 +50,7 @@ export function SelectionToolbar<Item extends Identified>({
       {[createMoveAction(-1), createMoveAction(1), ...actions, deleteAction].map((action) => (
         <ToolbarButton
           key={action.label}
+          tone="accent"
           {...action}
           disabled={action.disabled || selectedIds.size === 0}
         />
@@ -106,5 +61,4 @@ export function SelectionToolbar<Item extends Identified>({
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row' },
-  button: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', gap: 3 },
 });

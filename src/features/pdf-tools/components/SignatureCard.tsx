@@ -4,6 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../design/Card';
 import { PAPER_COLORS } from '../../../design/colors';
+import { Icon } from '../../../design/Icon';
 import { RADIUS, SPACING } from '../../../design/tokens';
 import { Touchable } from '../../../design/Touchable';
 import { formatDate } from '../../../i18n/format';
@@ -31,6 +32,7 @@ export function SignatureCard({ signature, onPick }: SignatureCardProps): ReactE
       {onPick ? (
         <Touchable label={label} style={styles.paper} onPress={() => onPick(signature)}>
           {image}
+          <Icon name="forward" size={16} color={PAPER_COLORS.mutedInk} />
         </Touchable>
       ) : (
         <View accessible role="img" aria-label={label} style={styles.paper}>
@@ -50,10 +52,12 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
   paper: {
     flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
     height: 76,
     padding: SPACING.sm,
     borderRadius: RADIUS.md,
     backgroundColor: PAPER_COLORS.page,
   },
-  image: { flex: 1 },
+  image: { flex: 1, height: '100%' },
 });

@@ -29,7 +29,7 @@ export function SignatureEditor({ saveLabel, onPick }: SignatureEditorProps): Re
   const { data: signatures = [], error } = useSignatures();
   const [drawing, setDrawing] = useState(EMPTY_DRAWING);
   const hasStrokes = drawing.strokes.length > 0;
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: () => saveSignature(context, drawing),
     onSuccess(signature) {
       setDrawing({ ...drawing, strokes: [] });
@@ -57,8 +57,8 @@ export function SignatureEditor({ saveLabel, onPick }: SignatureEditorProps): Re
         <Button
           label={saveLabel}
           disabled={!hasStrokes}
-          isLoading={saving.isPending}
-          onPress={() => saving.mutate()}
+          isLoading={saveMutation.isPending}
+          onPress={() => saveMutation.mutate()}
         />
       </ActionBar>
       <DiscardGuard hasChanges={hasStrokes} message={t('tools.discardMessage')} />

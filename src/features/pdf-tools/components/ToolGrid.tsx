@@ -11,7 +11,7 @@ import { useIsTextLarge } from '../../../design/useIsTextLarge';
 import { useOpenTool } from '../hooks/useOpenTool';
 import { TOOL_GROUPS, TOOL_ICONS, type ToolName } from '../toolCatalog';
 
-/** Below this window width, at the user's text size, a label has no room beside its icon. */
+/** Below this window width, at the user's text size, a label does not fit beside its icon. */
 const MIN_ROW_LAYOUT_WIDTH = 370;
 
 function ToolCard({ tool, onPress }: { tool: ToolName; onPress(): void }): ReactElement {

@@ -7,7 +7,7 @@ import { Button } from '../../../design/Button';
 import { Card } from '../../../design/Card';
 import { showErrorToast, showSuccessToast } from '../../../design/Toast';
 import { SPACING } from '../../../design/tokens';
-import { formatRecentDate } from '../../../i18n/format';
+import { formatDateTime } from '../../../i18n/format';
 import { useWorkflowContext } from '../../../shared/appContext';
 import type { DocumentCover } from '../../../storage/documentCoverRepository';
 import { setCurrentVersion } from '../../../storage/versionRepository';
@@ -23,7 +23,7 @@ export function VersionCard(cover: DocumentCover): ReactElement {
   const context = useWorkflowContext();
   const openResult = useOpenResult();
   const { id, createdAt } = cover.document;
-  const restoring = useMutation({
+  const restoreMutation = useMutation({
     mutationFn: () => context.database.write((session) => setCurrentVersion(session, id, id)),
     onSuccess() {
       resumeWork(context);
@@ -34,15 +34,15 @@ export function VersionCard(cover: DocumentCover): ReactElement {
   });
   return (
     <Card style={styles.card}>
-      <DocumentSummary {...cover} title={formatRecentDate(createdAt)} />
+      <DocumentSummary {...cover} title={formatDateTime(createdAt)} />
       <View style={styles.actions}>
         <Button
           label={t('tools.restore')}
           icon="history"
           variant="tinted"
           size="small"
-          isLoading={restoring.isPending}
-          onPress={() => restoring.mutate()}
+          isLoading={restoreMutation.isPending}
+          onPress={() => restoreMutation.mutate()}
         />
         <DeleteButton
           label={t('tools.deleteVersion')}

@@ -10,7 +10,7 @@ const LONG_PRESS_DURATION_MS = 250;
 /** Holding an item within this many points of the top or bottom scrolls the grid. */
 const SCROLL_ZONE_HEIGHT = 64;
 const SCROLL_INTERVAL_MS = 16;
-const SCROLL_STEP_PER_DEPTH = 0.3;
+const SCROLL_STEP_PER_OVERLAP = 0.3;
 
 interface GridDragOptions {
   layout: GridLayout;
@@ -40,11 +40,11 @@ export function useGridDrag(options: GridDragOptions): GridDrag {
   const [drag, setDrag] = useState<Drag | null>(null);
   const pointer = useSharedValue<Point>([0, 0]);
   const findIndex = ([x, y]: Point): number => findCellIndex(layout, [x, y + getRowOffset()]);
-  const findTarget = (point: Point): number =>
+  const findTargetIndex = (point: Point): number =>
     Math.min(itemCount - 1, Math.max(0, findIndex(point)));
 
   function updateTarget(point: Point): void {
-    const toIndex = findTarget(point);
+    const toIndex = findTargetIndex(point);
     if (!drag || drag.toIndex === toIndex) return;
     playHaptic('selection');
     setDrag((current) => current && { ...current, toIndex });
@@ -52,11 +52,11 @@ export function useGridDrag(options: GridDragOptions): GridDrag {
 
   const scrollNearEdge = useEffectEvent(() => {
     const point = pointer.get();
-    const depth =
+    const zoneOverlap =
       Math.max(0, point[1] - (viewportHeight - SCROLL_ZONE_HEIGHT)) -
       Math.max(0, SCROLL_ZONE_HEIGHT - point[1]);
-    if (depth === 0) return;
-    scrollBy(depth * SCROLL_STEP_PER_DEPTH);
+    if (zoneOverlap === 0) return;
+    scrollBy(zoneOverlap * SCROLL_STEP_PER_OVERLAP);
     updateTarget(point);
   });
 
@@ -82,7 +82,7 @@ export function useGridDrag(options: GridDragOptions): GridDrag {
       updateTarget([x, y]);
     })
     .onEnd(({ x, y }, isCompleted) => {
-      const toIndex = findTarget([x, y]);
+      const toIndex = findTargetIndex([x, y]);
       if (isCompleted && drag && toIndex !== drag.fromIndex) onMove(drag.fromIndex, toIndex);
     })
     .onFinalize(() => setDrag(null));

@@ -26,7 +26,7 @@ export function useInlineImport(
 
   async function importPickedFiles(): Promise<InlineImport> {
     const result: InlineImport = { editableIds: [], hasOtherDocuments: false };
-    const refusedFiles: ExternalFile[] = [];
+    const failedFiles: ExternalFile[] = [];
     for (const file of await filePicker.pickFiles()) {
       try {
         const id = await importDocument(context, [file], { maxFileBytes });
@@ -35,12 +35,12 @@ export function useInlineImport(
         if (hasFixedLayout(sourceKind)) result.editableIds.push(id);
         else result.hasOtherDocuments = true;
       } catch {
-        refusedFiles.push(file);
+        failedFiles.push(file);
       }
     }
     resumeWork(context);
     // The Import screen names the cause, asks for a password and offers Pro for a large file.
-    if (refusedFiles.length > 0) queueImport(refusedFiles);
+    if (failedFiles.length > 0) queueImport(failedFiles);
     else if (result.editableIds.length > 0) onImported(result.editableIds);
     return result;
   }

@@ -7,6 +7,6 @@ export function useOpenResult(): (documentIds: string[]) => void {
     // The screens below may show a document that has just become an earlier version.
     if (router.canDismiss()) router.dismissAll();
     if (documentIds.length > 1) router.navigate('/');
-    else router.push({ pathname: '/documents/[id]', params: { id: documentIds[0] } });
+    else router.navigate({ pathname: '/documents/[id]', params: { id: documentIds[0] } });
   };
 }

@@ -6,14 +6,19 @@ import type { ToolName } from '../toolCatalog';
 export function useOpenTool(): (tool: ToolName, documentId?: string) => void {
   const router = useRouter();
   return (tool, documentId) => {
-    if (!documentId) router.push({ pathname: '/tools/[tool]', params: { tool } });
+    if (!documentId) router.navigate({ pathname: '/tools/[tool]', params: { tool } });
     else if (tool === 'search')
-      router.push({ pathname: '/documents/[id]', params: { id: documentId, query: '' } });
+      router.navigate({ pathname: '/documents/[id]', params: { id: documentId, query: '' } });
     else if (tool === 'pdfToImages')
-      router.push({
+      router.navigate({
         pathname: '/documents/[id]/export',
         params: { id: documentId, format: 'jpg' },
       });
-    else router.push({ pathname: '/tools/[tool]', params: { tool, documentId } });
+    // `navigate` would replace the document picker, which has the same route.
+    else
+      router.push(
+        { pathname: '/tools/[tool]', params: { tool, documentId } },
+        { dangerouslySingular: (_name, params) => params.documentId?.toString() },
+      );
   };
 }

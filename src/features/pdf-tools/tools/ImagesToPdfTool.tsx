@@ -94,7 +94,7 @@ export function ImagesToPdfTool(): ReactElement {
     t('tools.imagesTitle', { date: formatDate(new Date().toISOString()) }),
   );
 
-  const adding = useMutation({
+  const addMutation = useMutation({
     async mutationFn(pickFiles: () => Promise<ExternalFile[]>) {
       for (const file of await pickFiles()) {
         // One unreadable file does not keep the others out.
@@ -107,8 +107,8 @@ export function ImagesToPdfTool(): ReactElement {
   });
   const photosButton = {
     icon: 'photos',
-    isLoading: adding.isPending,
-    onPress: () => adding.mutate(filePicker.pickPhotos),
+    isLoading: addMutation.isPending,
+    onPress: () => addMutation.mutate(filePicker.pickPhotos),
   } as const;
 
   function describeImage(image: ImageItem, index: number): CellContent {
@@ -146,8 +146,8 @@ export function ImagesToPdfTool(): ReactElement {
               label={t('tools.chooseFiles')}
               icon="folder"
               variant="secondary"
-              disabled={adding.isPending}
-              onPress={() => adding.mutate(filePicker.pickFiles)}
+              disabled={addMutation.isPending}
+              onPress={() => addMutation.mutate(filePicker.pickFiles)}
             />
           </EmptyState>
         </ScreenContent>
@@ -163,6 +163,12 @@ export function ImagesToPdfTool(): ReactElement {
                   <Text variant="caption" color="secondary" style={styles.hint}>
                     {t('tools.reorderHint')}
                   </Text>
+                  <IconButton
+                    icon="folder"
+                    label={t('tools.chooseFiles')}
+                    disabled={addMutation.isPending}
+                    onPress={() => addMutation.mutate(filePicker.pickFiles)}
+                  />
                   <Button {...photosButton} label={t('common.add')} variant="tinted" size="small" />
                 </View>
               </View>
@@ -170,7 +176,7 @@ export function ImagesToPdfTool(): ReactElement {
           />
           <SaveBar
             label={t('tools.createPdf')}
-            disabled={adding.isPending}
+            disabled={addMutation.isPending}
             sources={[]}
             defaultTitle={defaultTitle}
             hasChanges
@@ -188,7 +194,7 @@ export function ImagesToPdfTool(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  addRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  addRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   hint: { flex: 1, paddingStart: SPACING.xs },
   paper: { backgroundColor: PAPER_COLORS.page },
   image: { flex: 1 },

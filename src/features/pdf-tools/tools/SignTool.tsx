@@ -19,10 +19,10 @@ import { PagePreview } from '../components/PagePreview';
 import { PlacedSignature } from '../components/PlacedSignature';
 import { SaveBar } from '../components/SaveBar';
 import { SignatureEditor } from '../components/SignatureEditor';
-import { createSignatureBox, MIN_WIDTH_SHARE, moveBox, resizeBox } from '../signatureBox';
+import { createSignatureBox, MIN_WIDTH_FRACTION, moveBox, resizeBox } from '../signatureBox';
 
 const STEP_COUNT = 2;
-const WIDTH_PERCENT_RANGE = { min: 100 * MIN_WIDTH_SHARE, max: 100, step: 1 };
+const WIDTH_PERCENT_RANGE = { min: 100 * MIN_WIDTH_FRACTION, max: 100, step: 1 };
 
 function StepBadge({ number }: { number: number }): ReactElement {
   const { t } = useTranslation();

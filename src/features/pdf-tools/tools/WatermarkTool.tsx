@@ -28,7 +28,7 @@ const DEFAULT_ANGLE = 45;
 const PREVIEW_DELAY_MS = 120;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{C}]/u;
 
-/** The engine draws the text once. Turning and fading that picture needs no further call. */
+/** The engine draws the text once. The angle and the opacity are styles of that image. */
 function WatermarkOverlay({
   watermark,
   page,
@@ -39,7 +39,7 @@ function WatermarkOverlay({
   const { engine } = useWorkflowContext();
   const { language, opacity, angle } = watermark;
   const [text] = useDebounce(watermark.text, PREVIEW_DELAY_MS);
-  const { data: picture } = useQuery({
+  const { data: image } = useQuery({
     queryKey: ['watermarkText', text, language],
     async queryFn() {
       const { bytes, width, height } = await engine.call('tools.renderWatermarkText', {
@@ -51,19 +51,19 @@ function WatermarkOverlay({
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  if (!picture) return null;
+  if (!image) return null;
   return (
     <PageBox
       aria-hidden
-      box={placeWatermark(page, picture.aspectRatio, angle)}
+      box={placeWatermark(page, image.aspectRatio, angle)}
       pageSize={page}
       style={{ opacity, transform: [{ rotate: `${-angle}deg` }] }}
     >
       <Image
-        source={{ uri: picture.uri }}
+        source={{ uri: image.uri }}
         resizeMode="stretch"
         fadeDuration={0}
-        style={styles.picture}
+        style={styles.image}
       />
     </PageBox>
   );
@@ -137,7 +137,7 @@ export function WatermarkTool({ document, pages }: DocumentWithPages): ReactElem
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', height: '100%' },
+  image: { width: '100%', height: '100%' },
   controls: { flexGrow: 0 },
   content: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

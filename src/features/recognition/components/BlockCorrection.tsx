@@ -1,12 +1,12 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../design/Button';
 import { Card } from '../../../design/Card';
 import { Notice } from '../../../design/Notice';
-import { ActionBar, ScreenContent, useGoBack } from '../../../design/Screen';
+import { ActionBar, ScreenContent, useGoBackWhen } from '../../../design/Screen';
 import { Section } from '../../../design/Section';
-import { ErrorState, LoadingState } from '../../../design/States';
+import { QueryFallback } from '../../../design/States';
 import { TextField } from '../../../design/TextField';
 import { listUncertainWords } from '../../../domain/correction';
 import { PageCrop } from '../../../shared/PageCrop';
@@ -14,15 +14,13 @@ import { useBlockOnPage, type BlockOnPage } from '../hooks/useBlockOnPage';
 import { useCorrection } from '../hooks/useCorrection';
 import { DiscardGuard } from '../../../shared/DiscardGuard';
 
+const MAX_INPUT_LINE_COUNT = 12;
+
 function BlockForm({ block, page, isTranslated }: BlockOnPage): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(block.text);
   const { mutate: saveText, isPending, isSuccess } = useCorrection(block.id);
-  const goBack = useEffectEvent(useGoBack());
-  // Leaving waits for the render that releases the guard.
-  useEffect(() => {
-    if (isSuccess) goBack();
-  }, [isSuccess]);
+  useGoBackWhen(isSuccess);
 
   const newText = text.trim();
   const isChanged = newText !== block.text;
@@ -48,7 +46,10 @@ function BlockForm({ block, page, isTranslated }: BlockOnPage): ReactElement {
             value={text}
             onChangeText={setText}
             multiline
-            numberOfLines={Math.min(12, 2 * (block.geometry?.lines.length ?? 1) + 2)}
+            numberOfLines={Math.min(
+              MAX_INPUT_LINE_COUNT,
+              2 * (block.geometry?.lines.length ?? 1) + 2,
+            )}
             autoCorrect={false}
             autoCapitalize="none"
             error={newText === '' ? t('recognition.emptyText') : undefined}
@@ -78,7 +79,6 @@ function BlockForm({ block, page, isTranslated }: BlockOnPage): ReactElement {
 
 /** Edits the whole text of one block, under its picture. */
 export function BlockCorrection({ blockId }: { blockId: string }): ReactElement {
-  const { data, error, refetch } = useBlockOnPage(blockId);
-  if (data) return <BlockForm {...data} />;
-  return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+  const query = useBlockOnPage(blockId);
+  return query.data ? <BlockForm {...query.data} /> : <QueryFallback query={query} />;
 }

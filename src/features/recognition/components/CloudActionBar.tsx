@@ -42,7 +42,11 @@ export function CloudActionBar({
           {t('errors.insufficient_balance')}
         </Text>
         {credits.plan === 'free' && (
-          <Button label={t('common.seePro')} icon="plan" onPress={() => router.push('/paywall')} />
+          <Button
+            label={t('common.seePro')}
+            icon="plan"
+            onPress={() => router.navigate('/paywall')}
+          />
         )}
       </ActionBar>
     );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../design/Button';
 import { ProgressBar } from '../../../design/ProgressBar';
 import { useGoBack } from '../../../design/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../../../design/States';
+import { EmptyState, QueryFallback } from '../../../design/States';
 import { Text } from '../../../design/Text';
 import { SPACING } from '../../../design/tokens';
 import { useDatabaseQuery } from '../../../shared/useDatabaseQuery';
@@ -15,10 +15,10 @@ import { useBlockOnPage } from '../hooks/useBlockOnPage';
 import { NumberForm } from './NumberForm';
 
 function NumberStep({ blockId, onSkip }: { blockId: string; onSkip(): void }): ReactElement {
-  const { data, error, refetch } = useBlockOnPage(blockId);
+  const query = useBlockOnPage(blockId);
   // Just after a save, the block is current before the list of uncertain blocks is.
-  if (data?.block.hasUncertainNumbers) return <NumberForm {...data} onSkip={onSkip} />;
-  return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+  if (query.data?.block.hasUncertainNumbers) return <NumberForm {...query.data} onSkip={onSkip} />;
+  return <QueryFallback query={query} />;
 }
 
 function NumberSteps({ blockIds }: { blockIds: string[] }): ReactElement {
@@ -73,13 +73,12 @@ function NumberSteps({ blockIds }: { blockIds: string[] }): ReactElement {
 
 /** Steps through the blocks whose numbers OCR may have misread. */
 export function NumberCheck({ documentId }: { documentId: string }): ReactElement {
-  const { data, error, refetch } = useDatabaseQuery({
+  const query = useDatabaseQuery({
     key: ['uncertainBlockIds', documentId],
     tables: [textBlocks],
     read: (session) => listUncertainBlockIds(session, documentId),
   });
-  if (data) return <NumberSteps blockIds={data} />;
-  return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+  return query.data ? <NumberSteps blockIds={query.data} /> : <QueryFallback query={query} />;
 }
 
 const styles = StyleSheet.create({

@@ -104,7 +104,7 @@ export function NumberForm({ block, page, isTranslated, onSkip }: NumberFormProp
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  number: { fontSize: 22, lineHeight: 30, textAlign: 'center' },
+  number: { fontSize: 22, textAlign: 'center' },
   actions: { flexDirection: 'row', gap: SPACING.sm },
   skipAction: { flex: 1 },
   mainAction: { flex: 2 },

@@ -82,10 +82,6 @@ export function LanguageOption({
 }: OptionProps<LanguageCode | null>): ReactElement {
   const { t } = useTranslation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  function selectLanguage(language: LanguageCode | null): void {
-    onChange(language);
-    setIsPickerVisible(false);
-  }
   return (
     <Section title={t('recognition.language')}>
       <ListGroup>
@@ -101,9 +97,9 @@ export function LanguageOption({
         value={value}
         automaticOption={{
           label: t('common.detectAutomatically'),
-          onSelect: () => selectLanguage(null),
+          onSelect: () => onChange(null),
         }}
-        onSelect={selectLanguage}
+        onSelect={onChange}
         onClose={() => setIsPickerVisible(false)}
       />
     </Section>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useGoBack } from '../../../design/Screen';
 import { showErrorToast, showSuccessToast } from '../../../design/Toast';
-import { hasErrorCode } from '../../../domain/errors';
 
 export interface CloudAction {
   /** Runs a cloud OCR job, and leaves the screen once all its pages are stored. */
@@ -17,9 +16,7 @@ export function useCloudAction(): CloudAction {
   const { mutate, isPending } = useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
     onSuccess: () => showSuccessToast(t('recognition.cloudDone')),
-    onError(error) {
-      if (!hasErrorCode(error, 'cancelled')) showErrorToast(error);
-    },
+    onError: showErrorToast,
   });
   // A callback of `mutate` runs only if the user has not left the screen already.
   return { run: (action) => mutate(action, { onSuccess: goBack }), isPending };

@@ -35,7 +35,7 @@ export function DataSection(): ReactElement {
         <ListRow
           icon="signature"
           title={t('settings.signatures')}
-          onPress={() => router.push('/signatures')}
+          onPress={() => router.navigate('/signatures')}
         />
         <ListRow
           icon="storage"

@@ -39,7 +39,7 @@ export function LanguageSection(): ReactElement {
         <ListRow
           icon="glossary"
           title={t('settings.glossaries')}
-          onPress={() => router.push('/glossaries')}
+          onPress={() => router.navigate('/glossaries')}
         />
       </ListGroup>
       <LanguagePickerSheet

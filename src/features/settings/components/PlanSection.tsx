@@ -38,7 +38,9 @@ export function PlanSection(): ReactElement {
           </View>
         </View>
         <ProgressBar fraction={getBalance(credits) / getAllowance(credits)} label={balance} />
-        {isFree && <Button label={t('common.seePro')} onPress={() => router.push('/paywall')} />}
+        {isFree && (
+          <Button label={t('common.seePro')} onPress={() => router.navigate('/paywall')} />
+        )}
       </Card>
       <ListGroup>
         {!isFree && credits.periodResetAt && (
@@ -48,7 +50,7 @@ export function PlanSection(): ReactElement {
             value={formatDate(credits.periodResetAt)}
           />
         )}
-        {!isFree && credits.expiresAt && (
+        {credits.entitlementState === 'active' && credits.expiresAt && (
           <ListRow
             icon="calendar"
             title={t('plan.renewal')}
@@ -58,7 +60,7 @@ export function PlanSection(): ReactElement {
         <ListRow
           icon="history"
           title={t('settings.planHistory')}
-          onPress={() => router.push('/plan')}
+          onPress={() => router.navigate('/plan')}
         />
       </ListGroup>
       <SubscriptionRows />

@@ -28,6 +28,7 @@ export const documentMessages = {
   incompleteTranslation: 'الترجمة غير مكتملة. تابعها.',
   trackedChanges: 'في هذا الملف تغييرات متعقَّبة. يُترجم نصه النهائي.',
   showTranslation: 'عرض الترجمة: {{language}}',
+  copyPage: 'نسخ نص هذه الصفحة',
   editPages: 'إضافة صفحات أو تعديلها',
   recognizeAgain: 'إعادة التعرّف على النص',
   earlierVersions: 'النسخ السابقة',

@@ -24,6 +24,6 @@ export const importingMessages = {
   password: 'كلمة المرور',
   passwordHint: 'هذا الملف محمي. تُستخدم كلمة المرور مرة واحدة ولا تُحفظ.',
   unlock: 'فتح القفل',
-  proLimit: 'تقبل خطة Pro ملفات حتى 50 ميغابايت.',
+  proLimit: 'تقبل خطة Pro ملفات حتى {{maxFileMegabytes, number}} ميغابايت.',
   importNow: 'استيراد الآن',
 };

@@ -28,6 +28,7 @@ export const documentMessages = {
   incompleteTranslation: 'The translation isn’t complete. Continue it.',
   trackedChanges: 'This file has tracked changes. Its final text is translated.',
   showTranslation: 'Show translation: {{language}}',
+  copyPage: 'Copy this page’s text',
   editPages: 'Add or edit pages',
   recognizeAgain: 'Recognize text again',
   earlierVersions: 'Earlier versions',

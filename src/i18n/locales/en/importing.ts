@@ -20,6 +20,6 @@ export const importingMessages = {
   password: 'Password',
   passwordHint: 'This PDF is protected. Its password is used once and not stored.',
   unlock: 'Unlock',
-  proLimit: 'Pro takes files up to 50\u00a0MB.',
+  proLimit: 'Pro takes files up to {{maxFileMegabytes, number}}\u00a0MB.',
   importNow: 'Import now',
 };

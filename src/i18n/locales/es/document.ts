@@ -28,6 +28,7 @@ export const documentMessages = {
   incompleteTranslation: 'La traducción está incompleta. Continúala.',
   trackedChanges: 'Este archivo tiene control de cambios. Se traduce su texto final.',
   showTranslation: 'Ver traducción: {{language}}',
+  copyPage: 'Copiar el texto de esta página',
   editPages: 'Añadir o editar páginas',
   recognizeAgain: 'Reconocer el texto de nuevo',
   earlierVersions: 'Versiones anteriores',

@@ -21,6 +21,6 @@ export const importingMessages = {
   password: 'Contraseña',
   passwordHint: 'Este PDF está protegido. La contraseña se usa una vez y no se guarda.',
   unlock: 'Desbloquear',
-  proLimit: 'Pro admite archivos de hasta 50 MB.',
+  proLimit: 'Pro admite archivos de hasta {{maxFileMegabytes, number}} MB.',
   importNow: 'Importar ahora',
 };

@@ -28,6 +28,7 @@ export const documentMessages = {
   incompleteTranslation: 'ترجمه کامل نیست. آن را ادامه دهید.',
   trackedChanges: 'این فایل تغییرات ردیابی‌شده دارد. متن نهایی آن ترجمه می‌شود.',
   showTranslation: 'نمایش ترجمه: {{language}}',
+  copyPage: 'کپی متن این صفحه',
   editPages: 'افزودن یا ویرایش صفحه‌ها',
   recognizeAgain: 'تشخیص دوبارهٔ متن',
   earlierVersions: 'نسخه‌های قبلی',

@@ -20,6 +20,6 @@ export const importingMessages = {
   password: 'گذرواژه',
   passwordHint: 'این فایل محافظت شده است. گذرواژه یک بار به کار می‌رود و ذخیره نمی‌شود.',
   unlock: 'باز کردن قفل',
-  proLimit: 'طرح Pro فایل‌ها را تا ۵۰ مگابایت می‌پذیرد.',
+  proLimit: 'طرح Pro فایل‌ها را تا {{maxFileMegabytes, number}} مگابایت می‌پذیرد.',
   importNow: 'اکنون وارد شود',
 };

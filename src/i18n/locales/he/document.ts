@@ -28,6 +28,7 @@ export const documentMessages = {
   incompleteTranslation: 'התרגום לא הושלם. אפשר להמשיך אותו.',
   trackedChanges: 'בקובץ יש מעקב שינויים. הנוסח הסופי הוא שמתורגם.',
   showTranslation: 'הצגת תרגום: {{language}}',
+  copyPage: 'העתקת הטקסט של עמוד זה',
   editPages: 'הוספה או עריכה של עמודים',
   recognizeAgain: 'זיהוי הטקסט מחדש',
   earlierVersions: 'גרסאות קודמות',

@@ -21,6 +21,6 @@ export const importingMessages = {
   password: 'סיסמה',
   passwordHint: 'הקובץ מוגן. הסיסמה משמשת פעם אחת ואינה נשמרת.',
   unlock: 'ביטול הנעילה',
-  proLimit: 'ב־Pro אפשר לייבא קבצים עד 50 מ״ב.',
+  proLimit: 'ב־Pro אפשר לייבא קבצים עד {{maxFileMegabytes, number}} מ״ב.',
   importNow: 'ייבוא עכשיו',
 };

@@ -28,6 +28,7 @@ export const documentMessages = {
   incompleteTranslation: 'ترجمہ مکمل نہیں۔ اسے جاری رکھیں۔',
   trackedChanges: 'اس فائل میں ٹریک شدہ تبدیلیاں ہیں۔ اس کے حتمی متن کا ترجمہ ہوتا ہے۔',
   showTranslation: 'ترجمہ دکھائیں: {{language}}',
+  copyPage: 'اس صفحے کا متن کاپی کریں',
   editPages: 'صفحات شامل یا تبدیل کریں',
   recognizeAgain: 'متن دوبارہ پہچانیں',
   earlierVersions: 'پرانے ورژن',

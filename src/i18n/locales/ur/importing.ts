@@ -20,6 +20,6 @@ export const importingMessages = {
   password: 'پاس ورڈ',
   passwordHint: 'یہ فائل مقفل ہے۔ پاس ورڈ ایک بار استعمال ہوتا ہے اور محفوظ نہیں کیا جاتا۔',
   unlock: 'قفل کھولیں',
-  proLimit: 'پلان Pro میں 50 ایم بی تک کی فائلیں چلتی ہیں۔',
+  proLimit: 'پلان Pro میں {{maxFileMegabytes, number}} ایم بی تک کی فائلیں چلتی ہیں۔',
   importNow: 'ابھی درآمد کریں',
 };
