@@ -3,6 +3,8 @@ import { answerBlobRequest, type BlobRequest } from './blobReader';
 
 /** WASM memory never shrinks, so a worker that has opened this much is replaced once it is idle. */
 const RECYCLE_THRESHOLD_BYTES = 16 * 1024 * 1024;
+/** An idle worker holds its models and heaps, which the system would count against the app. */
+const IDLE_TIMEOUT_MS = 60_000;
 
 /** Moving a file, image or asset instead of copying it leaves no garbage of its size in the page. */
 function listBuffers(message: MessageToEngine): Transferable[] {
@@ -12,12 +14,13 @@ function listBuffers(message: MessageToEngine): Transferable[] {
   );
 }
 
-/** Runs one worker: starts it on the first call, and replaces it after a crash or a large job. */
+/** Runs one worker: starts it for a call, and stops it after a crash, a large job or an idle minute. */
 export class WorkerHost {
   private worker: Worker | null = null;
   private readonly pendingMethods = new Map<number, string>();
   private readonly openHandles = new Set<string>();
   private openedByteCount = 0;
+  private idleTimer?: ReturnType<typeof setTimeout>;
   private readonly scriptUrl: string;
 
   constructor(
@@ -30,6 +33,7 @@ export class WorkerHost {
 
   sendMessage(message: MessageToEngine): void {
     if (message.type === 'call') {
+      clearTimeout(this.idleTimer);
       this.worker ??= this.startWorker();
       this.trackCall(message.id, message.method, message.parameters);
     }
@@ -62,7 +66,9 @@ export class WorkerHost {
     }
     this.pendingMethods.delete(message.id);
     const isIdle = this.pendingMethods.size === 0 && this.openHandles.size === 0;
-    if (isIdle && this.openedByteCount > RECYCLE_THRESHOLD_BYTES) this.stopWorker();
+    if (!isIdle) return;
+    if (this.openedByteCount > RECYCLE_THRESHOLD_BYTES) this.stopWorker();
+    else this.idleTimer = setTimeout(() => this.stopWorker(), IDLE_TIMEOUT_MS);
   }
 
   private handleCrash(cause: string): void {
