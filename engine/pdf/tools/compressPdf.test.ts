@@ -39,7 +39,10 @@ async function createPicturePdf(picture: sharp.Sharp, format: 'jpeg' | 'png'): P
   });
 }
 
-function compress(bytes: Uint8Array, level: CompressionLevel = 'medium'): Promise<Uint8Array> {
+function compressAtLevel(
+  bytes: Uint8Array,
+  level: CompressionLevel = 'medium',
+): Promise<Uint8Array> {
   return compressPdf(nodeRuntime, bytes, level, silentCallContext);
 }
 
@@ -47,7 +50,8 @@ describe('compressPdf', () => {
   it('makes the file smaller at each higher level', async () => {
     const source = await createPicturePdf(createPicture(), 'jpeg');
     const sizes = [source.length];
-    for (const level of COMPRESSION_LEVELS) sizes.push((await compress(source, level)).length);
+    for (const level of COMPRESSION_LEVELS)
+      sizes.push((await compressAtLevel(source, level)).length);
 
     expect(sizes).toEqual([...new Set(sizes)].sort((first, second) => second - first));
   });
@@ -55,12 +59,14 @@ describe('compressPdf', () => {
   it('keeps text as text', async () => {
     const source = await createPicturePdf(createPicture(), 'jpeg');
 
-    expect(extractWithPoppler(await compress(source, 'high'))).toBe(extractWithPoppler(source));
+    expect(extractWithPoppler(await compressAtLevel(source, 'high'))).toBe(
+      extractWithPoppler(source),
+    );
   });
 
   it('keeps the colors and the transparency of a picture', async () => {
     const source = await createPicturePdf(createPicture(0), 'png');
-    const bytes = await compress(source);
+    const bytes = await compressAtLevel(source);
     const image = await renderWithPoppler(bytes);
 
     expect(bytes.length).toBeLessThan(source.length / 5);
@@ -78,7 +84,7 @@ describe('compressPdf', () => {
       },
     });
 
-    expect(Buffer.from(await compress(source)).includes(Buffer.from(garbage))).toBe(true);
+    expect(Buffer.from(await compressAtLevel(source)).includes(Buffer.from(garbage))).toBe(true);
   });
 
   it('returns an optimized file as it is', async () => {
@@ -93,11 +99,11 @@ describe('compressPdf', () => {
       'latin1',
     );
 
-    expect(await compress(optimized, 'high')).toBe(optimized);
+    expect(await compressAtLevel(optimized, 'high')).toBe(optimized);
   });
 
   it('writes a file in which qpdf finds no fault', async () => {
-    const bytes = await compress(await createPicturePdf(createPicture(), 'jpeg'));
+    const bytes = await compressAtLevel(await createPicturePdf(createPicture(), 'jpeg'));
 
     expect(runQpdf(bytes, ['--check'])).toContain('No syntax or stream encoding errors');
   });

@@ -57,7 +57,7 @@ function getLargestDifference(first: Box, second: Box): number {
   return Math.max(...first.map((value, index) => Math.abs(value - second[index])));
 }
 
-function watermark(bytes: Uint8Array, changes: Partial<Watermark> = {}): Promise<Uint8Array> {
+function applyWatermark(bytes: Uint8Array, changes: Partial<Watermark> = {}): Promise<Uint8Array> {
   return addWatermark(nodeRuntime, bytes, { ...WATERMARK, ...changes }, silentCallContext);
 }
 
@@ -107,7 +107,7 @@ describe('addWatermark', () => {
       ) as Box;
 
       const inkBox = findInkBox(
-        await renderWithPoppler(await watermark(await createCroppedPage(rotation))),
+        await renderWithPoppler(await applyWatermark(await createCroppedPage(rotation))),
       );
 
       expect(getLargestDifference(inkBox, expectedBox)).toBeLessThan(MAX_ERROR_POINTS);
@@ -116,7 +116,7 @@ describe('addWatermark', () => {
 
   it('rises to the right at a positive angle', async () => {
     const image = await renderWithPoppler(
-      await watermark(await createCroppedPage(270), { angle: 45 }),
+      await applyWatermark(await createCroppedPage(270), { angle: 45 }),
     );
 
     expect(getDarkestValue(image, [300, 0, 500, 150])).toBeLessThan(128);
@@ -125,7 +125,7 @@ describe('addWatermark', () => {
 
   it('lets the page show through', async () => {
     const image = await renderWithPoppler(
-      await watermark(await createCroppedPage(0), { text: 'I', opacity: 0.5 }),
+      await applyWatermark(await createCroppedPage(0), { text: 'I', opacity: 0.5 }),
     );
 
     expect(getPixel(image, 200, 250)[0]).toBeCloseTo((255 + 0x55) / 2, -1);
@@ -140,7 +140,7 @@ describe('addWatermark', () => {
     const source = await createTestPdf({ content: showText('One', 50, 700) }, { content: '' });
 
     expect(
-      extractWithPoppler(await watermark(source, { language, text })).split(text),
+      extractWithPoppler(await applyWatermark(source, { language, text })).split(text),
     ).toHaveLength(3);
   });
 
@@ -156,7 +156,7 @@ describe('addWatermark', () => {
       },
     });
 
-    expect(extractWithPoppler(await watermark(source)).match(/Kept/g)).toHaveLength(
+    expect(extractWithPoppler(await applyWatermark(source)).match(/Kept/g)).toHaveLength(
       fontNames.length,
     );
   });

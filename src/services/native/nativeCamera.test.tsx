@@ -67,9 +67,13 @@ beforeEach(() => {
   mockTakePicture.mockReset().mockResolvedValue(PICTURE);
 });
 
-it('takes a frame silently, and releases its bitmaps and its file', async () => {
+it('takes a frame silently', async () => {
   await (await startSession()).captureFrame(270);
   expect(mockTakePicture).toHaveBeenCalledWith({ pictureRef: true, shutterSound: false });
+});
+
+it('releases the bitmaps and the file of a frame', async () => {
+  await (await startSession()).captureFrame(270);
   expect(mockRelease.mock.calls.flat().sort()).toEqual(['image', 'manipulation', 'picture']);
   expect(mockDeletedUris).toEqual(['frame.jpg']);
 });

@@ -12,7 +12,7 @@ async function saveAsPng(uri: string): Promise<File> {
     const original = await context.renderAsync().catch((error) => {
       throw new AppError('damaged_file', `The HEIC image cannot be decoded: ${error}`);
     });
-    // As PNG, a photo of 48 megapixels would take about 100 MB, and a page uses at most 9 of them.
+    // As PNG, a photo of 48 megapixels would take about 100 MB, and no page needs that many pixels.
     const width = limitPixelWidth(original, original.width);
     if (width < original.width) context.resize({ width });
     original.release();

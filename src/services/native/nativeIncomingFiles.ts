@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
@@ -50,14 +51,14 @@ function getOpenedFiles(url: string | null): ExternalFile[] {
 
 export const nativeIncomingFiles: IncomingFiles = {
   subscribe(listener) {
-    let queue: Promise<unknown> = Promise.resolve();
+    const mutex = new Mutex();
 
     /** One share fires both a link and a foreground event, so the checks must not overlap. */
     function deliverFiles(url: string | null): void {
       // The last link outlives the reload that follows a change of direction.
       if (url) Linking.clearInitialURL();
-      queue = queue
-        .then(async () => [...getOpenedFiles(url), ...(await takeSharedFiles())])
+      mutex
+        .runExclusive(async () => [...getOpenedFiles(url), ...(await takeSharedFiles())])
         .then((files) => files.length > 0 && listener(files))
         .catch(console.error);
     }

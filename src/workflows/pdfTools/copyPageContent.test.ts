@@ -50,7 +50,10 @@ async function importRecognizedScan(): Promise<string> {
   return id;
 }
 
-function translate(documentId: string, targetLanguage: LanguageCode = 'es'): Promise<string> {
+function createTranslation(
+  documentId: string,
+  targetLanguage: LanguageCode = 'es',
+): Promise<string> {
   return translateDocument(context, documentId, { targetLanguage });
 }
 
@@ -80,7 +83,7 @@ function countBluePixels({ data }: RgbaImage): number {
 describe('text and translations', () => {
   it('follow their pages, with no new OCR and no request', async () => {
     const id = await importPageTexts(context, 'First page.', 'Second page.', 'Third page.');
-    const translatedTexts = await listTranslatedTexts(context, id, await translate(id));
+    const translatedTexts = await listTranslatedTexts(context, id, await createTranslation(id));
     const submitJob = vi.spyOn(context.api, 'submitTranslation');
 
     const resultId = await saveResult(context, arrangePages(context, id, selectUnrotated([2, 0])));
@@ -102,7 +105,9 @@ describe('text and translations', () => {
     const ids = [await importPageTexts(context, 'First page.'), await importRecognizedScan()];
     const translatedTexts = [];
     for (const id of ids)
-      translatedTexts.push(...(await listTranslatedTexts(context, id, await translate(id))));
+      translatedTexts.push(
+        ...(await listTranslatedTexts(context, id, await createTranslation(id))),
+      );
 
     const resultId = await saveResult(context, mergeDocuments(context, ids));
 
@@ -117,7 +122,7 @@ describe('text and translations', () => {
 
   it('leave no empty translation behind when its pages are left out', async () => {
     const id = await importPageTexts(context, 'First page.', '1234');
-    await translate(id);
+    await createTranslation(id);
 
     expect(
       await listTranslationIds(
@@ -165,7 +170,7 @@ describe('a translated export', () => {
         context,
         'The tenant pays the rent on the first day of each month.',
       );
-      await translate(id, language);
+      await createTranslation(id, language);
       const upright = await PDFDocument.load(await exportTranslation(id));
       upright.getPage(0).setRotation(degrees(rotation));
       const expected = await renderWithPoppler(await upright.save());
@@ -184,7 +189,7 @@ describe('a translated export', () => {
 
   it.each<LanguageCode>(['es', 'ar'])('into %s keeps a watermark', async (language) => {
     const id = await importPageTexts(context, 'The tenant pays the rent.');
-    await translate(id, language);
+    await createTranslation(id, language);
 
     const resultId = await saveResult(
       context,
@@ -203,7 +208,7 @@ describe('a translated export', () => {
     const id = await (kind === 'scan'
       ? importRecognizedScan()
       : importPageTexts(context, 'The tenant signs here.'));
-    await translate(id, language);
+    await createTranslation(id, language);
     const [{ bbox }] = await context.database.read((session) => listDocumentBlocks(session, id));
     const box: Box = [bbox![0], bbox![1] - 10, bbox![0] + 200, bbox![1] + 40];
     const signature = await saveSignature(context, BLUE_LINE);

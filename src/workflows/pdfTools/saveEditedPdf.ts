@@ -61,7 +61,7 @@ async function insertRows(
 }
 
 /** Makes and writes one PDF at a time, to bound memory, and then commits all rows together. */
-async function saveAll<Target extends SaveTarget>(
+async function savePdfs<Target extends SaveTarget>(
   context: WorkflowContext,
   targets: Target[],
   createPdf: (target: Target) => Promise<EditedPdf>,
@@ -91,7 +91,7 @@ export async function saveEditedPdf(
   pdf: EditedPdf,
   target: SaveTarget,
 ): Promise<string> {
-  const [id] = await saveAll(context, [target], async () => pdf);
+  const [id] = await savePdfs(context, [target], async () => pdf);
   return id;
 }
 
@@ -102,7 +102,7 @@ export function splitDocument(
   parts: DocumentPart[],
 ): Promise<string[]> {
   return withOpenPdf(context, documentId, (pdf) =>
-    saveAll(context, parts, ({ pageIndexes }) =>
+    savePdfs(context, parts, ({ pageIndexes }) =>
       selectPages(context, pdf, selectUnrotated(pageIndexes)),
     ),
   );

@@ -85,17 +85,27 @@ describe('removing pages', () => {
     await fc.assert(property, { seed: 1, numRuns: 12 });
   });
 
-  it('keeps the bookmarks, fields and tags of the other pages', async () => {
+  it('keeps the bookmarks of the other pages', async () => {
     const bytes = await assembleTestPdf([await createMarkedPdf(MARKERS), [3, 0]]);
 
     expect(listBookmarks(bytes)).toEqual([
       ['ALPHA', 2],
       ['DELTA', 1],
     ]);
+  });
+
+  it('keeps the fields of the other pages', async () => {
+    const bytes = await assembleTestPdf([await createMarkedPdf(MARKERS), [3, 0]]);
+
     expect(await listFieldValues(bytes)).toEqual({
       'applicant.name0': 'ALPHA',
       'applicant.name3': 'DELTA',
     });
+  });
+
+  it('keeps the tags of the other pages', async () => {
+    const bytes = await assembleTestPdf([await createMarkedPdf(MARKERS), [3, 0]]);
+
     expect(await listPageTags(bytes)).toEqual(['DELTA', 'ALPHA']);
   });
 

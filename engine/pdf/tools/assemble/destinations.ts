@@ -26,7 +26,7 @@ export class Destinations {
   }
 
   /** Returns the explicit form of `destination`, which begins with a reference to its page. */
-  resolve(destination: PDFObject | undefined): PDFArray | undefined {
+  resolveDestination(destination: PDFObject | undefined): PDFArray | undefined {
     const array =
       destination instanceof PDFArray ? destination : this.named.get(decodeText(destination) ?? '');
     const page = array?.lookup(0);
@@ -41,6 +41,6 @@ export class Destinations {
     const isLink = lookUpName(dictionary, 'Subtype') === 'Link' || lookUp(dictionary, 'Title');
     const holder = (isLink && lookUpDictionary(dictionary, 'A')) || dictionary;
     const key = this.findKey(holder);
-    return key ? this.resolve(lookUp(holder, key))?.lookup(0) : undefined;
+    return key ? this.resolveDestination(lookUp(holder, key))?.lookup(0) : undefined;
   }
 }

@@ -10,7 +10,7 @@ function listDestinations(pageImport: PageImport): NamedObjects {
   const { destinations } = pageImport.source;
   const entries: NamedObjects = [];
   for (const [name, array] of destinations.named) {
-    const destination = destinations.resolve(array);
+    const destination = destinations.resolveDestination(array);
     const page = destination?.lookup(0);
     if (page && !pageImport.isRemovedPage(page)) entries.push([name, destination]);
   }

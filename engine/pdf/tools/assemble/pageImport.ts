@@ -122,7 +122,7 @@ export class PageImport implements CopyFilter {
   private resolveDestination(entries: Entries, dictionary: PDFDict): void {
     const { destinations } = this.source;
     const key = destinations.findKey(dictionary);
-    const destination = key && destinations.resolve(lookUp(dictionary, key));
+    const destination = key && destinations.resolveDestination(lookUp(dictionary, key));
     if (key && destination) entries.set(PDFName.of(key), destination);
   }
 
