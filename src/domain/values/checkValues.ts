@@ -17,7 +17,7 @@ export interface LanguagePair {
 }
 
 /** How many of the next unmatched target values are compared with each source value. */
-const PAIRING_WINDOW_SIZE = 16;
+const PAIRING_WINDOW_SIZE = 8;
 
 function createPools(sourceValues: Value[], targetValues: Value[]): [ValuePool, ValuePool] {
   const pools: [ValuePool, ValuePool] = [new ValuePool(sourceValues), new ValuePool(targetValues)];
@@ -70,13 +70,18 @@ function findUnmatchedValues(source: ScannedText, target: ScannedText): [Value[]
   return [missingValues, addedValues];
 }
 
-/** Counts the characters that the most specific keys share at their start and at their end. */
-function measureSimilarity({ keys: [first] }: Value, { keys: [second] }: Value): number {
+/** Counts the characters that two keys share at their start and at their end. */
+function measureSimilarity(first: string, second: string): number {
   const length = Math.min(first.length, second.length);
+  const firstEnd = first.length - 1;
+  const secondEnd = second.length - 1;
   let prefixLength = 0;
   let suffixLength = 0;
   while (prefixLength < length && first[prefixLength] === second[prefixLength]) prefixLength++;
-  while (suffixLength < length && first.at(-1 - suffixLength) === second.at(-1 - suffixLength)) {
+  while (
+    suffixLength < length &&
+    first[firstEnd - suffixLength] === second[secondEnd - suffixLength]
+  ) {
     suffixLength++;
   }
   return prefixLength + suffixLength;
@@ -87,7 +92,9 @@ function pairValues(missingValues: Value[], addedValues: Value[]): [Value?, Valu
   const candidates = addedValues.slice(0, PAIRING_WINDOW_SIZE);
   let nextIndex = candidates.length;
   const pairs = missingValues.map((missing): [Value, Value?] => {
-    const similarities = candidates.map((added) => measureSimilarity(missing, added));
+    const similarities = candidates.map((added) =>
+      measureSimilarity(missing.keys[0], added.keys[0]),
+    );
     const [added] = candidates.splice(similarities.indexOf(Math.max(...similarities)), 1);
     if (nextIndex < addedValues.length) candidates.push(addedValues[nextIndex++]);
     return [missing, added];

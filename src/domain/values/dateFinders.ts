@@ -58,10 +58,12 @@ function parseField(text: string | undefined): number | undefined {
   return text === undefined ? undefined : parseCjkNumeral(text);
 }
 
-function orderFields([first, second, third]: number[], order: FieldOrder): Required<DateFields> {
-  if (order === 'ymd') return { year: first, month: second, day: third };
-  if (order === 'dmy') return { day: first, month: second, year: third };
-  return { month: first, day: second, year: third };
+function orderFields(fields: number[], order: FieldOrder): Required<DateFields> {
+  return {
+    year: fields[order.indexOf('y')],
+    month: fields[order.indexOf('m')],
+    day: fields[order.indexOf('d')],
+  };
 }
 
 function isValidDate({ month, day }: Required<DateFields>): boolean {
@@ -73,10 +75,10 @@ function interpretNumericDate(fields: string[], lexicon: Lexicon): Required<Date
   const numbers = fields.map(Number);
   if (fields[0].length === 4) return [orderFields(numbers, 'ymd')];
   const orders: FieldOrder[] = fields[2].length === 4 ? ['dmy', 'mdy'] : ['dmy', 'mdy', 'ymd'];
-  const validOrders = orders.filter((order) => isValidDate(orderFields(numbers, order)));
-  const localOrders = validOrders.filter((order) => lexicon.fieldOrders.includes(order));
-  const chosenOrders = localOrders.length > 0 ? localOrders : validOrders;
-  return chosenOrders.map((order) => orderFields(numbers, order));
+  const listValidDates = (candidates: FieldOrder[]): Required<DateFields>[] =>
+    candidates.map((order) => orderFields(numbers, order)).filter(isValidDate);
+  const localDates = listValidDates(orders.filter((order) => lexicon.fieldOrders.includes(order)));
+  return localDates.length > 0 ? localDates : listValidDates(orders);
 }
 
 function readNumericDate(match: RegExpExecArray, { lexicon }: FinderContext): Reading | null {

@@ -4,7 +4,7 @@ import type { Lexicon } from './lexicon';
 import { createNumberFinders } from './numberFinders';
 import { findNumberWords } from './numberWords';
 import { createMonthNameFinder, createNumeralFinders } from './spelledFinders';
-import { createTimeFinders } from './timeFinders';
+import { createHourReader, createTimeFinders, type HourReader } from './timeFinders';
 import { SURROUNDINGS_LENGTH, type Finder, type FinderContext, type Value } from './value';
 
 export interface ScannedText {
@@ -22,6 +22,7 @@ interface Finders {
   written: Finder[];
   monthName: Finder;
   numerals: Finder[];
+  readHours: HourReader;
 }
 
 const findersByLexicon = new Map<Lexicon, Finders>();
@@ -33,6 +34,7 @@ function getFinders(lexicon: Lexicon): Finders {
     ),
     monthName: createMonthNameFinder(lexicon),
     numerals: createNumeralFinders(lexicon),
+    readHours: createHourReader(lexicon),
   };
   findersByLexicon.set(lexicon, finders);
   return finders;
@@ -81,10 +83,11 @@ export function scanText(original: string, lexicon: Lexicon): ScannedText {
   return {
     values,
     monthNames: applyFinders(remainingText, [finders.monthName], context).values,
-    findNumberWords: () => [
-      ...findNumberWords(remainingText, lexicon.language),
-      ...applyFinders(remainingText, finders.numerals, context).values,
-    ],
+    findNumberWords: () =>
+      [
+        ...findNumberWords(remainingText, lexicon.language),
+        ...applyFinders(remainingText, finders.numerals, context).values,
+      ].map((word) => finders.readHours(word, remainingText)),
     getExcerpt: (value) => {
       // A dash that is not a minus sign belongs to the surrounding text.
       const hasJoiningDash = /[-–]/.test(text[value.start]) && !value.keys[0].includes(':-');

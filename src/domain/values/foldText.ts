@@ -1,12 +1,11 @@
+import { convertToWesternDigits } from '../search';
+
 interface FoldedText {
   /** Lowercase, with ASCII digits and without diacritics or invisible characters. */
   text: string;
   /** For each code unit of `text`, its offset in the original. */
   offsets: number[];
 }
-
-/** The zeros of the Arabic-Indic, Persian, Devanagari and Thai digits. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0xe50];
 
 /** Accents, Hebrew and Arabic vowel marks, the tatweel, the nukta and format characters. */
 const IGNORED_PATTERN = /[\p{Cf}\u0640]|[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\u093c/gu;
@@ -30,12 +29,9 @@ const REPLACEMENTS: Record<string, string> = {
 const foldedCharacters = new Map<string, string>();
 
 function foldCharacter(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((first) => codePoint >= first && codePoint <= first + 9);
-  if (zero) return String(codePoint - zero);
   // Decomposition would turn the ² of m² and the ½ of 1½ into ordinary digits.
   if (/\p{No}/u.test(character)) return character;
-  const bare = character.normalize('NFKD').replace(IGNORED_PATTERN, '');
+  const bare = convertToWesternDigits(character).normalize('NFKD').replace(IGNORED_PATTERN, '');
   const folded = bare.normalize('NFC').toLowerCase();
   return REPLACEMENTS[folded] ?? folded;
 }

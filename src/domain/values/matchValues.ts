@@ -5,26 +5,25 @@ import { getNumberKey, type DateFields, type Value } from './value';
  * date is indexed under its fields as written, and under `ANY_FIELDS` for unambiguous dates to find.
  */
 const ANY_FIELDS = '*';
+const UNAMBIGUOUS = '';
 
-function listIndexKeys({ keys, ambiguousFields }: Value): string[] {
-  if (!ambiguousFields) return keys;
-  return keys.flatMap((key) => [`${key} ${ambiguousFields}`, `${key} ${ANY_FIELDS}`]);
-}
-
-function listSearchKeys({ keys, ambiguousFields = ANY_FIELDS }: Value, keyCount: number): string[] {
-  return keys.slice(0, keyCount).flatMap((key) => [key, `${key} ${ambiguousFields}`]);
+function listIndexNames({ ambiguousFields }: Value): string[] {
+  return ambiguousFields ? [ambiguousFields, ANY_FIELDS] : [UNAMBIGUOUS];
 }
 
 /** The values of one text that have no counterpart yet, indexed by key. */
 export class ValuePool {
   private readonly unmatchedValues: Set<Value>;
-  private readonly valuesByKey = new Map<string, Set<Value>>();
+  private readonly indexesByName = new Map<string, Map<string, Set<Value>>>();
 
   constructor(values: Value[]) {
     this.unmatchedValues = new Set(values);
     for (const value of values) {
-      for (const key of listIndexKeys(value)) {
-        this.valuesByKey.set(key, (this.valuesByKey.get(key) ?? new Set<Value>()).add(value));
+      for (const name of listIndexNames(value)) {
+        const index = this.indexesByName.get(name) ?? new Map<string, Set<Value>>();
+        for (const key of value.keys)
+          index.set(key, (index.get(key) ?? new Set<Value>()).add(value));
+        this.indexesByName.set(name, index);
       }
     }
   }
@@ -33,9 +32,22 @@ export class ValuePool {
     return [...this.unmatchedValues];
   }
 
-  find(keys: string[], isAccepted: (value: Value) => boolean = () => true): Value | undefined {
-    for (const key of keys) {
-      for (const value of this.valuesByKey.get(key) ?? []) if (isAccepted(value)) return value;
+  /** Returns a value that has one of the first `keyCount` keys of `value`. */
+  findEqual({ keys, ambiguousFields = ANY_FIELDS }: Value, keyCount: number): Value | undefined {
+    const unambiguousIndex = this.indexesByName.get(UNAMBIGUOUS);
+    const ambiguousIndex = this.indexesByName.get(ambiguousFields);
+    for (const key of keys.slice(0, keyCount)) {
+      const equalValue =
+        unambiguousIndex?.get(key)?.values().next().value ??
+        ambiguousIndex?.get(key)?.values().next().value;
+      if (equalValue) return equalValue;
+    }
+    return undefined;
+  }
+
+  private findUnused(key: string, usedValues: Set<Value>): Value | undefined {
+    for (const value of this.indexesByName.get(UNAMBIGUOUS)?.get(key) ?? []) {
+      if (!usedValues.has(value)) return value;
     }
     return undefined;
   }
@@ -44,7 +56,7 @@ export class ValuePool {
   findEach(keys: string[]): Value[] | null {
     const values = new Set<Value>();
     for (const key of keys) {
-      const value = this.find([key], (candidate) => !values.has(candidate));
+      const value = this.findUnused(key, values);
       if (!value) return null;
       values.add(value);
     }
@@ -54,7 +66,9 @@ export class ValuePool {
   remove(values: Value[]): void {
     for (const value of values) {
       this.unmatchedValues.delete(value);
-      for (const key of listIndexKeys(value)) this.valuesByKey.get(key)?.delete(value);
+      for (const name of listIndexNames(value)) {
+        for (const key of value.keys) this.indexesByName.get(name)?.get(key)?.delete(value);
+      }
     }
   }
 }
@@ -67,7 +81,7 @@ export function removeEqualValues(
 ): void {
   for (const keyCount of [1, Infinity]) {
     for (const value of pool.listValues().filter(isEligible)) {
-      const counterpart = otherPool.find(listSearchKeys(value, keyCount));
+      const counterpart = otherPool.findEqual(value, keyCount);
       if (!counterpart) continue;
       pool.remove([value]);
       otherPool.remove([counterpart]);
@@ -112,8 +126,9 @@ export function removeRegroupedDates(
     if (months.length > 0 && dates[side].length > 0) return null;
     const days = listMissingFields(otherDates, ownDates, 'day');
     const years = listMissingFields(otherDates, ownDates, 'year');
-    const candidates = new ValuePool([...pool.listValues(), ...spelledValues[side]]);
-    return candidates.findEach([...months, ...days, ...years].map(getNumberKey));
+    const fieldKeys = [...months, ...days, ...years].map(getNumberKey);
+    if (fieldKeys.length === 0) return [];
+    return new ValuePool([...pool.listValues(), ...spelledValues[side]]).findEach(fieldKeys);
   });
   const [sourceNumbers, targetNumbers] = numbers;
   if (!sourceNumbers || !targetNumbers) return;

@@ -4,6 +4,7 @@ import { followsReferenceWord, isLeadingClauseNumber } from './clauseNumbers';
 import { canAppend, formatDecimal, parseDecimals, scaleDecimal } from './decimals';
 import type { Lexicon } from './lexicon';
 import { applySign, SIGN_PATTERN } from './signs';
+import { addSubunitKeys } from './subunits';
 import {
   getIntegerKey,
   getLiteralKey,
@@ -77,13 +78,14 @@ function mayBeWeekday(match: RegExpExecArray, context: FinderContext): boolean {
 function readNumber(match: RegExpExecArray, context: FinderContext): Reading {
   const { lexicon } = context;
   const { digits, scale, rangeScale } = match.groups ?? {};
-  const reading = readUnsignedNumber(digits, getSurroundings(match), lexicon);
+  const surroundings = getSurroundings(match);
+  const reading = readUnsignedNumber(digits, surroundings, lexicon);
   if (mayBeWeekday(match, context)) return { ...reading, isOptional: true };
   if (isLeadingClauseNumber(match, context)) {
     return { ...reading, keys: reading.keys.filter((key) => key !== getNumberKey(Number(digits))) };
   }
   const scaleWord = scale ?? rangeScale;
-  if (!scaleWord) return applySign(reading, match);
+  if (!scaleWord) return applySign(addSubunitKeys(reading, digits, surroundings), match);
 
   const scaledKeys = parseDecimals(digits, lexicon).flatMap((decimal) =>
     lexicon.scaleWords

@@ -19,8 +19,26 @@ const WORD_START_PATTERN = new RegExp(`${WORD_START}\\p{L}`, 'gu');
 const ARABIC_PREFIXES = 'وبل';
 const CONJUNCTION_PATTERN = /^ ?(?:and|y|et|en|e|und|ve|و|ו) ?/;
 const MAX_CONJUNCTION_LENGTH = ' and '.length;
+/** The units that follow a number inside one word: vierzehntägig, driejarig, тридцатидневный. */
+const COMPOUND_UNITS = [
+  'tagig|wochig|monatig|jahrig|stundig|minutig|malig|fach',
+  'daags|wekelijks|maandelijks|jarig',
+  'dniow|tygodniow|miesieczn|letni|godzinn|krotn',
+  'дневн|недельн|месячн|летн|часов|кратн',
+  'денн|тижнев|місячн|річн|годинн',
+].join('|');
+const COMPOUND_UNIT_PATTERN = new RegExp(`(?<=[a-zа-яі])(o?)(?:${COMPOUND_UNITS})`, 'g');
 const HUNDRED = 100;
 const HALF = 0.5;
+
+/** Overwrites the unit of each compound with spaces, so that its number is a word of its own. */
+function splitCompounds(text: string): string {
+  return text.replace(COMPOUND_UNIT_PATTERN, (unit, linkingVowel: string, offset: number) => {
+    // Polish links with czternasto- and cztero-, where the dictionary has czternastu and cztery.
+    const ending = text.endsWith('czter', offset) ? 'y' : 'u';
+    return (linkingVowel && ending).padEnd(unit.length);
+  });
+}
 
 function findNextWord(text: string, offset: number, findWord: WordFinder): AmountWord | null {
   const nextText = text.slice(offset, offset + MAX_CONJUNCTION_LENGTH);
@@ -84,7 +102,7 @@ function readSingleWord({ numbers, start, end }: AmountWord): Value {
 
 /** Adjacent words may be one number or several, so each is listed both alone and in its compound. */
 export function findNumberWords(foldedText: string, language: LanguageCode | null): Value[] {
-  const text = foldedText.replaceAll('-', ' ');
+  const text = splitCompounds(foldedText).replaceAll('-', ' ');
   const dictionary = getWordDictionary(language);
   const findWord: WordFinder = (start) => findAmountWord(text, start, dictionary);
   const values: Value[] = [];

@@ -4,7 +4,6 @@ import { getDateKey, isCertainMonthName } from './dateFinders';
 import type { Lexicon } from './lexicon';
 import {
   getNumberKey,
-  getTimeKey,
   WORD_END,
   WORD_START,
   type Finder,
@@ -15,8 +14,8 @@ import {
 const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10 };
 
 export function createNumberReading(numbers: number[]): Reading {
-  const hourKeys = numbers.filter((value) => value <= 24).map((hour) => getTimeKey(hour, 0));
-  return { type: 'number', keys: [...numbers.map(getNumberKey), ...hourKeys] };
+  const possibleHours = numbers.filter((value) => value <= 24);
+  return { type: 'number', keys: numbers.map(getNumberKey), possibleHours };
 }
 
 function readMonthName(match: RegExpExecArray, context: FinderContext): Reading | null {

@@ -17,7 +17,9 @@ export interface Reading {
   ambiguousFields?: string;
   /** Keys of the plain numbers that the text holds if it is not one value after all. */
   partKeys?: string[];
-  /** True for digits that may be part of a word, so that the other text need not have them. */
+  /** For a number in words: the hours that it can name, without its period of the day. */
+  possibleHours?: number[];
+  /** True for digits that the other text need not have, such as the 00 of "5 roubles 00 kopecks". */
   isOptional?: boolean;
 }
 
