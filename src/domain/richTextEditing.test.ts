@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { formatMarkup, parseMarkup } from './markup';
 import { splitIntoRuns, type InlineCode, type RichText } from './richText';
-import { applyTextChange, removeEmptySpans, replaceRanges } from './richTextEditing';
+import { applyEdits, applyTextChange, removeEmptySpans } from './richTextEditing';
 
 const CODES: InlineCode[] = [
   { id: 1, type: 'span', start: 0, end: 1 },
@@ -68,6 +68,14 @@ describe('applyTextChange', () => {
     );
   });
 
+  it('does not format the text that is typed over a whole paragraph', () => {
+    expect(typeTexts('a <g1>big</g1> flat', 'o', 'on', 'one')).toBe('one');
+  });
+
+  it('does not format text that is typed after deleting past the start of a span', () => {
+    expect(typeTexts('the <g1>flat</g1>', 'the ', 'the', 'th', 'this')).toBe('this');
+  });
+
   it('keeps the codes ordered, disjoint and inside the text through any edits', () => {
     const editArbitrary = fc.tuple(fc.nat(12), fc.nat(4), fc.stringMatching(/^[ab ]{0,3}$/));
     fc.assert(
@@ -92,14 +100,14 @@ describe('applyTextChange', () => {
   });
 });
 
-describe('replaceRanges', () => {
+describe('applyEdits', () => {
   it('gives each replacement the format of the text that it replaces', () => {
-    const ranges = [
-      { start: 0, end: 4 },
-      { start: 8, end: 12 },
+    const edits = [
+      { start: 0, end: 4, insertedText: 'apartment' },
+      { start: 8, end: 12, insertedText: 'apartment' },
     ];
 
-    const result = replaceRanges(createRichText('flat or <g1>flat</g1>'), ranges, 'apartment');
+    const result = applyEdits(createRichText('flat or <g1>flat</g1>'), edits);
 
     expect(formatMarkup(result)).toBe('apartment or <g1>apartment</g1>');
   });

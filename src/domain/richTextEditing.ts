@@ -2,6 +2,10 @@
 import type { InlineCode, RichText } from './richText';
 import type { TextRange } from './search';
 
+function isEmptySpan({ type, start, end }: InlineCode): boolean {
+  return type === 'span' && start === end;
+}
+
 /**
  * Returns the span that formats the inserted text: that of the first replaced character, or for an
  * insertion, that of the preceding character.
@@ -15,7 +19,7 @@ function findInheritedSpan(codes: InlineCode[], { start, end }: TextRange): Inli
   );
 }
 
-/** A span whose text is deleted stays as an empty span, so that retyped text gets its format. */
+/** A span in which a deletion starts stays as an empty span, so that retyped text gets its format. */
 function replaceRange(richText: RichText, range: TextRange, insertedText: string): RichText {
   const lengthChange = insertedText.length - (range.end - range.start);
   const inheritedSpan = findInheritedSpan(richText.codes, range);
@@ -35,24 +39,28 @@ function replaceRange(richText: RichText, range: TextRange, insertedText: string
     return { ...code, start: shiftOffset(code.start), end: shiftOffset(code.end) };
   }
 
+  const codes = richText.codes.flatMap((code) => {
+    const shiftedCode = shiftCode(code);
+    return code !== inheritedSpan && isEmptySpan(shiftedCode) ? [] : shiftedCode;
+  });
   return {
     text: richText.text.slice(0, range.start) + insertedText + richText.text.slice(range.end),
-    codes: richText.codes.map(shiftCode).sort((first, second) => first.start - second.start),
+    codes: codes.sort((first, second) => first.start - second.start),
   };
 }
 
 export function removeEmptySpans({ text, codes }: RichText): RichText {
-  return { text, codes: codes.filter(({ type, start, end }) => type !== 'span' || start < end) };
+  return { text, codes: codes.filter((code) => !isEmptySpan(code)) };
 }
 
-/** Replaces each of `ranges`, which are ascending and do not overlap, with `insertedText`. */
-export function replaceRanges(
-  richText: RichText,
-  ranges: TextRange[],
-  insertedText: string,
-): RichText {
+export interface TextEdit extends TextRange {
+  insertedText: string;
+}
+
+/** Applies `edits`, which are ascending and do not overlap. */
+export function applyEdits(richText: RichText, edits: TextEdit[]): RichText {
   return removeEmptySpans(
-    ranges.reduceRight((result, range) => replaceRange(result, range, insertedText), richText),
+    edits.reduceRight((result, edit) => replaceRange(result, edit, edit.insertedText), richText),
   );
 }
 

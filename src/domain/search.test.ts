@@ -20,6 +20,8 @@ describe('findMatches', () => {
     ['Persian digits in the query', 'No. 123', '۱۲۳', '123'],
     ['full-width digits', '第１２条', '12', '１２'],
     ['a final sigma', 'ΟΔΟΣ 5', 'οδός', 'ΟΔΟΣ'],
+    ['a ligature', 'the ﬁnal 😀 fee', 'inal', 'ﬁnal'],
+    ['a sharp s', '😀 Straße 5', 'strasse', 'Straße'],
     ['a line break', 'first\nsecond', 'first second', 'first\nsecond'],
   ])('ignores %s', (_difference, text, query, expected) => {
     expect(listMatchedTexts(text, query)).toEqual([expected]);

@@ -45,36 +45,53 @@ export function normalizeForSearch(text: string): string {
   return convertToWesternDigits(text.normalize('NFKD').toLowerCase())
     .replace(IGNORED_PATTERN, '')
     .replace(LETTER_VARIANT_PATTERN, (letter) => LETTER_VARIANTS[letter])
-    .replace(/\s/g, ' ');
+    .replace(/[^\S ]/g, ' ');
+}
+
+const normalizedLengths = new Map<string, number>();
+
+function getNormalizedLength(character: string): number {
+  let length = normalizedLengths.get(character);
+  if (length === undefined) {
+    length = normalizeForSearch(character).length;
+    normalizedLengths.set(character, length);
+  }
+  return length;
+}
+
+/** Maps `ranges` of the normalized text to `text`. A range takes in the ignored marks after it. */
+function mapToOriginal(text: string, ranges: TextRange[]): TextRange[] {
+  const keepsOffsets = [...new Set(text)].every(
+    (character) => getNormalizedLength(character) === character.length,
+  );
+  if (keepsOffsets) return ranges;
+
+  /** For each code unit of the normalized text, the offset of its character in `text`. */
+  const offsets: number[] = [];
+  let offset = 0;
+  for (const character of text) {
+    for (let count = getNormalizedLength(character); count > 0; count--) offsets.push(offset);
+    offset += character.length;
+  }
+  return ranges.map(({ start, end }) => {
+    let nextIndex = end;
+    while (offsets[nextIndex] === offsets[end - 1]) nextIndex++;
+    return { start: offsets[start], end: offsets[nextIndex] ?? text.length };
+  });
 }
 
 /** Returns the ranges of `text` that match `query`, without overlaps. */
 export function findMatches(text: string, query: string): TextRange[] {
   const normalizedQuery = normalizeForSearch(query).trim();
-  if (!normalizedQuery || !normalizeForSearch(text).includes(normalizedQuery)) return [];
-
-  let normalizedText = '';
-  /** For each code unit of `normalizedText`, the range of `text` that it came from. */
-  const sourceRanges: TextRange[] = [];
-  let offset = 0;
-  for (const character of text) {
-    const range = { start: offset, end: offset + character.length };
-    const normalizedCharacter = normalizeForSearch(character);
-    if (!normalizedCharacter && sourceRanges.length > 0)
-      sourceRanges[sourceRanges.length - 1].end = range.end;
-    normalizedText += normalizedCharacter;
-    while (sourceRanges.length < normalizedText.length) sourceRanges.push(range);
-    offset = range.end;
+  if (!normalizedQuery) return [];
+  const normalizedText = normalizeForSearch(text);
+  const ranges: TextRange[] = [];
+  for (let start = normalizedText.indexOf(normalizedQuery); start >= 0;) {
+    const end = start + normalizedQuery.length;
+    ranges.push({ start, end });
+    start = normalizedText.indexOf(normalizedQuery, end);
   }
-
-  const matches: TextRange[] = [];
-  let index = normalizedText.indexOf(normalizedQuery);
-  while (index >= 0) {
-    const endIndex = index + normalizedQuery.length;
-    matches.push({ start: sourceRanges[index].start, end: sourceRanges[endIndex - 1].end });
-    index = normalizedText.indexOf(normalizedQuery, endIndex);
-  }
-  return matches;
+  return ranges.length > 0 ? mapToOriginal(text, ranges) : [];
 }
 
 /** Ignores only case and the kind of space, since a replacement must not reach other words. */
@@ -88,6 +105,18 @@ export function findExactMatches(text: string, query: string): TextRange[] {
     start: match.index,
     end: match.index + match[0].length,
   }));
+}
+
+/** Gives `replacementText` the capitals that `matchedText` has and `query` lacks. */
+export function adaptCase(replacementText: string, matchedText: string, query: string): string {
+  if (matchedText === query) return replacementText;
+  if (/\p{Lu}{2}/u.test(matchedText) && !/\p{Ll}/u.test(matchedText)) {
+    return replacementText.toUpperCase();
+  }
+  const addsCapital = /^\p{Lu}/u.test(matchedText) && !/^\p{Lu}/u.test(query);
+  return addsCapital
+    ? replacementText.replace(/^./u, (letter) => letter.toUpperCase())
+    : replacementText;
 }
 
 const SNIPPET_PREFIX_LENGTH = 18;

@@ -1,5 +1,5 @@
 import type { RichText } from './richText';
-import { replaceRanges } from './richTextEditing';
+import { applyEdits } from './richTextEditing';
 import type { TextRange } from './search';
 import type { ValueWarning } from './translations';
 
@@ -27,12 +27,15 @@ export function restoreOriginalValue(translation: RichText, warning: ValueWarnin
   const range = getWarningRange(warning, 'target');
   if (!range) {
     const offset = text.search(CLOSING_PUNCTUATION_PATTERN);
-    const separator = offset > 0 ? ' ' : '';
-    return replaceRanges(translation, [{ start: offset, end: offset }], separator + warning.source);
+    const insertedText = offset > 0 ? ` ${warning.source}` : warning.source;
+    return applyEdits(translation, [{ start: offset, end: offset, insertedText }]);
   }
-  const deletesSpace = !warning.source && text[range.start - 1] === ' ';
+  let { start } = range;
   // A value that continues in the next block of its paragraph ends beyond this text.
-  const end = Math.min(range.end, text.length);
-  const start = deletesSpace ? range.start - 1 : range.start;
-  return replaceRanges(translation, [{ start, end }], warning.source);
+  let end = Math.min(range.end, text.length);
+  if (getWarningKind(warning) === 'added') {
+    if (text[start - 1] === ' ') start--;
+    else if (start === 0 && text[end] === ' ') end++;
+  }
+  return applyEdits(translation, [{ start, end, insertedText: warning.source }]);
 }

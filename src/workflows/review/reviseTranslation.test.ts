@@ -63,6 +63,7 @@ describe('applyOriginalValue', () => {
     ['a changed amount', 'Pay 1,234.50 now.', 'Pague 1.243,50 ya.', 'Pague 1,234.50 ya.'],
     ['a missing number', 'Pay 300.', 'Pague.', 'Pague 300.'],
     ['an added number', 'Pay now.', 'Pague 300 ya.', 'Pague ya.'],
+    ['an added number at the start', 'Pay now.', '300 Pague ya.', 'Pague ya.'],
     ['the second of two equal numbers', 'Pay 30 and 40.', 'Pague 30 y 30.', 'Pague 30 y 40.'],
   ])('resolves %s', async (_, source, target, expectedText) => {
     const { ids, readTexts, readWarnings } = await createTranslation([source, target]);
@@ -124,6 +125,25 @@ describe('replaceAllMatches', () => {
     const { translationId, readTexts } = await createTranslation(['Text', text]);
 
     await replaceAllMatches(context, translationId, { query, replacementText: 'X' });
+
+    expect(await readTexts()).toEqual([expectedText]);
+  });
+});
+
+describe('the case of a replacement', () => {
+  it.each([
+    ['follows a capitalized or uppercase match', 'piso', 'local', 'Local, LOCAL y local'],
+    [
+      'is as typed where the match has the case of the query',
+      'Piso',
+      'local',
+      'local, LOCAL y local',
+    ],
+    ['keeps its own capitals', 'piso', 'Local A', 'Local A, LOCAL A y Local A'],
+  ])('%s', async (_, query, replacementText, expectedText) => {
+    const { translationId, readTexts } = await createTranslation(['Text', 'Piso, PISO y piso']);
+
+    await replaceAllMatches(context, translationId, { query, replacementText });
 
     expect(await readTexts()).toEqual([expectedText]);
   });

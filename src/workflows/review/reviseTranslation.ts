@@ -1,8 +1,8 @@
 /** The changes that Review makes. Each returns a `Revision`, which `undoRevision` takes back. */
 import { AppError } from '../../domain/errors';
 import type { RichText } from '../../domain/richText';
-import { removeEmptySpans, replaceRanges } from '../../domain/richTextEditing';
-import { findExactMatches, type TextRange } from '../../domain/search';
+import { applyEdits, removeEmptySpans } from '../../domain/richTextEditing';
+import { adaptCase, findExactMatches, type TextRange } from '../../domain/search';
 import type { ValueWarning } from '../../domain/translations';
 import { restoreOriginalValue } from '../../domain/warningResolution';
 import type { Session } from '../../storage/database';
@@ -97,19 +97,32 @@ export function dismissWarning(
   });
 }
 
+function replaceRanges(
+  richText: RichText,
+  ranges: TextRange[],
+  { query, replacementText }: Replacement,
+): RichText {
+  const edits = ranges.map(({ start, end }) => ({
+    start,
+    end,
+    insertedText: adaptCase(replacementText, richText.text.slice(start, end), query),
+  }));
+  return applyEdits(richText, edits);
+}
+
 /** Replaces the match at `range`, if the block still has one there. */
 export function replaceMatch(
   { database }: WorkflowContext,
   id: TranslatedBlockId,
   range: TextRange,
-  { query, replacementText }: Replacement,
+  replacement: Replacement,
 ): Promise<Revision> {
   return database.write((session) =>
     reviseText(session, id, (record) => {
-      const ranges = findExactMatches(record.text, query).filter(
+      const ranges = findExactMatches(record.text, replacement.query).filter(
         ({ start }) => start === range.start,
       );
-      return replaceRanges(record, ranges, replacementText);
+      return replaceRanges(record, ranges, replacement);
     }),
   );
 }
@@ -117,13 +130,14 @@ export function replaceMatch(
 export function replaceAllMatches(
   { database }: WorkflowContext,
   translationId: string,
-  { query, replacementText }: Replacement,
+  replacement: Replacement,
 ): Promise<Revision> {
+  const { query } = replacement;
   return database.write(async (session) => {
     const revision: Revision = [];
     for (const blockId of await listMatchingBlockIds(session, translationId, query)) {
       const records = await reviseText(session, { translationId, blockId }, (record) =>
-        replaceRanges(record, findExactMatches(record.text, query), replacementText),
+        replaceRanges(record, findExactMatches(record.text, query), replacement),
       );
       revision.push(...records);
     }
