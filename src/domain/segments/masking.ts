@@ -1,7 +1,7 @@
 /** Email addresses, URLs, IBANs and card numbers travel as placeholders, never as text. */
 import { formatMarkup, parseMarkup } from '../markup';
 import type { InlineCode, RichText } from '../richText';
-import type { TextRange } from './sensitiveValues';
+import type { SensitiveRange } from './sensitiveValues';
 import { getMaxCodeId, sliceRichText } from './sliceRichText';
 
 export interface MaskedText {
@@ -17,26 +17,26 @@ export interface MaskedText {
 const MARKUP_TOKEN_PATTERN = /<[^>]*>|&\w+;|[^<&]/g;
 
 /** Returns true for a code that concerns only a part of the value at `start..end`. */
-function isInnerCode(code: InlineCode, [start, end]: TextRange): boolean {
+function isInnerCode(code: InlineCode, [start, end]: SensitiveRange): boolean {
   if (code.type === 'placeholder') return code.start > start && code.start < end;
   return code.start >= start && code.end <= end && code.end - code.start < end - start;
 }
 
 /** Moves each end of `code` that lies inside a value to that value's edge, shortening the span. */
-function clipCode(code: InlineCode, ranges: TextRange[]): InlineCode {
-  const findRangeAt = (offset: number): TextRange | undefined =>
+function clipCode(code: InlineCode, ranges: SensitiveRange[]): InlineCode {
+  const findRangeAt = (offset: number): SensitiveRange | undefined =>
     ranges.find(([start, end]) => offset > start && offset < end);
   const start = findRangeAt(code.start)?.[1] ?? code.start;
   return { ...code, start, end: findRangeAt(code.end)?.[0] ?? code.end };
 }
 
-function formatHiddenMarkup({ text, codes }: RichText, range: TextRange): string {
+function formatHiddenMarkup({ text, codes }: RichText, range: SensitiveRange): string {
   const innerCodes = codes.filter((code) => isInnerCode(code, range));
   return formatMarkup(sliceRichText({ text, codes: innerCodes }, ...range));
 }
 
 /** Each value becomes one placeholder, which also hides the codes inside it. */
-export function maskText(source: RichText, ranges: TextRange[]): MaskedText {
+export function maskText(source: RichText, ranges: SensitiveRange[]): MaskedText {
   const hiddenMarkupByTag = new Map<string, string>();
   if (ranges.length === 0) {
     return { source, markup: formatMarkup(source), plainText: source.text, hiddenMarkupByTag };

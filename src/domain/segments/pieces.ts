@@ -4,7 +4,7 @@ import type { LanguageCode } from '../languages';
 import type { RichText } from '../richText';
 import { countCharacters, DENSE_UNIT_SIZE } from './estimate';
 import { maskText, type MaskedText } from './masking';
-import { findSensitiveRanges, type TextRange } from './sensitiveValues';
+import { findSensitiveRanges, type SensitiveRange } from './sensitiveValues';
 import { concatenateRichTexts, createPlainText, sliceRichText } from './sliceRichText';
 import {
   getWordSeparator,
@@ -22,7 +22,7 @@ export interface Piece extends MaskedText {
 /** Any piece fits into one operation, so every plan can translate every paragraph. */
 const MAX_PIECE_LENGTH = DENSE_UNIT_SIZE;
 
-function findPieceEnd(text: string, start: number, sensitiveRanges: TextRange[]): number {
+function findPieceEnd(text: string, start: number, sensitiveRanges: SensitiveRange[]): number {
   const maxEnd = start + MAX_PIECE_LENGTH;
   if (maxEnd >= text.length) return text.length;
   for (const isBoundary of [isSentenceBoundary, isWordBoundary, isCharacterBoundary]) {
@@ -34,7 +34,7 @@ function findPieceEnd(text: string, start: number, sensitiveRanges: TextRange[])
   return sensitiveRanges.find(([, end]) => end >= maxEnd)?.[1] ?? maxEnd;
 }
 
-export function createPiece(source: RichText, sensitiveRanges: TextRange[]): Piece {
+export function createPiece(source: RichText, sensitiveRanges: SensitiveRange[]): Piece {
   const masked = maskText(source, sensitiveRanges);
   const characterCount = hasLetters(masked.plainText) ? countCharacters(masked.plainText) : 0;
   return { ...masked, characterCount };
@@ -52,7 +52,7 @@ export function splitIntoPieces(source: RichText): Piece[] {
     const end = findPieceEnd(source.text, start, nearbyRanges);
     const pieceRanges = nearbyRanges
       .filter((range) => range[0] < end)
-      .map((range): TextRange => [range[0] - start, range[1] - start]);
+      .map((range): SensitiveRange => [range[0] - start, range[1] - start]);
     pieces.push(createPiece(sliceRichText(source, start, end), pieceRanges));
     start = end;
   }

@@ -4,12 +4,12 @@
  */
 import { countrySpecs } from 'ibantools';
 
-export type TextRange = [start: number, end: number];
+export type SensitiveRange = [start: number, end: number];
 
 interface RangeFinder {
   /** A quick test that most paragraphs fail. Every value of the finder passes it. */
   hintPattern: RegExp;
-  findRanges(text: string): TextRange[];
+  findRanges(text: string): SensitiveRange[];
 }
 
 /** Includes the soft hyphen and the zero-width space, which let a long address wrap. */
@@ -61,7 +61,7 @@ const CARD_PATTERN = new RegExp(
 /** The country code and the check digits. */
 const IBAN_PREFIX_LENGTH = 4;
 
-function listMatchRanges(text: string, pattern: RegExp): TextRange[] {
+function listMatchRanges(text: string, pattern: RegExp): SensitiveRange[] {
   return Array.from(text.matchAll(pattern), (match) => [
     match.index,
     match.index + match[0].length,
@@ -69,8 +69,8 @@ function listMatchRanges(text: string, pattern: RegExp): TextRange[] {
 }
 
 /** Finds IBANs in any grouping and case, by the length and structure that their country has. */
-function findIbanRanges(text: string): TextRange[] {
-  const ranges: TextRange[] = [];
+function findIbanRanges(text: string): SensitiveRange[] {
+  const ranges: SensitiveRange[] = [];
   for (const { 0: prefix, 1: country, index } of text.matchAll(IBAN_START_PATTERN)) {
     const { chars: length, bban_regexp: structure } = countrySpecs[country.toUpperCase()] ?? {};
     const previousEnd = ranges.at(-1)?.[1] ?? 0;
@@ -103,7 +103,7 @@ const FINDERS: RangeFinder[] = [
 ];
 
 /** Overwrites `ranges` with NUL characters, so that later finders skip them. */
-function blankRanges(text: string, ranges: TextRange[]): string {
+function blankRanges(text: string, ranges: SensitiveRange[]): string {
   let blankedText = '';
   for (const [start, end] of ranges) {
     blankedText += text.slice(blankedText.length, start) + '\0'.repeat(end - start);
@@ -112,8 +112,8 @@ function blankRanges(text: string, ranges: TextRange[]): string {
 }
 
 /** Returns ranges that do not overlap, in text order. */
-export function findSensitiveRanges(text: string): TextRange[] {
-  let ranges: TextRange[] = [];
+export function findSensitiveRanges(text: string): SensitiveRange[] {
+  let ranges: SensitiveRange[] = [];
   let remainingText = text;
   for (const { hintPattern, findRanges } of FINDERS) {
     if (!hintPattern.test(remainingText)) continue;

@@ -1,5 +1,5 @@
 import { LANGUAGES, type LanguageCode } from '../languages';
-import type { TextRange } from './sensitiveValues';
+import type { SensitiveRange } from './sensitiveValues';
 
 const UNSPACED_LETTER_PATTERN = /[\u0e00-\u0e7f\u3000-\u9fff\uff00-\uffef]/;
 const SENTENCE_END_PATTERN = /(?:[.!?؟۔।;] |\n|[。！？])$/;
@@ -30,6 +30,6 @@ export function isWordBoundary(text: string, offset: number): boolean {
   return isUnspacedCharacter(text[offset - 1]) && !DEPENDENT_CHARACTER_PATTERN.test(text[offset]);
 }
 
-export function isInsideRange(ranges: TextRange[], offset: number): boolean {
+export function isInsideRange(ranges: SensitiveRange[], offset: number): boolean {
   return ranges.some(([start, end]) => offset > start && offset < end);
 }
