@@ -11,6 +11,7 @@ import { deleteEntries, lookUpDictionary } from '../objects/dictionaries';
 import { savePdf } from '../objects/pdfFile';
 import { setReadingDirection } from '../objects/readingDirection';
 import { copyPage, joinSideBySide } from './bilingualPages';
+import { translateOutlineTitles } from './outlineTitles';
 import { appendContinuationPages } from './overflow';
 import { getSourceDirection } from './pageMirror';
 import { makeSearchable } from './searchablePage';
@@ -67,6 +68,10 @@ async function writeTranslation(
     await context.reportProgress((index + 1) / pages.length);
   }
   await appendContinuationPages(session, target.overflows, language);
+  translateOutlineTitles(
+    document,
+    pages.flatMap(({ pairs }) => pairs),
+  );
   updateCatalog(document, language);
   return report;
 }
