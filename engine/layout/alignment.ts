@@ -38,11 +38,13 @@ function alignByPeers(paragraph: Paragraph, flow: Flow, tolerance: number): Anch
   const [line] = paragraph.lines;
   const peers = flow.columnLines ?? flow.lines;
   const index = peers.indexOf(line);
-  const own = getAnchors(line.box, paragraph);
+  const lineAnchors = getAnchors(line.box, paragraph);
   const votes = peers
     .slice(Math.max(0, index - PEER_COUNT), index + PEER_COUNT + 1)
     .map(({ box }) => getAnchors(box, paragraph))
-    .map((peer) => ANCHORS.filter((anchor) => Math.abs(peer[anchor] - own[anchor]) <= tolerance))
+    .map((peer) =>
+      ANCHORS.filter((anchor) => Math.abs(peer[anchor] - lineAnchors[anchor]) <= tolerance),
+    )
     .filter((shared) => shared.length === 1)
     .flat();
   const counts = ANCHORS.map((anchor) => votes.filter((vote) => vote === anchor).length);

@@ -2,7 +2,7 @@
 import { mergeBoxes, type Box } from '../../src/domain/geometry';
 import { sortBy } from './collections';
 
-const MIN_GUTTER_EM = 0.55;
+export const MIN_GUTTER_EM = 0.55;
 /** A blank strip of this height across the region ends every column. */
 const SECTION_GAP_EM = 3.5;
 

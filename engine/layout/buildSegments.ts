@@ -1,6 +1,7 @@
 /** Cuts lines at every wide gap, then joins the pieces again wherever no gutter runs between them. */
 import { hasLetters } from '../../src/domain/direction';
 import { getBoxCenter, getBoxHeight, type Box } from '../../src/domain/geometry';
+import { MIN_GUTTER_EM } from './bands';
 import { getBounds, getOverlapX, getOverlapY } from './boxes';
 import { getLast, groupBy, sliceByRange, sortBy, splitBefore, UnionFind } from './collections';
 import { mergeDropCaps } from './dropCaps';
@@ -19,7 +20,6 @@ const MAX_WORD_GAP_EM = 1.7;
 /** A justified line of few words, or a typewritten one, has wider gaps. */
 const MAX_STRETCHED_GAP_EM = 3;
 const MAX_MARKER_GAP_EM = 4;
-const MIN_GUTTER_EM = 0.55;
 const GUTTER_SEARCH_EM = 6;
 const GUTTER_TOLERANCE_EM = 2.5;
 /** For a gap that is much wider than the spaces beside it, as between centered column titles. */
@@ -113,7 +113,7 @@ function traceGap(pieces: Segment[], left: Segment, right: Segment): [number, nu
   let [start, end] = [left.box[2], right.box[0]];
   const isOutlier =
     end - start >= OUTLIER_GAP_EM * fontSize && left.words.length + right.words.length > 2;
-  const reach = (isOutlier ? WIDE_GUTTER_TOLERANCE_EM : GUTTER_TOLERANCE_EM) * fontSize;
+  const tolerance = (isOutlier ? WIDE_GUTTER_TOLERANCE_EM : GUTTER_TOLERANCE_EM) * fontSize;
   const counts: [number, number] = [0, 0];
   for (const { box } of pieces) {
     const isOnLeft = box[0] - start < end - box[2];
@@ -121,7 +121,7 @@ function traceGap(pieces: Segment[], left: Segment, right: Segment): [number, nu
     else end = Math.min(end, box[0]);
     if (end - start < MIN_GUTTER_EM * fontSize) break;
     const distance = isOnLeft ? start - box[2] : box[0] - end;
-    if (distance < reach) counts[isOnLeft ? 0 : 1]++;
+    if (distance < tolerance) counts[isOnLeft ? 0 : 1]++;
   }
   return counts;
 }

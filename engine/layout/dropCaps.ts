@@ -1,5 +1,4 @@
 import { startsWithLowercase } from '../../src/domain/continuation';
-
 import { sortBy } from './collections';
 import { createSegment, type Segment } from './segment';
 

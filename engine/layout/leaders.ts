@@ -17,7 +17,7 @@ function markLeader(words: Word[], end: number): Word[] {
 
 /**
  * Splits a line such as "Title . . . . 12" into its title and its number. The dots stay with the
- * title, so that they are removed with it and a longer translation can take their room.
+ * title, so that they are removed with it and a longer translation can use their width.
  */
 export function splitAtLeader(segment: Segment): Segment[] {
   const { words, text } = segment;

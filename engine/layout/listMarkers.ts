@@ -77,7 +77,7 @@ export function findListMarkers(lines: Segment[]): Map<Segment, ListMarker> {
   return new Map(confirmed.map(({ line, marker }) => [line, marker]));
 }
 
-/** Browsers draw bullets as shapes, which stay on the page but still begin a paragraph. */
+/** A bullet that is an image or an icon stays on the page, but still begins a paragraph. */
 export function followsDrawnBullet(
   { obstacles }: PageContext,
   { box, fontSize }: Segment,

@@ -4,7 +4,7 @@ import { groupBy } from './collections';
 import { getMedian } from './statistics';
 
 const MIN_PEER_COUNT = 3;
-/** Body text within this ratio of the usual size is taken to have that size. */
+/** Body text within this ratio of the median size is taken to have that size. */
 const MAX_BODY_SIZE_RATIO = 1.2;
 
 function getPeerKey({ kind, tableRef, geometry }: Block): string {
@@ -12,7 +12,7 @@ function getPeerKey({ kind, tableRef, geometry }: Block): string {
 }
 
 /** Each line counts once, so that long paragraphs outweigh short labels. */
-function getUsualSize(peers: Block[]): number {
+function getMedianSize(peers: Block[]): number {
   return getMedian(
     peers.flatMap(({ geometry, style }) => geometry?.lines.map(() => style.fontSize ?? 0) ?? []),
   );
@@ -23,17 +23,17 @@ export function unifyOcrFontSizes(blocks: Block[]): Block[] {
   const groups = [...groupBy(blocks, getPeerKey)].filter(
     ([, peers]) => peers.length >= MIN_PEER_COUNT,
   );
-  const usualSizes = new Map(groups.map(([key, peers]) => [key, getUsualSize(peers)]));
+  const medianSizes = new Map(groups.map(([key, peers]) => [key, getMedianSize(peers)]));
   return blocks.map((block) => {
     const { fontSize = 0, bold } = block.style;
-    const usualSize = usualSizes.get(getPeerKey(block));
-    if (!usualSize) return block;
-    const isNear = Math.max(fontSize / usualSize, usualSize / fontSize) <= MAX_BODY_SIZE_RATIO;
-    const isCellTitle = bold && fontSize > usualSize;
+    const medianSize = medianSizes.get(getPeerKey(block));
+    if (!medianSize) return block;
+    const isNear = Math.max(fontSize / medianSize, medianSize / fontSize) <= MAX_BODY_SIZE_RATIO;
+    const isCellTitle = bold && fontSize > medianSize;
     const isPlainCell =
       block.tableRef !== null && block.geometry?.lines.length === 1 && !isCellTitle;
     return isNear || isPlainCell
-      ? { ...block, style: { ...block.style, fontSize: usualSize } }
+      ? { ...block, style: { ...block.style, fontSize: medianSize } }
       : block;
   });
 }

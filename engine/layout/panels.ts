@@ -17,6 +17,8 @@ import type { Segment } from './segment';
 
 const TOUCH_DISTANCE_POINTS = 1;
 const MAX_PANEL_PADDING_EM = 1.5;
+const MAX_HIGHLIGHT_OVERHANG_EM = 0.5;
+const MAX_HIGHLIGHT_HEIGHT_EM = 2;
 const OBSTACLE_CLEARANCE_POINTS = 3;
 
 /** Word processors shade a paragraph line by line. */
@@ -44,8 +46,8 @@ export function classifyAreas(
     if (text.length === 0) return false;
     const bounds = getBounds(text);
     const isHighlight =
-      getBoxWidth(area) - getBoxWidth(bounds) < text[0].fontSize / 2 &&
-      getBoxHeight(area) < 2 * text[0].fontSize;
+      getBoxWidth(area) - getBoxWidth(bounds) < MAX_HIGHLIGHT_OVERHANG_EM * text[0].fontSize &&
+      getBoxHeight(area) < MAX_HIGHLIGHT_HEIGHT_EM * text[0].fontSize;
     return !isHighlight && containsBox(padBox(area, TOUCH_DISTANCE_POINTS), bounds);
   };
   return {

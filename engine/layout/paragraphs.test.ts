@@ -116,7 +116,7 @@ describe('paragraphs', () => {
   it.each([
     ['an underline', 128, ['due today']],
     ['a border', 400, []],
-  ])('tells %s by its length', (_, right, expected) => {
+  ])('identifies %s by its length', (_, right, expected) => {
     const input = createInput([createLine('Is due today again', 72, 200)], {
       rules: [[85, 209, right, 209.5]],
     });

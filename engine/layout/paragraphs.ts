@@ -16,8 +16,8 @@ import { getMedian } from './statistics';
 import { isNumeric } from './table';
 import { isVerbatim } from './verbatim';
 
-/** Distances from baseline to baseline. */
 const MIN_UNDERESTIMATED_SIZE_RATIO = 0.65;
+/** A pitch is the distance from baseline to baseline. */
 const MIN_PITCH_EM = 0.6;
 const SINGLE_PITCH_EM = 1.3;
 const MAX_PITCH_EM = 2.6;
@@ -48,7 +48,7 @@ interface Stack {
   context: PageContext;
   direction: Direction;
   markers: Map<Segment, ListMarker>;
-  text: Box;
+  textBox: Box;
   container: Box;
   /** True if the longest lines show where the text wraps. */
   isProse: boolean;
@@ -151,7 +151,7 @@ function isCenteredOn(stack: Stack, line: Segment, previous: Segment): boolean {
   return Math.abs(offset) <= getEdgeTolerance(stack.context, line.fontSize);
 }
 
-/** Returns true if the first word of `line` had room after `previous` within `limits`. */
+/** Returns true if the first word of `line` would have fitted after `previous` within `limits`. */
 function hasSlackForNextWord(stack: Stack, line: Segment, previous: Segment, limits: Box): boolean {
   const free = avoidObstacles(stack.context, previous.box, limits);
   const startSlack = getStart(previous.box, stack.direction) - getStart(free, stack.direction);
@@ -169,7 +169,7 @@ function isForcedBreak(stack: Stack, line: Segment, previous: Segment): boolean 
     stack,
     line,
     previous,
-    stack.isProse && !isComplete ? stack.text : stack.container,
+    stack.isProse && !isComplete ? stack.textBox : stack.container,
   );
 }
 
@@ -224,8 +224,8 @@ export function splitIntoParagraphs(context: PageContext, { lines, container }: 
     if (isVerbatim(context, words)) {
       return [{ lines: stackLines, marker: null, direction, isVerbatim: true }];
     }
-    const text = getBounds(stackLines);
-    const stack = { context, direction, markers, container, text, isProse: isProse(stackLines) };
+    const textBox = getBounds(stackLines);
+    const stack = { context, direction, markers, container, textBox, isProse: isProse(stackLines) };
     return splitBefore(stackLines, (line, _, paragraph) =>
       startsParagraph(stack, line, paragraph),
     ).map((paragraph) => ({

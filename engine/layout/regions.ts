@@ -13,6 +13,8 @@ import { isVerbatim } from './verbatim';
 
 const MAX_CELL_PADDING_POINTS = 4;
 const CELL_BORDER_POINTS = 0.75;
+/** The height above a line to write on within which it counts as beside the text. */
+const BLANK_HEIGHT_POINTS = 2;
 const COLUMN_PADDING_EM = 0.25;
 
 export interface Flow {
@@ -67,8 +69,9 @@ function addTable(scope: Scope, table: Table, isListed: boolean): void {
     [...columns].map(([column, cells]) => [column, cells.flatMap((cell) => cell.segments)]),
   );
   const sign = context.direction === 'rtl' ? -1 : 1;
-  const order = (cell: Cell): number => cell.row * table.columnEdges.length + sign * cell.column;
-  for (const cell of sortBy(table.cells, order)) {
+  const getReadingIndex = (cell: Cell): number =>
+    cell.row * table.columnEdges.length + sign * cell.column;
+  for (const cell of sortBy(table.cells, getReadingIndex)) {
     const cellScope = {
       ...scope,
       tableRef: isListed ? getTableRef(context, table, cell, tableIndex) : scope.tableRef,
@@ -122,7 +125,7 @@ function isAnchored({ obstacles, rules }: PageContext, text: Box, bounds: Box): 
   const strip: Box = [bounds[0], text[1], bounds[2], text[3]];
   const hasBlank = rules.horizontal.some(({ position, start, end }) => {
     const isShort = getOverlapX([start, 0, end, 0], strip) < (text[2] - text[0]) / 2;
-    return isShort && intersectsBox([start, position - 2, end, position], strip);
+    return isShort && intersectsBox([start, position - BLANK_HEIGHT_POINTS, end, position], strip);
   });
   return hasBlank || obstacles.some((obstacle) => intersectsBox(obstacle, strip));
 }

@@ -19,6 +19,8 @@ const FULL_LINE_SHARE = 0.75;
 const PARAGRAPH_GAP_EM = 1;
 const MAX_LEADING_GAP_EM = 2;
 const MIN_TITLE_RATIO = 1.3;
+const BASELINE_TOLERANCE_EM = 1 / 3;
+const GUTTER_TOLERANCE_EM = 0.25;
 const MIN_ALIGNED_ROW_SHARE = 0.6;
 
 export type Item = Segment | Table;
@@ -74,7 +76,7 @@ function hasAlignedRows(bands: Band<Item>[], gap: Gap): boolean {
     (lines) => lines.length,
   );
   const isAligned = ({ baseline, fontSize }: Segment): boolean =>
-    longer.some((other) => Math.abs(other.baseline - baseline) < fontSize / 3);
+    longer.some((other) => Math.abs(other.baseline - baseline) < BASELINE_TOLERANCE_EM * fontSize);
   return getShare(shorter, isAligned) >= MIN_ALIGNED_ROW_SHARE;
 }
 
@@ -97,15 +99,16 @@ function findColumnsEnd(bands: Band<Item>[], gutter: Gutter, fontSize: number): 
 
 /** One column may begin higher than the other. */
 function findColumnsStart(bands: Band<Item>[], gutter: Gutter, fontSize: number): number {
-  const isClear = ({ box }: Item): boolean =>
-    box[2] <= gutter.left + fontSize / 4 || box[0] >= gutter.right - fontSize / 4;
+  const tolerance = GUTTER_TOLERANCE_EM * fontSize;
+  const isOutsideGutter = ({ box }: Item): boolean =>
+    box[2] <= gutter.left + tolerance || box[0] >= gutter.right - tolerance;
   const isTitle = (item: Item): boolean =>
     isSegment(item) && item.fontSize > MIN_TITLE_RATIO * fontSize;
   let start = gutter.dividedBands[0];
   while (
     start > 0 &&
     getGapAbove(bands, start) < MAX_LEADING_GAP_EM * fontSize &&
-    bands[start - 1].items.every((item) => isClear(item) && !isTitle(item))
+    bands[start - 1].items.every((item) => isOutsideGutter(item) && !isTitle(item))
   ) {
     start--;
   }

@@ -1,4 +1,5 @@
 import type { Box } from '../../src/domain/geometry';
+import { getLast } from './collections';
 import type { Segment } from './segment';
 
 /** `column` counts from the left. */
@@ -22,8 +23,8 @@ export interface Table extends Grid {
 }
 
 export function createTable({ columnEdges, rowEdges }: Grid, cells: Cell[]): Table {
-  const right = columnEdges[columnEdges.length - 1];
-  const bottom = rowEdges[rowEdges.length - 1];
+  const right = getLast(columnEdges);
+  const bottom = getLast(rowEdges);
   return { columnEdges, rowEdges, cells, box: [columnEdges[0], rowEdges[0], right, bottom] };
 }
 

@@ -88,11 +88,10 @@ export function continuesRow(
 }
 
 function findColumnGaps(bands: Band<Segment>[], fontSize: number): Gap[] {
-  const fullGaps = findGaps(
+  const gaps = findGaps(
     bands.flatMap((band) => band.items),
     fontSize,
   );
-  const gaps = [...fullGaps];
   for (const gutter of findGutters(bands, fontSize)) {
     const isDistinct = gaps.every((gap) => gap.right < gutter.left || gutter.right < gap.left);
     const rowCount = gutter.dividedBands.length;

@@ -6,11 +6,18 @@ import type { Direction } from '../../src/domain/languages';
 
 const bidi = createBidi();
 
-/** Returns the UAX #9 level of each code unit, with values and foreign phrases isolated. */
-export function getBidiLevels(text: string, direction: Direction): Uint8Array {
+/**
+ * Returns the UAX #9 level of each code unit, with values and foreign phrases isolated. The first
+ * `prefixLength` code units, such as a footnote's number, join no isolate that follows them.
+ */
+export function getBidiLevels(
+  text: string,
+  direction: Direction,
+  prefixLength: number,
+): Uint8Array {
   const levels = new Uint8Array(text.length);
   if (direction === 'ltr' && !hasRtlLetters(text)) return levels;
-  const ranges = findIsolatedRanges(text, direction);
+  const ranges = findIsolatedRanges(text.slice(prefixLength).padStart(text.length), direction);
   const isolatedLevels = bidi.getEmbeddingLevels(insertIsolates(text, ranges), direction).levels;
   const boundaries = [0, ...ranges.flatMap(({ start, end }) => [start, end]), text.length];
   for (let isolateCount = 0; isolateCount < boundaries.length - 1; isolateCount++) {

@@ -12,7 +12,7 @@ interface EncodedCharacter extends SubsetGlyph {
 }
 
 const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Cf}]/u;
-/** Leaves room, below TrueType's 65,535 glyphs, for the outlines of the largest font. */
+/** Reserves the rest of TrueType's 65,535 glyph ids for the outlines of the largest font. */
 const MAX_CHARACTER_COUNT = 30_000;
 const MAX_CMAP_SECTION_LENGTH = 100;
 const PDF_UNITS_PER_EM = 1000;

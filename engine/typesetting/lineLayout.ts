@@ -122,7 +122,7 @@ export function getMinimumLineHeight(lines: TextLine[]): number {
   return lineHeight;
 }
 
-/** Returns a comfortable baseline distance for `lines`, which is larger for tall scripts. */
+/** Returns the default baseline distance for `lines`, which is larger for tall scripts. */
 export function getLineHeight(lines: TextLine[], fontSize: number): number {
   return lines.reduce(
     (lineHeight, line) => Math.max(lineHeight, line.ascent + line.descent + LINE_GAP_EM * fontSize),

@@ -1,4 +1,5 @@
 import { mergeBoxes } from '../../src/domain/geometry';
+import { splitBefore } from '../layout/collections';
 import type { HarfBuzzFont, ShapedGlyph, ShapingRequest } from './harfbuzz';
 import { TrueTypeFile, type GlyphBounds } from './trueTypeFile';
 
@@ -20,16 +21,6 @@ export interface GlyphCluster {
 }
 
 const MAX_CACHED_WORD_COUNT = 20_000;
-
-function groupByCluster(glyphs: ShapedGlyph[]): ShapedGlyph[][] {
-  const groups: ShapedGlyph[][] = [];
-  for (const glyph of glyphs) {
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.[0].textOffset === glyph.textOffset) lastGroup.push(glyph);
-    else groups.push([glyph]);
-  }
-  return groups;
-}
 
 /** Shapes words with one font. Equal clusters are the same object, so they can be map keys. */
 export class ShapingFont {
@@ -58,7 +49,10 @@ export class ShapingFont {
       this.wordCache.clear();
       this.clusterCache.clear();
     }
-    const groups = groupByCluster(this.harfBuzzFont.shapeText(request));
+    const groups = splitBefore(
+      this.harfBuzzFont.shapeText(request),
+      (glyph, previous) => glyph.textOffset !== previous.textOffset,
+    );
     if (direction === 'rtl') groups.reverse();
     const clusters = groups.map((glyphs, index) => {
       const clusterEnd = groups[index + 1]?.[0].textOffset ?? end;

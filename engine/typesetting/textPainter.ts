@@ -116,7 +116,7 @@ export class TextPainter {
   }
 
   private drawRun(page: PDFPage, line: TextLine, run: LineRun, placement: LinePlacement): void {
-    const { style, isSyntheticBold, isSyntheticItalic } = run.face;
+    const { style, isSyntheticBold, isSyntheticItalic, widthScale } = run.face;
     const font = this.getEmbeddedFont(run.face.font);
     const fontSize = roundNumber(line.fontSize * (style.superscript ? SUPERSCRIPT_SCALE : 1));
     const x = placement.x + run.x;
@@ -134,8 +134,8 @@ export class TextPainter {
       beginText(),
       setFontAndSize(fontName, fontSize),
       setTextRenderingMode(placement.isInvisible ? TextRenderingMode.Invisible : visibleMode),
-      setTextMatrix(1, 0, skew, 1, roundNumber(x), roundNumber(y)),
-      this.createShowOperator(font, run, line.wordSpacing / fontSize),
+      setTextMatrix(widthScale, 0, skew, 1, roundNumber(x), roundNumber(y)),
+      this.createShowOperator(font, run, line.wordSpacing / (fontSize * widthScale)),
       endText(),
     );
   }

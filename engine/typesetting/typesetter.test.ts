@@ -98,6 +98,19 @@ describe('shaping', () => {
     expect(listGlyphIds(styled)).toEqual(listGlyphIds(await shapeText('سلم', 'ar')));
   });
 
+  it('draws a footnote number to the right of the year that follows it in Arabic', async () => {
+    const typesetter = await loadTypesetter(nodeRuntime);
+    const codes = [
+      { id: 1, type: 'span' as const, start: 0, end: 1, style: { superscript: true } },
+    ];
+    const paragraph = await typesetter.shapeParagraph(
+      { text: '3 2021 تقدير', codes },
+      { language: 'ar', direction: 'rtl' },
+    );
+    const runs = getLineRuns(layOutLines(paragraph, { fontSize: 12, width: 300 })[0]);
+    expect(runs.at(-1)?.face.style.superscript).toBe(true);
+  });
+
   it('sets Urdu in Nastaliq', async () => {
     expect((await shapeText('معاہدہ', 'ur')).clusters[0].face.typeface).toBe('nastaliq');
   });
@@ -133,7 +146,7 @@ describe('line breaking', () => {
     expect(lines.map(getLineText)).toEqual(['계약', '보고서']);
   });
 
-  it('splits a word that is wider than the line, and says so', async () => {
+  it('splits a word that is wider than the line, and flags the line', async () => {
     const lines = layOutLines(await shapeText('Vereinbarung', 'de'), { fontSize: 10, width: 40 });
     expect(lines.map(getLineText).join('')).toBe('Vereinbarung');
     expect(lines.map((line) => line.hasBrokenWord)).toEqual([true, false]);

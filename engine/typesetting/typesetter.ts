@@ -20,6 +20,8 @@ export interface TextFace extends FontChoice {
   style: InlineStyle;
   /** The id of the inline span that the text belongs to. */
   spanId: number | null;
+  /** The horizontal scale of the glyphs; 1 unless they are condensed. */
+  widthScale: number;
 }
 
 export interface TextCluster {
@@ -96,7 +98,8 @@ export class Typesetter {
       this.typefaceCache.set(key, typeface);
       if (face?.typeface !== typeface) {
         const choice = chooseFont(typeface, !!format.style.bold, !!format.style.italic);
-        face = { ...choice, ...format, typeface, font: await this.loadFont(choice.fileName) };
+        const font = await this.loadFont(choice.fileName);
+        face = { ...choice, ...format, typeface, font, widthScale: 1 };
       }
       for (let count = 0; count < grapheme.length; count++) faces.push(face);
     }
@@ -129,7 +132,11 @@ export class Typesetter {
 
 /** Shapes word by word, as browsers do, so that results can be cached and rebroken freely. */
 function shapeWords(text: string, faces: TextFace[], options: ParagraphOptions): TextCluster[] {
-  const levels = getBidiLevels(text, options.direction);
+  const footnoteMarkLength = Math.max(
+    0,
+    faces.findIndex(({ style }) => !style.superscript),
+  );
+  const levels = getBidiLevels(text, options.direction, footnoteMarkLength);
   const breakOffsets = findBreakOpportunities(text);
   const clusters: TextCluster[] = [];
   let start = 0;

@@ -29,6 +29,9 @@ const KEYWORD_VALUES = new Map([
 const NUMBER_PATTERN = /^[-+.\d]+$/;
 /** Operators are printable, so binary bytes after `EI` show that the image data continues. */
 const TEXT_PATTERN = /^[\t\n\r -~]*$/;
+const LETTER_E = 0x45;
+const LETTER_I = 0x49;
+const LAST_PRINTABLE_BYTE = 0x7e;
 const INLINE_IMAGE_LOOKAHEAD_BYTES = 10;
 
 function createDictionary(entries: Operand[]): Map<string, Operand> {
@@ -173,10 +176,11 @@ class ContentParser {
   private skipInlineImageData(): void {
     const { bytes } = this;
     for (let offset = this.offset + 1; offset + 1 < bytes.length; offset++) {
-      const isEndKeyword = bytes[offset] === 0x45 && bytes[offset + 1] === 0x49;
+      const isEndKeyword = bytes[offset] === LETTER_E && bytes[offset + 1] === LETTER_I;
       if (!isEndKeyword || BYTE_CLASSES[bytes[offset + 2]] === REGULAR) continue;
       const following = bytes.subarray(offset + 2, offset + 2 + INLINE_IMAGE_LOOKAHEAD_BYTES);
-      const isSeparated = BYTE_CLASSES[bytes[offset - 1]] !== REGULAR || bytes[offset - 1] > 0x7e;
+      const isSeparated =
+        BYTE_CLASSES[bytes[offset - 1]] !== REGULAR || bytes[offset - 1] > LAST_PRINTABLE_BYTE;
       if (!isSeparated || !TEXT_PATTERN.test(String.fromCharCode(...following))) continue;
       this.offset = offset + 2;
       return;

@@ -67,8 +67,8 @@ export function getCharacterText(character: PdfCharacter): string {
   if (isWhitespace(character)) return ' ';
   if (COMPATIBILITY_PATTERN.test(text)) return text.normalize('NFKC').trim();
   if (/wingdings/i.test(font.name)) {
-    const symbol = character.codePoint <= SYMBOL_CODE_MASK || UNDECODABLE_PATTERN.test(text);
-    if (symbol) return WINGDINGS[character.codePoint & SYMBOL_CODE_MASK] ?? DEFAULT_SYMBOL;
+    const isSymbolCode = character.codePoint <= SYMBOL_CODE_MASK || UNDECODABLE_PATTERN.test(text);
+    if (isSymbolCode) return WINGDINGS[character.codePoint & SYMBOL_CODE_MASK] ?? DEFAULT_SYMBOL;
   }
   if (!UNDECODABLE_PATTERN.test(text)) return text;
   return isSymbolFont(font) || /\p{Co}/u.test(text) ? DEFAULT_SYMBOL : '\ufffd';

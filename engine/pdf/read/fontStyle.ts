@@ -1,11 +1,12 @@
 /** PDFium's font weights are unreliable, so styles come from font names and descriptor flags. */
+import { TextRenderingMode } from 'pdf-lib';
+
 import type { InlineStyle } from '../../../src/domain/richText';
 import type { InputWord } from '../../layout/layoutInput';
 import type { PdfFont, TextObject } from './readCharacters';
 
 const ITALIC_FLAG = 1 << 6;
 const FORCE_BOLD_FLAG = 1 << 18;
-const FILL_AND_STROKE_RENDER_MODE = 2;
 const MIN_ITALIC_SHEAR = 0.12;
 const BOLD_PATTERN =
   /bold|black|heavy|demi|-medi(?:ital)?$|-bd|-?w[6-9]$|^(?:cm|sf|ec)(?:ss)?bx|^cmb\d/i;
@@ -38,7 +39,7 @@ export function getTextStyle({ font, color, shear, renderMode }: TextObject): Te
   const bold =
     BOLD_PATTERN.test(name) ||
     (font.flags & FORCE_BOLD_FLAG) !== 0 ||
-    renderMode === FILL_AND_STROKE_RENDER_MODE;
+    renderMode === TextRenderingMode.FillAndOutline;
   const italic =
     ITALIC_PATTERN.test(name) || (font.flags & ITALIC_FLAG) !== 0 || shear > MIN_ITALIC_SHEAR;
   return {

@@ -90,8 +90,13 @@ function joinCluster(parts: string[], isReversed: boolean): string {
 
 function mergeCluster(cluster: PdfCharacter[]): PdfCharacter {
   if (cluster.length === 1) return cluster[0];
-  const merge = (key: 'box' | 'advanceBox'): Box => mergeBoxes(cluster.map((part) => part[key]));
-  return { ...getLast(cluster), box: merge('box'), advanceBox: merge('advanceBox') };
+  const mergePartBoxes = (key: 'box' | 'advanceBox'): Box =>
+    mergeBoxes(cluster.map((part) => part[key]));
+  return {
+    ...getLast(cluster),
+    box: mergePartBoxes('box'),
+    advanceBox: mergePartBoxes('advanceBox'),
+  };
 }
 
 export function createGlyphs(characters: PdfCharacter[]): Glyph[] {

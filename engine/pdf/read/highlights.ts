@@ -39,8 +39,8 @@ function applyHighlight(line: InputLine, { box, color }: ColoredFill): InputLine
 
 /** A fill along a rule that runs on past it is the shading of a narrow table cell. */
 function bordersRule({ box }: ColoredFill, rules: Box[]): boolean {
-  const reach = padBox(box, RULE_TOLERANCE_POINTS);
-  return rules.some((rule) => intersectsBox(rule, reach) && !containsBox(reach, rule));
+  const searchBox = padBox(box, RULE_TOLERANCE_POINTS);
+  return rules.some((rule) => intersectsBox(rule, searchBox) && !containsBox(searchBox, rule));
 }
 
 /** Turns the fills that mark words into a style of those words. */
@@ -51,10 +51,10 @@ export function applyHighlights(
 ): InputLine[] {
   return lines.map((line) => {
     const [, middle] = getBoxCenter(line.bbox);
-    const levelFills = fills.filter(
+    const lineFills = fills.filter(
       ({ box }) => line.angle === 0 && box[1] < middle && middle < box[3],
     );
-    return levelFills.reduce((current, fill) => {
+    return lineFills.reduce((current, fill) => {
       const highlighted = applyHighlight(current, fill);
       return highlighted === current || bordersRule(fill, rules) ? current : highlighted;
     }, line);

@@ -3,6 +3,9 @@ import type { Box, Point, Rotation } from '../../../src/domain/geometry';
 /** A PDF matrix `[a b c d e f]`, which maps (x, y) to (ax + cy + e, bx + dy + f). */
 export type Matrix = [number, number, number, number, number, number];
 
+/** The space in which an image is drawn. */
+export const UNIT_SQUARE: Box = [0, 0, 1, 1];
+
 export function transformPoint([a, b, c, d, e, f]: Matrix, [x, y]: Point): Point {
   return [a * x + c * y + e, b * x + d * y + f];
 }

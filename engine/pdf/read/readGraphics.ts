@@ -1,19 +1,19 @@
 import { intersectsBox, mergeBoxes, padBox, type Box } from '../../../src/domain/geometry';
 import { getBoxArea, intersectBoxes } from '../../layout/boxes';
+import type { BulletShape } from './drawnBullets';
 import type { ColoredFill } from './highlights';
 import { listLayerNames } from './markedContent';
-import { multiplyMatrices, transformBox, type Matrix } from './matrix';
+import { multiplyMatrices, transformBox, UNIT_SQUARE, type Matrix } from './matrix';
 import { readFloat, readString, withMemory, type Pointer } from './pdfium';
 import type { PdfiumPage } from './pdfiumDocument';
 import { readMatrix } from './readCharacters';
 import { readClip, readPath, type Clip, type ObjectReader, type Shapes } from './readPath';
 
-const FPDF_PAGEOBJ_TEXT = 1;
+export const FPDF_PAGEOBJ_TEXT = 1;
 const FPDF_PAGEOBJ_PATH = 2;
-const FPDF_PAGEOBJ_IMAGE = 3;
-const FPDF_PAGEOBJ_FORM = 5;
+export const FPDF_PAGEOBJ_IMAGE = 3;
+export const FPDF_PAGEOBJ_FORM = 5;
 const FS_MATRIX_BYTES = 24;
-const UNIT_SQUARE: Box = [0, 0, 1, 1];
 const MIN_SCAN_PAGE_SHARE = 0.85;
 /** A larger fill over text is more likely a watermark pattern than a cover. */
 const MAX_COVER_PAGE_SHARE = 0.5;
@@ -45,6 +45,7 @@ export interface PageGraphics extends Shapes {
   textObjects: TextObjectBounds[];
   covers: Cover[];
   coloredFills: ColoredFill[];
+  bulletShapes: BulletShape[];
 }
 
 interface Traversal extends ObjectReader {
@@ -84,16 +85,23 @@ function addImage(traversal: Traversal, image: Pointer, placement: Placement): v
 }
 
 function addPath(traversal: Traversal, path: Pointer, placement: Placement): void {
-  const { shapes, filledRectangle, fillColor } = readPath(traversal, path, placement.matrix);
+  const { graphics, pageArea } = traversal;
+  const { shapes, filledRectangle, fillColor, bulletShape } = readPath(
+    traversal,
+    path,
+    placement.matrix,
+  );
   const clipBox = placement.clip.box;
   for (const type of ['rules', 'fills', 'drawings'] as const) {
     for (const box of shapes[type]) {
-      if (intersectsBox(box, clipBox)) traversal.graphics[type].push(intersectBoxes(box, clipBox));
+      if (intersectsBox(box, clipBox)) graphics[type].push(intersectBoxes(box, clipBox));
     }
   }
+  if (bulletShape && intersectsBox(bulletShape.box, clipBox))
+    graphics.bulletShapes.push(bulletShape);
   if (filledRectangle && fillColor)
-    traversal.graphics.coloredFills.push({ box: filledRectangle, color: fillColor });
-  if (filledRectangle && getBoxArea(filledRectangle) < MAX_COVER_PAGE_SHARE * traversal.pageArea) {
+    graphics.coloredFills.push({ box: filledRectangle, color: fillColor });
+  if (filledRectangle && getBoxArea(filledRectangle) < MAX_COVER_PAGE_SHARE * pageArea) {
     addCover(traversal, filledRectangle, placement);
   }
 }
@@ -130,9 +138,9 @@ function addObject(traversal: Traversal, object: Pointer, parent: Placement): vo
 export function clusterDrawings(drawings: Box[]): Box[] {
   const clusters: Box[] = [];
   for (const drawing of drawings) {
-    const reach = padBox(drawing, DRAWING_GAP_POINTS);
+    const searchBox = padBox(drawing, DRAWING_GAP_POINTS);
     const recent = clusters.splice(-RECENT_CLUSTER_COUNT);
-    const touching = recent.filter((cluster) => intersectsBox(cluster, reach));
+    const touching = recent.filter((cluster) => intersectsBox(cluster, searchBox));
     clusters.push(...recent.filter((cluster) => !touching.includes(cluster)));
     clusters.push(mergeBoxes([drawing, ...touching]));
   }
@@ -149,6 +157,7 @@ export function readGraphics(page: PdfiumPage): PageGraphics {
     textObjects: [],
     covers: [],
     coloredFills: [],
+    bulletShapes: [],
   };
   const clip: Clip = { box: [0, 0, width, height], isRectangle: true };
   const placement = { matrix: page.userToDisplay, clip, isOpaque: true, layerNames: [] };

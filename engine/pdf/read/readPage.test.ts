@@ -39,15 +39,14 @@ describe('text', () => {
     expect(await readTexts({ content })).toEqual(['Notice']);
   });
 
-  it('leaves out invisible text and text outside the page', async () => {
-    const content = `${showText('Seen', 72, 600)}${showText('Outside', 700, 600)}3 Tr ${showText('Hidden', 72, 500)}`;
-    expect(await readTexts({ content })).toEqual(['Seen']);
-  });
-
-  it('leaves out text under a black box, and text that is clipped away', async () => {
-    const redacted = `${showText('Signed by', 72, 600)}${showText('the witness', 120, 600)}119 596 60 13 re f `;
-    const clipped = `q 0 0 600 100 re W n ${showText('Overflow', 72, 500)}Q`;
-    expect(await readTexts({ content: redacted + clipped })).toEqual(['Signed by']);
+  it.each([
+    ['invisible text', `3 Tr ${showText('Hidden', 72, 500)}`],
+    ['text outside the page', showText('Outside', 700, 600)],
+    ['text under a black box', `${showText('the witness', 120, 600)}119 596 60 13 re f`],
+    ['text that is clipped away', `q 0 0 600 100 re W n ${showText('Overflow', 72, 500)}Q`],
+  ])('leaves out %s', async (_, hiddenContent) => {
+    const content = showText('Signed by', 72, 600) + hiddenContent;
+    expect(await readTexts({ content })).toEqual(['Signed by']);
   });
 
   it('leaves out the text of a hidden layer', async () => {
@@ -144,14 +143,12 @@ describe('style', () => {
     expect(blocks[0].codes[0].style).toEqual({ linkUrl: 'https://example.com/' });
   });
 
-  it('keeps code untranslated, but not a letter typed in the same font', async () => {
-    const code = await readTestPage({
-      content: showText('total = add\\(1, 2\\);', 72, 600, 'Mono'),
-    });
-    const letter = await readTestPage({
-      content: showText('Thank you for your letter.', 72, 600, 'Mono'),
-    });
-    expect([code.blocks[0].isTranslatable, letter.blocks[0].isTranslatable]).toEqual([false, true]);
+  it.each([
+    ['code', 'total = add\\(1, 2\\);', false],
+    ['prose', 'Thank you for your letter.', true],
+  ])('decides whether %s in a monospace font is translatable', async (_, text, expected) => {
+    const { blocks } = await readTestPage({ content: showText(text, 72, 600, 'Mono') });
+    expect(blocks[0].isTranslatable).toBe(expected);
   });
 });
 

@@ -1,9 +1,11 @@
 import type { ReadPage } from '../../../src/domain/engine/documentApi';
 import type { Box } from '../../../src/domain/geometry';
 import { analyzeLayout } from '../../layout/analyzeLayout';
+import { containsBox } from '../../layout/boxes';
 import { listHiddenLayerNames } from '../objects/optionalContent';
 import { loadPdf } from '../objects/pdfFile';
 import { applyActualText } from './actualText';
+import { attachDrawnBullets } from './drawnBullets';
 import { applyHighlights } from './highlights';
 import { needsOcr } from './needsOcr';
 import { withPage, type PdfiumDocument, type PdfiumPage } from './pdfiumDocument';
@@ -32,13 +34,20 @@ function readBlocks(
     return createPendingContent();
   }
   const { links, formFields } = readAnnotations(page);
+  const { lines, bulletBoxes } = attachDrawnBullets(
+    applyHighlights(createTextLines(visible, links), graphics.coloredFills, graphics.rules),
+    graphics.bulletShapes,
+  );
+  const drawings = graphics.drawings.filter(
+    (drawing) => !bulletBoxes.some((bulletBox) => containsBox(bulletBox, drawing)),
+  );
   const content = analyzeLayout({
     width,
     height,
-    lines: applyHighlights(createTextLines(visible, links), graphics.coloredFills, graphics.rules),
+    lines,
     rules: graphics.rules,
     fills: graphics.fills,
-    graphics: [...graphics.images, ...clusterDrawings(graphics.drawings), ...formFields],
+    graphics: [...graphics.images, ...clusterDrawings(drawings), ...formFields],
     ocrSource: 'native',
   });
   return { ...content, needsOcr: false };

@@ -9,6 +9,7 @@ import {
 } from '../../../src/domain/geometry';
 import { intersectBoxes } from '../../layout/boxes';
 import { formatColor } from './colors';
+import { BULLET_SYMBOLS, type BulletShape } from './drawnBullets';
 import { transformPoint, type Matrix } from './matrix';
 import { readFloat, readInteger, type Pdfium, type Pointer } from './pdfium';
 
@@ -36,6 +37,14 @@ export interface ObjectReader {
 export interface Clip {
   box: Box;
   isRectangle: boolean;
+}
+
+interface PathDescription {
+  shapes: Shapes;
+  fillColor: string | null;
+  /** Set if the path is one rectangle that is filled in any color, white included. */
+  filledRectangle: Box | null;
+  bulletShape: BulletShape | null;
 }
 
 interface Subpath {
@@ -131,15 +140,17 @@ function addSubpath(shapes: Shapes, subpath: Subpath, isFilled: boolean, isStrok
   }
 }
 
-/**
- * `matrix` maps the path's own coordinates to display space. `filledRectangle` is set if the path
- * is one rectangle that is filled in any color, white included.
- */
-export function readPath(
-  reader: ObjectReader,
-  path: Pointer,
-  matrix: Matrix,
-): { shapes: Shapes; filledRectangle: Box | null; fillColor: string | null } {
+function toBulletShape(subpaths: Subpath[], color: string | null): BulletShape | null {
+  if (subpaths.length !== 1) return null;
+  const [{ bounds: box, isCurved }] = subpaths;
+  if (isCurved) return { box, color, symbol: color ? BULLET_SYMBOLS.disc : BULLET_SYMBOLS.circle };
+  return color && isSingleRectangle(subpaths)
+    ? { box, color, symbol: BULLET_SYMBOLS.square }
+    : null;
+}
+
+/** `matrix` maps the path's own coordinates to display space. */
+export function readPath(reader: ObjectReader, path: Pointer, matrix: Matrix): PathDescription {
   const { pdfium, buffer } = reader;
   pdfium.FPDFPath_GetDrawMode(path, buffer, buffer + 4);
   const [hasFill, hasStroke] = [0, 1].map((index) => readInteger(pdfium, buffer, index) !== 0);
@@ -159,5 +170,10 @@ export function readPath(
     hasFill &&
     isSingleRectangle(subpaths) &&
     getThickness(subpaths[0].bounds) > MAX_RULE_THICKNESS_POINTS;
-  return { shapes, fillColor, filledRectangle: isFilledRectangle ? subpaths[0].bounds : null };
+  return {
+    shapes,
+    fillColor,
+    filledRectangle: isFilledRectangle ? subpaths[0].bounds : null,
+    bulletShape: isFilled || isStroked ? toBulletShape(subpaths, fillColor) : null,
+  };
 }

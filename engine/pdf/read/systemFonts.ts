@@ -33,7 +33,7 @@ const SCRIPT_TYPEFACES: [RegExp, TypefaceName][] = [
 interface SystemFonts {
   /** A font's handle is its index plus 1. */
   loaded: { typeface: TypefaceName; bytes: Uint8Array }[];
-  /** What PDFium asked for in vain since this was last cleared. */
+  /** The typefaces that PDFium requested before they were loaded. */
   missing: Set<TypefaceName>;
   /** The answer to requests that name no CJK character set. Set only while a page is drawn. */
   pageTypeface: TypefaceName | undefined;

@@ -15,7 +15,7 @@ import { toLogicalOrder, type LineItem } from './logicalOrder';
 import { createRotation, transformBox, transformPoint } from './matrix';
 import type { PdfCharacter, TextObject } from './readCharacters';
 import type { PdfLink } from './readAnnotations';
-import { turnVerticalText } from './verticalText';
+import { rotateVerticalText } from './verticalText';
 
 const MIN_GAP_EM = 0.14;
 const MIN_SPACELESS_GAP_EM = 0.45;
@@ -53,7 +53,7 @@ function isWordGap(previous: Glyph, glyph: Glyph, tracking: number): boolean {
   return glyph.start - previous.end > tracking + minGap;
 }
 
-/** Word draws spaces that take no room, under the letters of a word. */
+/** Word draws spaces that have no width, under the letters of a word. */
 function coversSpace(previous: Glyph, glyph: Glyph, spaceStart: number): boolean {
   if (previous.isInkOnly || glyph.isInkOnly) return false;
   const slack = glyph.start - spaceStart;
@@ -171,7 +171,7 @@ function createInputLine(scope: PageScope, line: GlyphLine): InputLine {
 }
 
 export function createTextLines(characters: PdfCharacter[], links: PdfLink[]): InputLine[] {
-  const glyphs = createGlyphs(turnVerticalText(characters));
+  const glyphs = createGlyphs(rotateVerticalText(characters));
   const scope = { links, direction: getDominantDirection(glyphs, 'ltr'), styles: new Map() };
   return groupIntoLines(glyphs).map((line) => createInputLine(scope, line));
 }

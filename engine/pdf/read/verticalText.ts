@@ -9,7 +9,7 @@ const MAX_DRIFT_EM = 0.3;
 /** Horizontal lines of one character each would be further apart than this. */
 const MAX_STEP_EM = 1.15;
 const MIN_STEP_EM = 0.4;
-/** From the origin of an upright glyph to its origin if its line is read as turned by 90 degrees. */
+/** From the origin of an upright glyph to its origin if its line is read as rotated by 90 degrees. */
 const ORIGIN_SHIFT_EM = [0.2, -0.88];
 
 function isBelow(character: PdfCharacter, previous: PdfCharacter): boolean {
@@ -30,7 +30,7 @@ function isVerticalLine(run: PdfCharacter[]): boolean {
   return getShare(run, isIdeograph) >= MIN_IDEOGRAPH_SHARE;
 }
 
-function turnCharacter(character: PdfCharacter): PdfCharacter {
+function rotateCharacter(character: PdfCharacter): PdfCharacter {
   const { origin, textObject, advanceBox } = character;
   const [shiftX, shiftY] = ORIGIN_SHIFT_EM.map((em) => em * textObject.fontSize);
   const top = origin[1] + shiftY;
@@ -42,9 +42,9 @@ function turnCharacter(character: PdfCharacter): PdfCharacter {
   };
 }
 
-/** Vertical Chinese and Japanese read like a page turned by 90 degrees, and are analyzed as one. */
-export function turnVerticalText(characters: PdfCharacter[]): PdfCharacter[] {
+/** Vertical Chinese and Japanese read like a page rotated by 90 degrees, and are analyzed as one. */
+export function rotateVerticalText(characters: PdfCharacter[]): PdfCharacter[] {
   const runs = splitBefore(characters, (character, previous) => !isBelow(character, previous));
   if (!runs.some(isVerticalLine)) return characters;
-  return runs.flatMap((run) => (isVerticalLine(run) ? run.map(turnCharacter) : run));
+  return runs.flatMap((run) => (isVerticalLine(run) ? run.map(rotateCharacter) : run));
 }

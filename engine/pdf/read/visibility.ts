@@ -1,4 +1,6 @@
-/** Finds the text that a reader cannot see, which must be neither translated nor drawn again. */
+/** Finds the text that is not visible, which must be neither translated nor drawn again. */
+import { TextRenderingMode } from 'pdf-lib';
+
 import {
   containsPoint,
   getBoxCenter,
@@ -10,14 +12,15 @@ import { getBoxArea, intersectBoxes } from '../../layout/boxes';
 import type { PdfCharacter, TextObject } from './readCharacters';
 import type { PageGraphics, TextObjectBounds } from './readGraphics';
 
-const INVISIBLE_RENDER_MODE = 3;
 const MIN_FONT_SIZE_POINTS = 1.5;
 const MIN_COVERED_SHARE = 0.7;
 /** Gives an area to the empty box of a space. */
 const INK_PADDING_POINTS = 0.05;
 
 function isPainted({ renderMode, opacity, fontSize }: TextObject): boolean {
-  return renderMode !== INVISIBLE_RENDER_MODE && opacity > 0 && fontSize >= MIN_FONT_SIZE_POINTS;
+  return (
+    renderMode !== TextRenderingMode.Invisible && opacity > 0 && fontSize >= MIN_FONT_SIZE_POINTS
+  );
 }
 
 function isCovered(ink: Box, covers: Box[]): boolean {

@@ -1,13 +1,7 @@
 import { PDFArray, PDFDict, PDFName, type PDFPage } from 'pdf-lib';
 
 import type { Block } from '../../../src/domain/blocks';
-import {
-  containsPoint,
-  getBoxCenter,
-  intersectsBox,
-  padBox,
-  type Box,
-} from '../../../src/domain/geometry';
+import { mergeBoxes, type Box } from '../../../src/domain/geometry';
 import {
   deleteEntries,
   listElements,
@@ -16,10 +10,11 @@ import {
   lookUpName,
 } from '../objects/dictionaries';
 import { multiplyMatrices, transformBox, transformPoint, type Matrix } from '../read/matrix';
-import { getRunBounds, type DrawnRun } from './drawBlock';
+import type { DrawnBlock } from './drawBlock';
 import type { PageMirror } from './pageMirror';
 import type { SourcePage } from './sourcePage';
 import { IDENTITY } from './transforms';
+import { findTranslatedBoxes } from './translatedBoxes';
 
 export interface Annotation {
   dictionary: PDFDict;
@@ -77,21 +72,14 @@ export function moveAnnotation(
   if (strokes.length > 0) dictionary.set(PDFName.of('InkList'), context.obj(strokes));
 }
 
-function coverRuns(page: SourcePage, { dictionary }: Annotation, runs: DrawnRun[]): void {
+function coverBoxes(page: SourcePage, { dictionary }: Annotation, boxes: Box[]): void {
   const { context } = dictionary;
-  const corners = runs.flatMap(({ box: [left, top, right, bottom] }) => [
-    left,
-    top,
-    right,
-    top,
-    left,
-    bottom,
-    right,
-    bottom,
-  ]);
+  const corners = boxes.flatMap(([left, top, right, bottom]) =>
+    [top, bottom].flatMap((y) => [left, y, right, y]),
+  );
   dictionary.set(
     PDFName.of('Rect'),
-    context.obj(transformBox(page.displayToUser, getRunBounds(runs))),
+    context.obj(transformBox(page.displayToUser, mergeBoxes(boxes))),
   );
   dictionary.set(
     PDFName.of('QuadPoints'),
@@ -101,36 +89,16 @@ function coverRuns(page: SourcePage, { dictionary }: Annotation, runs: DrawnRun[
   deleteEntries(dictionary, ['AP']);
 }
 
-function findCoveredOffset({ geometry }: Block, box: Box): number | undefined {
-  const words = geometry?.lines
-    .filter((line) => intersectsBox(line.bbox, box))
-    .flatMap((line) => line.words);
-  return words?.find((word) => containsPoint(padBox(box, 1), getBoxCenter(word.bbox)))?.start;
-}
-
-/** Returns the translation of the inline span under the annotation, or else of its whole block. */
-function findTranslatedRuns({ box }: Annotation, drawnRuns: Map<Block, DrawnRun[]>): DrawnRun[] {
-  for (const [block, runs] of drawnRuns) {
-    const offset = findCoveredOffset(block, box);
-    if (offset === undefined) continue;
-    const span = block.codes.find(({ start, end }) => start <= offset && offset < end);
-    const spanRuns = runs.filter(({ face }) => face.spanId === span?.id);
-    return spanRuns.length > 0 ? spanRuns : runs;
-  }
-  return [];
-}
-
 export function updateAnnotations(
   page: SourcePage,
-  annotations: Annotation[],
-  drawnRuns: Map<Block, DrawnRun[]>,
+  drawnBlocks: Map<Block, DrawnBlock>,
   mirror: PageMirror,
 ): void {
-  for (const annotation of annotations) {
-    const runs = TEXT_SUBTYPES.has(annotation.subtype ?? '')
-      ? findTranslatedRuns(annotation, drawnRuns)
+  for (const annotation of listAnnotations(page)) {
+    const boxes = TEXT_SUBTYPES.has(annotation.subtype ?? '')
+      ? findTranslatedBoxes(annotation.box, drawnBlocks)
       : [];
-    if (runs.length > 0) coverRuns(page, annotation, runs);
+    if (boxes.length > 0) coverBoxes(page, annotation, boxes);
     else moveAnnotation(page, annotation, mirror.getRigidTransform(annotation.box));
   }
 }

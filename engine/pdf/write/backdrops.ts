@@ -1,4 +1,4 @@
-/** Tells a picture with labels from a backdrop, such as a letterhead or a tinted band, behind text. */
+/** Distinguishes a picture with labels from a backdrop, such as a letterhead or a tinted band, behind text. */
 import type { Block } from '../../../src/domain/blocks';
 import {
   containsPoint,
@@ -8,7 +8,8 @@ import {
   type Box,
 } from '../../../src/domain/geometry';
 import { convertToGray, type GrayImage } from '../../ocr/segmentation/grayImage';
-import { getBlockBox, type PageSource } from './pageBackground';
+import { getBlockBox } from './pageBackground';
+import type { PageSource } from './pageSource';
 import { toPixelBox } from './scan/pixelRegion';
 import { renderWithoutText } from './scan/renderScan';
 import type { WriterSession } from './writerSession';

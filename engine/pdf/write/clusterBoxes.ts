@@ -11,17 +11,17 @@ function mergeByGridCell(boxes: Box[]): Box[] {
   return [...groupBy(boxes, getCell).values()].map(mergeBoxes);
 }
 
-/** Merges boxes that come within `getReach` of each other, until none do. */
-export function clusterBoxes(boxes: Box[], getReach: (box: Box) => number): Box[] {
+/** Merges boxes that come within `getTolerance` of each other, until none do. */
+export function clusterBoxes(boxes: Box[], getTolerance: (box: Box) => number): Box[] {
   let clusters: Box[] = [];
   for (const box of boxes.length > MAX_EXACT_BOX_COUNT ? mergeByGridCell(boxes) : boxes) {
-    const reach = getReach(box);
+    const tolerance = getTolerance(box);
     let merged = box;
     for (;;) {
-      const reachBox = padBox(merged, reach);
-      const touched = clusters.filter((cluster) => intersectsBox(cluster, reachBox));
+      const searchBox = padBox(merged, tolerance);
+      const touched = clusters.filter((cluster) => intersectsBox(cluster, searchBox));
       if (touched.length === 0) break;
-      clusters = clusters.filter((cluster) => !intersectsBox(cluster, reachBox));
+      clusters = clusters.filter((cluster) => !intersectsBox(cluster, searchBox));
       merged = mergeBoxes([merged, ...touched]);
     }
     clusters.push(merged);

@@ -21,10 +21,10 @@ function isDecorationOf(
   const box = transformBox(displayToFrame, shape);
   const overhang = MAX_OVERHANG_EM * fontSize;
   const line = lines.find(({ left, right, baseline }) => {
-    const isLevel =
+    const isOnLine =
       box[3] >= baseline - X_HEIGHT_EM * fontSize &&
       box[1] <= baseline + MAX_UNDERLINE_OFFSET_EM * fontSize;
-    return isLevel && box[0] >= left - overhang && box[2] <= right + overhang;
+    return isOnLine && box[0] >= left - overhang && box[2] <= right + overhang;
   });
   if (!line) return false;
   const maxThicknessEm =
@@ -53,8 +53,10 @@ export function createDecorationTest(blocks: Iterable<Block>): (shape: Box) => b
   const frames = [...blocks].flatMap((block) => createTextFrame(block) ?? []);
   const entries = frames.map((frame) => ({
     frame,
-    reach: padBox(getBlockBox(frame.block), frame.fontSize),
+    searchBox: padBox(getBlockBox(frame.block), frame.fontSize),
   }));
   return (shape) =>
-    entries.some(({ frame, reach }) => containsBox(reach, shape) && isDecorationOf(frame, shape));
+    entries.some(
+      ({ frame, searchBox }) => containsBox(searchBox, shape) && isDecorationOf(frame, shape),
+    );
 }

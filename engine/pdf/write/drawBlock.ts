@@ -6,6 +6,7 @@ import {
   type PDFPage,
 } from 'pdf-lib';
 
+import type { DrawnLine } from '../../../src/domain/engine/pdfWriterApi';
 import { mergeBoxes, type Box } from '../../../src/domain/geometry';
 import { getLineRuns } from '../../typesetting/lineRuns';
 import type { TextPainter } from '../../typesetting/textPainter';
@@ -19,6 +20,14 @@ import { NOMINAL_ASCENT_EM, NOMINAL_DESCENT_EM } from './textFrame';
 export interface DrawnRun {
   face: TextFace;
   box: Box;
+}
+
+export interface DrawnBlock {
+  /** The translation. */
+  text: string;
+  runs: DrawnRun[];
+  /** Measures the words on demand, since an export needs them only for some links. */
+  getLines(): DrawnLine[];
 }
 
 const FLIP_Y: Matrix = [1, 0, 0, -1, 0, 0];
@@ -42,11 +51,10 @@ export function drawLines(
   page: SourcePage,
   frameToDisplay: Matrix,
   lines: PositionedLine[],
-  opacity: number | undefined,
+  opacity: number,
 ): DrawnRun[] {
   withFrameSpace(page, frameToDisplay, () => {
-    if (opacity !== undefined) setOpacity(page.pdfPage, opacity);
-
+    if (opacity < 1) setOpacity(page.pdfPage, opacity);
     for (const { line, left, baseline } of lines)
       painter.drawLine(page.pdfPage, line, { x: left, y: -baseline });
   });

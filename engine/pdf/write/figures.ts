@@ -86,10 +86,10 @@ function isNextLine(lower: Box, upper: Box): boolean {
 
 function addTouchingParts(figure: Box, parts: Box[]): Box {
   const maxSize = MAX_PART_SIZE_RATIO * Math.max(getBoxWidth(figure), getBoxHeight(figure));
-  const reach = padBox(figure, PART_TOLERANCE_POINTS);
+  const searchBox = padBox(figure, PART_TOLERANCE_POINTS);
   const touching = parts.filter(
     (part) =>
-      intersectsBox(part, reach) && Math.max(getBoxWidth(part), getBoxHeight(part)) <= maxSize,
+      intersectsBox(part, searchBox) && Math.max(getBoxWidth(part), getBoxHeight(part)) <= maxSize,
   );
   return mergeBoxes([figure, ...touching]);
 }
@@ -118,10 +118,11 @@ export function extendFigures(drawings: Box[], parts: Box[], blocks: Block[]): B
     if (Math.min(getBoxWidth(figure), getBoxHeight(figure)) < MIN_CHART_SIZE_POINTS) return drawing;
     const [left, , right, bottom] = padBox(figure, LABEL_TOLERANCE_POINTS);
     // A short line above is more often the end of the text before the figure.
-    const reach: Box = [left, figure[1] - PART_TOLERANCE_POINTS, right, bottom];
-    const distantBoxes = blockBoxes.filter((box) => !intersectsBox(box, reach));
+    const searchBox: Box = [left, figure[1] - PART_TOLERANCE_POINTS, right, bottom];
+    const distantBoxes = blockBoxes.filter((box) => !intersectsBox(box, searchBox));
     const labels = labelBoxes.filter(
-      (box) => intersectsBox(box, reach) && !distantBoxes.some((other) => isNextLine(other, box)),
+      (box) =>
+        intersectsBox(box, searchBox) && !distantBoxes.some((other) => isNextLine(other, box)),
     );
     return mergeBoxes([figure, ...labels]);
   });

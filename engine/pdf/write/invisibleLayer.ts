@@ -5,7 +5,7 @@ import type { Block } from '../../../src/domain/blocks';
 import { layOutLines } from '../../typesetting/lineLayout';
 import { multiplyMatrices, type Matrix } from '../read/matrix';
 import { withFrameSpace } from './drawBlock';
-import type { PageSource } from './pageBackground';
+import type { PageSource } from './pageSource';
 import { createTextFrame, type FrameLine, type TextFrame } from './textFrame';
 import type { WriterSession } from './writerSession';
 

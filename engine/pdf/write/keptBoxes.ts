@@ -39,7 +39,7 @@ function listFlushRightGroups(column: Block[]): NumberCell[][] {
  * from the left in every language, so a flush-right column moves as one and its digits stay in line.
  */
 export function getKeptBoxes(keptBlocks: Block[], replacedBlocks: Block[]): Map<Block, Box> {
-  // The dots of a table of contents end at their number, which therefore has no room to shift.
+  // The dots of a table of contents end at their number, which therefore cannot shift.
   const leaderTables = new Set(
     replacedBlocks.filter(hasLeader).map(({ tableRef }) => tableRef?.table),
   );

@@ -1,24 +1,6 @@
-import type { Block, PageLayout } from '../../../src/domain/blocks';
-import type { Box } from '../../../src/domain/geometry';
-import type { Direction } from '../../../src/domain/languages';
-import type { Content, ContentItem, Glyph } from './content/contentItems';
+import type { Block } from '../../../src/domain/blocks';
+import { mergeBoxes, type Box } from '../../../src/domain/geometry';
 import type { PageMirror } from './pageMirror';
-import type { SourcePage } from './sourcePage';
-
-/** A page whose blocks in `replacedBlocks` are about to be removed. */
-export interface PageSource {
-  page: SourcePage;
-  pageIndex: number;
-  content: Content;
-  items: ContentItem[];
-  layout: PageLayout | null;
-  blocks: Block[];
-  direction: Direction;
-  replacedBlocks: Set<Block>;
-  /** The other blocks, each with the box that it moves with. */
-  keptBoxes: Map<Block, Box>;
-  glyphOwners: Map<Glyph, Block>;
-}
 
 /** What stays of a page under its translations. Boxes are in display space, before mirroring. */
 export interface PageBackground {
@@ -34,12 +16,6 @@ export interface PageBackground {
 
 /** Includes the list marker. */
 export function getBlockBox({ bbox, geometry }: Block): Box {
-  const [left, top, right, bottom] = bbox ?? [0, 0, 0, 0];
-  const marker = geometry?.markerBox ?? [left, top, right, bottom];
-  return [
-    Math.min(left, marker[0]),
-    Math.min(top, marker[1]),
-    Math.max(right, marker[2]),
-    Math.max(bottom, marker[3]),
-  ];
+  const textBox = bbox ?? [0, 0, 0, 0];
+  return geometry?.markerBox ? mergeBoxes([textBox, geometry.markerBox]) : textBox;
 }

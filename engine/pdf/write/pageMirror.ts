@@ -4,7 +4,6 @@
  * move to their reflected position without being flipped.
  */
 import type { Block } from '../../../src/domain/blocks';
-
 import { getBoxCenter, padBox, type Box } from '../../../src/domain/geometry';
 import type { Direction } from '../../../src/domain/languages';
 import { containsBox } from '../../layout/boxes';

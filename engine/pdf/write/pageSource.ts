@@ -1,19 +1,37 @@
 import type { PDFPage } from 'pdf-lib';
 
-import type { Block, BlockPair, TranslatedPage } from '../../../src/domain/blocks';
+import type { Block, BlockPair, PageLayout, TranslatedPage } from '../../../src/domain/blocks';
+import type { Box } from '../../../src/domain/geometry';
+import type { Direction } from '../../../src/domain/languages';
 import { getBoxArea } from '../../layout/boxes';
 import {
   flattenItems,
   isInvisibleText,
   isText,
+  type Content,
   type ContentItem,
+  type Glyph,
   type TextItem,
 } from './content/contentItems';
 import { findGlyphOwners } from './content/glyphOwners';
 import { getKeptBoxes } from './keptBoxes';
-import type { PageSource } from './pageBackground';
 import { getSourceDirection } from './pageMirror';
-import { describePage, interpretPage } from './sourcePage';
+import { describePage, interpretPage, type SourcePage } from './sourcePage';
+
+/** A page whose blocks in `replacedBlocks` are about to be removed. */
+export interface PageSource {
+  page: SourcePage;
+  pageIndex: number;
+  content: Content;
+  items: ContentItem[];
+  layout: PageLayout | null;
+  blocks: Block[];
+  direction: Direction;
+  replacedBlocks: Set<Block>;
+  /** The other blocks, each with the box that it moves with. */
+  keptBoxes: Map<Block, Box>;
+  glyphOwners: Map<Glyph, Block>;
+}
 
 const MIN_SCAN_AREA_SHARE = 0.5;
 /** With fewer visible glyphs for each recognized character, the text is part of a picture. */
@@ -70,13 +88,15 @@ export function isScanned(source: PageSource): boolean {
   );
 }
 
-/** Returns the opacity of each block that is not opaque, such as a watermark. */
-export function findTranslucentBlocks({ items, glyphOwners }: PageSource): Map<Block, number> {
-  const translucentText = items.filter(isText).filter(({ opacity }) => opacity < 1);
-  return new Map(
-    translucentText.flatMap(({ glyphs, opacity }) => {
-      const block = glyphOwners.get(glyphs[0]);
-      return block?.ocrSource === 'native' ? [[block, opacity] as const] : [];
-    }),
-  );
+/** Returns the opacity of each block's most opaque glyph, since hidden text may overlap a block. */
+export function getBlockOpacities({ items, glyphOwners }: PageSource): Map<Block, number> {
+  const opacities = new Map<Block, number>();
+  for (const { glyphs, opacity } of items.filter(isText)) {
+    for (const glyph of glyphs) {
+      const block = glyphOwners.get(glyph);
+      if (block?.ocrSource !== 'native') continue;
+      opacities.set(block, Math.max(opacity, opacities.get(block) ?? 0));
+    }
+  }
+  return opacities;
 }

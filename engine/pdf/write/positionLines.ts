@@ -1,5 +1,4 @@
 import { getBoxCenter, getBoxWidth, type Box } from '../../../src/domain/geometry';
-
 import { layOutLines, type TextLine } from '../../typesetting/lineLayout';
 import { multiplyMatrices, transformBox, transformPoint } from '../read/matrix';
 import { MIN_BACKDROP_WIDTH_SHARE } from './backdrops';
@@ -54,7 +53,7 @@ function positionLeader(
   );
 }
 
-/** Returns the center of the text once it has changed sides without the help of the page. */
+/** Returns the center of the text after a reflection within its column, for a page that is not mirrored there. */
 function reflectInColumn(
   { flow, area, column }: Slot,
   region: Box | undefined,
@@ -96,12 +95,12 @@ function moveTextBox(
   return [left, y - (bottom - top) / 2, left + width, y + (bottom - top) / 2];
 }
 
-/** Returns the lines of `block`, with its marker and leader, where they go on the written page. */
+/** Returns the positions on the written page of the list marker, text and leader of `block`. */
 export function positionLines(
   block: FittedBlock,
   mirror: PageMirror,
   pageBox: Box,
-): PositionedLine[] {
+): Record<'marker' | 'text' | 'leader', PositionedLine[]> {
   const { slot, lines, lineHeight } = block;
   const box = moveTextBox(block, mirror, pageBox);
   const firstBaseline = box[1] + NOMINAL_ASCENT_EM * lines[0].fontSize;
@@ -110,9 +109,9 @@ export function positionLines(
     left: box[0],
     baseline: firstBaseline + index * lineHeight,
   }));
-  return [
-    ...positionMarker(slot.flow, positioned[0]),
-    ...positioned,
-    ...positionLeader(slot.flow, positioned[positioned.length - 1], getBoxWidth(box)),
-  ];
+  return {
+    marker: positionMarker(slot.flow, positioned[0]),
+    text: positioned,
+    leader: positionLeader(slot.flow, positioned[positioned.length - 1], getBoxWidth(box)),
+  };
 }

@@ -35,11 +35,9 @@ export async function renderTranslatedPage(
 ): Promise<TranslatedPageImage> {
   return withWriterSession(runtime, source, async (session) => {
     const pdfPage = getPdfPage(session.document.getPages(), page.pageIndex);
-    const drawnLines: TranslatedPageImage['drawnLines'] = {};
-    const translation = await translatePage(session, pdfPage, page, {
+    const { report, blockBoxes, drawnBlocks } = await translatePage(session, pdfPage, page, {
       language: targetLanguage,
       overflows: [],
-      drawnLines,
     });
     session.painter.embedFonts();
     isolatePage(session.document, pdfPage);
@@ -49,8 +47,11 @@ export async function renderTranslatedPage(
     );
     const jpegBytes = await runtime.imageCodec.encodeImage(pixels, 'jpeg', PREVIEW_JPEG_QUALITY);
     return {
-      ...translation,
-      drawnLines,
+      report,
+      blockBoxes,
+      drawnLines: Object.fromEntries(
+        [...drawnBlocks].map(([{ anchor }, drawn]) => [anchor, drawn.getLines()]),
+      ),
       image: { bytes: jpegBytes, format: 'jpeg', width: pixels.width, height: pixels.height },
     };
   });

@@ -2,7 +2,6 @@ import type { PDFPage } from 'pdf-lib';
 
 import type { Block, BlockPair, TranslatedPage } from '../../../src/domain/blocks';
 import { hasLetters } from '../../../src/domain/direction';
-import type { DrawnLine } from '../../../src/domain/engine/pdfWriterApi';
 import type { BlockReport } from '../../../src/domain/exports';
 import type { Box } from '../../../src/domain/geometry';
 import { getLanguageDirection, type LanguageCode } from '../../../src/domain/languages';
@@ -10,16 +9,17 @@ import { sortBy } from '../../layout/collections';
 import { isQuarterTurn } from '../../layout/frames';
 import { transformBox } from '../read/matrix';
 import { listAnnotations, updateAnnotations } from './annotations';
-import { drawLines, getRunBounds, type DrawnRun } from './drawBlock';
+import { drawLines, getRunBounds, type DrawnBlock } from './drawBlock';
 import { locateWords } from './drawnWords';
 import { fitBlocks, type FittedBlock } from './fitting/fitBlocks';
 import { describeSurroundings } from './fitting/surroundings';
 import { createTextFlow, type TextFlow } from './fitting/textFlow';
+import { findWidthLimits } from './fitting/widthLimits';
 import { drawInvisibleText } from './invisibleLayer';
 import { splitOverflow, type Overflow } from './overflow';
-import { getBlockBox, type PageBackground, type PageSource } from './pageBackground';
+import { getBlockBox, type PageBackground } from './pageBackground';
 import { chooseReflection, PageMirror } from './pageMirror';
-import { findTranslucentBlocks, isScanned, readPageSource } from './pageSource';
+import { getBlockOpacities, isScanned, readPageSource, type PageSource } from './pageSource';
 import { positionLines } from './positionLines';
 import { findIllegibleBlocks, isPageIllegible } from './scan/legibility';
 import { createScanBackground } from './scan/scanBackground';
@@ -33,14 +33,13 @@ interface PageTranslation {
   report: BlockReport[];
   /** Where each block stands on the written page, by anchor. */
   blockBoxes: Record<string, Box>;
+  drawnBlocks: Map<Block, DrawnBlock>;
 }
 
 /** `overflows` is shared by the pages of a document; each page appends its own. */
 export interface TranslationTarget {
   language: LanguageCode;
   overflows: Overflow[];
-  /** If present, receives the lines of each replaced block, by anchor. */
-  drawnLines?: Record<string, DrawnLine[]>;
 }
 
 interface PageJob {
@@ -68,7 +67,8 @@ function reportBlock(pageIndex: number, block: Block, fitted?: FittedBlock): Blo
     const outcome = isTranslatable && hasLetters(text) ? 'untranslated' : 'kept';
     return { pageIndex, anchor, outcome };
   }
-  const { hasOverflow, scale } = fitted;
+  const { hasOverflow } = fitted;
+  const scale = fitted.scale * fitted.widthScale;
   if (!hasOverflow && scale === 1) return { pageIndex, anchor, outcome: 'fitted' };
   return { pageIndex, anchor, outcome: hasOverflow ? 'overflowed' : 'scaled', scale };
 }
@@ -86,8 +86,14 @@ async function fitTranslations(
   for (const { source: block, translation } of pairs) {
     const frame = createTextFrame(block, source.direction)!;
     const color = block.style.color ?? background.inkColors.get(block);
-    const style = { language: target.language, color, pageDirection: source.direction };
-    flows.push(await createTextFlow(session.typesetter, frame, translation!, style));
+    flows.push(
+      await createTextFlow(session.typesetter, frame, translation!, {
+        language: target.language,
+        color,
+        pageDirection: source.direction,
+        widthLimits: findWidthLimits(frame, source),
+      }),
+    );
   }
   const surroundings = describeSurroundings(source, background, listAnnotations(source.page));
   const fittedBlocks = fitBlocks(flows, surroundings);
@@ -98,18 +104,24 @@ async function drawTranslation(
   job: PageJob,
   fitted: FittedBlock,
   text: string,
-): Promise<DrawnRun[]> {
+): Promise<DrawnBlock> {
   const { session, mirror, opacities } = job;
   const { page } = job.source;
-  const { language, overflows, drawnLines } = job.target;
+  const { language, overflows } = job.target;
   const { frameToDisplay, block } = fitted.slot.flow.frame;
   const number = overflows.length + 1;
   const split = fitted.hasOverflow ? await splitOverflow(session, fitted, number, language) : null;
   const lines = positionLines(split?.block ?? fitted, mirror, page.box);
-  const runs = drawLines(session.painter, page, frameToDisplay, lines, opacities.get(block));
+  const allLines = [...lines.marker, ...lines.text, ...lines.leader];
+  const runs = drawLines(
+    session.painter,
+    page,
+    frameToDisplay,
+    allLines,
+    opacities.get(block) ?? 1,
+  );
   if (split) overflows.push({ number, page, box: getRunBounds(runs), remainder: split.remainder });
-  if (drawnLines) drawnLines[block.anchor] = locateWords(text, lines, frameToDisplay);
-  return runs;
+  return { text, runs, getLines: () => locateWords(text, lines.text, frameToDisplay) };
 }
 
 /** Makes the block searchable if it is only ink, and returns its box on the written page. */
@@ -139,7 +151,7 @@ async function createPageJob(
     reflection,
     reflection === IDENTITY ? [] : background.findRigidBoxes(),
   );
-  const opacities = findTranslucentBlocks(source);
+  const opacities = getBlockOpacities(source);
   return { session, source, target, hasScan, background, mirror, opacities };
 }
 
@@ -148,17 +160,17 @@ async function replaceText(job: PageJob, pairs: BlockPair[]): Promise<PageTransl
   const fittedBlocks = await fitTranslations(job, pairs);
   await job.background.write(job.mirror);
   const texts = new Map(pairs.map(({ source, translation }) => [source, translation!.text]));
-  const drawnRuns = new Map<Block, DrawnRun[]>();
+  const drawnBlocks = new Map<Block, DrawnBlock>();
   const blockBoxes: Record<string, Box> = {};
   for (const block of sortIntoDrawingOrder(blocks)) {
     const fitted = fittedBlocks.get(block);
-    const runs = fitted && (await drawTranslation(job, fitted, texts.get(block)!));
-    if (runs) drawnRuns.set(block, runs);
-    blockBoxes[block.anchor] = runs ? getRunBounds(runs) : await writeKeptBlock(job, block);
+    const drawn = fitted && (await drawTranslation(job, fitted, texts.get(block)!));
+    if (drawn) drawnBlocks.set(block, drawn);
+    blockBoxes[block.anchor] = drawn ? getRunBounds(drawn.runs) : await writeKeptBlock(job, block);
   }
-  updateAnnotations(page, listAnnotations(page), drawnRuns, job.mirror);
+  updateAnnotations(page, drawnBlocks, job.mirror);
   const report = blocks.map((block) => reportBlock(pageIndex, block, fittedBlocks.get(block)));
-  return { report, blockBoxes };
+  return { report, blockBoxes, drawnBlocks };
 }
 
 /** Replaces the text of `pdfPage` with its translation. */
@@ -181,5 +193,6 @@ export async function translatePage(
   return {
     report: blocks.map((block) => reportBlock(translatedPage.pageIndex, block)),
     blockBoxes: Object.fromEntries(blocks.map((block) => [block.anchor, getBlockBox(block)])),
+    drawnBlocks: new Map(),
   };
 }

@@ -157,6 +157,23 @@ describe('a page whose direction stays', () => {
     expect(getDarkestValue(image, [145, 201, 168, 203])).toBe(255);
   });
 
+  it('moves an unstyled internal link to the number that it covers', async () => {
+    const source = await createTestPdf({
+      content: showText('See [12] for 2 cases', 100, 600),
+      customize({ node }) {
+        const link = node.context.obj({
+          Subtype: 'Link',
+          Rect: [123, 597, 135, 609],
+          Dest: 'cite',
+        });
+        node.addAnnot(node.context.register(link));
+      },
+    });
+    const { bytes } = await writeTestPdf(source, () => 'Alle 120 Beispiele stehen in [12] unten');
+    const [{ box }] = listAnnotations(describePage((await loadPdf(bytes)).getPage(0)));
+    expect(containsBox(padBox(await findTextBox(bytes, '[12]'), 2), box)).toBe(true);
+  });
+
   it('moves a highlight to the translated words', async () => {
     const source = await createTestPdf({
       content: `1 1 0 rg 143.5 597 25.5 12 re f 0 g ${showText('Read the terms', 100, 600)}`,
@@ -181,6 +198,28 @@ describe('a page whose direction stays', () => {
       'Hinweis',
     );
     expect(textObject.opacity).toBeCloseTo(0.2);
+  });
+
+  it('draws an opaque translation over text that a hidden layer overlaps', async () => {
+    const source = await createTestPdf({
+      content: `${NOTICE} /OC /Hidden BDC ${showText('Avis', 101, 600)} EMC`,
+      customize: addLayers,
+    });
+    const { bytes } = await writeTestPdf(source, translateNotice);
+    expect((await findCharacters(bytes, 'Hinweis'))[0].textObject.opacity).toBe(1);
+  });
+
+  it('keeps a translation clear of a shape in a spot color', async () => {
+    const source = await createTestPdf({
+      content: `${NOTICE} /Spot cs 1 scn 50 570 500 20 re f`,
+      customize({ node }) {
+        const tint = { FunctionType: 2, Domain: [0, 1], C0: [1], C1: [0], N: 1 };
+        const spaces = node.context.obj({ Spot: ['Separation', 'Black', 'DeviceGray', tint] });
+        node.normalizedEntries().Resources.set(PDFName.of('ColorSpace'), spaces);
+      },
+    });
+    const { bytes } = await writeTestPdf(source, () => `${'Hinweis '.repeat(17)}Ende`);
+    expect((await findTextBox(bytes, 'Ende'))[3]).toBeLessThan(210);
   });
 
   it.each([

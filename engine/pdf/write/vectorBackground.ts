@@ -1,5 +1,5 @@
 /** The background of a born-digital page: its own content, without the translated glyphs. */
-
+import type { Block } from '../../../src/domain/blocks';
 import {
   containsPoint,
   getBoxCenter,
@@ -10,20 +10,23 @@ import {
 import { containsBox } from '../../layout/boxes';
 import { findBackdrops } from './backdrops';
 import { clusterBoxes } from './clusterBoxes';
+import { findBulletOwners } from './content/bulletOwners';
 import { isPaint, isText, type Glyph, type PaintItem, type TextItem } from './content/contentItems';
 import { findHiddenGlyphs } from './content/hiddenGlyphs';
 import { rewriteContent } from './content/rewriteContent';
 import { createDecorationTest } from './decorations';
 import { extendFigures, findDrawings, isThin } from './figures';
-import { getBlockBox, type PageBackground, type PageSource } from './pageBackground';
+import { getBlockBox, type PageBackground } from './pageBackground';
+import type { PageSource } from './pageSource';
 import type { PageMirror } from './pageMirror';
 import { replaceContent } from './sourcePage';
 import { IDENTITY } from './transforms';
 import type { WriterSession } from './writerSession';
 
-/** The content that belongs to no block. */
-interface UnownedContent {
-  removedPaths: Set<PaintItem>;
+/** The content, besides the glyphs of blocks, that does not simply move with the page. */
+interface SpecialContent {
+  decorations: Set<PaintItem>;
+  bulletOwners: Map<PaintItem, Block>;
   hiddenGlyphs: Set<Glyph>;
   unownedClusters: Box[];
 }
@@ -60,8 +63,7 @@ function listObstacles(paints: PaintItem[], containsText: (box: Box) => boolean)
   return paints.flatMap((item) => {
     const isWhite = item.kind === 'path' && item.paint === 'whiteFill';
     if (isWhite && !tintedBoxes.some((tinted) => containsBox(tinted, item.box))) return [];
-    if (isThin(item.box)) return [item.box];
-    if (!containsText(item.box)) return [item.box];
+    if (isThin(item.box) || !containsText(item.box)) return [item.box];
     if (!isWhite && item.kind !== 'image') tintedBoxes.push(item.box);
     return listEdges(item.box);
   });
@@ -69,7 +71,7 @@ function listObstacles(paints: PaintItem[], containsText: (box: Box) => boolean)
 
 function writeVectorBackground(
   source: PageSource,
-  { removedPaths, hiddenGlyphs, unownedClusters }: UnownedContent,
+  { decorations, bulletOwners, hiddenGlyphs, unownedClusters }: SpecialContent,
   mirror: PageMirror,
 ): void {
   const { glyphOwners } = source;
@@ -89,7 +91,9 @@ function writeVectorBackground(
       return unownedTransforms[index] ?? null;
     },
     getPaintTransform(item) {
-      if (removedPaths.has(item)) return null;
+      const owner = bulletOwners.get(item);
+      if (owner) return blockTransforms.get(owner) ?? null;
+      if (decorations.has(item)) return null;
       return item.kind === 'image'
         ? mirror.getRigidTransform(item.box)
         : mirror.getShapeTransform(item.box);
@@ -111,10 +115,11 @@ export async function createVectorBackground(
     textCenters.some((center) => containsPoint(box, center));
   const isDecoration = createDecorationTest(replacedBlocks);
   const allPaints = items.filter(isPaint).filter(({ box }) => box[0] <= box[2] && box[1] <= box[3]);
-  const removedPaths = new Set(
+  const decorations = new Set(
     allPaints.filter((item) => item.kind === 'path' && isDecoration(item.box)),
   );
-  const paints = allPaints.filter((item) => !removedPaths.has(item));
+  const bulletOwners = findBulletOwners(allPaints, blocks);
+  const paints = allPaints.filter((item) => !decorations.has(item) && !bulletOwners.has(item));
   const images = paints
     .filter(({ kind, box }) => kind === 'image' && !isThin(box))
     .map(({ box }) => box);
@@ -142,6 +147,10 @@ export async function createVectorBackground(
     ],
     inkColors: new Map(),
     write: async (mirror) =>
-      writeVectorBackground(source, { removedPaths, hiddenGlyphs, unownedClusters }, mirror),
+      writeVectorBackground(
+        source,
+        { decorations, bulletOwners, hiddenGlyphs, unownedClusters },
+        mirror,
+      ),
   };
 }

@@ -223,6 +223,20 @@ describe('bilingual content', () => {
 });
 
 describe('renderTranslatedPage', () => {
+  it('locates the words of a list item whose text contains its marker', async () => {
+    const items = [600, 586].map((y) => showText('1.', 100, y) + showText('Notice', 120, y));
+    const bytes = await createTestPdf({ content: items.join('') });
+    const [page] = createTranslatedPages(await readAllPages(bytes), () => 'Bis 1. Mai');
+    const { drawnLines } = await renderTranslatedPage(
+      nodeRuntime,
+      { bytes, pageCount: 1 },
+      { page, targetLanguage: 'de', pixelWidth: 60 },
+    );
+    expect(drawnLines.b0.flatMap(({ words }) => words.map(({ start }) => start))).toEqual([
+      0, 4, 7,
+    ]);
+  });
+
   it('shows the page that is exported, with the position of each block', async () => {
     const source = await createTestPdf(
       { content: showText('First', 100, 600) },

@@ -1,5 +1,5 @@
 /** What a content stream draws. Boxes and points are in display space. */
-import type { PDFDict, PDFRawStream } from 'pdf-lib';
+import { TextRenderingMode, type PDFDict, type PDFRawStream } from 'pdf-lib';
 
 import type { Box, Point } from '../../../../src/domain/geometry';
 import type { ContentOperation, Operand } from '../../objects/contentStream';
@@ -112,8 +112,6 @@ export interface Content {
   openStateCount: number;
 }
 
-const INVISIBLE_RENDER_MODE = 3;
-
 /** Returns all items in drawing order, those inside forms included. */
 export function flattenItems(content: Content): ContentItem[] {
   return content.items.flatMap((item) =>
@@ -126,7 +124,7 @@ export function isText(item: ContentItem): item is TextItem {
 }
 
 export function isInvisibleText(item: TextItem): boolean {
-  return item.renderMode === INVISIBLE_RENDER_MODE;
+  return item.renderMode === TextRenderingMode.Invisible;
 }
 
 export function isPaint(item: ContentItem): item is PaintItem {

@@ -45,10 +45,13 @@ describe('readFont', () => {
     ]);
   });
 
-  it('tells half-width from full-width codes in Shift JIS', () => {
+  it('distinguishes half-width from full-width codes in Shift JIS', () => {
     const font = readFont(createCompositeFont('90ms-RKSJ-V'));
     expect([0x41, 0xb1, 0x88].map(font.getCodeLength)).toEqual([1, 1, 2]);
-    expect(font.isVertical).toBe(true);
+  });
+
+  it('reads the vertical writing mode from the name of a CMap', () => {
+    expect(readFont(createCompositeFont('90ms-RKSJ-V')).isVertical).toBe(true);
   });
 
   it('finds the codes of spaces in ToUnicode', () => {

@@ -16,7 +16,7 @@ interface Target {
 
 const ROW_HEIGHT_POINTS = 16;
 const MAX_ROW_INDEX = 1000;
-/** Takes in trailing spaces, and marks that lie beside their letter. */
+/** Includes trailing spaces, and marks that lie beside their letter. */
 const TOLERANCE_PER_THICKNESS = 0.5;
 /** A symbol beside the line, such as a check box, is not part of it. */
 const LETTER_TOLERANCE_PER_THICKNESS = 0.15;
@@ -62,10 +62,10 @@ function canContain(target: Target, item: TextItem): boolean {
 export function findGlyphOwners(textItems: TextItem[], blocks: Block[]): Map<Glyph, Block> {
   const rows: Target[][] = [];
   for (const target of blocks.flatMap(listTargets)) {
-    const reach = target.thickness * TOLERANCE_PER_THICKNESS;
+    const tolerance = target.thickness * TOLERANCE_PER_THICKNESS;
     for (
-      let row = getRowIndex(target.box[1] - reach);
-      row <= getRowIndex(target.box[3] + reach);
+      let row = getRowIndex(target.box[1] - tolerance);
+      row <= getRowIndex(target.box[3] + tolerance);
       row++
     ) {
       (rows[row] ??= []).push(target);
@@ -74,14 +74,15 @@ export function findGlyphOwners(textItems: TextItem[], blocks: Block[]): Map<Gly
   const owners = new Map<Glyph, Block>();
   for (const item of textItems) {
     for (const glyph of item.glyphs) {
-      const reach =
+      const toleranceShare =
         glyph.hasAdvance && !glyph.isBlank
           ? LETTER_TOLERANCE_PER_THICKNESS
           : TOLERANCE_PER_THICKNESS;
       let nearestDistance = Infinity;
       for (const target of rows[getRowIndex(glyph.center[1])] ?? []) {
         const distance = getDistance(target.box, glyph.center);
-        const isNearest = distance < nearestDistance && distance <= target.thickness * reach;
+        const isNearest =
+          distance < nearestDistance && distance <= target.thickness * toleranceShare;
         if (!isNearest || !canContain(target, item)) continue;
         nearestDistance = distance;
         owners.set(glyph, target.block);

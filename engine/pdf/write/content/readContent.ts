@@ -1,5 +1,5 @@
 /** Interprets a content stream far enough to know where each glyph, path and image lands. */
-import { PDFDict, PDFRawStream } from 'pdf-lib';
+import { PDFDict, PDFName, PDFRawStream, type PDFObject } from 'pdf-lib';
 
 import { AppError } from '../../../../src/domain/errors';
 import type { Box } from '../../../../src/domain/geometry';
@@ -10,6 +10,7 @@ import {
   type Operand,
 } from '../../objects/contentStream';
 import {
+  listElements,
   listNumbers,
   lookUp,
   lookUpDictionary,
@@ -18,7 +19,7 @@ import {
 } from '../../objects/dictionaries';
 import { isLayerHidden } from '../../objects/optionalContent';
 import { decodeStream } from '../../objects/streams';
-import { multiplyMatrices, transformBox, type Matrix } from '../../read/matrix';
+import { multiplyMatrices, transformBox, UNIT_SQUARE, type Matrix } from '../../read/matrix';
 import { IDENTITY, toMatrix } from '../transforms';
 import type { Content, ContentItem, Outline, PathItem, PatternUse, Scope } from './contentItems';
 import { readFont } from './fontMetrics';
@@ -33,6 +34,8 @@ interface GraphicsState extends TextState {
   /** The opacity of the enclosing transparency groups. */
   groupOpacity: number;
   isFillWhite: boolean;
+  /** True in a color space whose components are amounts of ink, so that 0 is white. */
+  isFillSubtractive: boolean;
   fillPattern: PatternUse | null;
   strokePattern: PatternUse | null;
 }
@@ -45,13 +48,14 @@ interface PageTraversal {
 
 const MAX_OPERATION_COUNT = 5_000_000;
 const MAX_FORM_DEPTH = 40;
-const UNIT_SQUARE: Box = [0, 0, 1, 1];
 
 const SEGMENT_OPERATORS = new Set(['m', 'l', 'c', 'v', 'y', 're']);
 const FILL_OPERATORS = new Set(['f', 'F', 'f*']);
 const PAINT_OPERATORS = new Set([...FILL_OPERATORS, 'S', 's', 'B', 'B*', 'b', 'b*', 'n']);
 const FILL_COLOR_OPERATORS = new Set(['g', 'rg', 'k', 'sc', 'scn']);
 const STROKE_COLOR_OPERATORS = new Set(['G', 'RG', 'K', 'SC', 'SCN']);
+const SUBTRACTIVE_COLOR_SPACES = new Set(['Separation', 'DeviceN']);
+const CMYK_COMPONENT_COUNT = 4;
 const STRUCTURE_OPERATORS = new Set(['BT', 'ET', 'BMC', 'BDC', 'EMC']);
 const TEXT_PARAMETERS = new Map<string, Exclude<keyof TextState, 'font'>>([
   ['Tc', 'characterSpacing'],
@@ -69,8 +73,8 @@ function readPattern({ operator, operands }: ContentOperation): PatternUse | nul
   return typeof operands.at(-1) === 'string' ? { operator, operands } : null;
 }
 
-function isWhite(components: Operand[]): boolean {
-  const whiteValue = components.length === 4 ? 0 : 1;
+function isWhite(components: Operand[], isSubtractive: boolean): boolean {
+  const whiteValue = isSubtractive || components.length === CMYK_COMPONENT_COUNT ? 0 : 1;
   return components.every((component) => component === whiteValue);
 }
 
@@ -113,19 +117,35 @@ class ContentReader {
 
   private readOperation(operation: ContentOperation): void {
     const { state } = this;
-    const { operator, operands } = operation;
+    const { operator } = operation;
     if (SEGMENT_OPERATORS.has(operator)) {
       this.path ??= new PathTracker(operation.start);
       this.path.addSegment(operation, state.matrix);
     } else if (PAINT_OPERATORS.has(operator)) this.paintPath(operation);
-    else if (FILL_COLOR_OPERATORS.has(operator)) {
-      state.fillPattern = readPattern(operation);
-      state.isFillWhite = isWhite(operands);
-    } else if (STROKE_COLOR_OPERATORS.has(operator)) state.strokePattern = readPattern(operation);
-    else if (STRUCTURE_OPERATORS.has(operator)) {
-      this.readStructure(operation);
-    } else if (/^[T'"]/.test(operator)) this.readTextOperation(operation);
+    else if (FILL_COLOR_OPERATORS.has(operator)) this.readFillColor(operation);
+    else if (STROKE_COLOR_OPERATORS.has(operator)) state.strokePattern = readPattern(operation);
+    else if (STRUCTURE_OPERATORS.has(operator)) this.readStructure(operation);
+    else if (/^[T'"]/.test(operator)) this.readTextOperation(operation);
     else this.readGraphicsOperation(operation);
+  }
+
+  private lookUpResource(category: string, name: Operand | undefined): PDFObject | undefined {
+    return lookUp(lookUpDictionary(this.resources, category), String(name));
+  }
+
+  private readFillColor(operation: ContentOperation): void {
+    const { state } = this;
+    // `g`, `rg` and `k` also select their device color space.
+    if (!operation.operator.startsWith('sc')) state.isFillSubtractive = false;
+    state.fillPattern = readPattern(operation);
+    state.isFillWhite = isWhite(operation.operands, state.isFillSubtractive);
+  }
+
+  private readFillColorSpace(name: Operand | undefined): void {
+    const [family] = listElements(this.lookUpResource('ColorSpace', name));
+    this.state.isFillSubtractive =
+      family instanceof PDFName && SUBTRACTIVE_COLOR_SPACES.has(family.decodeText());
+    this.state.isFillWhite = false;
   }
 
   private readStructure(operation: ContentOperation): void {
@@ -136,10 +156,7 @@ class ContentReader {
     if (operator === 'BT') this.cursor.setMatrix(IDENTITY);
     if (operator === 'EMC') this.hiddenMarks.pop();
     if (operator === 'BMC' || operator === 'BDC') {
-      const layer =
-        tag === 'OC'
-          ? lookUp(lookUpDictionary(this.resources, 'Properties'), String(name))
-          : undefined;
+      const layer = tag === 'OC' ? this.lookUpResource('Properties', name) : undefined;
       this.hiddenMarks.push(isLayerHidden(layer));
     }
     this.items.push({ kind: 'structure', ...this.locateOperation(operation) });
@@ -166,6 +183,9 @@ class ContentReader {
       case 'W':
       case 'W*':
         if (this.path) this.path.isClip = true;
+        break;
+      case 'cs':
+        this.readFillColorSpace(operand);
         break;
       case 'gs':
         this.readStateParameters(operation);
@@ -266,10 +286,7 @@ class ContentReader {
   }
 
   private readExternalObject(operation: ContentOperation): void {
-    const stream = lookUp(
-      lookUpDictionary(this.resources, 'XObject'),
-      String(operation.operands[0]),
-    );
+    const stream = this.lookUpResource('XObject', operation.operands[0]);
     if (!(stream instanceof PDFRawStream)) return;
     const { dict } = stream;
     if (lookUpName(dict, 'Subtype') === 'Form') this.readForm(operation, stream);
@@ -333,6 +350,7 @@ export function readContent(
     fillOpacity: 1,
     groupOpacity: 1,
     isFillWhite: false,
+    isFillSubtractive: false,
     fillPattern: null,
     strokePattern: null,
     font: { isVertical: false, getCodeLength: () => 1, getAdvance: () => 0, blankCodes: new Set() },

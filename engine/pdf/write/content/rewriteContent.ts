@@ -193,6 +193,7 @@ class ContentRewriter {
   }
 }
 
+/** `mergeIntoTypedArray` takes its parts as arguments, and a page can have too many for that. */
 function joinParts(parts: (Uint8Array | string)[]): Uint8Array {
   const encoder = new TextEncoder();
   const chunks = parts.map((part) => (typeof part === 'string' ? encoder.encode(part) : part));

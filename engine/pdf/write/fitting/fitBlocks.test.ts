@@ -120,6 +120,44 @@ describe('fitting', () => {
     expect((await findCharacters(bytes, 'Wort'))[0].textObject.fontSize).toBeCloseTo(expectedSize);
   });
 
+  it('extends a label over an empty cell of its row', async () => {
+    const content = [
+      showText('Rent', 100, 700) + showText('Flat', 150, 700) + showText('450', 300, 700),
+      showText('Fees', 100, 688) + showText('85', 300, 688),
+      showText('Keys', 100, 676) + showText('Door', 150, 676) + showText('19', 300, 676),
+    ].join('');
+    const { report } = await writeTestPdf(await createTestPdf({ content }), (text) =>
+      text === 'Fees' ? 'Gebühren und Nebenkosten' : 'Kurz',
+    );
+    expect(new Set(report.map(({ outcome }) => outcome))).toEqual(new Set(['fitted', 'kept']));
+  });
+
+  it('condenses small print that would otherwise break inside a number', async () => {
+    const number = '1234567890'.repeat(3);
+    const { bytes } = await writeTestPdf(
+      await createTestPdf({ content: createTable(6) }),
+      (text) => (text === 'Rent' ? number : null),
+    );
+    const baselines = (await findCharacters(bytes, number)).map(({ origin }) => origin[1]);
+    expect(new Set(baselines).size).toBe(1);
+  });
+
+  it('reports condensed text as scaled', async () => {
+    const { report } = await writeTestPdf(
+      await createTestPdf({ content: createTable(6) }),
+      (text) => (text === 'Rent' ? '1234567890'.repeat(3) : null),
+    );
+    expect(report[2]).toMatchObject({ outcome: 'scaled', scale: 0.9 });
+  });
+
+  it('does not condense text that is already scaled to 70%', async () => {
+    const { report } = await writeTestPdf(
+      await createTestPdf({ content: createTable(10) }),
+      (text) => (text === 'Rent' ? '1234567890123'.repeat(2) : null),
+    );
+    expect(report[2].scale).toBe(0.7);
+  });
+
   it('continues what does not fit on an appended page, behind a linked marker', async () => {
     const words = Array.from({ length: 30 }, (_, index) => `Wort${index}x`);
     const { bytes, report } = await writeTestPdf(

@@ -1,6 +1,7 @@
-/** Fits translations by using free space first, then tighter spacing, then a smaller font. */
+/** Fits translations by free space first, then tighter spacing, a smaller font and narrower glyphs. */
 import { groupBy } from '../../../layout/collections';
 import { isQuarterTurn } from '../../../layout/frames';
+import { condenseParagraph } from '../../../typesetting/condenseParagraph';
 import { transformBox } from '../../read/matrix';
 import { getBoxWithMarker } from '../textFrame';
 import { arrangeStack, breakSlotLines, layOutSlot, type SlotLayout } from './stackLayout';
@@ -10,12 +11,15 @@ import type { TextFlow } from './textFlow';
 export interface FittedBlock extends SlotLayout {
   /** True if `lines` hold only the start of the translation. */
   hasOverflow: boolean;
+  /** The horizontal scale of the glyphs, which applies on top of `scale`. */
+  widthScale: number;
 }
 
 const MIN_SCALE = 0.7;
 const SCALE_STEPS = [1, 0.95, 0.9, 0.85, 0.8, 0.75, MIN_SCALE];
 const MAX_LABEL_LINE_COUNT = 2;
 const MIN_FONT_SIZE_POINTS = 6;
+const WIDTH_SCALE_STEPS = [0.95, 0.9, 0.85];
 const TIGHTNESS_STEPS = [0, 0.25, 0.5, 0.75, 1];
 
 function getStyleKey({ frame: { block, fontSize } }: TextFlow): string {
@@ -28,8 +32,14 @@ function getSmallestScale({ frame }: TextFlow): number {
   return Math.min(1, Math.max(MIN_SCALE, MIN_FONT_SIZE_POINTS / frame.fontSize));
 }
 
+interface Scales {
+  getScale(flow: TextFlow): number;
+}
+
+const SMALLEST_SCALES: Scales = { getScale: getSmallestScale };
+
 /** The scale of each text style on a page. */
-class StyleScales {
+class StyleScales implements Scales {
   private readonly steps = new Map<string, number>();
 
   getScale(flow: TextFlow): number {
@@ -40,18 +50,14 @@ class StyleScales {
   reduceScales(flows: TextFlow[]): boolean {
     const keys = [...new Set(flows.map(getStyleKey))];
     const getStep = (key: string): number => this.steps.get(key) ?? 0;
-    const largestStep = Math.min(...keys.map(getStep));
-    if (largestStep === SCALE_STEPS.length - 1) return false;
-    for (const key of keys) this.steps.set(key, Math.max(getStep(key), largestStep + 1));
+    const lowestStep = Math.min(...keys.map(getStep));
+    if (lowestStep === SCALE_STEPS.length - 1) return false;
+    for (const key of keys) this.steps.set(key, Math.max(getStep(key), lowestStep + 1));
     return true;
   }
 }
 
-function layOutStack(
-  slots: Slot[],
-  scales: StyleScales,
-  tightnessSteps: number[],
-): SlotLayout[] | null {
+function layOutStack(slots: Slot[], scales: Scales, tightnessSteps: number[]): SlotLayout[] | null {
   const slotLines = slots.map((slot) => breakSlotLines(slot, scales.getScale(slot.flow)));
   for (const tightness of tightnessSteps) {
     const layouts = slots.map((slot, index) =>
@@ -62,11 +68,13 @@ function layOutStack(
   return null;
 }
 
-function listOversizedFlows({ slots }: Stack, scales: StyleScales): TextFlow[] {
+function hasBrokenWord({ lines }: SlotLayout): boolean {
+  return lines.some((line) => line.hasBrokenWord);
+}
+
+function listOversizedFlows({ slots }: Stack, scales: Scales): TextFlow[] {
   const layouts = layOutStack(slots, scales, [1]);
-  const oversizedSlots = layouts
-    ?.filter(({ lines }) => lines.some((line) => line.hasBrokenWord))
-    .map(({ slot }) => slot);
+  const oversizedSlots = layouts?.filter(hasBrokenWord).map(({ slot }) => slot);
   return (oversizedSlots ?? slots).map((slot) => slot.flow);
 }
 
@@ -83,13 +91,35 @@ function truncateSlot(slot: Slot, scale: number): FittedBlock {
     if (!arrangeStack([longer], 1)) break;
     layout = longer;
   }
-  return { ...layout, hasOverflow: layout.lines.length < allLines.length };
+  return { ...layout, hasOverflow: layout.lines.length < allLines.length, widthScale: 1 };
 }
 
-function fitStack(stack: Stack, scales: StyleScales): FittedBlock[] {
+function condenseSlot(slot: Slot, widthScale: number): Slot {
+  const paragraph = condenseParagraph(slot.flow.paragraph, widthScale);
+  return { ...slot, flow: { ...slot.flow, paragraph } };
+}
+
+/** Small print reaches `MIN_FONT_SIZE_POINTS` before `MIN_SCALE`, so it can still lose width. */
+function fitCondensed(slots: Slot[], scales: Scales): FittedBlock[] | null {
+  const smallestScale = Math.min(...slots.map(({ flow }) => scales.getScale(flow)));
+  for (const widthScale of WIDTH_SCALE_STEPS.filter((step) => step * smallestScale >= MIN_SCALE)) {
+    const condensedSlots = slots.map((slot) => condenseSlot(slot, widthScale));
+    const layouts = layOutStack(condensedSlots, scales, TIGHTNESS_STEPS);
+    if (!layouts || layouts.some(hasBrokenWord)) continue;
+    return layouts.map((layout) => ({ ...layout, hasOverflow: false, widthScale }));
+  }
+  return null;
+}
+
+function fitStack(stack: Stack, scales: Scales): FittedBlock[] {
   const layouts = layOutStack(stack.slots, scales, TIGHTNESS_STEPS);
-  if (layouts) return layouts.map((layout) => ({ ...layout, hasOverflow: false }));
-  return stack.getSeparateSlots().map((slot) => truncateSlot(slot, scales.getScale(slot.flow)));
+  const fittedBlocks = layouts?.map((layout) => ({ ...layout, hasOverflow: false, widthScale: 1 }));
+  if (fittedBlocks && !fittedBlocks.some(hasBrokenWord)) return fittedBlocks;
+  return (
+    fitCondensed(stack.slots, scales) ??
+    fittedBlocks ??
+    stack.getSeparateSlots().map((slot) => truncateSlot(slot, scales.getScale(slot.flow)))
+  );
 }
 
 /** `surroundings` are in display space. Text of another orientation counts as fixed. */
@@ -122,7 +152,7 @@ export function fitBlocks(flows: TextFlow[], surroundings: Surroundings): Fitted
   for (const stack of createPageStacks(flows, surroundings)) {
     let oversizedFlows = listOversizedFlows(stack, scales);
     if (oversizedFlows.length > 0 && isOverflowingLabel(stack)) {
-      overflowingLabels.push(truncateSlot(stack.slots[0], getSmallestScale(stack.slots[0].flow)));
+      overflowingLabels.push(...fitStack(stack, SMALLEST_SCALES));
       continue;
     }
     while (oversizedFlows.length > 0 && scales.reduceScales(oversizedFlows)) {

@@ -39,9 +39,10 @@ function getUsableGap(
   const growsTowardFlow =
     neighbor && neighbor.side !== (neighborSide === 'left' ? 'right' : 'left');
   if (!growsTowardFlow) return usableGap;
-  const { box, container } = neighbor.frame;
+  const { box } = neighbor.frame;
+  const limits = neighbor.widthLimits;
   const neighborSlack =
-    CELL_PADDING_POINTS + (neighborSide === 'left' ? container[2] - box[2] : box[0] - container[0]);
+    CELL_PADDING_POINTS + (neighborSide === 'left' ? limits[2] - box[2] : box[0] - limits[0]);
   const neighborExcess = getExcessWidth(neighbor);
   const neighborShare =
     neighborExcess > 0 ? (usableGap * neighborExcess) / (neighborExcess + getExcessWidth(flow)) : 0;
@@ -67,7 +68,7 @@ function getUsablePadding(flow: TextFlow): number {
 
 function findSideLimits(flow: TextFlow, obstacles: Obstacle[]): [left: number, right: number] {
   const { box, fontSize } = flow.frame;
-  const container = padBox(flow.frame.container, getUsablePadding(flow));
+  const container = padBox(flow.widthLimits, getUsablePadding(flow));
   const [center] = getBoxCenter(box);
   let left = Math.min(container[0], box[0]);
   let right = Math.max(container[2], box[2]);

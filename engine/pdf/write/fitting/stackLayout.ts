@@ -16,6 +16,8 @@ const DEFAULT_LINE_HEIGHT_EM = 1.25;
 const TIGHT_LINE_HEIGHT_EM = 1.15;
 /** Tight spacing keeps this share of the gaps between blocks. */
 const TIGHT_GAP_SHARE = 0.7;
+/** This share of the space between paragraphs stays between their ink, however tall it is. */
+const MIN_INK_GAP_SHARE = 1 / 3;
 const MIN_GAP_EM = 0.08;
 const TOLERANCE_POINTS = 0.05;
 const CENTERING_TOLERANCE_EM = 0.35;
@@ -106,13 +108,13 @@ function getBaselineDistance(upper: SlotLayout, lower: SlotLayout, tightness: nu
     getAscent(lower);
   return (
     (upper.lines.length - 1) * upper.lineHeight +
-    Math.max(lineDistance, inkDistance + Math.max(0, keptSpace) / 3)
+    Math.max(lineDistance, inkDistance + MIN_INK_GAP_SHARE * Math.max(0, keptSpace))
   );
 }
 
 /**
  * Moves the blocks of a stack as little as possible, first down and then up, so that they keep
- * their distance and their limits. Returns false if there is not enough room.
+ * their distance and their limits. Returns false if they do not fit.
  */
 export function arrangeStack(layouts: SlotLayout[], tightness: number): boolean {
   const distances = layouts

@@ -15,7 +15,7 @@ import { getBoxWithMarker } from '../textFrame';
 import { widenFrame, type Obstacle } from './freeWidth';
 import type { TextFlow } from './textFlow';
 
-/** The room of one translation. */
+/** The space that is available to one translation. */
 export interface Slot {
   flow: TextFlow;
   /** The source's box, widened. */
@@ -56,6 +56,14 @@ interface GapPortion {
 }
 
 const TOLERANCE_POINTS = 1;
+/** An obstacle that overlaps the box of a text by up to this much is still above or below it. */
+const MAX_TOP_OVERLAP_EM = 0.5;
+const MAX_BOTTOM_OVERLAP_EM = 1 / 3;
+const MIN_ROW_OVERLAP_EM = 0.25;
+const COLUMN_TOLERANCE_EM = 0.5;
+/** Text that already lies in the page's margin may extend this much further. */
+const MARGIN_OVERHANG_EM = 0.25;
+const MAX_COLUMN_RISE_EM = 1 / 3;
 /** A frame or a margin rule that is this much taller than a block does not belong to its row. */
 const MIN_FRAME_OVERHANG_POINTS = 20;
 /** Of the gap between two blocks, the upper may take most, the lower a little, and the rest stays. */
@@ -67,14 +75,14 @@ function getPortion(gap: number, { share, maxEm }: GapPortion, fontSize: number)
   return Math.max(0, Math.min(gap * share, maxEm * fontSize));
 }
 
-function isAbove({ box }: Obstacle, { box: own, flow }: Member): boolean {
-  const endsBeforeText = box[3] <= own[1] + flow.frame.fontSize / 2;
-  return endsBeforeText && getOverlapX(box, own) >= TOLERANCE_POINTS;
+function isAbove({ box }: Obstacle, { box: memberBox, flow }: Member): boolean {
+  const endsBeforeText = box[3] <= memberBox[1] + MAX_TOP_OVERLAP_EM * flow.frame.fontSize;
+  return endsBeforeText && getOverlapX(box, memberBox) >= TOLERANCE_POINTS;
 }
 
-function isBelow({ box }: Obstacle, { box: own, flow }: Member): boolean {
-  const startsAfterText = box[1] >= own[3] - flow.frame.fontSize / 3;
-  return startsAfterText && getOverlapX(box, own) >= TOLERANCE_POINTS;
+function isBelow({ box }: Obstacle, { box: memberBox, flow }: Member): boolean {
+  const startsAfterText = box[1] >= memberBox[3] - MAX_BOTTOM_OVERLAP_EM * flow.frame.fontSize;
+  return startsAfterText && getOverlapX(box, memberBox) >= TOLERANCE_POINTS;
 }
 
 function isInMargin({ frame: { block } }: TextFlow): boolean {
@@ -89,12 +97,12 @@ function isAlignedWithRow(
 ): boolean {
   const { box, flow } = member;
   const textColumn = columns.find((column) =>
-    containsBox(padBox(column, flow.frame.fontSize / 2), flow.frame.box),
+    containsBox(padBox(column, COLUMN_TOLERANCE_EM * flow.frame.fontSize), flow.frame.box),
   );
   const row = flow.frame.block.tableRef ? flow.frame.container : (textColumn ?? bounds);
   return obstacles.some((other) => {
     const isBeside =
-      getOverlapY(other.box, box) > flow.frame.fontSize / 4 &&
+      getOverlapY(other.box, box) > MIN_ROW_OVERLAP_EM * flow.frame.fontSize &&
       getOverlapX(other.box, row) > TOLERANCE_POINTS;
     const isFrame =
       !other.flow && getBoxHeight(other.box) > getBoxHeight(box) + 2 * MIN_FRAME_OVERHANG_POINTS;
@@ -135,7 +143,7 @@ function getOuterLimits({ flow, area }: Member, { bounds, bodyBounds }: Surround
   if (flow.frame.block.tableRef) return flow.frame.container;
   return mergeBoxes([
     isInMargin(flow) ? bounds : bodyBounds,
-    padBox(area, flow.frame.fontSize / 4),
+    padBox(area, MARGIN_OVERHANG_EM * flow.frame.fontSize),
   ]);
 }
 
@@ -151,7 +159,8 @@ function createSlot(
   const isFirst = member === stack[0];
   let [, top, , bottom] = getOuterLimits(member, surroundings);
   // A column keeps its top edge, while a lone label may rise by a line to center on its row.
-  const maxRise = stack.length > 1 || flow.frame.lines.length > 1 ? fontSize / 3 : fontSize;
+  const maxRise =
+    stack.length > 1 || flow.frame.lines.length > 1 ? MAX_COLUMN_RISE_EM * fontSize : fontSize;
   if (isFirst && !block.tableRef) top = Math.max(top, area[1] - maxRise);
   for (const obstacle of obstacles) {
     const { box, flow: neighbor } = obstacle;

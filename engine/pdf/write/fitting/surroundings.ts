@@ -4,8 +4,9 @@ import { isQuarterTurn } from '../../../layout/frames';
 import { getWeightedMode } from '../../../layout/statistics';
 import { createRotation, transformBox } from '../../read/matrix';
 import { isObstacle, type Annotation } from '../annotations';
-import { getBlockBox, type PageBackground, type PageSource } from '../pageBackground';
-import { createTextFrame } from '../textFrame';
+import { getBlockBox, type PageBackground } from '../pageBackground';
+import type { PageSource } from '../pageSource';
+import { createTextFrame, getBoxWithMarker } from '../textFrame';
 import type { Surroundings } from './stacks';
 
 /** Text may grow until it is this share of the page's shorter side away from the edge. */
@@ -16,7 +17,7 @@ const MIN_PROSE_LINE_COUNT = 3;
 /** Cuts `bounds` off above the footer, at the side that is the bottom for the page's main text. */
 function getBodyBounds(blocks: Block[], innerPage: Box, bounds: Box): Box {
   const getAngle = (block: Block): number => block.geometry?.angle ?? 0;
-  const mainAngle = getWeightedMode(blocks, getAngle, ({ text }) => text.length) ?? 0;
+  const mainAngle = getWeightedMode(blocks, getAngle, ({ text }) => text.length);
   const angle = isQuarterTurn(mainAngle) ? mainAngle : 0;
   const toUpright = (box: Box): Box => transformBox(createRotation(-angle), box);
   const bodyBoxes = blocks.filter((block) => block.kind !== 'footer').map(getBlockBox);
@@ -33,7 +34,7 @@ function getBodyBounds(blocks: Block[], innerPage: Box, bounds: Box): Box {
   ]);
 }
 
-/** Tells a column of running text from one of labels or values. */
+/** Distinguishes a column of running text from one of labels or values. */
 function containsProse(column: Box, blocks: Block[]): boolean {
   return blocks.some(
     (block) =>
@@ -52,7 +53,7 @@ export function describeSurroundings(
   const keptBoxes = [...source.keptBoxes.keys()]
     .flatMap((block) => createTextFrame(block) ?? [])
     .filter((frame) => isQuarterTurn(frame.angle))
-    .map((frame) => transformBox(frame.frameToDisplay, frame.box));
+    .map((frame) => transformBox(frame.frameToDisplay, getBoxWithMarker(frame)));
   const margin = PAGE_MARGIN_SHARE * Math.min(page.width, page.height);
   const innerPage: Box = [margin, margin, page.width - margin, page.height - margin];
   const bounds = mergeBoxes([innerPage, ...blocks.map(getBlockBox)]);

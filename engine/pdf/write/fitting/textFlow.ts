@@ -1,5 +1,6 @@
 import type { BlockStyle } from '../../../../src/domain/blocks';
 import { getTranslationDirection } from '../../../../src/domain/direction';
+import type { Box } from '../../../../src/domain/geometry';
 import {
   getLanguageDirection,
   type Direction,
@@ -26,9 +27,11 @@ export interface TextFlow {
   firstLineIndent: number;
   /** The width on a single line at the source's font size, in points. */
   naturalWidth: number;
+  /** The box within which the text may widen, in frame space. */
+  widthLimits: Box;
 }
 
-interface FlowOptions {
+interface FlowOptions extends Pick<TextFlow, 'widthLimits'> {
   language: LanguageCode;
   color: string | undefined;
   /** That of the source page. */
@@ -58,7 +61,7 @@ export async function createTextFlow(
   typesetter: Typesetter,
   frame: TextFrame,
   translation: RichText,
-  { language, color, pageDirection }: FlowOptions,
+  { language, color, pageDirection, widthLimits }: FlowOptions,
 ): Promise<TextFlow> {
   const { bold, italic, listMarker, listMarkerColor } = frame.block.style;
   const alignment = frame.hasLeader ? 'start' : (frame.block.style.alignment ?? 'start');
@@ -88,5 +91,6 @@ export async function createTextFlow(
     alignment: followsMargin ? 'start' : alignment,
     firstLineIndent,
     naturalWidth: getParagraphWidth(paragraph, frame.fontSize) + firstLineIndent,
+    widthLimits,
   };
 }

@@ -38,6 +38,7 @@ function readPatch({ data, width: imageWidth }: RgbaImage, [left, top, right, bo
     for (let x = left; x < right; x++, index++) {
       const offset = (y * imageWidth + x) * 4;
       offsets[index] = offset;
+      // The BT.601 weights, in 256ths.
       lumas[index] = (77 * data[offset] + 150 * data[offset + 1] + 29 * data[offset + 2]) >> 8;
     }
   }
@@ -85,7 +86,7 @@ function protectRules(classes: Uint8Array, { width, height }: Patch): void {
   }
 }
 
-/** Takes in the blur and the compression artifacts around the letters. */
+/** Extends the ink over the blur and the compression artifacts around the letters. */
 function growInk(classes: Uint8Array, { width, height }: Patch): void {
   for (let step = 0; step < HALO_RADIUS_PIXELS; step++) {
     const before = classes.slice();

@@ -1,4 +1,4 @@
-/** Where OCR read nonsense, the source ink tells the reader more than its translation would. */
+/** A block with low OCR confidence keeps its source ink, since its translation is unreliable. */
 import type { Block } from '../../../../src/domain/blocks';
 import { getSum } from '../../../layout/statistics';
 

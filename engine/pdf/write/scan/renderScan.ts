@@ -1,14 +1,14 @@
 import { getBoxArea } from '../../../layout/boxes';
 import type { RgbaImage } from '../../../../src/domain/images';
 import type { Pdfium, Pointer } from '../../read/pdfium';
+import { FPDF_PAGEOBJ_FORM, FPDF_PAGEOBJ_IMAGE, FPDF_PAGEOBJ_TEXT } from '../../read/readGraphics';
 import { drawPage } from '../../read/renderPage';
 import { withPage, type PdfiumDocument } from '../../read/pdfiumDocument';
-import type { PageSource } from '../pageBackground';
+import type { PageSource } from '../pageSource';
 import { isSignatureObject } from './signatures';
 
-const FPDF_PAGEOBJ_TEXT = 1;
-const FPDF_PAGEOBJ_FORM = 5;
-const FPDF_PAGEOBJ_IMAGE = 3;
+/** A smaller image does not set the resolution. */
+const MIN_IMAGE_PAGE_SHARE = 0.25;
 const MIN_PIXEL_COUNT = 1_500_000;
 /** A4 at about 250 dpi. The text becomes vector, so only pictures and rules need the pixels. */
 const MAX_PIXEL_COUNT = 6_000_000;
@@ -27,7 +27,7 @@ function hideObjects(pdfium: Pdfium, object: Pointer, isShown: (type: number) =>
 /** Follows the resolution of the largest image on the page. */
 export function choosePixelWidth({ items, page }: PageSource): number {
   const pageArea = getBoxArea(page.box);
-  let largestArea = pageArea / 4;
+  let largestArea = MIN_IMAGE_PAGE_SHARE * pageArea;
   let pixelCount = MAX_PIXEL_COUNT;
   for (const item of items) {
     if (item.kind !== 'image' || getBoxArea(item.box) <= largestArea) continue;
