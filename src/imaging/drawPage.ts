@@ -1,4 +1,4 @@
-import type { BlendMode, SkImage, SkShader } from '@shopify/react-native-skia';
+import type { BlendMode, SkColorFilter, SkImage, SkShader } from '@shopify/react-native-skia';
 
 import type { PageFilter } from '../domain/documents';
 import type { Quad, Rotation, Size } from '../domain/geometry';
@@ -16,7 +16,9 @@ export interface PageEdits {
   filter: PageFilter;
 }
 
+// Importing Skia's enums would load its native module. The annotations check these values.
 const COLOR_DODGE: BlendMode.ColorDodge = 18;
+const COLOR_BURN: BlendMode.ColorBurn = 19;
 
 /** Larger photos are scaled down first, because perspective sampling has no mipmaps. */
 const MAX_SOURCE_PIXEL_COUNT = 17_000_000;
@@ -26,24 +28,26 @@ const BLACK_AND_WHITE_RAMP = { black: 0.6, white: 0.8 };
 /** Dividing by the illumination also lightens the ink. This level becomes black again. */
 const FLATTENED_BLACK_POINT = 0.1;
 const LUMINANCE_WEIGHTS = [0.299, 0.587, 0.114];
-const IDENTITY_WEIGHTS = [
-  [1, 0, 0],
-  [0, 1, 0],
-  [0, 0, 1],
-];
 
-function getColorMatrix(filter: PageFilter, isFlattened: boolean): number[] | null {
-  if (filter === 'color' && !isFlattened) return null;
+function createColorFilter(
+  scope: SkiaScope,
+  filter: PageFilter,
+  isFlattened: boolean,
+): SkColorFilter | null {
+  const { skia } = scope;
+  const blackPoint = isFlattened ? FLATTENED_BLACK_POINT : 0;
+  if (filter === 'color') {
+    if (!isFlattened) return null;
+    // Color burn maps `blackPoint` to 0 and keeps white, in fewer pipeline stages than a matrix.
+    const level = 1 - blackPoint;
+    const color = Float32Array.of(level, level, level, 1);
+    return scope.track(skia.ColorFilter.MakeBlend(color, COLOR_BURN));
+  }
   const { black, white } =
-    filter === 'blackAndWhite'
-      ? BLACK_AND_WHITE_RAMP
-      : { black: isFlattened ? FLATTENED_BLACK_POINT : 0, white: 1 };
+    filter === 'blackAndWhite' ? BLACK_AND_WHITE_RAMP : { black: blackPoint, white: 1 };
   const gain = 1 / (white - black);
-  const colorRows = IDENTITY_WEIGHTS.flatMap((identity) => {
-    const weights = filter === 'color' ? identity : LUMINANCE_WEIGHTS;
-    return [...weights.map((weight) => weight * gain), 0, -black * gain];
-  });
-  return [...colorRows, 0, 0, 0, 1, 0];
+  const row = [...LUMINANCE_WEIGHTS.map((weight) => weight * gain), 0, -black * gain];
+  return scope.track(skia.ColorFilter.MakeMatrix([...row, ...row, ...row, 0, 0, 0, 1, 0]));
 }
 
 function createWarpShader(scope: SkiaScope, photo: SkImage, quad: Quad, size: Size): SkShader {
@@ -58,12 +62,11 @@ function drawShader(
   scope: SkiaScope,
   size: Size,
   shader: SkShader,
-  colorMatrix: number[] | null,
+  colorFilter: SkColorFilter | null,
 ): SkImage {
   const paint = scope.track(scope.skia.Paint());
   paint.setShader(shader);
-  if (colorMatrix)
-    paint.setColorFilter(scope.track(scope.skia.ColorFilter.MakeMatrix(colorMatrix)));
+  if (colorFilter) paint.setColorFilter(colorFilter);
   return scope.drawImage(size, (canvas) => canvas.drawPaint(paint));
 }
 
@@ -105,5 +108,10 @@ export function drawPage(
   const shader = illumination
     ? scope.track(scope.skia.Shader.MakeBlend(COLOR_DODGE, warped, illumination))
     : warped;
-  return drawShader(scope, pageSize, shader, getColorMatrix(filter, illumination !== null));
+  return drawShader(
+    scope,
+    pageSize,
+    shader,
+    createColorFilter(scope, filter, illumination !== null),
+  );
 }

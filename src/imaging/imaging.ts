@@ -21,8 +21,8 @@ export interface RenderPageOptions extends PageEdits {
  */
 export interface Imaging {
   getImageSize(bytes: Uint8Array): Promise<Size>;
-  /** Returns the image scaled down until neither side exceeds `maxSidePixels`. */
-  readPixels(bytes: Uint8Array, maxSidePixels: number): Promise<RgbaImage>;
+  /** Returns the image scaled down until neither side exceeds `maxSidePixels`, and its own size. */
+  readPixels(bytes: Uint8Array, maxSidePixels: number): Promise<RgbaImage & { sourceSize: Size }>;
   /** Crops a photo to the page's true aspect ratio at up to 240 dpi and evens out its light. */
   renderPage(bytes: Uint8Array, options: RenderPageOptions): Promise<EncodedImage>;
   /** Returns a JPEG that is at most `pixelWidth` wide. */
@@ -53,8 +53,9 @@ export function createImaging(skia: SkiaApi): Imaging {
     readPixels: (bytes, maxSidePixels) =>
       runInScope((scope) => {
         const image = scope.decodeImage(bytes);
-        const size = fitSize(getPixelSize(image), maxSidePixels, maxSidePixels);
-        return readImagePixels(scope.resizeImage(image, size));
+        const sourceSize = getPixelSize(image);
+        const size = fitSize(sourceSize, maxSidePixels, maxSidePixels);
+        return { ...readImagePixels(scope.resizeImage(image, size)), sourceSize };
       }),
     renderPage: (bytes, { format, maxPixelCount = Infinity, ...edits }) =>
       runInScope((scope) =>

@@ -3,10 +3,10 @@ import { createHomography, projectPoint } from '../domain/homography';
 import { getFullQuad, getQuadArea, mapQuad } from '../domain/quads';
 
 /**
- * A4 at 180 and at 240 dpi. In this range a page keeps the pixel count that it has in the photo:
+ * A4 at 150 and at 240 dpi. In this range a page keeps the pixel count that it has in the photo:
  * upscaling adds no detail, and rendering time is proportional to the count.
  */
-const CROPPED_PIXEL_COUNT = { min: 1488 * 2105, max: 1984 * 2806 };
+const CROPPED_PIXEL_COUNT = { min: 1240 * 1754, max: 1984 * 2806 };
 /** A little over A4 at 300 dpi, so that flatbed scans keep their pixels. */
 const MAX_UNCROPPED_PIXEL_COUNT = 9_000_000;
 const MAX_SIDE_PIXELS = 16_000;

@@ -58,11 +58,11 @@ export async function detectPageCorners(
   { imaging, engine }: Pick<WorkflowContext, 'imaging' | 'engine'>,
   photoBytes: Uint8Array,
 ): Promise<Quad | null> {
-  const image = await imaging.readPixels(photoBytes, DETECTION_SIDE_PIXELS);
+  const { sourceSize, ...image } = await imaging.readPixels(photoBytes, DETECTION_SIDE_PIXELS);
   const { corners } = await retryAfterEngineRestart(() => engine.call('edges.detect', { image }));
-  if (!corners) return null;
-  const { width, height } = await imaging.getImageSize(photoBytes);
-  return scaleQuad(corners, width / image.width, height / image.height);
+  return (
+    corners && scaleQuad(corners, sourceSize.width / image.width, sourceSize.height / image.height)
+  );
 }
 
 /** Renders a photo with `edits`, in the photo's own format, and stores the result. */
