@@ -2,7 +2,7 @@ import type { OcrApi, RecognizedPage } from '../../src/domain/engine/ocrApi';
 import { rotateBox, scaleBox } from '../../src/domain/geometry';
 import { analyzeLayout } from '../layout/analyzeLayout';
 import type { CallContext, EngineRuntime } from '../runtime';
-import { loadPageSource } from './pageSource';
+import type { PageSource } from './pageSource';
 import type { ReadLine } from './reading/lineWord';
 import { checkPlatformLine, getTotalWidth, listUnreadLines } from './reading/platformLines';
 import { readSecondScript } from './readSecondScript';
@@ -15,11 +15,11 @@ const MAX_UNREAD_SHARE = 0.5;
 
 export async function analyzePlatformLines(
   runtime: EngineRuntime,
+  source: PageSource,
   parameters: Parameters<OcrApi['ocr.analyzePlatformLines']>[0],
   callContext: CallContext,
 ): Promise<RecognizedPage> {
   const { language, rotation } = parameters;
-  const source = await loadPageSource(runtime, parameters.imageBytes);
   const lineReader = await loadLineReader(runtime);
   const page = source.segmenter.segmentPage(rotation);
   const platformLines = parameters.lines.filter(({ words }) => words.length > 0);

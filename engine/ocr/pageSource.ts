@@ -18,7 +18,7 @@ export interface PageSource {
   segmenter: PageSegmenter;
 }
 
-export async function loadPageSource(
+async function loadPageSource(
   { imageCodec }: EngineRuntime,
   imageBytes: Uint8Array,
 ): Promise<PageSource> {
@@ -31,6 +31,21 @@ export async function loadPageSource(
   const pixels = scale < 1 ? await imageCodec.resizeImage(decoded, size) : decoded;
   const colors = sampleColors(pixels);
   const gray = convertToGray(pixels);
-  for (const image of new Set([decoded, pixels])) releaseBytes(image.data);
+  releaseBytes(decoded.data, pixels.data);
   return { size, scale, colors, segmenter: createPageSegmenter(gray) };
+}
+
+/** Decodes `imageBytes` for `read`, and frees the pixels when `read` has settled. */
+export async function withPageSource<Result>(
+  runtime: EngineRuntime,
+  imageBytes: Uint8Array,
+  read: (source: PageSource) => Promise<Result>,
+): Promise<Result> {
+  const source = await loadPageSource(runtime, imageBytes);
+  try {
+    return await read(source);
+  } finally {
+    source.segmenter.release();
+    releaseBytes(source.colors.data);
+  }
 }

@@ -2,7 +2,7 @@ import type { PageImage, ProbeOptions, RecognizedPage } from '../../src/domain/e
 import { analyzeLayout } from '../layout/analyzeLayout';
 import type { CallContext, EngineRuntime } from '../runtime';
 import { loadNumberReader } from './numbers/numberReader';
-import { loadPageSource } from './pageSource';
+import type { PageSource } from './pageSource';
 import { probePage } from './probing/probePage';
 import { isText } from './reading/isText';
 import { getMeanConfidence, type ReadLine } from './reading/lineWord';
@@ -53,10 +53,10 @@ async function rereadPoorLines(
 
 export async function recognizePage(
   runtime: EngineRuntime,
+  source: PageSource,
   parameters: PageImage & ProbeOptions,
   callContext: CallContext,
 ): Promise<RecognizedPage> {
-  const source = await loadPageSource(runtime, parameters.imageBytes);
   const lineReader = await loadLineReader(runtime);
   const { segmenter } = source;
   const probe =

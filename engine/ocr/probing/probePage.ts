@@ -13,6 +13,7 @@ import type { LineReader } from '../tesseract/tesseract';
 import { refineLanguage } from './refineLanguage';
 import {
   compareCandidates,
+  COMPARISON_SAMPLE_COUNT,
   createSampleReader,
   runTrial,
   type Candidate,
@@ -39,6 +40,8 @@ const TRIAL_SAMPLE_COUNT = 2;
 
 /** A trial at this confidence ends the search. */
 const CONCLUSIVE_CONFIDENCE = 82;
+/** From this confidence a trial is repeated on a larger sample, before another model is loaded. */
+const PROMISING_CONFIDENCE = 65;
 /** The best trials within this distance of the first are compared on a larger sample. */
 const FINALIST_MARGIN = 20;
 const MAX_FINALIST_COUNT = 3;
@@ -58,6 +61,10 @@ async function findBestTrial(readSamples: SampleReader, candidates: Candidate[])
   for (const candidate of candidates) {
     const trial = await runTrial(readSamples, candidate, TRIAL_SAMPLE_COUNT);
     if (trial.confidence >= CONCLUSIVE_CONFIDENCE) return trial;
+    if (trial.confidence >= PROMISING_CONFIDENCE) {
+      const largerTrial = await runTrial(readSamples, candidate, COMPARISON_SAMPLE_COUNT);
+      if (largerTrial.confidence >= CONCLUSIVE_CONFIDENCE) return largerTrial;
+    }
     trials.push(trial);
   }
   trials.sort((first, second) => second.confidence - first.confidence);

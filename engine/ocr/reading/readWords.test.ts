@@ -3,24 +3,25 @@ import { describe, expect, it } from 'vitest';
 import { nodeRuntime } from '../../../dev/node/nodeRuntime';
 import { createScan } from '../../../dev/testing/scannedPages';
 import { loadNumberReader } from '../numbers/numberReader';
-import { loadPageSource } from '../pageSource';
+import { withPageSource } from '../pageSource';
 import type { LineReader } from '../tesseract/tesseract';
 import { joinWords } from './lineWord';
 import { readWordsWithRetry } from './readWords';
 
 /** The line reader returns "reading0", "reading1" and so on, with each of `confidences` in turn. */
 async function readWithConfidences(text: string, confidences: number[]): Promise<string> {
-  const { segmenter } = await loadPageSource(nodeRuntime, await createScan([text]));
-  const { image, lines } = segmenter.segmentPage(0);
-  const [left, , right] = lines[0].bbox;
-  const readings = confidences.map((confidence, index) => [
-    { text: `reading${index}`, left, right, confidence, hasSpaceAfter: true },
-  ]);
-  const lineReader: LineReader = { readLine: async () => readings.shift() ?? [] };
   const numberReader = await loadNumberReader(nodeRuntime);
-  return joinWords(
-    await readWordsWithRetry({ image, language: 'en', lineReader, numberReader }, lines[0]),
-  );
+  return withPageSource(nodeRuntime, await createScan([text]), async ({ segmenter }) => {
+    const { image, lines } = segmenter.segmentPage(0);
+    const [left, , right] = lines[0].bbox;
+    const readings = confidences.map((confidence, index) => [
+      { text: `reading${index}`, left, right, confidence, hasSpaceAfter: true },
+    ]);
+    const lineReader: LineReader = { readLine: async () => readings.shift() ?? [] };
+    return joinWords(
+      await readWordsWithRetry({ image, language: 'en', lineReader, numberReader }, lines[0]),
+    );
+  });
 }
 
 describe('readWordsWithRetry', () => {

@@ -87,10 +87,15 @@ export function whitenBackground(image: GrayImage): void {
     level < paperLevel * MIN_BACKGROUND_SHARE ? WHITE / paperLevel : WHITE / level,
   );
   for (let y = 0; y < height; y++) {
-    const rowOffset = Math.floor(y / CELL_SIZE_PIXELS) * background.width;
-    for (let x = 0; x < width; x++) {
-      const gain = gains[background.data[rowOffset + Math.floor(x / CELL_SIZE_PIXELS)]];
-      data[y * width + x] = Math.min(WHITE, data[y * width + x] * gain);
+    const cellOffset = Math.floor(y / CELL_SIZE_PIXELS) * background.width;
+    for (let column = 0; column < background.width; column++) {
+      const gain = gains[background.data[cellOffset + column]];
+      // True for nearly every cell of a flattened photo or a rendered PDF page.
+      if (gain === 1) continue;
+      const start = y * width + column * CELL_SIZE_PIXELS;
+      const end = Math.min(start + CELL_SIZE_PIXELS, (y + 1) * width);
+      for (let index = start; index < end; index++)
+        data[index] = Math.min(WHITE, data[index] * gain);
     }
   }
 }

@@ -72,8 +72,12 @@ function separateGraphics(
 }
 
 /** Finds the horizontal lines of text in `source`, which is not changed. */
-export function segmentPage(source: GrayImage, threshold: number): SegmentedPage {
-  let components = findComponents(source, threshold);
+export function segmentPage(
+  source: GrayImage,
+  threshold: number,
+  sourceComponents = findComponents(source, threshold),
+): SegmentedPage {
+  let components = sourceComponents;
   const textHeight = estimateTextHeight(components);
   if (textHeight === 0)
     return { image: source, skew: 0, textHeight, lines: [], rules: [], graphics: [] };

@@ -45,7 +45,7 @@ function createApi(module: TesseractModule, model: string, modelBytes: Uint8Arra
   const api = new module.TessBaseAPI();
   const status = api.Init('/', model, LSTM_ENGINE_MODE);
   module.FS.unlink(modelPath);
-  [modelBytes, unpackedBytes].forEach(releaseBytes);
+  releaseBytes(modelBytes, unpackedBytes);
   if (status !== 0) throw new Error(`Tesseract Init failed: model=${model}, status=${status}`);
   api.SetPageSegMode(RAW_LINE_SEGMENTATION_MODE);
   // Line images are always dark on light, so the second, inverted pass only costs time.
@@ -86,7 +86,7 @@ async function createLineReader(runtime: EngineRuntime): Promise<LineReader> {
         api = apis.get(model) ?? createApi(module, model, modelBytes);
       }
       markAsUsed(model, api);
-      module.FS.writeFile('/input', encodePgm(image));
+      module.FS.writeFile('/input', encodePgm(image), { canOwn: true });
       if (api.SetImageFile(1, 0) !== 0 || api.Recognize(null) !== 0) {
         throw new Error(`Tesseract failed on a line: width=${image.width}, height=${image.height}`);
       }
