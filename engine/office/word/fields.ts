@@ -1,6 +1,6 @@
 /** A complex field is a sequence of runs: begin, instruction, separator, result and end. */
 import type { InlineItem } from '../text/inlineContent';
-import { findChild, getChildren, getText, type XmlElement } from '../xml/xmlElement';
+import { findChild, getText, type XmlElement } from '../xml/xmlElement';
 import type { Atom } from './paragraphAtoms';
 import { withWrappers, type WordFormat, type Wrapper } from './runFormat';
 import {
@@ -54,11 +54,8 @@ function findFieldRanges(atoms: Atom[]): Map<number, FieldRange> {
 
 function toWrappedElement(atom: Atom): WrappedElement {
   if (atom.type === 'object') return atom;
-  const { run } = atom.format;
-  return {
-    element: createTextRun(run, getChildren(run, 'w:rPr'), atom.text),
-    wrappers: atom.wrappers,
-  };
+  const { runAttributes, properties } = atom.format;
+  return { element: createTextRun(runAttributes, properties, atom.text), wrappers: atom.wrappers };
 }
 
 function getAtomText(atom: Atom): string {

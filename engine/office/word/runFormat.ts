@@ -12,6 +12,7 @@ import {
   removeChildren,
   setChild,
   sortChildren,
+  type XmlAttributes,
   type XmlElement,
 } from '../xml/xmlElement';
 import { createValue, getValue, isSwitchedOn, RUN_PROPERTY_ORDER, setSwitch } from './wordSchema';
@@ -25,8 +26,9 @@ export interface Wrapper {
 }
 
 export interface WordFormat extends RunFormat {
-  /** The source `w:r`, for its attributes and properties. */
-  run: XmlElement;
+  runAttributes: XmlAttributes;
+  /** The run's own `w:rPr`. */
+  properties: XmlElement | undefined;
   inheritedChain: PropertyChain;
   /** True if the run takes its bold, italic and size from the complex-script properties. */
   isComplex: boolean;
@@ -34,6 +36,8 @@ export interface WordFormat extends RunFormat {
   fontSize: number | undefined;
   /** From the outermost to the innermost. */
   wrappers: Wrapper[];
+  /** The results of `getTranslatedProperties`. */
+  translatedPropertyCache: Map<string, XmlElement>;
 }
 
 /** Word stores these twice: once for most scripts, and once for complex ones. */
@@ -54,19 +58,19 @@ function getPairedName(name: string, isComplex: boolean): string {
   return isComplex ? COMPLEX_PROPERTY_NAMES[name] : name;
 }
 
-export function getRunFont({ run, inheritedChain }: WordFormat): string | undefined {
-  const fonts = findChild(run, 'w:rPr', 'w:rFonts') ?? findProperty(inheritedChain, 'w:rFonts');
+export function getRunFont({ properties, inheritedChain }: WordFormat): string | undefined {
+  const fonts = findChild(properties, 'w:rFonts') ?? findProperty(inheritedChain, 'w:rFonts');
   return fonts?.attributes['w:ascii'];
 }
 
-export function readRunFormat(
+function readRunFormat(
   run: XmlElement,
-  paragraphRunChain: PropertyChain,
+  paragraphStyleId: string | undefined,
   styles: WordStyles,
 ): WordFormat {
   const properties = findChild(run, 'w:rPr');
   const styleChain = styles.getStyleChain(getValue(properties, 'w:rStyle'), 'w:rPr');
-  const inheritedChain = [...styleChain, ...paragraphRunChain];
+  const inheritedChain = [...styleChain, ...styles.getParagraphChain(paragraphStyleId, 'w:rPr')];
   const chain = properties ? [properties, ...inheritedChain] : inheritedChain;
   const isComplex = ['w:rtl', 'w:cs'].some((name) => isSwitchedOn(findProperty(chain, name)));
   const style = {
@@ -87,12 +91,29 @@ export function readRunFormat(
   return {
     key: [style.bold, style.italic, ...directSwitches, size, font, ...otherKeys].join(),
     style,
-    run,
+    runAttributes: run.attributes,
+    properties,
     inheritedChain,
     isComplex,
     fontSize: Number(size) / HALF_POINTS_PER_POINT || undefined,
     wrappers: [],
+    translatedPropertyCache: new Map(),
   };
+}
+
+/** A long document has many runs and few formats, so equal runs share one `WordFormat`. */
+export class RunFormatCache {
+  private readonly formats = new Map<string, WordFormat>();
+
+  constructor(private readonly styles: WordStyles) {}
+
+  getFormat(run: XmlElement, paragraphStyleId: string | undefined): WordFormat {
+    const emptyRun = createElement('w:r', run.attributes, getChildren(run, 'w:rPr'));
+    const key = `${paragraphStyleId} ${getElementKey(emptyRun)}`;
+    const format = this.formats.get(key) ?? readRunFormat(run, paragraphStyleId, this.styles);
+    this.formats.set(key, format);
+    return format;
+  }
 }
 
 export function withWrappers(format: WordFormat, wrappers: Wrapper[]): WordFormat {
@@ -132,17 +153,13 @@ function setScriptFont(properties: XmlElement, format: WordFormat, language: Lan
   }
 }
 
-/** Returns the `w:rPr` for `text` in `language` that looks like `format`. */
-export function createRunProperties(
+function createTranslatedProperties(
   format: WordFormat,
-  { text, direction }: { text: string; direction: Direction },
+  { isRtl, isIndicOrThai }: { isRtl: boolean; isIndicOrThai: boolean },
   language: LanguageCode,
 ): XmlElement {
-  const properties = cloneElement(findChild(format.run, 'w:rPr') ?? createElement('w:rPr'));
+  const properties = cloneElement(format.properties ?? createElement('w:rPr'));
   const { tag, scriptGroup } = getOfficeLanguage(language);
-  const isRtl = direction === 'rtl';
-  const isIndicOrThai =
-    !isRtl && scriptGroup === 'complex' && detectScript(text) === LANGUAGES[language].script;
   const isComplex = isRtl || isIndicOrThai;
 
   // LibreOffice writes some properties out of order, which would misplace the new ones.
@@ -167,5 +184,27 @@ export function createRunProperties(
   ensureChild(properties, 'w:lang', RUN_PROPERTY_ORDER).attributes[
     LANGUAGE_ATTRIBUTES[scriptGroup]
   ] = tag;
+  return properties;
+}
+
+/**
+ * Returns the `w:rPr` for `text` in `language` that looks like `format`. Runs share the element, so
+ * a caller must clone it before an edit.
+ */
+export function getTranslatedProperties(
+  format: WordFormat,
+  { text, direction }: { text: string; direction: Direction },
+  language: LanguageCode,
+): XmlElement {
+  const isRtl = direction === 'rtl';
+  const isIndicOrThai =
+    !isRtl &&
+    getOfficeLanguage(language).scriptGroup === 'complex' &&
+    detectScript(text) === LANGUAGES[language].script;
+  const key = `${language} ${isRtl} ${isIndicOrThai}`;
+  const properties =
+    format.translatedPropertyCache.get(key) ??
+    createTranslatedProperties(format, { isRtl, isIndicOrThai }, language);
+  format.translatedPropertyCache.set(key, properties);
   return properties;
 }

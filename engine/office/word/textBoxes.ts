@@ -78,7 +78,7 @@ function getMetrics(paragraph: LocatedParagraph): ParagraphMetrics {
 
 function scaleRuns(element: XmlElement, baseFontSize: number, scale: number): void {
   for (const run of findDescendants(element, 'w:r')) {
-    // Runs that came from one source run may share their properties.
+    // Runs of equal format share their `w:rPr`.
     const properties = setChild(run, cloneElement(ensureChild(run, 'w:rPr')), ['w:rPr']);
     const size = Number(getValue(properties, 'w:sz')) || baseFontSize * HALF_POINTS_PER_POINT;
     for (const name of ['w:sz', 'w:szCs']) {

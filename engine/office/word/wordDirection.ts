@@ -1,6 +1,8 @@
 import { getFirstStrongDirection } from '../../../src/domain/direction';
 import type { Direction, LanguageCode } from '../../../src/domain/languages';
 import {
+  cloneElement,
+  createElement,
   ensureChild,
   findChild,
   findDescendants,
@@ -8,7 +10,7 @@ import {
   setChild,
   type XmlElement,
 } from '../xml/xmlElement';
-import { copyPairedProperties, createRunProperties } from './runFormat';
+import { copyPairedProperties, getTranslatedProperties } from './runFormat';
 import { getPropertyChain, type WordParagraph } from './wordParagraph';
 import {
   createValue,
@@ -80,7 +82,7 @@ export function setListMarkerDirection(
   if (!/[\p{L}\d]/u.test(text)) return;
   const markFormat = readFormat(ensureChild(element, 'w:pPr'));
   if (markFormat.isComplex === (direction === 'rtl')) return;
-  const properties = createRunProperties(markFormat, { text, direction }, language);
+  const properties = getTranslatedProperties(markFormat, { text, direction }, language);
   setChild(ensureChild(element, 'w:pPr'), properties, PARAGRAPH_PROPERTY_ORDER);
 }
 
@@ -88,9 +90,11 @@ export function setListMarkerDirection(
 export function copyComplexProperties({ element, readFormat }: WordParagraph): void {
   for (const owner of [ensureChild(element, 'w:pPr'), ...findDescendants(element, 'w:r')]) {
     const format = readFormat(owner);
-    const schemaOrder = owner.name === 'w:pPr' ? PARAGRAPH_PROPERTY_ORDER : undefined;
-    if (!format.isComplex)
-      copyPairedProperties(ensureChild(owner, 'w:rPr', schemaOrder), format, true);
+    if (format.isComplex) continue;
+    // Runs of equal format share their `w:rPr`.
+    const properties = cloneElement(findChild(owner, 'w:rPr') ?? createElement('w:rPr'));
+    copyPairedProperties(properties, format, true);
+    setChild(owner, properties, owner.name === 'w:pPr' ? PARAGRAPH_PROPERTY_ORDER : ['w:rPr']);
   }
 }
 

@@ -10,6 +10,7 @@ import {
 } from '../package/relationships';
 import { mergeDuplicates } from '../text/textUnits';
 import { findChild, findDescendants, getChildren, type XmlElement } from '../xml/xmlElement';
+import { RunFormatCache } from './runFormat';
 import {
   getEventUnits,
   readStory,
@@ -43,10 +44,12 @@ class WordReader {
 
   constructor(private readonly documentPart: Part) {
     let tableCount = 0;
+    const styles = new WordStyles(readPartByType(documentPart, 'styles')?.root);
     this.notes = new WordNotes(documentPart);
     this.context = {
       part: documentPart,
-      styles: new WordStyles(readPartByType(documentPart, 'styles')?.root),
+      styles,
+      runFormats: new RunFormatCache(styles),
       numbering: new WordNumbering(readPartByType(documentPart, 'numbering')?.root),
       writer: new WordWriter(isStrictPart(documentPart)),
       countNoteReference: (reference) => this.notes.countReference(reference),

@@ -9,7 +9,7 @@ import {
 import { createElement, findChild, type XmlElement } from '../xml/xmlElement';
 import { groupFields, type WordItem } from './fields';
 import { readAtoms } from './paragraphAtoms';
-import { readRunFormat, withWrappers, type WordFormat } from './runFormat';
+import { withWrappers, type RunFormatCache, type WordFormat } from './runFormat';
 import type { ListItem, WordNumbering } from './wordNumbering';
 import { getValue } from './wordSchema';
 import { findPropertyValue, type PropertyChain, type WordStyles } from './wordStyles';
@@ -18,6 +18,7 @@ import { getCommonWrappers, type WrappedElement } from './wrappedElements';
 export interface ParagraphContext {
   part: Part;
   styles: WordStyles;
+  runFormats: RunFormatCache;
   numbering: WordNumbering;
   countNoteReference(reference: XmlElement): string;
 }
@@ -69,15 +70,14 @@ function chooseBaseFormat(items: WordItem[], readFormat: WordParagraph['readForm
 }
 
 export function readWordParagraph(element: XmlElement, context: ParagraphContext): WordParagraph {
-  const { styles, part, countNoteReference } = context;
+  const { styles, runFormats, part, countNoteReference } = context;
   const styleId = getValue(element, 'w:pPr', 'w:pStyle');
   const inheritedChain = styles.getParagraphChain(styleId, 'w:pPr');
-  const runChain = styles.getParagraphChain(styleId, 'w:rPr');
   const chain = getPropertyChain({ element, inheritedChain });
 
   let wrapperCount = 0;
   const createWrapperId = (): number => (wrapperCount += 1);
-  const readFormat = (run: XmlElement): WordFormat => readRunFormat(run, runChain, styles);
+  const readFormat = (run: XmlElement): WordFormat => runFormats.getFormat(run, styleId);
   const atoms = readAtoms(element, [], { part, readFormat, createWrapperId, countNoteReference });
   const items = groupFields(atoms, createWrapperId);
   const baseFormat = chooseBaseFormat(items, readFormat);

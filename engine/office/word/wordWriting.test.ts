@@ -152,6 +152,14 @@ describe('Word stories', () => {
     expect(blocks[0].style.fontSize).toBeLessThan(10);
   });
 
+  it('keeps the size of body text that has the format of a shrunk text box', async () => {
+    const source = createDocx(createParagraph(createTextBox('Boxed')) + createParagraph('Body'));
+    const { blocks } = await translateOfficeFile(source, {
+      translations: { Boxed: 'Un texto más largo. '.repeat(5) },
+    });
+    expect(blocks.map(({ style }) => style.fontSize)).toEqual([expect.any(Number), undefined]);
+  });
+
   it('translates notes and comments and keeps their references in the sentence', async () => {
     const kinds = ['footnote', 'endnote', 'comment'];
     const content = kinds.map(

@@ -1,4 +1,4 @@
-import { createElement, type XmlElement } from '../xml/xmlElement';
+import { createElement, type XmlAttributes, type XmlElement } from '../xml/xmlElement';
 import type { Wrapper } from './runFormat';
 
 export interface WrappedElement {
@@ -8,8 +8,8 @@ export interface WrappedElement {
 }
 
 export function createTextRun(
-  sourceRun: XmlElement,
-  properties: XmlElement[],
+  attributes: XmlAttributes,
+  properties: XmlElement | undefined,
   text: string,
 ): XmlElement {
   const content = text
@@ -21,7 +21,7 @@ export function createTextRun(
       const hasOuterSpace = segment.trim() !== segment;
       return createElement('w:t', hasOuterSpace ? { 'xml:space': 'preserve' } : {}, [segment]);
     });
-  return createElement('w:r', sourceRun.attributes, [...properties, ...content]);
+  return createElement('w:r', attributes, properties ? [properties, ...content] : content);
 }
 
 export function getCommonWrappers(items: { wrappers: Wrapper[] }[]): Wrapper[] {

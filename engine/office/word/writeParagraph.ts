@@ -3,7 +3,7 @@ import { splitByDirection } from '../text/directionRuns';
 import { isTextItem } from '../text/inlineContent';
 import { getChildren, type XmlElement } from '../xml/xmlElement';
 import type { WordItem } from './fields';
-import { createRunProperties, type Wrapper } from './runFormat';
+import { getTranslatedProperties, type Wrapper } from './runFormat';
 import type { WordParagraph } from './wordParagraph';
 import { applyWrappers, createTextRun, type WrappedElement } from './wrappedElements';
 
@@ -18,7 +18,11 @@ export function createRuns(
     if (!isTextItem(item)) return item.contents;
     const { format } = item;
     return directionRuns[index].map((run) => ({
-      element: createTextRun(format.run, [createRunProperties(format, run, language)], run.text),
+      element: createTextRun(
+        format.runAttributes,
+        getTranslatedProperties(format, run, language),
+        run.text,
+      ),
       wrappers: format.wrappers,
     }));
   });

@@ -44,6 +44,12 @@ describe('XML codec', () => {
     expect(worksheet?.children.map(getText)).toEqual(other?.children.map(getText));
   });
 
+  it.each(['w:p', 'w:tbl'])('round-trips a %s of a Word body that holds its namesake', (name) => {
+    const content = `<${name} a="1"> <w:t>&lt;/${name}&gt;</w:t><${name}><${name}/></${name}></${name}>`;
+    const xml = `<w:document xmlns:w="urn:w"><w:body>${content}<${name}/></w:body></w:document>`;
+    expect(formatXml(parseXml(xml, 'test'))).toContain(xml);
+  });
+
   it('does not mistake a foreign namespace for the one whose prefix it uses', () => {
     const xml = '<w:p xmlns:w="urn:other"><w:r w:val="1"/></w:p>';
     const root = parseXml(xml, 'test');

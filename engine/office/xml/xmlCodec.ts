@@ -32,15 +32,21 @@ const PARSER_OPTIONS = {
 
 /**
  * The parser's nodes take several times the memory of an `XmlElement`. `partParser` therefore leaves
- * the content of each worksheet row as text, which `fragmentParser` parses one row at a time.
+ * the content of these elements as text, which `fragmentParser` parses one element at a time.
  */
-const partParser = new XMLParser({ ...PARSER_OPTIONS, stopNodes: ['worksheet.sheetData.row'] });
+const FRAGMENT_PATHS = [
+  'worksheet.sheetData.row',
+  'w:document.w:body.w:p',
+  'w:document.w:body.w:tbl',
+];
+const partParser = new XMLParser({ ...PARSER_OPTIONS, stopNodes: FRAGMENT_PATHS });
 const fragmentParser = new XMLParser(PARSER_OPTIONS);
 
-/** Parsed character data never contains `<`, so text that does is the content of a row. */
+/** Parsed character data never contains `<`, so text that does is an unparsed fragment. */
 function expandFragment(children: OrderedNode[]): OrderedNode[] {
   const text = children[0]?.[TEXT_KEY] as string | undefined;
-  return text?.includes('<') ? fragmentParser.parse(`<row>${text}</row>`)[0].row : children;
+  if (text === '') return [];
+  return text?.includes('<') ? fragmentParser.parse(`<root>${text}</root>`)[0].root : children;
 }
 
 function fromOrderedNode(node: OrderedNode, parentScope: NamespaceScope): XmlNode {
