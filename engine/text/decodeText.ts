@@ -16,6 +16,9 @@ const UNASSIGNED_CHARACTER_PATTERN = /[\p{Co}\p{Cn}\ufffd]/gu;
 /** Control characters other than tab, the line and page breaks, and the DOS end-of-file mark. */
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\n\v\f\r\cZ]/gu;
 
+/** ECMA-48: control sequences such as colors, operating system commands, and ASCII selection. */
+const TERMINAL_ESCAPE_PATTERN = /\x1b(?:\[[0-?]*[ -/]*[@-~]|\]\P{Cc}*(?:\x07|\x1b\\)|\(B)/gu;
+
 const DECLARATION_LENGTH = 4096;
 const META_CHARSET_PATTERN = /<meta\s[^>]*?charset\s*=\s*["']?\s*([\w-]+)/i;
 
@@ -65,7 +68,7 @@ export function decodeText(bytes: Uint8Array): string {
   const encoding = detectEncoding(bytes);
   let text: string;
   try {
-    text = decodeBytes(bytes, encoding);
+    text = decodeBytes(bytes, encoding).replace(TERMINAL_ESCAPE_PATTERN, '');
   } catch {
     throw new AppError('unknown_text_encoding', `TextDecoder cannot decode encoding=${encoding}`);
   }

@@ -78,6 +78,24 @@ describe('encoding', () => {
     ]);
   });
 
+  test.each([
+    ['colors', '\x1b[1;31mError:\x1b[0m café \x1b[38:5:196mclosed\x1b[m\x1b[K'],
+    ['a character set reset', '\x1b[1mError:\x1b(B\x1b[m café closed\x1b(B\x1b[m'],
+    ['a link', 'Error: \x1b]8;;https://example.org\x1b\\café\x1b]8;;\x07 closed'],
+  ])('removes the terminal escape sequences for %s', async (_, content) => {
+    expect(await readTextMarkups(content)).toEqual(['Error: café closed']);
+  });
+
+  test('reads ASCII terminal output that resembles ISO-2022-JP', async () => {
+    const line = '\x1b[1mPassed\x1b(B\x1b[m\x1b(B\n';
+    expect(await readTextMarkups(line.repeat(20))).toEqual(Array(20).fill('Passed'));
+  });
+
+  test('decodes ISO-2022-JP, whose escape sequences select character sets', async () => {
+    const line = '\x1b$BF|K\\\x1b(B\n';
+    expect(await readTextMarkups(line.repeat(5))).toEqual(Array(5).fill('日本'));
+  });
+
   test('names an encoding that cannot be decoded', async () => {
     const utf32Bytes = new Uint8Array(
       Uint32Array.from('\ufeffHello', (character) => character.charCodeAt(0)).buffer,
