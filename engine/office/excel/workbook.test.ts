@@ -74,6 +74,11 @@ describe('reading cells', () => {
     expect(blocks.filter(({ isTranslatable }) => isTranslatable)).toEqual([]);
   });
 
+  it('reads a shared-string cell with an empty value as blank', async () => {
+    const source = createXlsx([{ rows: [['Rent', { xml: 't="s"><v/>' }]] }]);
+    expect((await readOfficeFile(source)).markups).toEqual(['Rent']);
+  });
+
   it('leaves out empty rows and columns, and keeps spans', async () => {
     const rows = [[], [null, 'Title'], [], [null, 'Left', null, 'Right']];
     const { blocks, info } = await readOfficeFile(

@@ -50,7 +50,8 @@ function readCell(
   const value = findChild(element, type === 'inlineStr' ? 'x:is' : 'x:v');
   const formula = findChild(element, 'x:f');
   if (!value && !formula) return undefined;
-  const sharedIndex = type === 's' && value ? Number(getText(value)) : undefined;
+  const indexText = type === 's' ? getText(value) : '';
+  const sharedIndex = indexText === '' ? undefined : Number(indexText);
   let text: CellText | undefined;
   if (sharedIndex !== undefined) text = sharedStrings.useText(sharedIndex);
   else if (type === 'inlineStr' && value) text = readCellText(value);
