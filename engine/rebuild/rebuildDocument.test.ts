@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import { nodeRuntime, silentCallContext } from '../../dev/node/nodeRuntime';
 import { readAllPages } from '../../dev/testing/handwrittenPdf';
-import { readTextBlocks } from '../../dev/testing/textFiles';
+import { openTextFile, readTextBlocks } from '../../dev/testing/textFiles';
 import type { Block, BlockPair, PageLayout, TranslatedPage } from '../../src/domain/blocks';
 import type { RebuildRequest, RebuiltFormat } from '../../src/domain/engine/rebuildApi';
 import type { WrittenFile } from '../../src/domain/exports';
@@ -13,6 +13,12 @@ import { createFlowBlock } from '../text/flowDocument';
 import { rebuildDocument } from './rebuildDocument';
 
 const EMPTY_LAYOUT: PageLayout = { columnGroups: [], tables: [], rules: [], graphics: [] };
+const DEFAULT_REQUEST = {
+  title: 'Lease',
+  content: 'translated',
+  sourceLanguage: 'en',
+  targetLanguage: 'ar',
+} as const;
 
 function createPair(
   text: string,
@@ -70,15 +76,9 @@ function rebuild(
   pages: TranslatedPage[],
   request: Partial<RebuildRequest> = {},
 ): Promise<WrittenFile> {
-  const defaults = {
-    title: 'Lease',
-    content: 'translated',
-    sourceLanguage: 'en',
-    targetLanguage: 'ar',
-  } as const;
   return rebuildDocument(
     nodeRuntime,
-    { ...defaults, format, pages, ...request },
+    { ...DEFAULT_REQUEST, format, pages, ...request },
     null,
     silentCallContext,
   );
@@ -182,6 +182,18 @@ describe('PowerPoint', () => {
     expect(slide).toMatch(/<a:pPr rtl="1" +algn="r"/);
   });
 
+  test('reports progress that never decreases for a bilingual deck', async () => {
+    const fractions: number[] = [];
+    const pages = [0, 1].map((index) => createPositionedPage(index, 'إيجار'));
+    await rebuildDocument(
+      nodeRuntime,
+      { ...DEFAULT_REQUEST, format: 'pptx', content: 'interleaved', pages },
+      null,
+      { reportProgress: async (fraction) => void fractions.push(fraction) },
+    );
+    expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
+  });
+
   test('reports a translation that does not fit its box', async () => {
     const { report } = await rebuild('pptx', [createPositionedPage(0, 'إيجار '.repeat(200))]);
     expect(report).toMatchObject([{ outcome: 'overflowed' }]);
@@ -209,6 +221,31 @@ describe('PDF', () => {
     ).toEqual(words);
   });
 
+  test.each([
+    ['embeds a complete PNG', Infinity, true],
+    ['omits a truncated PNG', 200, false],
+  ])('%s', async (_, byteCount, isEmbedded) => {
+    const pixels = {
+      width: 64,
+      height: 64,
+      data: new Uint8Array(64 * 64 * 4).map((_, index) => index ** 3 % 251),
+    };
+    const png = await nodeRuntime.imageCodec.encodeImage(pixels, 'png');
+    const image = { ...pixels, format: 'png', bytes: png.slice(0, byteCount) } as const;
+    const document = { ...(await openTextFile('Rent')), readFigure: async () => image };
+    const figures = [{ anchor: '0', blockIndex: 0, width: 64, height: 64 }];
+    const request = { ...DEFAULT_REQUEST, pages: [createPage([], { figures })] };
+
+    const { bytes } = await rebuildDocument(
+      nodeRuntime,
+      { ...request, format: 'pdf' },
+      document,
+      silentCallContext,
+    );
+
+    expect(strFromU8(bytes, true).includes('/Subtype /Image')).toBe(isEmbedded);
+  });
+
   test('has one page for a source without text', async () => {
     const { bytes } = await rebuild('pdf', [createPage([])]);
     expect((await PDFDocument.load(bytes)).getPageCount()).toBe(1);
@@ -229,6 +266,24 @@ test('HTML sets its direction and isolates a phone number', async () => {
   const html = strFromU8((await rebuild('html', [LEASE_PAGE])).bytes);
   expect(html).toContain('<html lang="ar" dir="rtl">');
   expect(html).toMatch(/<bdi dir="ltr">\u200e?\+49 30 1234<\/bdi>/);
+});
+
+test.each([
+  [
+    [1, 1, 1],
+    [0, 0, 0],
+  ],
+  [
+    [0, 2, 2, 0],
+    [0, 1, 1, 0],
+  ],
+])('HTML nests list items of levels %j as %j', async (levels, expected) => {
+  const pairs = levels.map((listLevel) =>
+    createPair('Item', null, { kind: 'list_item', style: { listLevel } }),
+  );
+  const blocks = await readTextBlocks((await rebuild('html', [createPage(pairs)])).bytes);
+  const items = blocks.filter(({ kind }) => kind === 'list_item');
+  expect(items.map(({ style }) => style.listLevel)).toEqual(expected);
 });
 
 test('a sheet starts with its name as a heading', async () => {

@@ -9,6 +9,7 @@ import { readPageImages, type PageImage } from './outline/readImages';
 import { MAX_PAGE_COLUMN_COUNT } from './pageStyle';
 import { writePdf } from './pdf/writePdf';
 import { writePptx } from './pptx/writePptx';
+import { scaleProgress } from './progress';
 import { writeHtml } from './writeHtml';
 import { writeRtf } from './writeRtf';
 import { writeTxt } from './writeTxt';
@@ -69,9 +70,10 @@ export async function rebuildDocument(
       await context.reportProgress((IMAGE_PROGRESS_SHARE * imagesByPageIndex.size) / pages.length);
     }
   }
-  const { bytes, report = [] } = await writeBytes({ ...request, imagesByPageIndex }, runtime, {
-    reportProgress: (fraction) =>
-      context.reportProgress(IMAGE_PROGRESS_SHARE + (1 - IMAGE_PROGRESS_SHARE) * fraction),
-  });
+  const { bytes, report = [] } = await writeBytes(
+    { ...request, imagesByPageIndex },
+    runtime,
+    scaleProgress(context, IMAGE_PROGRESS_SHARE, 1),
+  );
   return { bytes, report: mergeReports(reportUnpositionedBlocks(pages, content), report) };
 }

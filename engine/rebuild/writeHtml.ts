@@ -118,30 +118,30 @@ function createImageElement({ image, width, isCentered }: OutlineImage): HtmlEle
   });
 }
 
-/** Puts list items in lists, each level inside the last item of the level above. */
+function createBlockElement(element: OutlineElement): HtmlElement {
+  if (element.type === 'paragraph') return createParagraphElement(element);
+  return element.type === 'table' ? createTableElement(element) : createImageElement(element);
+}
+
+/** Puts list items in lists, each inside the last item of a lower level. */
 function createBlockElements(elements: OutlineElement[]): HtmlElement[] {
   const blocks: HtmlElement[] = [];
-  const openLists: HtmlElement[] = [];
+  let openLists: { level: number; items: HtmlNode[] }[] = [];
   for (const element of elements) {
     if (element.type !== 'paragraph' || !element.list || element.headingLevel) {
-      openLists.length = 0;
-      if (element.type === 'paragraph') blocks.push(createParagraphElement(element));
-      else
-        blocks.push(
-          element.type === 'table' ? createTableElement(element) : createImageElement(element),
-        );
+      openLists = [];
+      blocks.push(createBlockElement(element));
       continue;
     }
-    openLists.splice(element.list.level + 1);
-    if (openLists.length <= element.list.level) {
-      const list = createElement(/\p{N}/u.test(element.list.marker) ? 'ol' : 'ul', {
-        dir: element.direction,
-      });
-      const parentItem = openLists.at(-1)?.childNodes.at(-1) as HtmlElement | undefined;
+    const { level, marker } = element.list;
+    openLists = openLists.filter((openList) => openList.level <= level);
+    if (openLists.at(-1)?.level !== level) {
+      const list = createElement(/\p{N}/u.test(marker) ? 'ol' : 'ul', { dir: element.direction });
+      const parentItem = openLists.at(-1)?.items.at(-1) as HtmlElement | undefined;
       (parentItem?.childNodes ?? blocks).push(list);
-      openLists.push(list);
+      openLists.push({ level, items: list.childNodes });
     }
-    openLists[openLists.length - 1].childNodes.push(createParagraphElement(element));
+    openLists[openLists.length - 1].items.push(createParagraphElement(element));
   }
   return blocks;
 }
@@ -152,7 +152,6 @@ function createSectionElement({ headers, elements, footers }: OutlineSection): H
 
   const blocks = [
     ...createMargin('header', headers),
-
     ...createBlockElements(elements),
     ...createMargin('footer', footers),
   ];

@@ -1,15 +1,11 @@
-import { imageMeta } from 'image-meta';
-
 import type { EncodedImage } from '../../../src/domain/images';
-import { MAX_IMAGE_MEGAPIXELS } from '../../../src/domain/limits';
 import type { EngineRuntime } from '../../runtime';
-import { readEmbeddedImage } from '../../text/embeddedImage';
+import { convertToPng, readImageHeader } from '../../text/embeddedImage';
 import type { OfficePackage } from '../package/officePackage';
 import type { Part } from '../package/relationships';
 import { findDescendants, type XmlElement } from '../xml/xmlElement';
 
 const PICTURE_PART_PATTERN = /\.(png|jpe?g|gif|webp)$/i;
-const PIXELS_PER_MEGAPIXEL = 1_000_000;
 
 /** Returns the name of the first raster picture that `container`, an element of `owner`, shows. */
 export function findPicturePartName(owner: Part, container: XmlElement): string | undefined {
@@ -25,15 +21,7 @@ export function createFigureAnchor(partName: string, figureIndex: number): strin
   return `${partName}#${figureIndex}`;
 }
 
-function readHeader(bytes: Uint8Array): Partial<ReturnType<typeof imageMeta>> {
-  try {
-    return imageMeta(bytes);
-  } catch {
-    return {};
-  }
-}
-
-/** Returns null for a picture that is missing, corrupt or too large, which leaves a gap only. */
+/** Returns null for a picture that is missing, has no valid header or exceeds the pixel limit. */
 export async function readPicture(
   runtime: EngineRuntime,
   officePackage: OfficePackage,
@@ -42,11 +30,7 @@ export async function readPicture(
   const partName = anchor.slice(0, anchor.lastIndexOf('#'));
   if (!officePackage.hasPart(partName)) return null;
   const bytes = await officePackage.readBytes(partName);
-  const { type, width, height } = readHeader(bytes);
-  if (!width || !height || width * height > MAX_IMAGE_MEGAPIXELS * PIXELS_PER_MEGAPIXEL)
-    return null;
-  if (type === 'png' || type === 'jpg') {
-    return { bytes, width, height, format: type === 'png' ? 'png' : 'jpeg' };
-  }
-  return readEmbeddedImage(runtime, bytes);
+  const header = readImageHeader(bytes);
+  if (!header) return null;
+  return header.format ? { ...header, format: header.format, bytes } : convertToPng(runtime, bytes);
 }

@@ -1,9 +1,11 @@
-import { ReadingDirection, type PDFDocument } from 'pdf-lib';
+import { ReadingDirection, type PDFDocument, type PDFImage } from 'pdf-lib';
 
 import type { Size } from '../../../src/domain/geometry';
+import type { EncodedImage } from '../../../src/domain/images';
 import type { Direction } from '../../../src/domain/languages';
 import { createPdf, savePdf } from '../../pdf/objects/pdfFile';
 import type { CallContext, EngineRuntime } from '../../runtime';
+import { convertToPng } from '../../text/embeddedImage';
 import { TextPainter } from '../../typesetting/textPainter';
 import { loadTypesetter } from '../../typesetting/typesetter';
 import type {
@@ -36,6 +38,7 @@ import {
 import { createTableStrips } from './tableStrips';
 
 interface PdfWriter extends TextTools {
+  runtime: EngineRuntime;
   document: PDFDocument;
   direction: Direction;
   paperScale: number;
@@ -47,18 +50,28 @@ const MARGIN_TEXT_GAP = 12;
 /** A higher header or footer is printed once, in the body, instead of on every page. */
 const MAX_MARGIN_TEXT_HEIGHT = 110;
 
+/** Returns null for a damaged PNG. */
+async function embedImage(
+  { document, runtime }: PdfWriter,
+  { format, bytes }: EncodedImage,
+): Promise<PDFImage | null> {
+  // pdf-lib reads the whole buffer behind a view, so it gets a copy.
+  if (format === 'jpeg') return document.embedJpg(new Uint8Array(bytes));
+  // pdf-lib's PNG decoder never returns on truncated data, so it gets only the codec's output.
+  const png = await convertToPng(runtime, bytes);
+  return png && document.embedPng(new Uint8Array(png.bytes));
+}
+
 async function createImageStrips(
-  { document, direction }: PdfWriter,
+  writer: PdfWriter,
   element: OutlineImage,
   area: Size,
 ): Promise<Strip[]> {
-  const { format } = element.image;
-  // pdf-lib reads the whole buffer behind a view.
-  const bytes = element.image.bytes.slice();
-  const image = await (format === 'png' ? document.embedPng(bytes) : document.embedJpg(bytes));
+  const image = await embedImage(writer, element.image);
+  if (!image) return [];
   const size = fitSize(element, area);
-  const startShare = direction === 'rtl' ? 1 : 0;
-  const offset = (area.width - size.width) * (element.isCentered ? 0.5 : startShare);
+  const startFraction = writer.direction === 'rtl' ? 1 : 0;
+  const offset = (area.width - size.width) * (element.isCentered ? 0.5 : startFraction);
   return [
     {
       height: size.height,
@@ -145,7 +158,10 @@ export async function writePdf(
   for (const [index, section] of sections.entries()) {
     const reportProgress = (fraction: number): Promise<void> =>
       context.reportProgress((index + fraction) / sections.length);
-    await writeSection({ ...tools, document, direction, paperScale, reportProgress }, section);
+    await writeSection(
+      { ...tools, runtime, document, direction, paperScale, reportProgress },
+      section,
+    );
   }
   tools.painter.embedFonts();
   return savePdf(document);

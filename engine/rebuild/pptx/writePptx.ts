@@ -4,6 +4,7 @@ import { loadTypesetter } from '../../typesetting/typesetter';
 import { buildOutline, type OutlineSource } from '../outline/buildOutline';
 import type { Outline } from '../outline/outline';
 import { MAX_PAGE_COLUMN_COUNT } from '../pageStyle';
+import { scaleProgress } from '../progress';
 import { layOutFlowingSlides } from './flowingSlides';
 import { combineDecks, layOutPositionedSlides } from './positionedSlides';
 import { writeDeck } from './writeDeck';
@@ -36,12 +37,14 @@ export async function writePptx(
       { maxColumnCount: MAX_TABLE_COLUMN_COUNT, keepsPositions: true },
     );
   const outline = buildPositionedOutline(content === 'translated' ? content : 'original');
-  let deck = await layOutPositionedSlides(typesetter, outline, context);
-  if (content === 'sideBySide' || content === 'interleaved') {
+  const isBilingual = content === 'sideBySide' || content === 'interleaved';
+  const firstContext = scaleProgress(context, 0, isBilingual ? 0.5 : 1);
+  let deck = await layOutPositionedSlides(typesetter, outline, firstContext);
+  if (isBilingual) {
     const translatedDeck = await layOutPositionedSlides(
       typesetter,
       buildPositionedOutline('translated'),
-      context,
+      scaleProgress(context, 0.5, 1),
     );
     deck = combineDecks(deck, translatedDeck, content);
   }

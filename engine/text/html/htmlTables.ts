@@ -1,6 +1,6 @@
 import type { TableRef } from '../../../src/domain/blocks';
 import { AppError } from '../../../src/domain/errors';
-import { getAttribute, isElement, type HtmlElement } from './htmlTree';
+import { getIntegerAttribute, isElement, type HtmlElement } from './htmlTree';
 
 /** Far above real tables, and low enough that a row's cost stays small. */
 const MAX_COLUMN_SPAN = 100;
@@ -11,7 +11,7 @@ function getChildElements(element: HtmlElement, tagNames: string[]): HtmlElement
 }
 
 function readSpan(cell: HtmlElement, name: string, maximum: number): number {
-  const span = Number.parseInt(getAttribute(cell, name) ?? '', 10) || 1;
+  const span = getIntegerAttribute(cell, name) ?? 1;
   return Math.min(Math.max(span, 1), maximum);
 }
 
@@ -27,7 +27,7 @@ export function locateCells(tableElement: HtmlElement, table: number): Map<HtmlE
     for (const cell of getChildElements(rowElement, ['td', 'th'])) {
       while (firstFreeRowByColumn[col] > row) col++;
       if (col >= MAX_COLUMN_COUNT)
-        throw new AppError('file_too_complex', `A table has over ${MAX_COLUMN_COUNT} columns`);
+        throw new AppError('file_too_complex', `columnCount exceeds ${MAX_COLUMN_COUNT}`);
       const rowSpan = readSpan(cell, 'rowspan', rows.length - row);
       const colSpan = readSpan(cell, 'colspan', MAX_COLUMN_SPAN);
       tableRefs.set(cell, {

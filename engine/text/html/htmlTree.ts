@@ -54,6 +54,12 @@ export function getAttribute(element: HtmlElement, name: string): string | null 
   return element.attrs.find((attribute) => attribute.name === name)?.value ?? null;
 }
 
+/** Returns null if the attribute is missing or not a number. */
+export function getIntegerAttribute(element: HtmlElement, name: string): number | null {
+  const value = Number.parseInt(getAttribute(element, name) ?? '', 10);
+  return Number.isNaN(value) ? null : value;
+}
+
 export function setAttribute(element: HtmlElement, name: string, value: string): void {
   const attribute = element.attrs.find((candidate) => candidate.name === name);
   if (attribute) attribute.value = value;

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import { nodeRuntime } from '../../../dev/node/nodeRuntime';
 import {
   openTextFile,
   readTextBlocks,
@@ -8,6 +9,15 @@ import {
   readTextPages,
   translateTextFile,
 } from '../../../dev/testing/textFiles';
+
+const PNG_WIDTH_OFFSET = 16;
+const PNG_HEIGHT_OFFSET = 20;
+
+function createPng(): Promise<Buffer> {
+  return sharp({ create: { width: 40, height: 20, channels: 3, background: 'red' } })
+    .png()
+    .toBuffer();
+}
 
 describe('reading', () => {
   test('reads a sentence with inline markup as one block', async () => {
@@ -34,6 +44,11 @@ describe('reading', () => {
     ]);
   });
 
+  test('numbers list items from zero', async () => {
+    const blocks = await readTextBlocks('<html><ol start="0"><li>A<li>B<li value="0">C</ol>');
+    expect(blocks.map(({ style }) => style.listMarker)).toEqual(['0.', '1.', '0.']);
+  });
+
   test('places cells around merged ones', async () => {
     const blocks = await readTextBlocks(
       '<html><table><tr><td rowspan=2>A<td colspan=2>B<tr><td>C<td>D',
@@ -54,13 +69,23 @@ describe('reading', () => {
   });
 
   test('takes figures only from images inside the file', async () => {
-    const png = await sharp({ create: { width: 40, height: 20, channels: 3, background: 'red' } })
-      .png()
-      .toBuffer();
+    const png = await createPng();
     const [page] = await readTextPages(
       `<html><p>Text</p><img src="remote.png"><img src="data:image/png;base64,${png.toString('base64')}">`,
     );
     expect(page.figures).toEqual([{ anchor: '0', blockIndex: 1, width: 30, height: 15 }]);
+  });
+
+  test('does not decode an image past the pixel limit', async () => {
+    const png = await createPng();
+    png.writeUInt32BE(20_000, PNG_WIDTH_OFFSET);
+    png.writeUInt32BE(20_000, PNG_HEIGHT_OFFSET);
+    const decodeImage = vi.spyOn(nodeRuntime.imageCodec, 'decodeImage');
+    onTestFinished(() => decodeImage.mockRestore());
+
+    await readTextPages(`<html><p>Text<img src="data:image/png;base64,${png.toString('base64')}">`);
+
+    expect(decodeImage).not.toHaveBeenCalled();
   });
 
   test('refuses nesting past the limit', async () => {

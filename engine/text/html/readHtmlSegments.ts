@@ -6,7 +6,13 @@ import { createFlowBlock, POINTS_PER_PIXEL, type FlowImage } from '../flowDocume
 import { checkCount } from '../limits';
 import { isBlockLevel, isOpaque, isVerbatim } from './elementKinds';
 import { locateCells } from './htmlTables';
-import { getAttribute, isElement, type HtmlElement, type HtmlNode } from './htmlTree';
+import {
+  getAttribute,
+  getIntegerAttribute,
+  isElement,
+  type HtmlElement,
+  type HtmlNode,
+} from './htmlTree';
 import { readInlineContent, type HtmlInlineContent } from './readInlineContent';
 
 /** Sibling `nodes` of `element` that form one paragraph. */
@@ -81,7 +87,7 @@ function readInlineImage(element: HtmlElement, blockIndex: number): FlowImage | 
 
 function takeListMarker(item: HtmlElement, { list }: Scope): string {
   if (!list?.isOrdered) return '•';
-  const number = Number.parseInt(getAttribute(item, 'value') ?? '', 10) || list.nextNumber;
+  const number = getIntegerAttribute(item, 'value') ?? list.nextNumber;
   list.nextNumber = number + 1;
   return `${number}.`;
 }
@@ -122,7 +128,7 @@ export function readHtmlSegments(root: HtmlElement): HtmlSegments {
         return { tableRef: scope.cellRefs.get(element), style: { ...scope.style, bold: true } };
       case 'ul':
       case 'ol': {
-        const nextNumber = Number.parseInt(getAttribute(element, 'start') ?? '', 10) || 1;
+        const nextNumber = getIntegerAttribute(element, 'start') ?? 1;
         const level = scope.list ? scope.list.level + 1 : 0;
         return { list: { level, isOrdered: tagName === 'ol', nextNumber } };
       }
