@@ -1,12 +1,10 @@
 import { t } from 'i18next';
 
 import { setUpI18n } from '../src/i18n/setup';
-import { getButton, launchApp } from './support/actions';
+import { getButton, launchApp, waitForRecognition } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { getPair } from './support/review';
 import { getStartButton } from './support/translation';
-
-const RECOGNITION_TIMEOUT_MS = 180_000;
 
 test.use({ locale: 'es' });
 test.beforeEach(() => setUpI18n('es'));
@@ -17,8 +15,7 @@ test("reads a scanned letter in the phone's language after four taps", async ({ 
 
   await page.getByRole('tab', { name: t('common.scan') }).click();
   await getButton(page, t('scanner.doneCount', { number: 3 })).click();
-  await expect(getButton(page, t('common.translate'))).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: RECOGNITION_TIMEOUT_MS });
+  await waitForRecognition(page);
   await getButton(page, t('common.translate')).click();
   await getStartButton(page, 1).click();
 

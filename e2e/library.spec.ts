@@ -14,9 +14,7 @@ import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ page }) => launchApp(page));
 
-test('acceptance 1: a fresh install shows the empty Library and 5 free operations', async ({
-  page,
-}) => {
+test('a fresh install shows the empty Library and 5 free operations', async ({ page }) => {
   await expect(page.getByText('No documents yet')).toBeVisible();
   await expect(getButton(page, '5 free')).toBeVisible();
 });

@@ -8,9 +8,9 @@ import {
   SAMPLE_PHOTO_PATHS,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { getCenter, holdAndDrag } from './support/pdfTools';
 
 const A4_ASPECT_RATIO = 210 / 297;
-const LONG_PRESS_MS = 500;
 
 async function openScanner(page: Page): Promise<void> {
   await launchApp(page);
@@ -25,12 +25,8 @@ async function getAspectRatio(image: Locator): Promise<number> {
 
 async function dragBy(page: Page, handle: Locator, deltaX: number, deltaY: number): Promise<void> {
   await handle.hover();
-  const box = (await handle.boundingBox())!;
-  await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_MS);
-  await page.mouse.move(box.x + box.width / 2 + deltaX, box.y + box.height / 2 + deltaY, {
-    steps: 8,
-  });
+  const [x, y] = await getCenter(handle);
+  await holdAndDrag(page, [x, y], [x + deltaX, y + deltaY]);
   await page.mouse.up();
 }
 

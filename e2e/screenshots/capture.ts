@@ -19,6 +19,7 @@ const VARIANTS = [
 ] as const;
 /** Time for sheets, images and the layout after a resize to settle. */
 const SETTLE_DELAY_MS = 500;
+const MAX_REPORTED_HTML_LENGTH = 240;
 
 type Capture = (screenName: string) => Promise<void>;
 
@@ -26,8 +27,20 @@ async function checkAccessibility(page: Page, screenName: string): Promise<void>
   const { violations } = await new AxeBuilder({ page }).exclude('iframe').setLegacyMode().analyze();
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 240)}`);
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, MAX_REPORTED_HTML_LENGTH)}`);
   expect.soft(seriousViolations, screenName).toEqual([]);
+}
+
+async function captureScreen(page: Page, variantName: string, screenName: string): Promise<void> {
+  const spinner = page.getByRole('progressbar', { name: t('common.loading'), exact: true });
+  await expect(spinner).toHaveCount(0);
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    const path = `${OUTPUT_DIRECTORY}/${variantName}-${viewport.width}/${screenName}.png`;
+    await page.screenshot({ path });
+  }
+  await checkAccessibility(page, screenName);
 }
 
 /**
@@ -45,23 +58,7 @@ export function captureScreens(
         setUpI18n(language);
         await page.addInitScript(() => localStorage.setItem('isDevToolbarHidden', 'true'));
         await launchApp(page);
-        await visitScreens(
-          page,
-          async (screenName) => {
-            await expect(
-              page.getByRole('progressbar', { name: t('common.loading'), exact: true }),
-            ).toHaveCount(0);
-            for (const viewport of VIEWPORTS) {
-              await page.setViewportSize(viewport);
-              await page.waitForTimeout(SETTLE_DELAY_MS);
-              await page.screenshot({
-                path: `${OUTPUT_DIRECTORY}/${name}-${viewport.width}/${screenName}.png`,
-              });
-            }
-            await checkAccessibility(page, screenName);
-          },
-          backend,
-        );
+        await visitScreens(page, (screenName) => captureScreen(page, name, screenName), backend);
       });
     });
   }

@@ -32,9 +32,9 @@ captureScreens('Export', async (page, capture, backend) => {
   await capture('export-ready-images');
   await getButton(page, t('common.done')).click();
 
-  await backend.fakeModel.setBehavior({ altersDates: true });
+  backend.fakeModel.setBehavior({ altersDates: true });
   await translateAndOpenExport(page, 'es');
-  await backend.fakeModel.setBehavior({});
+  backend.fakeModel.setBehavior({});
   await chooseOption(page, t('common.bilingual'));
   await waitForCover(page, 2);
   await capture('export-bilingual');

@@ -1,24 +1,24 @@
 import { readFileSync } from 'node:fs';
 
-import type { Page } from '@playwright/test';
 import { t } from 'i18next';
 
+import { BYTES_PER_MEGABYTE } from '../../src/domain/limits';
 import {
   getButton,
+  goBack,
   importFile,
   openTab,
   pickFiles,
   SAMPLE_DOCX_PATH,
   SAMPLE_PDF_PATH,
   SAMPLE_PHOTO_PATHS,
+  waitForRecognition,
 } from '../support/actions';
 import { createEncryptedPdf, createFilePayload } from '../support/files';
 import { expect } from '../support/fixtures';
 import { captureScreens } from './capture';
 
-function goBack(page: Page): Promise<void> {
-  return getButton(page, t('common.back')).click();
-}
+const LONG_PRESS = { delay: 900 };
 
 captureScreens('Library, Import and Document Detail', async (page, capture) => {
   await expect(page.getByText(t('library.emptyTitle'))).toBeVisible();
@@ -28,7 +28,7 @@ captureScreens('Library, Import and Document Detail', async (page, capture) => {
 
   await pickFiles(page, [
     createFilePayload('Tax office letter.pdf', createEncryptedPdf(SAMPLE_PDF_PATH, 'secret')),
-    createFilePayload('Annual report.pdf', Buffer.alloc(20 * 1024 * 1024)),
+    createFilePayload('Annual report.pdf', Buffer.alloc(20 * BYTES_PER_MEGABYTE)),
     createFilePayload('Contract.pdf', readFileSync(SAMPLE_PDF_PATH).subarray(0, 300)),
   ]);
   await expect(page.getByText(t('errors.damaged_file'))).toBeVisible();
@@ -39,7 +39,7 @@ captureScreens('Library, Import and Document Detail', async (page, capture) => {
   await getButton(page, t('importing.combine')).click();
   await expect(getButton(page, t('document.showText'))).toBeVisible();
   await capture('document-reading');
-  await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: 180_000 });
+  await waitForRecognition(page);
   await getButton(page, t('document.showText')).click();
   await capture('document-text');
   await page
@@ -77,11 +77,11 @@ captureScreens('Library, Import and Document Detail', async (page, capture) => {
   await page.getByRole('searchbox').fill('passport');
   await capture('library-no-result');
   await page.getByRole('searchbox').fill('');
-  await getButton(page, /^insurance-renewal/).click({ delay: 900 });
+  await getButton(page, /^insurance-renewal/).click(LONG_PRESS);
   await getButton(page, t('library.rename')).click();
   await capture('library-rename');
   await getButton(page, t('common.close')).click();
-  await getButton(page, /^insurance-renewal/).click({ delay: 900 });
+  await getButton(page, /^insurance-renewal/).click(LONG_PRESS);
   await getButton(page, t('common.delete')).click();
   await capture('library-delete');
 });

@@ -7,7 +7,9 @@ import { PDFDocument, PDFName, PDFString } from 'pdf-lib';
 import {
   chooseFiles,
   getButton,
+  goBack,
   openTab,
+  pressButton,
   SAMPLE_PDF_PATH,
   SAMPLE_PHOTO_PATHS,
 } from '../support/actions';
@@ -39,12 +41,8 @@ async function createSignedReport(): Promise<FilePayload> {
   );
 }
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return getButton(page, name).click();
-}
-
 async function discardAndGoBack(page: Page): Promise<void> {
-  await pressButton(page, t('common.back'));
+  await goBack(page);
   await pressButton(page, t('recognition.discard'));
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
@@ -63,8 +61,8 @@ captureScreens('PDF tools for pages', async (page, capture) => {
   await capture('tools-merge-choose');
   await pressButton(page, t('common.continue'));
   await capture('tools-merge-order');
-  await pressButton(page, t('common.back'));
-  await pressButton(page, t('common.back'));
+  await goBack(page);
+  await goBack(page);
 
   await openTool(page, 'reorder');
   await capture('tools-choose');
@@ -74,7 +72,7 @@ captureScreens('PDF tools for pages', async (page, capture) => {
   await pressButton(page, t('tools.rotate'));
   await getPageCell(page, 3).click();
   await capture('tools-pages-selected');
-  await pressButton(page, t('common.back'));
+  await goBack(page);
   await capture('tools-discard');
   await pressButton(page, t('common.cancel'));
   await pressButton(page, t('tools.saveChanges'));
@@ -89,14 +87,14 @@ captureScreens('PDF tools for pages', async (page, capture) => {
   await openTool(page, 'compress');
   await expect(page.getByText(t('tools.sizeAfter'), { exact: true })).toBeVisible();
   await capture('tools-compress');
-  await pressButton(page, t('common.back'));
+  await goBack(page);
   await openTool(page, 'split');
   await page.getByRole('textbox').fill('1-3, 12');
   await capture('tools-split-error');
   await page.getByRole('textbox').fill('1-3, 5, 6-8');
   await capture('tools-split');
   await discardAndGoBack(page);
-  await pressButton(page, t('common.back'));
+  await goBack(page);
 
   await pressButton(page, t('common.more'));
   await pressButton(page, t('document.earlierVersions'));
@@ -126,9 +124,9 @@ captureScreens('PDF tools for marks and pictures', async (page, capture) => {
   await pressButton(page, t('common.continue'));
   await expect(page.getByRole('img', { name: t('tools.placedSignature') })).toBeVisible();
   await capture('tools-sign-place');
-  await pressButton(page, t('common.back'));
+  await goBack(page);
   await capture('tools-sign-saved');
-  for (let count = 0; count < 3; count++) await pressButton(page, t('common.back'));
+  for (let count = 0; count < 3; count++) await goBack(page);
 
   await openTool(page, 'imagesToPdf');
   await capture('tools-images-empty');

@@ -1,15 +1,15 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { t } from 'i18next';
 
 import { getButton } from '../support/actions';
 import { expect } from '../support/fixtures';
 import { captureScreens } from './capture';
 
-function getPageButton(page: Page, number: number): ReturnType<typeof getButton> {
+function getPageButton(page: Page, number: number): Locator {
   return getButton(page, t('common.pageNumber', { number }));
 }
 
-captureScreens('scanner', async (page, capture) => {
+captureScreens('Scanner', async (page, capture) => {
   await page.goto('/scan?camera=blocked');
   await expect(getButton(page, t('common.openSettings'))).toBeVisible();
   await capture('scanner-permission');

@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 import { t } from 'i18next';
 
 import {
-  getButton,
+  goBack,
   goOffline,
   importFile,
+  pressButton,
   SAMPLE_DOCX_PATH,
   SAMPLE_PDF_PATH,
 } from '../support/actions';
@@ -19,13 +20,9 @@ import {
 } from '../support/translation';
 import { captureScreens } from './capture';
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return getButton(page, name).click();
-}
-
 async function returnToTabs(page: Page): Promise<void> {
-  await pressButton(page, t('common.back'));
-  await pressButton(page, t('common.back'));
+  await goBack(page);
+  await goBack(page);
 }
 
 captureScreens('Translate, Paywall and the plan', async (page, capture, backend) => {
@@ -55,7 +52,7 @@ captureScreens('Translate, Paywall and the plan', async (page, capture, backend)
   await expect(page.getByText(t('paywall.subscribedTitle'))).toBeVisible();
   await capture('paywall-subscribed');
   await pressButton(page, t('common.continue'));
-  await pressButton(page, t('common.back'));
+  await goBack(page);
   await returnToTabs(page);
 
   await importFile(page, SAMPLE_DOCX_PATH);

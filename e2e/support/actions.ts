@@ -15,11 +15,21 @@ export const SAMPLE_PHOTO_PATHS = [1, 2, 3].map((number) =>
   path.join(SAMPLES_DIRECTORY, `lease-${number}.jpg`),
 );
 
+export const RECOGNITION_TIMEOUT_MS = 180_000;
+
 setUpI18n('en');
 
 export function getButton(page: Page, name: string | RegExp): Locator {
   // The last one, because a sheet comes after the screen that it covers.
   return page.getByRole('button', { name, exact: true }).last();
+}
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return getButton(page, name).click();
+}
+
+export function goBack(page: Page): Promise<void> {
+  return pressButton(page, t('common.back'));
 }
 
 export function openTab(page: Page, name: string): Promise<void> {
@@ -55,6 +65,12 @@ export async function importFile(page: Page, file: string | FilePayload): Promis
   await pickFiles(page, file);
   await page.waitForURL(/\/documents\//);
   return new URL(page.url()).pathname.split('/')[2];
+}
+
+/** Waits on Document Detail until every page is recognized. */
+export async function waitForRecognition(page: Page): Promise<void> {
+  await expect(getButton(page, t('common.translate'))).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: RECOGNITION_TIMEOUT_MS });
 }
 
 /** Returns the file that pressing `control` shares or saves. */

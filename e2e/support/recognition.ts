@@ -2,10 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { t } from 'i18next';
 
 import { createScan } from '../../dev/testing/scannedPages';
-import { getButton, importFile } from './actions';
+import { getButton, importFile, RECOGNITION_TIMEOUT_MS } from './actions';
 import { createFilePayload } from './files';
-
-const RECOGNITION_TIMEOUT_MS = 90_000;
 
 /** Imports a page with an ink stain on its only number, and opens the check of that number. */
 export async function openNumberCheck(page: Page): Promise<void> {

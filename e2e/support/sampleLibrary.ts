@@ -12,12 +12,12 @@ import {
   SAMPLE_DOCX_PATH,
   SAMPLE_PDF_PATH,
   SAMPLE_PHOTO_PATHS,
+  waitForRecognition,
 } from './actions';
 import { createFilePayload } from './files';
 import { expect } from './fixtures';
-import { getBalanceChip, getStartButton, openTranslateSetup, purchasePro } from './translation';
-
-const RECOGNITION_TIMEOUT_MS = 180_000;
+import { translateAndOpenReview } from './review';
+import { getBalanceChip, purchasePro } from './translation';
 
 export async function returnToLibrary(page: Page): Promise<void> {
   while (page.url().includes('/documents/')) {
@@ -35,11 +35,8 @@ async function importAndTranslate(
   targetLanguage: LanguageCode,
 ): Promise<void> {
   await importFile(page, createFilePayload(name, readFileSync(filePath)));
-  await expect(getButton(page, t('common.translate'))).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: RECOGNITION_TIMEOUT_MS });
-  await openTranslateSetup(page, targetLanguage);
-  await getStartButton(page, 1).click();
-  await page.waitForURL(/\/review\?/);
+  await waitForRecognition(page);
+  await translateAndOpenReview(page, targetLanguage);
   await returnToLibrary(page);
 }
 
