@@ -38,7 +38,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   await connection.executeStatement('pragma foreign_keys = on', []);
   // Overwrites deleted rows, so that a deleted document's text does not stay in the file.
   await connection.executeStatement('pragma secure_delete = on', []);
-  // Row ids are random, so a large import writes all over their index, which must fit in the cache.
+  // The ids of copied blocks are random, so a large copy writes all over their index, which must fit in the cache.
   await connection.executeStatement(`pragma cache_size = -${PAGE_CACHE_KILOBYTES}`, []);
   await migrateDatabase(connection);
 

@@ -7,9 +7,18 @@ import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types
 
 /** Returns a query that yields `rows`, for `session.insert(table).select(…)`. */
 export function selectJsonRows<T extends Table>(table: T, rows: T['$inferSelect'][]): SQL {
-  const values = Object.keys(getTableColumns(table)).map((key) => `value ->> '${key}'`);
-  // Without a `where`, SQLite would read a following `on conflict` as a join condition.
-  return sql`select ${sql.raw(values.join(', '))} from json_each(${JSON.stringify(rows)}) where true`;
+  const keys = Object.keys(getTableColumns(table));
+  const json = JSON.stringify(rows.map((row) => keys.map((key) => row[key])));
+  const values = sql.raw(keys.map((_, index) => `item ->> ${index}`).join(', '));
+  // `materialized` parses each row once instead of once for each column. Without the `where`,
+  // SQLite would read a following `on conflict` as a join condition.
+  return sql`with items as materialized (select jsonb(value) as item from json_each(${json}))
+    select ${values} from items where true`;
+}
+
+/** Like Drizzle's `inArray`, with one parameter for all `values`. */
+export function isInList(column: Column, values: string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
 function toJsonValue(column: Column): SQL {

@@ -1,8 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { splitIntoBatches } from './batches';
 import type { Session } from './database';
-import { selectJsonRows } from './jsonRows';
+import { isInList, selectJsonRows } from './jsonRows';
 import { translationMemory, translations } from './schema/translations';
 
 export type MemoryEntry = Omit<typeof translationMemory.$inferSelect, 'translationId'>;
@@ -20,7 +20,7 @@ export async function listMemoryEntries(
       .select({ sourceMarkup, targetMarkup, isEdited, updatedAt })
       .from(translationMemory)
       .innerJoin(translations, eq(translations.id, translationMemory.translationId))
-      .where(and(inArray(sourceMarkup, batch), eq(translations.settingsKey, settingsKey)))
+      .where(and(isInList(sourceMarkup, batch), eq(translations.settingsKey, settingsKey)))
       .orderBy(isEdited, updatedAt);
     for (const row of rows) entries.push(row);
   }

@@ -1,23 +1,23 @@
-import { zipSync } from 'fflate';
-
 import { reportUnpositionedBlocks } from '../../domain/blockReports';
 import { hasImagePages } from '../../domain/documents';
 import type { CallOptions } from '../../domain/engine/engineApi';
 import { throwIfCancelled } from '../../domain/errors';
 import type { BlockReport, ExportFormat, WrittenFile } from '../../domain/exports';
-import { createSegments } from '../../domain/segments/segments';
+import { createSegment } from '../../domain/segments/segments';
 import type { OutgoingFile } from '../../services/deviceServices';
 import { getFileExtension } from '../../storage/fileStore';
-import type { DocumentRecord } from '../../storage/schema/documents';
+import type { BlockRecord, DocumentRecord } from '../../storage/schema/documents';
 import type { WorkflowContext } from '../context';
 import { withDocumentHandle } from '../documentPdf';
 import { retryAfterEngineRestart } from '../engineDocuments';
+import { mapInSlices } from '../mapInSlices';
 import { withExportDirectory } from './exportDirectory';
 import { isImageFormat, type ExportOptions } from './exportPlan';
 import { loadExportSource, type ExportSource } from './exportSource';
 import { createBaseName, createPageFileName, getMimeType } from './fileNames';
 import { renderPages } from './renderPages';
 import { rebuildDocument, scaleProgress, writePdf, writeSourceFormat } from './writeDocument';
+import { zipFiles } from './zipFiles';
 
 export interface ExportRequest extends ExportOptions {
   /** As the user typed it. */
@@ -47,6 +47,7 @@ export interface ExportResult {
 
 /** The share of the progress that the PDF takes when its pages are then rendered. */
 const PDF_PROGRESS_SHARE = 0.4;
+const REPORT_SLICE_CHARACTER_COUNT = 100_000;
 
 /** A template or a file with macros opens only under its own extension, such as `dotx`. */
 export function getExportExtension(
@@ -146,20 +147,37 @@ async function writeFiles(
   };
 }
 
-function identifyBlocks(report: BlockReport[], { pages }: ExportSource): ReportedBlock[] {
-  const blocks = new Map(
-    pages.flatMap(({ pageIndex, pairs }) =>
-      pairs.map(({ source }) => [`${pageIndex} ${source.anchor}`, source] as const),
-    ),
+function describeBlock(entry: BlockReport, block: BlockRecord): ReportedBlock {
+  // A block that holds only a link or an account number is never sent for translation.
+  const isKept = entry.outcome === 'untranslated' && createSegment([block]) === null;
+  const { id: blockId, text, isTranslatable } = block;
+  return { ...entry, outcome: isKept ? 'kept' : entry.outcome, blockId, text, isTranslatable };
+}
+
+async function identifyBlocks(
+  report: BlockReport[],
+  { pages }: ExportSource,
+): Promise<ReportedBlock[]> {
+  const blocksByPage = new Map(
+    pages.map(({ pageIndex, pairs }) => [
+      pageIndex,
+      new Map(pairs.map(({ source }) => [source.anchor, source])),
+    ]),
   );
-  return report.flatMap((entry) => {
-    const block = blocks.get(`${entry.pageIndex} ${entry.anchor}`);
-    if (!block) return [];
-    // A block that holds only a link or an account number is never sent for translation.
-    const isKept = entry.outcome === 'untranslated' && createSegments([block]).length === 0;
-    const { id: blockId, text, isTranslatable } = block;
-    return [{ ...entry, outcome: isKept ? 'kept' : entry.outcome, blockId, text, isTranslatable }];
-  });
+  const findBlock = ({ pageIndex, anchor }: BlockReport): BlockRecord | undefined =>
+    blocksByPage.get(pageIndex)?.get(anchor);
+  const blocks = await mapInSlices(
+    report,
+    {
+      maxCharacterCount: REPORT_SLICE_CHARACTER_COUNT,
+      countCharacters: (entry) => findBlock(entry)?.text.length ?? 0,
+    },
+    (entry) => {
+      const block = findBlock(entry);
+      return block && describeBlock(entry, block);
+    },
+  );
+  return blocks.filter((block) => block !== undefined);
 }
 
 /** Writes the export into a temporary directory. After a failure or cancellation, no file is left. */
@@ -181,8 +199,9 @@ export async function exportDocument(
       { directory, baseName },
       call,
     );
+    const reportedBlocks = await identifyBlocks(report, source);
     throwIfCancelled(call.signal);
-    return { directory, baseName, files, report: identifyBlocks(report, source) };
+    return { directory, baseName, files, report: reportedBlocks };
   });
 }
 
@@ -192,7 +211,5 @@ export async function getShareableFile(
   { directory, baseName, files }: ExportResult,
 ): Promise<ExportedFile> {
   if (files.length === 1) return files[0];
-  const entries: Record<string, Uint8Array> = {};
-  for (const { name, path } of files) entries[name] = await context.files.readFile(path);
-  return storeFile(context, directory, `${baseName}.zip`, zipSync(entries, { level: 0 }));
+  return storeFile(context, directory, `${baseName}.zip`, await zipFiles(context.files, files));
 }

@@ -34,9 +34,13 @@ export function rebuildDocument(
   };
   const writeFile = (handle: DocumentHandle | null): Promise<WrittenFile> =>
     context.engine.call('rebuild.write', { ...request, handle }, call);
-  // The source is opened only for its pictures, which these two formats leave out.
-  if (format === 'txt' || format === 'xlsx') return retryAfterEngineRestart(() => writeFile(null));
-  return withDocumentHandle(context, document, pageRecords, writeFile);
+  // The source is opened only for its pictures, since a large workbook takes long to parse.
+  const mayHavePictures =
+    hasFixedLayout(document.sourceKind) || pages.some(({ figures }) => figures.length > 0);
+  const writesPictures = format !== 'txt' && format !== 'xlsx';
+  return mayHavePictures && writesPictures
+    ? withDocumentHandle(context, document, pageRecords, writeFile)
+    : retryAfterEngineRestart(() => writeFile(null));
 }
 
 /** Returns the Office or text file itself, or a copy with the translation written into it. */
