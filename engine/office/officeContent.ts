@@ -23,7 +23,7 @@ export interface TextUnit {
   bbox?: Box;
   /** Absent for text that must stay as it is. Edits the tree of `partName`. */
   writeTranslation?(translation: RichText, options: WriteOptions): void;
-  /** The same text in other places of the file, which takes the same translation. */
+  /** The same text elsewhere in the file, which takes the same translation. */
   duplicates?: TextUnit[];
 }
 

@@ -18,7 +18,7 @@ export { rejectCompoundFile } from './compoundFile';
 interface OfficeFormat {
   format: DocumentFormat;
   /** Extensions for templates, slideshows and files with macros start like the format's. */
-  extensionStems: { document: string; template: string };
+  extensionPrefixes: { document: string; template: string };
   readContent(mainPart: Part): OfficeContent;
 }
 
@@ -28,7 +28,7 @@ const OFFICE_FORMATS = new Map<string, OfficeFormat>([
     'w:document',
     {
       format: 'docx',
-      extensionStems: { document: 'doc', template: 'dot' },
+      extensionPrefixes: { document: 'doc', template: 'dot' },
       readContent: readWordDocument,
     },
   ],
@@ -36,7 +36,7 @@ const OFFICE_FORMATS = new Map<string, OfficeFormat>([
     'x:workbook',
     {
       format: 'xlsx',
-      extensionStems: { document: 'xls', template: 'xlt' },
+      extensionPrefixes: { document: 'xls', template: 'xlt' },
       readContent: readWorkbook,
     },
   ],
@@ -44,7 +44,7 @@ const OFFICE_FORMATS = new Map<string, OfficeFormat>([
     'p:presentation',
     {
       format: 'pptx',
-      extensionStems: { document: 'ppt', template: 'pot' },
+      extensionPrefixes: { document: 'ppt', template: 'pot' },
       readContent: readPresentation,
     },
   ],
@@ -62,11 +62,11 @@ function findMainPartName(officePackage: OfficePackage): string {
   return partName;
 }
 
-function getFileExtension({ extensionStems }: OfficeFormat, mainPart: Part): string {
+function getFileExtension({ extensionPrefixes }: OfficeFormat, mainPart: Part): string {
   const contentType = getContentType(mainPart.officePackage, mainPart.name) ?? '';
   const suffix = /macroEnabled/i.test(contentType) ? 'm' : 'x';
   if (/slideshow/i.test(contentType)) return `pps${suffix}`;
-  return extensionStems[/template/i.test(contentType) ? 'template' : 'document'] + suffix;
+  return extensionPrefixes[/template/i.test(contentType) ? 'template' : 'document'] + suffix;
 }
 
 function toBlock(unit: TextUnit, index: number): Block {

@@ -6,11 +6,11 @@ import type { CallContext, EngineRuntime } from '../runtime';
 import type { OfficeContent, OfficePage, Outcome, TextUnit, WriteResult } from './officeContent';
 import { isStrictPart, type Part } from './package/relationships';
 
-/** The share of the progress that writing the pages takes. The rest is fitting and packing. */
-const PAGE_PROGRESS_SHARE = 0.5;
+/** The fraction of the progress that writing the pages takes. The rest is fitting and packing. */
+const PAGE_PROGRESS_FRACTION = 0.5;
 
-function listCopies(unit: TextUnit): TextUnit[] {
-  return [unit, ...(unit.duplicates ?? []).flatMap(listCopies)];
+function listWithDuplicates(unit: TextUnit): TextUnit[] {
+  return [unit, ...(unit.duplicates ?? []).flatMap(listWithDuplicates)];
 }
 
 function writePair(
@@ -27,7 +27,7 @@ function writePair(
     return { outcome: 'untranslated' };
   }
   const outcome: Outcome = { outcome: 'fitted' };
-  for (const copy of listCopies(unit)) {
+  for (const copy of listWithDuplicates(unit)) {
     mainPart.officePackage.editRoot(copy.partName);
     result.outcomes.set(copy, outcome);
     copy.writeTranslation?.(translation, result);
@@ -55,14 +55,14 @@ export async function writeTranslation(
   for (const { pageIndex, pairs } of pages) {
     const page = officeContent.pages.at(pageIndex);
     pageOutcomes.push(pairs.map((pair) => writePair(pair, page, mainPart, result)));
-    await context.reportProgress((PAGE_PROGRESS_SHARE * pageOutcomes.length) / pages.length);
+    await context.reportProgress((PAGE_PROGRESS_FRACTION * pageOutcomes.length) / pages.length);
   }
   await officeContent.finishTranslation(result);
-  const report = pages.flatMap(({ pageIndex, pairs }, position) =>
+  const report = pages.flatMap(({ pageIndex, pairs }, pageOffset) =>
     pairs.map(({ source }, index) => ({
       pageIndex,
       anchor: source.anchor,
-      ...pageOutcomes[position][index],
+      ...pageOutcomes[pageOffset][index],
     })),
   );
   return { bytes: await mainPart.officePackage.save(), report };

@@ -1,9 +1,9 @@
-/** The look that all rebuilt documents share. Lengths are in points. */
+/** The style that all rebuilt documents share. Lengths are in points. */
 import { A4_PAGE_SIZE, rotateSize, type Size } from '../../src/domain/geometry';
-import { TWIPS_PER_POINT } from '../office/word/wordSchema';
+import { HALF_POINTS_PER_POINT, TWIPS_PER_POINT } from '../office/word/wordSchema';
 import type { OutlineParagraph, OutlineSection, OutlineTable } from './outline/outline';
 
-/** Stands as the author, where a library would name itself. */
+/** The author in the metadata, which would otherwise be the name of a library. */
 export const APPLICATION_NAME = 'Twinleaf';
 
 /** Office installs it everywhere, with Latin, Cyrillic, Greek, Arabic and Hebrew letters. */
@@ -80,9 +80,8 @@ export function fitSize(size: Size, bounds: Size): Size {
   return { width: size.width * scale, height: size.height * scale };
 }
 
-/** Returns the red, green and blue of `#rrggbb`, each from 0 to 255. */
-export function getColorChannels(color: string): number[] {
-  return [1, 3, 5].map((offset) => Number.parseInt(color.slice(offset, offset + 2), 16));
+export function toHalfPoints(points: number): number {
+  return Math.round(points * HALF_POINTS_PER_POINT);
 }
 
 export function toTwips(points: number): number {

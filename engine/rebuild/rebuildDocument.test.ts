@@ -71,7 +71,7 @@ const LEASE_PAGE = createPage([
   createPair('Copy', 'نسخة', { kind: 'footer' }),
 ]);
 
-function rebuild(
+function rebuildFile(
   format: RebuiltFormat,
   pages: TranslatedPage[],
   request: Partial<RebuildRequest> = {},
@@ -85,28 +85,37 @@ function rebuild(
 }
 
 async function rebuildParts(
-  ...parameters: Parameters<typeof rebuild>
+  ...parameters: Parameters<typeof rebuildFile>
 ): Promise<Record<string, string>> {
-  const entries = Object.entries(unzipSync((await rebuild(...parameters)).bytes));
+  const entries = Object.entries(unzipSync((await rebuildFile(...parameters)).bytes));
   return Object.fromEntries(entries.map(([name, bytes]) => [name, strFromU8(bytes)]));
 }
 
 describe('Word', () => {
-  test('has heading styles, numbered lists, merged cells, a header and a footer', async () => {
+  test.each([
+    ['a heading style', 'document', '<w:pStyle w:val="Heading2"/>'],
+    ['a merged cell', 'document', '<w:gridSpan w:val="2"/>'],
+    ['the start number of a list', 'numbering', '<w:start w:val="3"/>'],
+    ['a header', 'header1', 'Northgate'],
+    ['a footer', 'footer1', 'Copy'],
+  ])('has %s', async (_, partName, expected) => {
     const parts = await rebuildParts('docx', [LEASE_PAGE], { content: 'original' });
-    const body = parts['word/document.xml'];
-    expect(body).toContain('<w:pStyle w:val="Heading2"/>');
-    expect(body).toContain('<w:gridSpan w:val="2"/>');
-    expect(new Set(body.match(/<w:numId [^>]*>/g)).size).toBe(1);
-    expect(parts['word/numbering.xml']).toContain('<w:start w:val="3"/>');
-    expect(parts['word/header1.xml']).toContain('Northgate');
-    expect(parts['word/footer1.xml']).toContain('Copy');
+    expect(parts[`word/${partName}.xml`]).toContain(expected);
   });
 
-  test('runs right to left, with a phone number kept in order', async () => {
+  test('puts consecutive numbers in one list', async () => {
+    const body = (await rebuildParts('docx', [LEASE_PAGE]))['word/document.xml'];
+    expect(new Set(body.match(/<w:numId [^>]*>/g)).size).toBe(1);
+  });
+
+  test('sets paragraphs and tables right to left', async () => {
     const body = (await rebuildParts('docx', [LEASE_PAGE]))['word/document.xml'];
     expect(body).toContain('<w:bidiVisual/>');
     expect(body.match(/<w:bidi\/>/g)).toHaveLength(6);
+  });
+
+  test('keeps a phone number in order', async () => {
+    const body = (await rebuildParts('docx', [LEASE_PAGE]))['word/document.xml'];
     expect(body).toContain('>\u200e+49 30 1234<');
   });
 
@@ -141,15 +150,20 @@ describe('Word', () => {
 });
 
 describe('Excel', () => {
-  test('has a right-to-left sheet for the table, with numbers as numbers and identifiers as text', async () => {
+  test('has one sheet for the table and one for the other text', async () => {
     const parts = await rebuildParts('xlsx', [LEASE_PAGE]);
     expect(parts['xl/workbook.xml'].match(/<sheet /g)).toHaveLength(2);
-    expect(parts['xl/worksheets/sheet1.xml']).toContain('rightToLeft="1"');
-    expect(parts['xl/worksheets/sheet1.xml']).toContain('<v>1250</v>');
-    expect(parts['xl/sharedStrings.xml']).toContain('>007<');
   });
 
-  test('keeps text that looks like one of its escapes', async () => {
+  test.each([
+    ['a right-to-left sheet', 'worksheets/sheet1', 'rightToLeft="1"'],
+    ['a quantity as a number', 'worksheets/sheet1', '<v>1250</v>'],
+    ['an identifier as text', 'sharedStrings', '>007<'],
+  ])('writes %s', async (_, partName, expected) => {
+    expect((await rebuildParts('xlsx', [LEASE_PAGE]))[`xl/${partName}.xml`]).toContain(expected);
+  });
+
+  test('escapes text in the form _xHHHH_', async () => {
     const parts = await rebuildParts('xlsx', [createPage([createPair('a_x0041_b', null)])]);
     expect(parts['xl/sharedStrings.xml']).toContain('a_x005F_x0041_b');
   });
@@ -195,13 +209,17 @@ describe('PowerPoint', () => {
   });
 
   test('reports a translation that does not fit its box', async () => {
-    const { report } = await rebuild('pptx', [createPositionedPage(0, 'إيجار '.repeat(200))]);
+    const { report } = await rebuildFile('pptx', [createPositionedPage(0, 'إيجار '.repeat(200))]);
     expect(report).toMatchObject([{ outcome: 'overflowed' }]);
   });
 
-  test('writes one set of properties for each paragraph, and mirrors tables', async () => {
+  test('writes one set of properties for each paragraph', async () => {
     const slide = (await rebuildParts('pptx', [LEASE_PAGE]))['ppt/slides/slide1.xml'];
     expect(slide).not.toContain('</a:r><a:pPr');
+  });
+
+  test('reverses the columns of a right-to-left table', async () => {
+    const slide = (await rebuildParts('pptx', [LEASE_PAGE]))['ppt/slides/slide1.xml'];
     expect(slide).toMatch(/1,250\.00.*007/);
   });
 });
@@ -209,7 +227,7 @@ describe('PowerPoint', () => {
 describe('PDF', () => {
   test('flows a cell that is higher than a page over several pages, losing nothing', async () => {
     const words = Array.from({ length: 2500 }, (_, index) => `word${index}`);
-    const { bytes } = await rebuild(
+    const { bytes } = await rebuildFile(
       'pdf',
       [createPage([createCell(words.join(' '), null, 0, 0)])],
       { content: 'original' },
@@ -247,13 +265,13 @@ describe('PDF', () => {
   });
 
   test('has one page for a source without text', async () => {
-    const { bytes } = await rebuild('pdf', [createPage([])]);
+    const { bytes } = await rebuildFile('pdf', [createPage([])]);
     expect((await PDFDocument.load(bytes)).getPageCount()).toBe(1);
   });
 });
 
 test.each(['rtf', 'html'] as const)('%s keeps headings, list markers and cells', async (format) => {
-  const blocks = await readTextBlocks((await rebuild(format, [LEASE_PAGE])).bytes);
+  const blocks = await readTextBlocks((await rebuildFile(format, [LEASE_PAGE])).bytes);
   expect(blocks.find((block) => block.text === 'عقد')?.style.headingLevel).toBe(2);
   expect(blocks.find((block) => block.text === 'ادفع')?.style.listMarker).toBe('3.');
   expect(blocks.find((block) => block.text === '1,250.00')?.tableRef).toMatchObject({
@@ -262,9 +280,13 @@ test.each(['rtf', 'html'] as const)('%s keeps headings, list markers and cells',
   });
 });
 
-test('HTML sets its direction and isolates a phone number', async () => {
-  const html = strFromU8((await rebuild('html', [LEASE_PAGE])).bytes);
+test('HTML sets its language and direction', async () => {
+  const html = strFromU8((await rebuildFile('html', [LEASE_PAGE])).bytes);
   expect(html).toContain('<html lang="ar" dir="rtl">');
+});
+
+test('HTML isolates a phone number', async () => {
+  const html = strFromU8((await rebuildFile('html', [LEASE_PAGE])).bytes);
   expect(html).toMatch(/<bdi dir="ltr">\u200e?\+49 30 1234<\/bdi>/);
 });
 
@@ -281,13 +303,13 @@ test.each([
   const pairs = levels.map((listLevel) =>
     createPair('Item', null, { kind: 'list_item', style: { listLevel } }),
   );
-  const blocks = await readTextBlocks((await rebuild('html', [createPage(pairs)])).bytes);
+  const blocks = await readTextBlocks((await rebuildFile('html', [createPage(pairs)])).bytes);
   const items = blocks.filter(({ kind }) => kind === 'list_item');
   expect(items.map(({ style }) => style.listLevel)).toEqual(expected);
 });
 
 test('a sheet starts with its name as a heading', async () => {
-  const { bytes } = await rebuild('html', [
+  const { bytes } = await rebuildFile('html', [
     createPage([createCell('900', null, 0, 0)], { label: 'Budget' }),
   ]);
   expect((await readTextBlocks(bytes)).filter(({ kind }) => kind === 'heading')).toMatchObject([
@@ -295,11 +317,11 @@ test('a sheet starts with its name as a heading', async () => {
   ]);
 });
 
-test('a link that could run code loses its target', async () => {
+test('omits the target of a javascript: link', async () => {
   const codes = [
     { id: 1, type: 'span', start: 0, end: 4, style: { linkUrl: 'javascript:run()' } } as const,
   ];
-  const { bytes } = await rebuild('html', [createPage([createPair('Open', null, { codes })])]);
+  const { bytes } = await rebuildFile('html', [createPage([createPair('Open', null, { codes })])]);
   expect(strFromU8(bytes)).not.toContain('javascript');
 });
 

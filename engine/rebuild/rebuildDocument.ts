@@ -15,12 +15,12 @@ import { writeRtf } from './writeRtf';
 import { writeTxt } from './writeTxt';
 import { writeXlsx } from './xlsx/writeXlsx';
 
-const PAGED = { maxColumnCount: MAX_PAGE_COLUMN_COUNT, keepsColumns: true };
+const PAGED_OPTIONS = { maxColumnCount: MAX_PAGE_COLUMN_COUNT, keepsColumns: true };
 /** Formats that scroll sideways. The limit bounds the blank cells of a sparse sheet. */
-const SCROLLING = { maxColumnCount: 256 };
+const SCROLLING_OPTIONS = { maxColumnCount: 256 };
 
-/** The share of the progress that reading the images takes. */
-const IMAGE_PROGRESS_SHARE = 0.3;
+/** The fraction of the progress that reading the images takes. */
+const IMAGE_PROGRESS_FRACTION = 0.3;
 
 async function writeBytes(
   source: OutlineSource,
@@ -29,29 +29,29 @@ async function writeBytes(
 ): Promise<Pick<WrittenFile, 'bytes'> & Partial<WrittenFile>> {
   switch (source.format) {
     case 'pdf':
-      return { bytes: await writePdf(buildOutline(source, PAGED), runtime, context) };
+      return { bytes: await writePdf(buildOutline(source, PAGED_OPTIONS), runtime, context) };
     case 'docx':
-      return { bytes: await writeDocx(buildOutline(source, PAGED)) };
+      return { bytes: await writeDocx(buildOutline(source, PAGED_OPTIONS)) };
     case 'rtf':
-      return { bytes: writeRtf(buildOutline(source, PAGED)) };
+      return { bytes: writeRtf(buildOutline(source, PAGED_OPTIONS)) };
     case 'xlsx':
       return {
-        bytes: await writeXlsx(buildOutline(source, { ...SCROLLING, hasSheetNames: true })),
+        bytes: await writeXlsx(buildOutline(source, { ...SCROLLING_OPTIONS, hasSheetNames: true })),
       };
     case 'html':
-      return { bytes: writeHtml(buildOutline(source, SCROLLING)) };
+      return { bytes: writeHtml(buildOutline(source, SCROLLING_OPTIONS)) };
     case 'txt':
-      return { bytes: writeTxt(buildOutline(source, SCROLLING)) };
+      return { bytes: writeTxt(buildOutline(source, SCROLLING_OPTIONS)) };
     case 'pptx':
       return writePptx(source, runtime, context);
   }
 }
 
-function mergeReports(report: BlockReport[], exceptions: BlockReport[]): BlockReport[] {
+function mergeReports(report: BlockReport[], fitReports: BlockReport[]): BlockReport[] {
   const getKey = ({ pageIndex, anchor }: BlockReport): string => `${pageIndex} ${anchor}`;
-  const exceptionsByKey = new Map(exceptions.map((exception) => [getKey(exception), exception]));
+  const fitReportsByKey = new Map(fitReports.map((fitReport) => [getKey(fitReport), fitReport]));
   return report.map(
-    (entry) => (entry.outcome === 'fitted' && exceptionsByKey.get(getKey(entry))) || entry,
+    (entry) => (entry.outcome === 'fitted' && fitReportsByKey.get(getKey(entry))) || entry,
   );
 }
 
@@ -67,13 +67,15 @@ export async function rebuildDocument(
   if (document) {
     for (const page of pages) {
       imagesByPageIndex.set(page.pageIndex, await readPageImages(runtime, document, page));
-      await context.reportProgress((IMAGE_PROGRESS_SHARE * imagesByPageIndex.size) / pages.length);
+      await context.reportProgress(
+        (IMAGE_PROGRESS_FRACTION * imagesByPageIndex.size) / pages.length,
+      );
     }
   }
   const { bytes, report = [] } = await writeBytes(
     { ...request, imagesByPageIndex },
     runtime,
-    scaleProgress(context, IMAGE_PROGRESS_SHARE, 1),
+    scaleProgress(context, IMAGE_PROGRESS_FRACTION, 1),
   );
   return { bytes, report: mergeReports(reportUnpositionedBlocks(pages, content), report) };
 }

@@ -1,5 +1,6 @@
 import type { Size } from '../../src/domain/geometry';
 import type { Direction } from '../../src/domain/languages';
+import { getColorChannels } from '../office/text/textColors';
 import { splitRunsByDirection } from '../text/directionalRuns';
 import { escapeRtfText } from '../text/rtf/rtfCharacters';
 import { formatRunWords } from '../text/rtf/runWords';
@@ -17,7 +18,7 @@ import {
   type OutlineTable,
 } from './outline/outline';
 import * as style from './pageStyle';
-import { toTwips } from './pageStyle';
+import { toHalfPoints, toTwips } from './pageStyle';
 
 const ALIGNMENT_WORDS = { left: '\\ql', center: '\\qc', right: '\\qr', justify: '\\qj' };
 const DECIMAL_LIST_FORMAT = 0;
@@ -30,7 +31,7 @@ function toHex(byte: number): string {
 
 function formatListLevel({ prefix, start, suffix }: ListDefinition, level: number): string {
   const isNumbered = start !== null;
-  // The text starts with its length, and the byte `level` stands for the item's number.
+  // The text starts with its length, and the byte `level` is the placeholder of the item's number.
   const length = prefix.length + suffix.length + Number(isNumbered);
   const text = `\\'${toHex(length)}${escapeRtfText(prefix)}${isNumbered ? `\\'${toHex(level)}` : ''}${suffix}`;
   const numbers = isNumbered ? `\\'${toHex(prefix.length + 1)}` : '';
@@ -55,9 +56,9 @@ function formatListTables(definitions: ListDefinition[]): string {
 function formatStylesheet(): string {
   const headings = style.HEADING_FONT_SIZES.map(
     (size, index) =>
-      `{\\s${index + 1}\\keepn\\outlinelevel${index}\\b\\fs${size * 2}\\sbasedon0\\snext0 heading ${index + 1};}`,
+      `{\\s${index + 1}\\keepn\\outlinelevel${index}\\b\\fs${toHalfPoints(size)}\\sbasedon0\\snext0 heading ${index + 1};}`,
   );
-  return `{\\stylesheet{\\s0\\fs${style.BODY_FONT_SIZE * 2} Normal;}${headings.join('')}}\n`;
+  return `{\\stylesheet{\\s0\\fs${toHalfPoints(style.BODY_FONT_SIZE)} Normal;}${headings.join('')}}\n`;
 }
 
 function formatImage(element: OutlineImage, area: Size, direction: Direction): string {
@@ -78,7 +79,7 @@ class RtfWriter {
       .map((section) => `\\sectd\\${direction}sect${this.formatSection(section, direction)}`)
       .join('\\sect\n');
     const colorEntries = this.colors.map((color) => {
-      const [red, green, blue] = style.getColorChannels(color);
+      const [red, green, blue] = getColorChannels(color);
       return `\\red${red}\\green${green}\\blue${blue};`;
     });
     return [
@@ -118,7 +119,7 @@ class RtfWriter {
     if (element.type === 'paragraph')
       return `${this.formatParagraph(element, style.BODY_FONT_SIZE, '')}\\par\n`;
     const rows = element.grid.map((_, row) => this.formatRow(element, row, area.width));
-    return `${rows.join('')}\\pard\\plain\\fs${style.BODY_FONT_SIZE * 2}\\par\n`;
+    return `${rows.join('')}\\pard\\plain\\fs${toHalfPoints(style.BODY_FONT_SIZE)}\\par\n`;
   }
 
   private formatRow(table: OutlineTable, row: number, width: number): string {
@@ -166,7 +167,8 @@ class RtfWriter {
     bodyFontSize: number,
     extraWords: string,
   ): string {
-    if (paragraphs.length === 0) return `\\pard\\plain${extraWords}\\fs${bodyFontSize * 2}`;
+    if (paragraphs.length === 0)
+      return `\\pard\\plain${extraWords}\\fs${toHalfPoints(bodyFontSize)}`;
     return paragraphs
       .map((paragraph) => this.formatParagraph(paragraph, bodyFontSize, extraWords))
       .join('\\par\n');
@@ -180,7 +182,7 @@ class RtfWriter {
     const { headingLevel, list, direction, runs } = paragraph;
     const definition = this.numbering.addItem(paragraph);
     const indent = toTwips(style.getListIndent(paragraph));
-    const fontWords = `\\f0\\fs${Math.round(style.getFontSize(paragraph, bodyFontSize) * 2)}`;
+    const fontWords = `\\f0\\fs${toHalfPoints(style.getFontSize(paragraph, bodyFontSize))}`;
     return [
       definition ? `{\\listtext\\pard\\plain${fontWords} ${escapeRtfText(list!.marker)}\\tab}` : '',
       `\\pard\\plain\\${direction}par`,

@@ -9,7 +9,7 @@ const VALID_UTF8_CONFIDENCE = 80;
 /** Lines or tags with bytes outside ASCII. More would take long and decide nothing. */
 const MAX_SAMPLE_PART_COUNT = 2000;
 
-/** The share of control, private-use and undecodable characters above which data is not text. */
+/** The fraction of control, private-use and undecodable characters above which data is not text. */
 const MAX_NON_TEXT_CHARACTER_RATIO = 0.05;
 const UNASSIGNED_CHARACTER_PATTERN = /[\p{Co}\p{Cn}\ufffd]/gu;
 

@@ -13,7 +13,7 @@ import type { EngineRuntime } from '../runtime';
 import { readEmbeddedImage } from './embeddedImage';
 
 export interface FlowImage {
-  /** The image stands before the document's block at this index. */
+  /** The image precedes the document's block at this index. */
   blockIndex: number;
   bytes: Uint8Array;
   /** In points; null if the file leaves it to the image. */

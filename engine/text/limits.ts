@@ -11,5 +11,5 @@ export const MAX_COUNTS = {
 
 export function checkCount(name: keyof typeof MAX_COUNTS, count: number): void {
   if (count > MAX_COUNTS[name])
-    throw new AppError('file_too_complex', `The count of ${name} exceeds ${MAX_COUNTS[name]}`);
+    throw new AppError('file_too_complex', `${name}=${count} exceeds ${MAX_COUNTS[name]}`);
 }

@@ -6,7 +6,7 @@ import { parseHtml } from './html/parseHtml';
 import { parseRtf } from './rtf/parseRtf';
 import { parseTxt } from './txt/parseTxt';
 
-/** The number of bytes or characters in which a format must announce itself. */
+/** The number of bytes or characters that are searched for the signature of a format. */
 const PROLOG_LENGTH = 4096;
 
 const RTF_PATTERN = /^\s*\{\\rtf\d/;
@@ -15,7 +15,7 @@ const HTML_DOCUMENT_PATTERN = /^\s*<(!doctype\s+html|html|head|body|meta|title)[
 const HTML_FILE_NAME_PATTERN = /\.x?html?$/i;
 const HTML_TAG_PATTERN = /<\/?[a-z][a-z\d]*[\s/>]/i;
 
-/** A fragment has no telling start, so only its name separates it from text about HTML. */
+/** A fragment has no signature, so only `fileName` distinguishes it from text about HTML. */
 function isHtml(text: string, fileName: string): boolean {
   const start = text.slice(0, PROLOG_LENGTH).replace(HTML_PROLOG_PATTERN, '');
   if (HTML_DOCUMENT_PATTERN.test(start)) return true;

@@ -17,11 +17,12 @@ const SEPARATE_PLANES = 2;
 /** A fax has pixels up to four times as high as wide. A higher ratio is a faulty tag. */
 const MAX_PIXEL_ASPECT_RATIO = 4.5;
 const WHITE = 255;
+const OPAQUE = 255;
 
 /** utif2 throws strings and numbers as well as errors. */
-function runDecoder<Result>(decode: () => Result): Result {
+function runDecoder<Result>(runStep: () => Result): Result {
   try {
-    return decode();
+    return runStep();
   } catch (error) {
     if (error instanceof AppError) throw error;
     throw new AppError('damaged_file', `The TIFF file cannot be decoded: ${String(error)}`);
@@ -72,11 +73,11 @@ function measurePage(directory: UTIF.IFD): Size {
 function flattenOntoWhite(data: Uint8Array): void {
   for (let offset = 0; offset < data.length; offset += 4) {
     const alpha = data[offset + 3];
-    if (alpha === WHITE) continue;
+    if (alpha === OPAQUE) continue;
     for (let channel = offset; channel < offset + 3; channel++) {
-      data[channel] = WHITE - ((WHITE - data[channel]) * alpha) / WHITE;
+      data[channel] = WHITE - ((WHITE - data[channel]) * alpha) / OPAQUE;
     }
-    data[offset + 3] = WHITE;
+    data[offset + 3] = OPAQUE;
   }
 }
 

@@ -22,7 +22,7 @@ const PIXEL_DATA_TAGS = [
   ['t324', 't325'],
 ];
 const DIRECTORY_ENTRY_BYTES = 12;
-/** Leaves room for a thumbnail beside each page. */
+/** Allows one thumbnail for each page. */
 const MAX_DIRECTORY_COUNT = 2 * MAX_PAGE_COUNT;
 /** The subfile types of thumbnails and transparency masks. */
 const NON_PAGE_SUBFILE_FLAGS = 0b101;
@@ -53,7 +53,7 @@ function checkDirectoryChain(view: DataView): void {
     for (let entry = offset + 2; entry < end; entry += DIRECTORY_ENTRY_BYTES) {
       const valueCount = view.getUint32(entry + 4, isLittleEndian);
       if (valueCount > view.byteLength)
-        throw new RangeError(`valueCount=${valueCount} is too high`);
+        throw new RangeError(`valueCount=${valueCount} exceeds fileLength=${view.byteLength}`);
     }
     offset = view.getUint32(end, isLittleEndian);
   } while (offset !== 0);

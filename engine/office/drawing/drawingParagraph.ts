@@ -7,12 +7,12 @@ import {
   encodeInlineItems,
   findDominantFormat,
   isTextItem,
-  toTextColor,
   type InlineContent,
   type InlineItem,
   type RunFormat,
 } from '../text/inlineContent';
 import { isSymbolFont } from '../text/officeLanguages';
+import { toTextColor } from '../text/textColors';
 import {
   createElement,
   findChild,

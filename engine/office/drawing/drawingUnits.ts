@@ -12,7 +12,7 @@ import {
 } from './drawingParagraph';
 import { writeDrawingParagraph } from './writeDrawingParagraph';
 
-/** A `txBody` or its like. */
+/** An element whose children are `a:p`, such as `p:txBody` or `c:rich`. */
 export interface TextBody {
   element: XmlElement;
   partName: string;
@@ -23,7 +23,7 @@ export interface TextBody {
 
 const LIST_LEVEL_COUNT = 9;
 
-/** Text in a shape is left-aligned unless a style says otherwise. `fontSize` is in points. */
+/** Text in a shape is left-aligned by default. `fontSize` is in points. */
 export function createShapeDefaultStyle(fontSize?: number): XmlElement {
   const sz = fontSize ? String(fontSize * FONT_SIZE_UNITS_PER_POINT) : undefined;
   const levels = Array.from({ length: LIST_LEVEL_COUNT }, (_, level) =>

@@ -79,7 +79,7 @@ export function getParagraphMetrics(paragraph: DrawingParagraph, index: number):
   };
 }
 
-/** Returns the room for text inside a shape of `size`, along and across its lines. */
+/** Returns the size available to text inside a shape of `size`, along and across its lines. */
 export function getTextArea(size: Size, propertyChain: XmlElement[]): Size {
   const [left, right, top, bottom] = Object.entries(DEFAULT_INSETS_EMU).map(
     ([name, defaultInset]) =>

@@ -10,7 +10,7 @@ import type { Worksheet } from './worksheet';
 const DEFAULT_COLUMN_WIDTH = 8.43;
 const DEFAULT_FONT_SIZE = 11;
 
-/** Empty cells beyond this many give all the room that text can use. */
+/** Text that can spill over more empty cells than this needs no fitting. */
 const MAX_SPILL_COLUMN_COUNT = 32;
 const MIN_SHRINK_SCALE = 0.7;
 
@@ -18,7 +18,7 @@ const MIN_SHRINK_SCALE = 0.7;
 const MAX_ROW_HEIGHT = 409;
 const LINE_HEIGHT_EM = 1.35;
 /** Wrapped lines end at a word, before the edge of the cell. */
-const LINE_FILL_SHARE = 0.85;
+const LINE_FILL_FRACTION = 0.85;
 
 /** In digit widths. */
 const AVERAGE_CHARACTER_WIDTH = 0.95;
@@ -73,12 +73,12 @@ export class CellFitter {
     if (lastColumn - cell.column > MAX_SPILL_COLUMN_COUNT) return undefined;
     const styleIndex = getNumber(cell.element, 's') ?? 0;
     const { fontSize = DEFAULT_FONT_SIZE, isFitted } = this.styles.getTextLayout(styleIndex);
-    const room = Math.max(
+    const availableWidth = Math.max(
       this.getWidth(cell.column, lastColumn),
       estimateWidth(richText.text, fontSize),
     );
     const textWidth = estimateWidth(text, fontSize);
-    const scale = room / textWidth;
+    const scale = availableWidth / textWidth;
     const cellWidth = this.getWidth(cell.column, cell.column);
     // A hidden column has no width.
     if (isFitted || scale >= 1 || cellWidth === 0) return undefined;
@@ -96,7 +96,7 @@ export class CellFitter {
     if (newIndex === styleIndex) return { outcome: 'overflowed', scale: 1 };
     cell.element.attributes.s = String(newIndex);
     if (canShrink) return { outcome: 'scaled', scale: Math.round(scale * 100) / 100 };
-    const lineCount = Math.ceil(textWidth / (cellWidth * LINE_FILL_SHARE));
+    const lineCount = Math.ceil(textWidth / (cellWidth * LINE_FILL_FRACTION));
     growRow(cell.rowElement, lineCount * fontSize * LINE_HEIGHT_EM);
     return undefined;
   }

@@ -1,5 +1,7 @@
 import { addA1RangeBounds, parseA1Range, type RangeA1 } from '@borgar/fx';
 
+import { groupBy, sortBy } from '../../layout/collections';
+
 export const COLUMN_COUNT = 16_384;
 
 /** Zero-based and inclusive. */
@@ -28,25 +30,16 @@ export function parseCellRanges(references: string | undefined): CellRange[] {
   });
 }
 
-function groupByColumn<Cell extends CellPosition>(cells: Cell[]): Map<number, Cell[]> {
-  const cellsByColumn = new Map<number, Cell[]>();
-  for (const cell of cells) {
-    const columnCells = cellsByColumn.get(cell.column) ?? [];
-    columnCells.push(cell);
-    cellsByColumn.set(cell.column, columnCells);
-  }
-  return cellsByColumn;
-}
-
 /** Returns the `cells` that lie in any of `ranges`, in one sweep down each column. */
 export function findCellsInRanges<Cell extends CellPosition>(
   cells: Cell[],
   ranges: CellRange[],
 ): Cell[] {
+  if (ranges.length === 0) return [];
   const rangesByColumn = new Map<number, CellRange[]>();
-  const cellsByColumn = groupByColumn(ranges.length > 0 ? cells : []);
+  const cellsByColumn = groupBy(cells, ({ column }) => column);
   for (const column of cellsByColumn.keys()) rangesByColumn.set(column, []);
-  for (const range of [...ranges].sort((first, second) => first.top - second.top)) {
+  for (const range of sortBy(ranges, ({ top }) => top)) {
     const columns = range.left === range.right ? [range.left] : cellsByColumn.keys();
     for (const column of columns) {
       if (column >= range.left && column <= range.right) rangesByColumn.get(column)?.push(range);
@@ -56,13 +49,11 @@ export function findCellsInRanges<Cell extends CellPosition>(
     const columnRanges = rangesByColumn.get(column) ?? [];
     let rangeIndex = 0;
     let lastCoveredRow = -1;
-    return columnCells
-      .sort((first, second) => first.row - second.row)
-      .filter(({ row }) => {
-        for (; columnRanges[rangeIndex]?.top <= row; rangeIndex += 1) {
-          lastCoveredRow = Math.max(lastCoveredRow, columnRanges[rangeIndex].bottom);
-        }
-        return row <= lastCoveredRow;
-      });
+    return sortBy(columnCells, ({ row }) => row).filter(({ row }) => {
+      for (; columnRanges[rangeIndex]?.top <= row; rangeIndex += 1) {
+        lastCoveredRow = Math.max(lastCoveredRow, columnRanges[rangeIndex].bottom);
+      }
+      return row <= lastCoveredRow;
+    });
   });
 }

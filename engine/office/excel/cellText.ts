@@ -8,11 +8,11 @@ import {
   encodeInlineItems,
   findDominantFormat,
   isTextItem,
-  toTextColor,
   type InlineContent,
   type RunFormat,
   type TextItem,
 } from '../text/inlineContent';
+import { toTextColor } from '../text/textColors';
 import {
   createElement,
   findChild,
@@ -46,7 +46,7 @@ export function encodeCellEscapes(text: string): string {
   return text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
 }
 
-/** For the on/off children of a font, which are on unless their value says otherwise. */
+/** For the on/off children of a font, which are on by default. */
 export function hasFontSwitch(font: XmlElement | undefined, name: string): boolean {
   const element = findChild(font, name);
   return element !== undefined && isTrue(element.attributes.val ?? '1');
@@ -98,7 +98,7 @@ function createTextElement(text: string): XmlElement {
   return createElement('x:t', { 'xml:space': space }, [encodeCellEscapes(text)]);
 }
 
-/** Returns the children of a container that says `translation`. Phonetic guides are left out. */
+/** Returns the children of a container for `translation`. Phonetic guides are left out. */
 export function createCellRuns(
   source: CellText,
   translation: RichText,

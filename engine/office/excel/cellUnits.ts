@@ -1,5 +1,6 @@
 import type { BlockStyle, TableRef } from '../../../src/domain/blocks';
 import type { RichText } from '../../../src/domain/richText';
+import { splitBefore } from '../../layout/collections';
 import type { TextUnit } from '../officeContent';
 import { CELLS_PER_PAGE } from '../package/limits';
 import { findChild, getChildren, getNumber, getText, isTrue } from '../xml/xmlElement';
@@ -82,7 +83,7 @@ function hasValue({ text, element }: Cell): boolean {
   return (text ? text.richText.text : getText(findChild(element, 'x:v'))) !== '';
 }
 
-/** The keys count cells row by row. */
+/** Each key is `row * COLUMN_COUNT + column` of the range's first cell. */
 function readMergedRanges(sheet: Worksheet): Map<number, CellRange> {
   const ranges = getChildren(findChild(sheet.part.root, 'x:mergeCells')).flatMap(({ attributes }) =>
     parseCellRanges(attributes.ref),
@@ -92,13 +93,11 @@ function readMergedRanges(sheet: Worksheet): Map<number, CellRange> {
 
 /** Splits `cells` between rows, into groups of about `CELLS_PER_PAGE`. */
 function splitIntoPages(cells: Cell[]): Cell[][] {
-  const pages: Cell[][] = [[]];
-  for (const cell of cells) {
-    const page = pages[pages.length - 1];
-    if (page.length >= CELLS_PER_PAGE && page[page.length - 1].row !== cell.row) pages.push([cell]);
-    else page.push(cell);
-  }
-  return pages;
+  if (cells.length === 0) return [[]];
+  return splitBefore(
+    cells,
+    (cell, previous, page) => page.length >= CELLS_PER_PAGE && cell.row !== previous.row,
+  );
 }
 
 /** Returns the units of each page of `sheet`. An empty sheet has one page without units. */

@@ -1,6 +1,7 @@
 import type { LanguageCode } from '../../../src/domain/languages';
 import { formatMarkup } from '../../../src/domain/markup';
 import type { RichText } from '../../../src/domain/richText';
+import { groupBy } from '../../layout/collections';
 import type { WriteOptions } from '../officeContent';
 import { createElement, type XmlElement } from '../xml/xmlElement';
 import { createCellRuns, decodeCellEscapes, encodeCellEscapes, getPlainCellText } from './cellText';
@@ -53,17 +54,12 @@ export class CellWriter {
     }
   }
 
-  /** Cells that share a string and its translation go on sharing one. */
-  private groupEqualCells(): Iterable<Cell[]> {
-    const groups = new Map<string | Cell, Cell[]>();
-    for (const [cell, translation] of this.translations) {
-      const key =
-        cell.sharedIndex === undefined ? cell : `${cell.sharedIndex} ${formatMarkup(translation)}`;
-      const cells = groups.get(key) ?? [];
-      cells.push(cell);
-      groups.set(key, cells);
-    }
-    return groups.values();
+  /** Cells that share a string and its translation still share one. */
+  private groupEqualCells(): Cell[][] {
+    const groups = groupBy([...this.translations], ([cell, translation]) =>
+      cell.sharedIndex === undefined ? cell : `${cell.sharedIndex} ${formatMarkup(translation)}`,
+    );
+    return [...groups.values()].map((entries) => entries.map(([cell]) => cell));
   }
 
   private createRuns(cell: Cell, language: LanguageCode): XmlElement[] {

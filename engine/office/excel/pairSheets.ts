@@ -17,7 +17,7 @@ import type { Worksheet } from './worksheet';
 const MAX_SHEET_NAME_LENGTH = 31;
 
 /** Returns a name that is not in `usedNames`, which holds lower-case names, and adds it there. */
-function claimName(usedNames: Set<string>, createName: (suffix: string) => string): string {
+function reserveUniqueName(usedNames: Set<string>, createName: (suffix: string) => string): string {
   for (let attempt = 1; ; attempt += 1) {
     const name = createName(attempt === 1 ? '' : String(attempt));
     if (usedNames.has(name.toLowerCase())) continue;
@@ -64,8 +64,8 @@ function renameTables(sheets: Worksheet[], copies: Part[], language: string): vo
   );
   let lastId = Math.max(0, ...roots.map((root) => getNumber(root, 'id') ?? 0));
   for (const { root } of copies.flatMap((copy) => readPartsByType(copy, 'table'))) {
-    const stem = `${root.attributes.displayName}_${language.replace('-', '_')}`;
-    const name = claimName(usedNames, (suffix) => stem + suffix);
+    const baseName = `${root.attributes.displayName}_${language.replace('-', '_')}`;
+    const name = reserveUniqueName(usedNames, (suffix) => baseName + suffix);
     lastId += 1;
     Object.assign(root.attributes, { id: String(lastId), name, displayName: name });
     Object.assign(root.attributes, { tableType: undefined, connectionId: undefined });
@@ -81,27 +81,27 @@ function clearSheetIdentity({ root }: Part): void {
     delete view.attributes.tabSelected;
 }
 
-/** Views and sheet-scoped names refer to sheets by position. Each copy gets its original's names. */
-function updateSheetPositions(
+/** Views and sheet-scoped names refer to sheets by index. Each copy gets its original's names. */
+function updateSheetIndexes(
   root: XmlElement,
   oldEntries: XmlElement[],
   copyNames: Map<string, string>,
 ): void {
   const entries = getChildren(findChild(root, 'x:sheets'));
-  function updatePosition(element: XmlElement, attribute: string): number {
-    const position = entries.indexOf(oldEntries[getNumber(element, attribute) ?? -1]);
-    if (position >= 0) element.attributes[attribute] = String(position);
-    return position;
+  function updateIndex(element: XmlElement, attribute: string): number {
+    const sheetIndex = entries.indexOf(oldEntries[getNumber(element, attribute) ?? -1]);
+    if (sheetIndex >= 0) element.attributes[attribute] = String(sheetIndex);
+    return sheetIndex;
   }
   for (const view of getChildren(findChild(root, 'x:bookViews'))) {
-    updatePosition(view, 'activeTab');
-    updatePosition(view, 'firstSheet');
+    updateIndex(view, 'activeTab');
+    updateIndex(view, 'firstSheet');
   }
   const definedNames = findChild(root, 'x:definedNames');
   for (const definedName of getChildren(definedNames)) {
-    const position = updatePosition(definedName, 'localSheetId');
-    if (position < 0 || !copyNames.has(entries[position].attributes.name ?? '')) continue;
-    const attributes = { ...definedName.attributes, localSheetId: String(position + 1) };
+    const sheetIndex = updateIndex(definedName, 'localSheetId');
+    if (sheetIndex < 0 || !copyNames.has(entries[sheetIndex].attributes.name ?? '')) continue;
+    const attributes = { ...definedName.attributes, localSheetId: String(sheetIndex + 1) };
     const formula = redirectFormula(getText(definedName), copyNames);
     definedNames?.children.push(createElement(definedName.name, attributes, [formula]));
   }
@@ -116,9 +116,9 @@ function createCopyNames(
   return new Map(
     sheets.map(({ name }) => [
       name,
-      claimName(usedNames, (suffix) => {
-        const ending = ` (${language}${suffix})`;
-        return name.slice(0, MAX_SHEET_NAME_LENGTH - ending.length) + ending;
+      reserveUniqueName(usedNames, (suffix) => {
+        const nameSuffix = ` (${language}${suffix})`;
+        return name.slice(0, MAX_SHEET_NAME_LENGTH - nameSuffix.length) + nameSuffix;
       }),
     ]),
   );
@@ -159,7 +159,7 @@ export async function pairSheets(workbookPart: Part, pairing: SheetPairing): Pro
     };
     return [entry, createElement(entry.name, attributes)];
   });
-  updateSheetPositions(root, entries, copyNames);
+  updateSheetIndexes(root, entries, copyNames);
   renameTables(pairing.sheets, copies, language);
   for (const copy of copies) {
     clearSheetIdentity(copy);

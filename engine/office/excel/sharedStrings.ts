@@ -14,7 +14,7 @@ export class SharedStrings {
   }
 
   /** Returns the string at `index`, and counts the cell that refers to it. */
-  useText(index: number): CellText {
+  addReference(index: number): CellText {
     const item = this.items[index];
     if (!item) throw new AppError('damaged_file', `No shared string has index=${index}`);
     this.useCounts[index] = (this.useCounts[index] ?? 0) + 1;

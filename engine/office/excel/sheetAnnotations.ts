@@ -22,7 +22,7 @@ import {
 } from '../xml/xmlElement';
 import { createCellRuns, readCellText } from './cellText';
 
-/** Excel's text is 11 points in size unless it says otherwise. */
+/** Excel's default font size is 11 points. */
 const SHEET_SHAPE_STYLE = createShapeDefaultStyle(11);
 
 export function readComments(sheetPart: Part): TextUnit[] {

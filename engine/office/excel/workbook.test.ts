@@ -221,7 +221,6 @@ describe('writing cells', () => {
   });
 
   it('translates comments, shapes and chart titles, and updates chart labels with their cells', async () => {
-    const paragraph = (text: string): string => `<a:p><a:r><a:t>${text}</a:t></a:r></a:p>`;
     const { markups, readPart } = await translateOfficeFile(
       createXlsx(
         [
@@ -241,14 +240,14 @@ describe('writing cells', () => {
             'xl/drawing.xml': {
               content: createRoot(
                 'xdr:wsDr',
-                `<xdr:txBody>${paragraph('Shape')}</xdr:txBody><c:chart r:id="c"/>`,
+                `<xdr:txBody>${createSlideParagraph('Shape')}</xdr:txBody><c:chart r:id="c"/>`,
               ),
               relationships: [['c', 'chart', 'chart.xml']],
             },
             'xl/chart.xml': {
               content: createRoot(
                 'c:chartSpace',
-                `<c:rich>${paragraph('Costs')}</c:rich><c:strCache><c:pt><c:v>Rent</c:v></c:pt></c:strCache>`,
+                `<c:rich>${createSlideParagraph('Costs')}</c:rich><c:strCache><c:pt><c:v>Rent</c:v></c:pt></c:strCache>`,
               ),
             },
           },

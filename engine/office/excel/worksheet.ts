@@ -53,7 +53,7 @@ function readCell(
   const indexText = type === 's' ? getText(value) : '';
   const sharedIndex = indexText === '' ? undefined : Number(indexText);
   let text: CellText | undefined;
-  if (sharedIndex !== undefined) text = sharedStrings.useText(sharedIndex);
+  if (sharedIndex !== undefined) text = sharedStrings.addReference(sharedIndex);
   else if (type === 'inlineStr' && value) text = readCellText(value);
   else if (type === 'str') text = readCellText(element);
   return { row, column, rowElement, element, formula, text, sharedIndex };

@@ -21,14 +21,14 @@ function readSlideSize({ root }: Part): Size {
 function addUnusedTemplates(
   slide: SlidePage,
   presentation: Part,
-  readTemplateNames: Set<string>,
+  visitedTemplateNames: Set<string>,
 ): void {
   const masters = readPartsByType(presentation, 'slideMaster', 'notesMaster', 'handoutMaster');
   const shapes = [
     ...masters,
     ...masters.flatMap((master) => readPartsByType(master, 'slideLayout')),
   ]
-    .filter(({ name }) => !readTemplateNames.has(name))
+    .filter(({ name }) => !visitedTemplateNames.has(name))
     .flatMap((template) => readTemplateShapes(template, presentation));
   slide.templateShapes.push(...shapes);
   for (const unit of mergeDuplicates(shapes.flatMap(({ units }) => units))) {
@@ -38,15 +38,15 @@ function addUnusedTemplates(
 
 export function readPresentation(presentation: Part): OfficeContent {
   const size = readSlideSize(presentation);
-  const readTemplateNames = new Set<string>();
+  const visitedTemplateNames = new Set<string>();
   const pages = getChildren(findChild(presentation.root, 'p:sldIdLst')).map(({ attributes }) => {
     const part = readPartById(presentation, attributes['r:id']);
     if (!part)
       throw new AppError('damaged_file', `The slide with id=${attributes.id} does not exist`);
-    return readSlide(part, presentation, size, readTemplateNames);
+    return readSlide(part, presentation, size, visitedTemplateNames);
   });
   const lastSlide = pages.at(-1);
-  if (lastSlide) addUnusedTemplates(lastSlide, presentation, readTemplateNames);
+  if (lastSlide) addUnusedTemplates(lastSlide, presentation, visitedTemplateNames);
 
   async function finishTranslation(result: WriteResult): Promise<void> {
     const translatedSlides = pages.filter((page) => result.translatedPages.has(page));

@@ -1,4 +1,5 @@
 import { getBoxHeight, getBoxWidth, scaleBox, type Box } from '../../../src/domain/geometry';
+import { getSum } from '../../layout/statistics';
 import { DEFAULT_FONT_SIZE, EMU_PER_POINT } from '../drawing/drawingParagraph';
 import type { TextUnit } from '../officeContent';
 import { findChild, getNumber, type XmlElement } from '../xml/xmlElement';
@@ -51,7 +52,7 @@ export function assignBoxes(units: TextUnit[], box: Box | undefined): void {
     const textWidth = richText.text.length * fontSize * AVERAGE_CHARACTER_WIDTH_EM;
     return fontSize * Math.ceil(textWidth / Math.max(getBoxWidth(box), fontSize));
   });
-  const scale = getBoxHeight(box) / heights.reduce((sum, height) => sum + height, 0);
+  const scale = getBoxHeight(box) / getSum(heights);
   let top = box[1];
   units.forEach((unit, index) => {
     const bottom = top + heights[index] * scale;

@@ -2,6 +2,7 @@ import type { Figure } from '../../../src/domain/blocks';
 import { hasLetters } from '../../../src/domain/direction';
 import type { Box, Size } from '../../../src/domain/geometry';
 import { getLanguageDirection, type Direction } from '../../../src/domain/languages';
+import { sortBy } from '../../layout/collections';
 import type { TextBody } from '../drawing/drawingUnits';
 import { readTextBodies } from '../drawing/graphicParts';
 import { createFigureAnchor } from '../drawing/pictures';
@@ -29,8 +30,8 @@ export interface SlidePage extends OfficePage {
   readObstacles(): Box[];
 }
 
-/** A growing table leaves this share of the slide's height free at the bottom. */
-const BOTTOM_MARGIN_SHARE = 0.05;
+/** A growing table leaves this fraction of the slide's height free at the bottom. */
+const BOTTOM_MARGIN_FRACTION = 0.05;
 
 function readPartShapes(part: Part, templates: SlideTemplates, isTemplate = false): SlideShape[] {
   let tableCount = 0;
@@ -97,22 +98,20 @@ function collectFigures(shapes: SlideShape[]): Figure[] {
   return figures;
 }
 
-/** Adds the layout and master of the slide to `readTemplateNames`. */
+/** Adds the layout and master of the slide to `visitedTemplateNames`. */
 export function readSlide(
   part: Part,
   presentation: Part,
   size: Size,
-  readTemplateNames: Set<string>,
+  visitedTemplateNames: Set<string>,
 ): SlidePage {
   const layout = readPartByType(part, 'slideLayout');
   const master = readPartByType(layout, 'slideMaster');
   const templates = { presentation: presentation.root, layout: layout?.root, master: master?.root };
-  const shapes = readPartShapes(part, templates).sort(
-    (first, second) => getReadingRank(first) - getReadingRank(second),
-  );
+  const shapes = sortBy(readPartShapes(part, templates), getReadingRank);
   const templateShapes = [layout, master].flatMap((template) => {
-    if (!template || readTemplateNames.has(template.name)) return [];
-    readTemplateNames.add(template.name);
+    if (!template || visitedTemplateNames.has(template.name)) return [];
+    visitedTemplateNames.add(template.name);
     return readTemplateShapes(template, presentation);
   });
   const noteShapes = readNoteShapes(part, presentation);
@@ -151,7 +150,7 @@ function findBottomLimit(table: SlideTable, { box }: SlideShape, slide: SlidePag
     const [left, top, right] = otherBox;
     return top > table.top && left < box[2] && box[0] < right ? top : [];
   });
-  return Math.min(slide.height * (1 - BOTTOM_MARGIN_SHARE), ...tops);
+  return Math.min(slide.height * (1 - BOTTOM_MARGIN_FRACTION), ...tops);
 }
 
 /**
@@ -166,7 +165,7 @@ function avoidObstacles(shape: SlideShape, slide: SlidePage, direction: Directio
   const pictures = slide.shapes.flatMap((other) =>
     other.picturePartName && other.box ? [other.box] : [],
   );
-  // The author put such a label on a free spot of the picture, which is on its original side.
+  // A label over a picture keeps its side, where the picture is known to have free space.
   if (units.length === 1 && isOverPicture(box, pictures, slide)) {
     restoreAlignments(paragraphs);
     return 0;

@@ -1,5 +1,6 @@
 import { getBoxWidth, type Box } from '../../../src/domain/geometry';
 import { getLanguageDirection } from '../../../src/domain/languages';
+import { getSum } from '../../layout/statistics';
 import { EMU_PER_POINT } from '../drawing/drawingParagraph';
 import { readTextBody, type TextBody } from '../drawing/drawingUnits';
 import { getParagraphMetrics, getTextArea, scaleFontSizes } from '../drawing/textFit';
@@ -112,13 +113,13 @@ export function readSlideTable(
   return { element, cells, top: frameBox[1], rowHeights };
 }
 
-/** Rows grow with their text. A cell that spans rows asks an equal share of each. */
+/** Rows grow with their text. A cell that spans rows needs an equal height in each. */
 function measureTable(table: SlideTable, extents: TextExtent[]): number {
   const heights = [...table.rowHeights];
   table.cells.forEach(({ row, rowSpan, verticalMargins }, index) => {
     heights[row] = Math.max(heights[row], (extents[index].height + verticalMargins) / rowSpan);
   });
-  return heights.reduce((sum, height) => sum + height, 0);
+  return getSum(heights);
 }
 
 /** Shrinks all text of `table` alike, so that it ends above `bottomLimit` or where it ended. */

@@ -3,11 +3,11 @@ import { hasLetters } from '../../../src/domain/direction';
 import type { DocumentInfo, ReadPage } from '../../../src/domain/engine/documentApi';
 import { formatMarkup, parseMarkup } from '../../../src/domain/markup';
 
-/** Pairs each block that the app would send with `translate` of its markup. */
+/** Pairs each block that the app would send with `translateMarkup` of its markup. */
 export function translatePages(
   info: DocumentInfo,
   pages: ReadPage[],
-  translate: (markup: string, block: Block) => string,
+  translateMarkup: (markup: string, block: Block) => string,
 ): TranslatedPage[] {
   return pages.map(({ pageIndex, blocks, figures }) => ({
     ...info.pages[pageIndex],
@@ -18,7 +18,7 @@ export function translatePages(
       source,
       translation:
         source.isTranslatable && hasLetters(source.text)
-          ? parseMarkup(translate(formatMarkup(source), source), source.codes)
+          ? parseMarkup(translateMarkup(formatMarkup(source), source), source.codes)
           : null,
     })),
   }));

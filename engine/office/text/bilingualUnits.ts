@@ -2,9 +2,9 @@ import type { TextUnit, WriteResult } from '../officeContent';
 import { joinBilingualText } from './inlineContent';
 
 /** Makes `unit` write both languages into its one paragraph when the output is bilingual. */
-export function writeBothLanguages(unit: TextUnit): TextUnit {
+export function enableBilingualText(unit: TextUnit): TextUnit {
   const { writeTranslation, richText } = unit;
-  unit.duplicates?.forEach(writeBothLanguages);
+  unit.duplicates?.forEach(enableBilingualText);
   unit.writeTranslation = (translation, options) => {
     const isBilingual = options.content !== 'translated';
     writeTranslation?.(

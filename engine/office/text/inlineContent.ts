@@ -7,7 +7,7 @@ import {
 } from '../../../src/domain/richText';
 
 export interface RunFormat {
-  /** Equal for runs that look the same. Adjacent runs with equal keys merge. */
+  /** Equal for runs of equal appearance. Adjacent runs with equal keys merge. */
   key: string;
   style: InlineStyle;
   /** True inside a container, such as a content control, whose bounds must not move. */
@@ -40,8 +40,6 @@ export interface InlineContent<Format, Content> {
 }
 
 const ISOLATE_PATTERN = /[\u2066-\u2069]/g;
-const LUMA_WEIGHTS = [0.299, 0.587, 0.114];
-const MAX_TEXT_LUMA = 170;
 const TOGGLED_STYLES = ['bold', 'italic', 'underline', 'superscript'] as const;
 
 export function isTextItem<Format, Content>(
@@ -56,17 +54,6 @@ function isMarker(item: InlineItem<unknown, unknown>): boolean {
 
 function isContent(item: InlineItem<unknown, unknown>): boolean {
   return item.type === 'text' ? item.text.trim() !== '' : !isMarker(item);
-}
-
-/** Returns `#rrggbb`, or undefined for a color that is legible only on the file's own fill. */
-export function toTextColor(hexDigits: string | undefined): string | undefined {
-  if (!hexDigits || !/^[\da-f]{6}$/i.test(hexDigits)) return undefined;
-  const luma = LUMA_WEIGHTS.reduce(
-    (sum, weight, index) =>
-      sum + weight * Number.parseInt(hexDigits.slice(2 * index, 2 * index + 2), 16),
-    0,
-  );
-  return luma > MAX_TEXT_LUMA ? undefined : `#${hexDigits.toLowerCase()}`;
 }
 
 /** The bold, italic or color of white space cannot be seen, so it does not justify a code. */
@@ -181,7 +168,7 @@ export function encodeInlineItems<Format extends RunFormat, Content>(
 }
 
 /**
- * Returns the items of a paragraph that says `translation`. Every object appears exactly once.
+ * Returns the items of a paragraph whose text is `translation`. Every object appears exactly once.
  * Markers keep their source order, since some open a range that another closes.
  */
 export function decodeInlineItems<Format, Content>(

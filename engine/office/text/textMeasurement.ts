@@ -46,7 +46,7 @@ const MIN_SCALE_PERCENT = 50;
 const SCALE_STEP_PERCENT = 2.5;
 
 /** The width of Latin text in the usual fonts of Office, relative to the font that measures it. */
-const OFFICE_FONT_WIDTH_SHARE = 0.88;
+const OFFICE_FONT_WIDTH_RATIO = 0.88;
 
 /** Absorbs the rounding of shapes that were sized to their text. */
 const TOLERANCE_POINTS = 1;
@@ -85,23 +85,25 @@ export async function createTextMeasurers(
   for (const { source, translation, isBold } of metrics) {
     const shapedSource = await typesetter.shapeParagraph(
       source,
-      getOptions(source, isBold, targetLanguage),
+      getParagraphOptions(source, isBold, targetLanguage),
     );
     sources.push(shapedSource);
     translations.push(
       translation
         ? await typesetter.shapeParagraph(
             translation,
-            getOptions(translation, isBold, targetLanguage),
+            getParagraphOptions(translation, isBold, targetLanguage),
           )
         : shapedSource,
     );
   }
   // The error of the measuring font cancels out only where both texts are in that font.
-  const leavesLatinScript =
+  const changesFromLatinScript =
     getOfficeLanguage(targetLanguage).scriptGroup !== 'latin' &&
     detectScript(metrics.map(({ source }) => source.text).join(' ')) === 'latin';
-  const sourceWrapWidth = leavesLatinScript ? sourceWidth / OFFICE_FONT_WIDTH_SHARE : sourceWidth;
+  const sourceWrapWidth = changesFromLatinScript
+    ? sourceWidth / OFFICE_FONT_WIDTH_RATIO
+    : sourceWidth;
   return {
     measureSource: (scale) => measureParagraphs(sources, metrics, sourceWrapWidth, scale),
     measureTranslation: (scale) =>
@@ -109,14 +111,18 @@ export async function createTextMeasurers(
   };
 }
 
-function getOptions({ text }: RichText, bold: boolean, language: LanguageCode): ParagraphOptions {
+function getParagraphOptions(
+  { text }: RichText,
+  bold: boolean,
+  language: LanguageCode,
+): ParagraphOptions {
   return { language, bold, direction: getFirstStrongDirection(text) ?? 'ltr' };
 }
 
-/** Returns the largest scale up to `maxScale` that `fits`, or the smallest legible one. */
-export function findFit(fits: (scale: number) => boolean, maxScale = 1): Fit {
+/** Returns the largest scale up to `maxScale` that passes `fitsAtScale`, or the smallest legible one. */
+export function findFit(fitsAtScale: (scale: number) => boolean, maxScale = 1): Fit {
   let percent = maxScale * 100;
-  while (!fits(percent / 100)) {
+  while (!fitsAtScale(percent / 100)) {
     if (percent <= MIN_SCALE_PERCENT) return { scale: percent / 100, isOverflowing: true };
     percent = Math.max(MIN_SCALE_PERCENT, percent - SCALE_STEP_PERCENT);
   }
@@ -124,7 +130,7 @@ export function findFit(fits: (scale: number) => boolean, maxScale = 1): Fit {
 }
 
 /**
- * Fits the translation into `box`, or into the room that the source text takes if that is more.
+ * Fits the translation into `box`, or into the extent of the source text if that is larger.
  * This also cancels out most of the difference between our fonts and the file's.
  */
 export function fitIntoBox(measurers: TextMeasurers, box: Size, sourceScale = 1): Fit {

@@ -1,5 +1,6 @@
 import { formatMarkup } from '../../../src/domain/markup';
 import { splitIntoRuns, type RichText } from '../../../src/domain/richText';
+import { groupBy } from '../../layout/collections';
 import type { TextUnit } from '../officeContent';
 import type { XmlElement } from '../xml/xmlElement';
 
@@ -31,17 +32,11 @@ export function createPlainUnits(partName: string, element: XmlElement, text: st
  * text in order. Returns the candidates that match no unit.
  */
 export function attachDuplicates(units: TextUnit[], candidates: TextUnit[]): TextUnit[] {
-  const unitsByMarkup = new Map<string, TextUnit[]>();
-  for (const unit of units) {
-    const markup = formatMarkup(unit.richText);
-    const namesakes = unitsByMarkup.get(markup) ?? [];
-    namesakes.push(unit);
-    unitsByMarkup.set(markup, namesakes);
-  }
+  const unitsByMarkup = groupBy(units, ({ richText }) => formatMarkup(richText));
   return candidates.filter((candidate) => {
-    const namesakes = unitsByMarkup.get(formatMarkup(candidate.richText));
-    if (!namesakes) return true;
-    const [unit] = namesakes.length > 1 ? namesakes.splice(0, 1) : namesakes;
+    const equalUnits = unitsByMarkup.get(formatMarkup(candidate.richText));
+    if (!equalUnits) return true;
+    const [unit] = equalUnits.length > 1 ? equalUnits.splice(0, 1) : equalUnits;
     (unit.duplicates ??= []).push(candidate);
     return false;
   });

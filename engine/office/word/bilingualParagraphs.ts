@@ -64,8 +64,8 @@ export function removeUniqueContent(items: WordItem[], paragraph: WordParagraph)
   });
 }
 
-/** Returns an empty paragraph that looks like `source`, but takes no number and no new page. */
-export function createCompanionParagraph(source: WordParagraph): WordParagraph {
+/** Returns an empty paragraph with the properties of `source`, except numbering and page breaks. */
+export function createTranslationParagraph(source: WordParagraph): WordParagraph {
   const properties = cloneElement(findChild(source.element, 'w:pPr') ?? createElement('w:pPr'));
   removeChildren(properties, 'w:sectPr', 'w:pPrChange', 'w:rPr');
   setSwitch(properties, 'w:pageBreakBefore', PARAGRAPH_PROPERTY_ORDER, {
@@ -85,7 +85,7 @@ export function createCompanionParagraph(source: WordParagraph): WordParagraph {
       'w:firstLine': '0',
     };
   }
-  // Comment threads refer to the id of a comment's last paragraph, which the companion becomes.
+  // Comment threads refer to the id of a comment's last paragraph, which is now the translation.
   const element = createElement('w:p', source.element.attributes, [properties]);
   source.element.attributes = {
     ...element.attributes,

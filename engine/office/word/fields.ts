@@ -2,7 +2,7 @@
 import type { InlineItem } from '../text/inlineContent';
 import { findChild, getText, type XmlElement } from '../xml/xmlElement';
 import type { Atom } from './paragraphAtoms';
-import { withWrappers, type WordFormat, type Wrapper } from './runFormat';
+import { addWrappers, type WordFormat, type Wrapper } from './runFormat';
 import {
   applyWrappers,
   createTextRun,
@@ -110,7 +110,7 @@ export function groupFields(atoms: Atom[], createWrapperId: () => number): WordI
       items.push({
         type: 'text',
         text: atom.text,
-        format: withWrappers(atom.format, atom.wrappers),
+        format: addWrappers(atom.format, atom.wrappers),
       });
     } else {
       items.push({ type: 'object', contents: [atom], displayText: atom.displayText });

@@ -1,7 +1,8 @@
 import { LANGUAGES, type Direction, type LanguageCode } from '../../../src/domain/languages';
 import { detectScript } from '../../../src/domain/languageDetection';
-import { toTextColor, type RunFormat } from '../text/inlineContent';
+import type { RunFormat } from '../text/inlineContent';
 import { chooseScriptFont, getOfficeLanguage } from '../text/officeLanguages';
+import { toTextColor } from '../text/textColors';
 import {
   cloneElement,
   createElement,
@@ -15,7 +16,14 @@ import {
   type XmlAttributes,
   type XmlElement,
 } from '../xml/xmlElement';
-import { createValue, getValue, isSwitchedOn, RUN_PROPERTY_ORDER, setSwitch } from './wordSchema';
+import {
+  createValue,
+  getValue,
+  HALF_POINTS_PER_POINT,
+  isSwitchedOn,
+  RUN_PROPERTY_ORDER,
+  setSwitch,
+} from './wordSchema';
 import { findProperty, findPropertyValue, type PropertyChain, type WordStyles } from './wordStyles';
 
 /** Content that surrounds runs: a link, a content control, a tracked insertion or a field. */
@@ -51,8 +59,6 @@ const COMPLEX_PROPERTY_NAMES: Record<string, string> = {
 const UNCOMPARED_PROPERTY_PATTERN = /^w:((b|i|sz)(Cs)?|rtl|cs|lang|noProof|rFonts|spacing|kern|w)$/;
 
 const LANGUAGE_ATTRIBUTES = { latin: 'w:val', complex: 'w:bidi', eastAsian: 'w:eastAsia' };
-
-export const HALF_POINTS_PER_POINT = 2;
 
 function getPairedName(name: string, isComplex: boolean): string {
   return isComplex ? COMPLEX_PROPERTY_NAMES[name] : name;
@@ -116,7 +122,7 @@ export class RunFormatCache {
   }
 }
 
-export function withWrappers(format: WordFormat, wrappers: Wrapper[]): WordFormat {
+export function addWrappers(format: WordFormat, wrappers: Wrapper[]): WordFormat {
   if (wrappers.length === 0) return format;
   const linkUrl = wrappers.find((wrapper) => wrapper.linkUrl !== undefined)?.linkUrl;
   const key = `${format.key}@${wrappers.map(({ id }) => id).join()}`;
@@ -188,7 +194,7 @@ function createTranslatedProperties(
 }
 
 /**
- * Returns the `w:rPr` for `text` in `language` that looks like `format`. Runs share the element, so
+ * Returns the `w:rPr` for `text` in `language` with the appearance of `format`. Runs share the element, so
  * a caller must clone it before an edit.
  */
 export function getTranslatedProperties(

@@ -5,7 +5,7 @@ import { readGraphics } from '../drawing/graphicParts';
 import { findPicturePartName } from '../drawing/pictures';
 import type { TextFrame } from '../drawing/textFit';
 import type { TextUnit } from '../officeContent';
-import { writeBothLanguages } from '../text/bilingualUnits';
+import { enableBilingualText } from '../text/bilingualUnits';
 import { attachDuplicates, getDisplayText } from '../text/textUnits';
 import { findDescendants, getChildren, type XmlElement } from '../xml/xmlElement';
 import { getTextBoxArea, type TextBox } from './textBoxes';
@@ -104,7 +104,7 @@ function readDrawing(drawing: XmlElement, context: StoryContext): StoryEvent[] {
   return [
     ...readTextBoxes(drawing, stories, context),
     ...(partName && size ? [{ type: 'picture', partName, size } as const] : []),
-    ...[...units, ...cachedLabels].map(writeBothLanguages).map(createUnitEvent),
+    ...[...units, ...cachedLabels].map(enableBilingualText).map(createUnitEvent),
     ...frames.map((frame) => ({ type: 'diagramShape', frame }) as const),
   ];
 }

@@ -18,15 +18,20 @@ import {
   setChild,
   type XmlElement,
 } from '../xml/xmlElement';
-import { HALF_POINTS_PER_POINT } from './runFormat';
 import { getDrawingSize } from './wordDrawings';
 import { getPropertyChain } from './wordParagraph';
-import { createValue, getValue, RUN_PROPERTY_ORDER, TWIPS_PER_POINT } from './wordSchema';
+import {
+  createValue,
+  getValue,
+  HALF_POINTS_PER_POINT,
+  RUN_PROPERTY_ORDER,
+  TWIPS_PER_POINT,
+} from './wordSchema';
 import { findProperty } from './wordStyles';
 import type { LocatedParagraph } from './wordWriter';
 
 export interface TextBox {
-  /** The room for text, in points. */
+  /** The size available to text, in points. */
   area: Size;
   paragraphs: LocatedParagraph[];
   units: TextUnit[];

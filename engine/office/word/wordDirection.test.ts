@@ -86,7 +86,7 @@ describe('Word direction', () => {
     );
   });
 
-  it('clears the direction and keeps the look when Arabic becomes English', async () => {
+  it('clears the direction and keeps weight and size when Arabic becomes English', async () => {
     const paragraph = createParagraph(
       createRun('إيجار', '<w:bCs/><w:szCs w:val="32"/><w:rtl/>'),
       '<w:bidi/>',

@@ -9,7 +9,7 @@ import {
   type Part,
 } from '../package/relationships';
 import { mergeDuplicates } from '../text/textUnits';
-import { findChild, findDescendants, getChildren, type XmlElement } from '../xml/xmlElement';
+import { findChild, findDescendants, type XmlElement } from '../xml/xmlElement';
 import { RunFormatCache } from './runFormat';
 import {
   getEventUnits,
@@ -34,7 +34,7 @@ const MARGIN_KINDS = { 'w:hdr': 'header', 'w:ftr': 'footer' };
 /** Reads a document once, from its first section to its last. */
 class WordReader {
   readonly context: StoryContext;
-  /** Every paragraph, with or without text, and the page that it stands on. */
+  /** Every paragraph, with or without text, and its page. */
   readonly paragraphPages = new Map<LocatedParagraph, OfficePage>();
   readonly diagramFrames: TextFrame[] = [];
   readonly textBoxes: TextBox[] = [];
@@ -62,7 +62,7 @@ class WordReader {
     for (const { section, elements } of splitSections(body)) {
       if (startsOnNewPage(section)) this.builder.requestBreak();
       this.builder.markBoundary(getSectionPageSize(section));
-      const references = getChildren(section).filter(({ name }) => name.endsWith('erReference'));
+      const references = findDescendants(section, 'w:headerReference', 'w:footerReference');
       this.readMargins(
         references.flatMap(
           ({ attributes }) => readPartById(this.documentPart, attributes['r:id']) ?? [],
@@ -128,7 +128,7 @@ class WordReader {
     for (const unit of units) this.builder.addNote(unit);
   }
 
-  /** First, even and default headers often say the same, which then makes one block. */
+  /** First, even and default headers often have equal text, which then makes one block. */
   private readMargins(parts: Part[]): void {
     const unreadParts: Part[] = [];
     for (const part of parts) {

@@ -1,5 +1,6 @@
 import type { Size } from '../../../src/domain/geometry';
 import { FLOW_PAGE_CHARACTER_COUNT } from '../../../src/domain/limits';
+import { sortBy } from '../../layout/collections';
 import { createFigureAnchor } from '../drawing/pictures';
 import type { OfficePage, TextUnit } from '../officeContent';
 
@@ -55,9 +56,9 @@ export class WordPageBuilder {
   /** Returns the pages. Empty paragraphs after the last break make no page of their own. */
   finishPages(): OfficePage[] {
     this.finishPage();
-    const isSurplus =
+    const isLastPageEmpty =
       this.pages.length > 1 && this.isPageBlank() && this.currentPage.units.length === 0;
-    return isSurplus ? this.pages.slice(0, -1) : this.pages;
+    return isLastPageEmpty ? this.pages.slice(0, -1) : this.pages;
   }
 
   private isPageBlank(): boolean {
@@ -65,8 +66,7 @@ export class WordPageBuilder {
   }
 
   private finishPage(): void {
-    const isFooter = (unit: TextUnit): number => Number(unit.kind === 'footer');
-    const notes = this.pendingNotes.sort((first, second) => isFooter(first) - isFooter(second));
+    const notes = sortBy(this.pendingNotes, ({ kind }) => Number(kind === 'footer'));
     for (const note of notes) this.currentPage.units.push(note);
     this.pendingNotes = [];
     this.rebaseTableRows();

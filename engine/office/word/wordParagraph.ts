@@ -9,7 +9,7 @@ import {
 import { createElement, findChild, type XmlElement } from '../xml/xmlElement';
 import { groupFields, type WordItem } from './fields';
 import { readAtoms } from './paragraphAtoms';
-import { withWrappers, type RunFormatCache, type WordFormat } from './runFormat';
+import { addWrappers, type RunFormatCache, type WordFormat } from './runFormat';
 import type { ListItem, WordNumbering } from './wordNumbering';
 import { getValue } from './wordSchema';
 import { findPropertyValue, type PropertyChain, type WordStyles } from './wordStyles';
@@ -66,7 +66,7 @@ function chooseBaseFormat(items: WordItem[], readFormat: WordParagraph['readForm
   const textItems = items.filter(isTextItem).filter(({ text }) => text.trim() !== '');
   const wrappers = getCommonWrappers(textItems.map(({ format }) => format));
   const candidates = textItems.filter(({ format }) => format.wrappers.length === wrappers.length);
-  return findDominantFormat(candidates) ?? withWrappers(readFormat(createElement('w:r')), wrappers);
+  return findDominantFormat(candidates) ?? addWrappers(readFormat(createElement('w:r')), wrappers);
 }
 
 export function readWordParagraph(element: XmlElement, context: ParagraphContext): WordParagraph {

@@ -9,6 +9,7 @@ import {
 } from '../xml/xmlElement';
 
 export const TWIPS_PER_POINT = 20;
+export const HALF_POINTS_PER_POINT = 2;
 
 export const PARAGRAPH_PROPERTY_ORDER = defineSchemaOrder(
   'w',

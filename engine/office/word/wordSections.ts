@@ -8,7 +8,7 @@ import {
 } from '../xml/xmlElement';
 import { getValue, TWIPS_PER_POINT } from './wordSchema';
 
-/** What Word assumes for a section that does not say: US Letter with one-inch margins. */
+/** Word's defaults for a section: US Letter with one-inch margins. */
 const DEFAULT_PAGE_POINTS = { width: 612, height: 792, margin: 72 };
 
 /** Strict files may give lengths with a unit instead of in twips. */

@@ -7,7 +7,7 @@ import { decodeInlineItems } from '../text/inlineContent';
 import { getDisplayText } from '../text/textUnits';
 import { findChild, getNumber, type XmlElement, type XmlNode } from '../xml/xmlElement';
 import {
-  createCompanionParagraph,
+  createTranslationParagraph,
   insertTranslations,
   removeUniqueContent,
   type TableOptions,
@@ -28,7 +28,7 @@ import { allowRowGrowth } from './wordTables';
 import { applyWrappers } from './wrappedElements';
 import { createRuns, replaceRuns } from './writeParagraph';
 
-/** A paragraph and where it stands. */
+/** A paragraph and its location in the package. */
 export interface LocatedParagraph extends WordParagraph {
   partName: string;
   /** From the outermost element of the story to the paragraph's parent. */
@@ -39,11 +39,11 @@ export interface LocatedParagraph extends WordParagraph {
   written?: { text: RichText; element: XmlElement };
 }
 
-/** Writes the paragraphs of one document, and collects the edits that wait for all of them. */
+/** Writes the paragraphs of one document, and defers the insertion of bilingual paragraphs. */
 export class WordWriter {
   private readonly translationsByContainer = new Map<XmlElement, Map<XmlNode, XmlElement>>();
   private readonly tableOptions = new Map<XmlElement, TableOptions>();
-  private readonly directedElements = new Set<XmlElement>();
+  private readonly visitedContainers = new Set<XmlElement>();
 
   constructor(private readonly isStrict: boolean) {}
 
@@ -66,12 +66,12 @@ export class WordWriter {
       return;
     }
     paragraph.ancestors.filter(({ name }) => name === 'w:sdt').forEach(allowSeveralParagraphs);
-    const companion = createCompanionParagraph(paragraph);
+    const translationParagraph = createTranslationParagraph(paragraph);
     const runs = createRuns(removeUniqueContent(items, paragraph), direction, targetLanguage);
-    companion.element.children.push(...applyWrappers(runs));
-    setParagraphDirection(companion, change);
-    paragraph.written = { text: translation, element: companion.element };
-    this.addTranslation(paragraph, companion.element, options);
+    translationParagraph.element.children.push(...applyWrappers(runs));
+    setParagraphDirection(translationParagraph, change);
+    paragraph.written = { text: translation, element: translationParagraph.element };
+    this.addTranslation(paragraph, translationParagraph.element, options);
   }
 
   /** Gives a paragraph of only numbers or pictures the direction of the translated ones. */
@@ -95,8 +95,8 @@ export class WordWriter {
   private setContainerDirections(paragraph: LocatedParagraph, direction: Direction): void {
     const { ancestors, section } = paragraph;
     for (const element of section ? [...ancestors, section] : ancestors) {
-      if (this.directedElements.has(element)) continue;
-      this.directedElements.add(element);
+      if (this.visitedContainers.has(element)) continue;
+      this.visitedContainers.add(element);
       if (element.name === 'w:tbl') setTableDirection(element, direction);
       if (element.name === 'w:sectPr') setSectionDirection(element, direction);
     }

@@ -58,7 +58,7 @@ export class NamespaceScope {
   private readonly childScopes = new Map<string, NamespaceScope>();
 
   constructor(private readonly canonicalPrefixes = new Map<string, string>()) {
-    // The default namespace sorts first and so loses to a prefix, which attributes require.
+    // The default namespace sorts first, so a prefix overrides it. Attributes require a prefix.
     const pairs = [...canonicalPrefixes].sort(([first], [second]) => first.length - second.length);
     this.toCanonicalName = createRenamer(canonicalPrefixes);
     this.toFileName = createRenamer(new Map(pairs.map(([file, canonical]) => [canonical, file])));

@@ -105,15 +105,19 @@ function formatAttributes(attributes: XmlAttributes, scope: NamespaceScope): str
   return xml;
 }
 
-function writeNode(node: XmlNode, parentScope: NamespaceScope, write: (xml: string) => void): void {
-  if (typeof node === 'string') return write(escapeXmlText(node));
+function writeNode(
+  node: XmlNode,
+  parentScope: NamespaceScope,
+  writeXml: (xml: string) => void,
+): void {
+  if (typeof node === 'string') return writeXml(escapeXmlText(node));
   const scope = parentScope.enterElement(node.attributes);
   const name = scope.toFileName(node.name);
   const tagStart = `<${name}${formatAttributes(node.attributes, scope)}`;
-  if (node.children.length === 0) return write(`${tagStart}/>`);
-  write(`${tagStart}>`);
-  for (const child of node.children) writeNode(child, scope, write);
-  write(`</${name}>`);
+  if (node.children.length === 0) return writeXml(`${tagStart}/>`);
+  writeXml(`${tagStart}>`);
+  for (const child of node.children) writeNode(child, scope, writeXml);
+  writeXml(`</${name}>`);
 }
 
 function concatenateBytes(chunks: Uint8Array[]): Uint8Array {

@@ -88,7 +88,7 @@ export function removeChildren(parent: XmlElement | undefined, ...names: string[
 }
 
 /**
- * Replaces the namesake of `child`, or inserts `child` where `schemaOrder` requires it. Children
+ * Replaces the child of equal name, or inserts `child` where `schemaOrder` requires it. Children
  * that `schemaOrder` does not list, such as extensions, stay last.
  */
 export function setChild(parent: XmlElement, child: XmlElement, schemaOrder: string[]): XmlElement {

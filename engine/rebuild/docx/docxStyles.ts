@@ -10,7 +10,7 @@ import type { LanguageCode } from '../../../src/domain/languages';
 import { chooseScriptFont } from '../../office/text/officeLanguages';
 import type { ListDefinition } from '../listNumbering';
 import * as style from '../pageStyle';
-import { toTwips } from '../pageStyle';
+import { toHalfPoints, toTwips } from '../pageStyle';
 
 export const TABLE_TEXT_STYLE = 'TableText';
 export const MARGIN_TEXT_STYLE = 'MarginText';
@@ -20,7 +20,7 @@ const LINE_SPACING = Math.round(1.1 * SINGLE_LINE_SPACING);
 
 function createHeadingStyle(level: number): Pick<IParagraphStyleOptions, 'run' | 'paragraph'> {
   return {
-    run: { size: style.HEADING_FONT_SIZES[level - 1] * 2, bold: true },
+    run: { size: toHalfPoints(style.HEADING_FONT_SIZES[level - 1]), bold: true },
     paragraph: {
       keepNext: true,
       outlineLevel: level - 1,
@@ -45,7 +45,7 @@ export function createStyles(languages: LanguageCode[]): IStylesOptions {
   return {
     default: {
       document: {
-        run: { font, size: style.BODY_FONT_SIZE * 2, color: style.COLORS.text },
+        run: { font, size: toHalfPoints(style.BODY_FONT_SIZE), color: style.COLORS.text },
         paragraph: {
           spacing: {
             after: toTwips(style.PARAGRAPH_SPACING),
@@ -68,14 +68,14 @@ export function createStyles(languages: LanguageCode[]): IStylesOptions {
         id: TABLE_TEXT_STYLE,
         name: 'Table Text',
         basedOn: 'Normal',
-        run: { size: style.TABLE_FONT_SIZE * 2 },
+        run: { size: toHalfPoints(style.TABLE_FONT_SIZE) },
         paragraph: noSpacing,
       },
       {
         id: MARGIN_TEXT_STYLE,
         name: 'Header and Footer',
         basedOn: 'Normal',
-        run: { size: style.MARGIN_FONT_SIZE * 2, color: style.COLORS.secondaryText },
+        run: { size: toHalfPoints(style.MARGIN_FONT_SIZE), color: style.COLORS.secondaryText },
         paragraph: noSpacing,
       },
     ],

@@ -41,7 +41,7 @@ import {
   type OutlineTable,
 } from '../outline/outline';
 import * as style from '../pageStyle';
-import { toTwips } from '../pageStyle';
+import { toHalfPoints, toTwips } from '../pageStyle';
 import {
   createNumbering,
   createStyles,
@@ -81,7 +81,7 @@ function createRuns(
     underline: run.underline ? {} : undefined,
     superScript: run.superscript || undefined,
     color: run.color,
-    size: fontSize && fontSize * 2,
+    size: fontSize && toHalfPoints(fontSize),
     rightToLeft: run.direction === 'rtl' || undefined,
     language: officeLanguage
       ? { [LANGUAGE_ATTRIBUTES[officeLanguage.scriptGroup]]: officeLanguage.tag }

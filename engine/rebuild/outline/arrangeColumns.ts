@@ -34,8 +34,8 @@ function createColumnTable(
 }
 
 /**
- * Keeps paragraphs that stood side by side, such as two addresses, in an invisible table.
- * `direction` is `rtl` to mirror them. Columns that hold a table or a picture are left in sequence.
+ * Keeps paragraphs that are side by side in the source, such as two addresses, in an invisible
+ * table. `direction` is `rtl` to mirror them. Columns with a table or a picture stay in sequence.
  */
 export function arrangeColumns(
   elements: OutlineElement[],

@@ -24,7 +24,7 @@ interface BlockGroup {
 
 type ElementGroup = BlockGroup | { type: 'image'; image: OutlineImage };
 
-/** Returns the paragraphs of `block` for a place that cannot hold two columns. */
+/** Returns the paragraphs of `block` for a container that cannot hold two columns. */
 export function createParagraphs(block: PageBlock, context: ElementContext): OutlineParagraph[] {
   if (context.content === 'original') return [createSourceParagraph(block, context)];
   if (context.content === 'translated') return [createTargetParagraph(block, context)];

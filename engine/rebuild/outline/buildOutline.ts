@@ -20,7 +20,7 @@ export interface OutlineSource extends RebuildRequest {
 
 interface OutlineOptions {
   maxColumnCount: number;
-  /** True for a format that puts each block where it stood. */
+  /** True for a format that keeps each block at its source position. */
   keepsPositions?: boolean;
   /** True for a format that can show blocks side by side. */
   keepsColumns?: boolean;
@@ -48,7 +48,7 @@ function isMirrored({ content, sourceDirection, targetDirection }: ElementContex
 }
 
 /** The columns of an article are one text, which is easier to edit in one piece. */
-function holdsRunningText(columns: Box[], blocks: PageBlock[]): boolean {
+function containsContinuousText(columns: Box[], blocks: PageBlock[]): boolean {
   const area = mergeBoxes(columns);
   return blocks.some(
     ({ source }) => source.continuesPrevious && source.bbox && intersectsBox(area, source.bbox),
@@ -99,7 +99,7 @@ function buildSection(
   if (options.keepsColumns && context.content !== 'sideBySide') {
     const direction = isMirrored(context) ? 'rtl' : 'ltr';
     for (const columns of layout?.columnGroups ?? []) {
-      if (!holdsRunningText(columns, blocks))
+      if (!containsContinuousText(columns, blocks))
         elements = arrangeColumns(elements, columns, direction);
     }
   }
@@ -115,7 +115,7 @@ function buildSection(
   };
 }
 
-/** Pages that only split a long text into equal parts form one section again, as do those of a sheet. */
+/** Pages without positions or labels only split a long text, so they form one section. */
 function groupPages(pages: TranslatedPage[]): TranslatedPage[][] {
   if (hasPositions(pages)) return pages.map((page) => [page]);
   return [...groupBy(pages, (page) => page.label).values()];

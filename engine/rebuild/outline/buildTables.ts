@@ -3,7 +3,7 @@ import { hasLetters } from '../../../src/domain/direction';
 import { mergeBoxes } from '../../../src/domain/geometry';
 import type { Direction } from '../../../src/domain/languages';
 import { groupBy } from '../../layout/collections';
-import { getMedian } from '../../layout/statistics';
+import { getMedian, getSum } from '../../layout/statistics';
 import { MAX_PORTRAIT_COLUMN_COUNT } from '../pageStyle';
 import {
   getParagraphText,
@@ -105,17 +105,17 @@ export function measureColumn(
   };
 }
 
-/** Gives each column its minimum, and shares the rest of the line among those that wrap. */
+/** Gives each column its minimum, and distributes the rest of the line among those that wrap. */
 function distributeColumns(grid: OutlineCell[][]): number[] {
   const columns = grid[0].map((_, col) => measureColumn(grid, col));
-  const minimum = columns.reduce((sum, column) => sum + column.minimum, 0);
-  const preferred = columns.reduce((sum, column) => sum + column.preferred, 0);
+  const minimum = getSum(columns.map((column) => column.minimum));
+  const preferred = getSum(columns.map((column) => column.preferred));
   const capacity =
     columns.length > MAX_PORTRAIT_COLUMN_COUNT
       ? LINE_CHARACTERS.landscape
       : LINE_CHARACTERS.portrait;
-  const share = Math.min(Math.max(capacity - minimum, 0) / Math.max(preferred - minimum, 1), 1);
-  return columns.map((column) => column.minimum + share * (column.preferred - column.minimum));
+  const fraction = Math.min(Math.max(capacity - minimum, 0) / Math.max(preferred - minimum, 1), 1);
+  return columns.map((column) => column.minimum + fraction * (column.preferred - column.minimum));
 }
 
 function getColumnWidths(
@@ -126,7 +126,7 @@ function getColumnWidths(
   const layoutWidths = edges.slice(1).map((edge, index) => edge - edges[index]);
   if (sourceDirection === 'rtl') layoutWidths.reverse();
   const widths = layoutWidths.length === grid[0].length ? layoutWidths : distributeColumns(grid);
-  const totalWidth = widths.reduce((sum, width) => sum + width, 0);
+  const totalWidth = getSum(widths);
   return widths.map((width) => width / totalWidth);
 }
 
@@ -181,13 +181,13 @@ export function buildTables(contents: CellContent[], options: TableOptions): Out
 
 /** Returns an invisible table with one row for each source paragraph and its translation. */
 export function buildParallelTable(rows: OutlineParagraph[][], direction: Direction): OutlineTable {
-  const grid = rows.map(([source, translation], row) =>
-    [source, translation].map((paragraph, col) => ({
+  const grid = rows.map((paragraphs, row) =>
+    paragraphs.map((paragraph, col) => ({
       row,
       col,
       rowSpan: 1,
       colSpan: 1,
-      paragraphs: paragraph ? [paragraph] : [],
+      paragraphs: [paragraph],
     })),
   );
   return {

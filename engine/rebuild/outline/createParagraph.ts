@@ -2,7 +2,8 @@ import type { Block } from '../../../src/domain/blocks';
 import { mergeBoxes } from '../../../src/domain/geometry';
 import type { Direction, LanguageCode } from '../../../src/domain/languages';
 import { splitIntoRuns, type InlineStyle, type RichText } from '../../../src/domain/richText';
-import { COLORS, getColorChannels } from '../pageStyle';
+import { isDarkColor } from '../../office/text/textColors';
+import { COLORS } from '../pageStyle';
 import type { OutlineParagraph } from './outline';
 
 interface ParagraphOptions {
@@ -10,15 +11,14 @@ interface ParagraphOptions {
   direction: Direction;
   language: LanguageCode | null;
   isTranslation: boolean;
-  /** True for a translation that stands below its source. */
+  /** True for a translation that is written below its source. */
   isBelowSource: boolean;
 }
 
 const MAX_HEADING_LEVEL = 6;
 const MAX_LIST_LEVEL = 8;
-/** Lighter text stood on a dark background, which a rebuilt document does not have. */
-const MAX_TEXT_BRIGHTNESS = 150;
-const LUMA_WEIGHTS = [0.299, 0.587, 0.114];
+/** Lighter text needs a dark background, which a rebuilt document does not have. */
+const MAX_TEXT_LUMA = 150;
 /** Other schemes can run code or read local files, and relative links lead nowhere. */
 const SAFE_LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)[^\s"<>\\]+$/i;
 const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u2028\u2029]/g;
@@ -26,15 +26,6 @@ const UNWRITABLE_CHARACTER_PATTERN = /[^\P{Cc}\t\n]|[\p{Cs}\ufffe\uffff]/gu;
 
 export function cleanText(text: string): string {
   return text.replace(LINE_BREAK_PATTERN, '\n').replace(UNWRITABLE_CHARACTER_PATTERN, '');
-}
-
-function getReadableColor(color: string | undefined): string | undefined {
-  if (!color || !/^#[\da-f]{6}$/i.test(color)) return undefined;
-  const brightness = getColorChannels(color).reduce(
-    (sum, value, channel) => sum + value * LUMA_WEIGHTS[channel],
-    0,
-  );
-  return brightness <= MAX_TEXT_BRIGHTNESS ? color : undefined;
 }
 
 function resolveStyle(style: InlineStyle, isBelowSource: boolean): InlineStyle {
@@ -49,7 +40,8 @@ function resolveStyle(style: InlineStyle, isBelowSource: boolean): InlineStyle {
       linkUrl: cleanText(linkUrl),
     };
   }
-  const color = isBelowSource ? COLORS.translation : getReadableColor(style.color);
+  const sourceColor = isDarkColor(style.color ?? '', MAX_TEXT_LUMA) ? style.color : undefined;
+  const color = isBelowSource ? COLORS.translation : sourceColor;
   return { bold, italic, underline, superscript, color };
 }
 

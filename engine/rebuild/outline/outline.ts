@@ -4,6 +4,7 @@ import type { Box, Size } from '../../../src/domain/geometry';
 import type { EncodedImage } from '../../../src/domain/images';
 import type { Direction, LanguageCode } from '../../../src/domain/languages';
 import type { InlineStyle } from '../../../src/domain/richText';
+import { getSum } from '../../layout/statistics';
 
 export interface OutlineRun extends InlineStyle {
   /** Holds only characters that XML allows. `\n` is a line break. */
@@ -21,7 +22,7 @@ export interface OutlineParagraph {
   /** The marker is empty for the translation below a list item. */
   list: { marker: string; level: number } | null;
   isTranslation: boolean;
-  /** The block that the paragraph shows, with its place and size in the source. */
+  /** The block that the paragraph shows, with its position and size in the source. */
   origin: { pageIndex: number; anchor: string; container: Box | null; fontSize: number | null };
   bbox: Box | null;
 }
@@ -44,7 +45,7 @@ export interface OutlineTable {
   /** Fractions of the table's width. */
   columnWidths: number[];
   hasHeaderRow: boolean;
-  /** The typical size of the text, for a table that stood on a page. */
+  /** The typical size of the text, for a table with a source position. */
   sourceFontSize?: number;
   bbox: Box | null;
 }
@@ -102,7 +103,7 @@ export function sumColumnWidths(
   start: number,
   end: number,
 ): number {
-  return columnWidths.slice(start, end).reduce((sum, width) => sum + width, 0);
+  return getSum(columnWidths.slice(start, end));
 }
 
 export function listParagraphs(elements: OutlineElement[]): OutlineParagraph[] {

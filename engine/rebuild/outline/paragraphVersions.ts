@@ -54,7 +54,7 @@ export function createTargetParagraph(
   });
 }
 
-/** Returns the source, and below it the translation if that says something else. */
+/** Returns the source, and below it the translation if its text differs. */
 export function createStackedParagraphs(
   block: PageBlock,
   context: TextContext,

@@ -14,7 +14,7 @@ import type { EngineRuntime } from '../../runtime';
 import type { OutlineImage } from './outline';
 
 export interface PageImage extends OutlineImage {
-  /** The image stands before the page's block at this index. */
+  /** The image precedes the page's block at this index. */
   blockIndex: number;
 }
 

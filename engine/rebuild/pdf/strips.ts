@@ -1,6 +1,7 @@
 /** Turns paragraphs into strips: slices of full width that a page break may fall between. */
 import { PDFString, type PDFPage } from 'pdf-lib';
 
+import { getSum } from '../../layout/statistics';
 import { getLineHeight, layOutLines, type TextLine } from '../../typesetting/lineLayout';
 import { getLineRuns } from '../../typesetting/lineRuns';
 import type { TextPainter } from '../../typesetting/textPainter';
@@ -90,7 +91,7 @@ export async function createLineStrips(
 
   return lines.map((line, index) => ({
     height,
-    // Keeps a heading with its text, and a single line from standing alone on a page.
+    // Keeps a heading with its text, and prevents widow and orphan lines.
     keepsWithNext:
       paragraph.headingLevel !== null ||
       (index < lines.length - 1 && (index === 0 || index === lines.length - 2)),
@@ -124,7 +125,7 @@ export async function createParagraphStrips(
 }
 
 export function sumHeights(strips: Strip[]): number {
-  return strips.reduce((sum, strip) => sum + strip.height, 0);
+  return getSum(strips.map(({ height }) => height));
 }
 
 export function drawStrips(page: PDFPage, strips: Strip[], left: number, top: number): void {

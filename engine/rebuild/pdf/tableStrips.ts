@@ -1,12 +1,12 @@
 import { rgb, type Color, type PDFPage } from 'pdf-lib';
 
 import type { Size } from '../../../src/domain/geometry';
+import { getColorChannels } from '../../office/text/textColors';
 import { sumColumnWidths, type OutlineCell, type OutlineTable } from '../outline/outline';
 import {
   BORDER_WIDTH,
   CELL_PADDING,
   COLORS,
-  getColorChannels,
   getTableFontSize,
   PARAGRAPH_SPACING,
 } from '../pageStyle';

@@ -1,5 +1,6 @@
 /** Spreads a document without positions over slides: a heading is a title, and the rest follows it. */
 import { getBoxHeight, getBoxWidth, type Box, type Size } from '../../../src/domain/geometry';
+import { getSum } from '../../layout/statistics';
 import type { CallContext } from '../../runtime';
 import type { Typesetter } from '../../typesetting/typesetter';
 import type {
@@ -15,7 +16,6 @@ import {
   findFittingScale,
   measureRows,
   measureText,
-  sumLengths,
   type Deck,
   type SlideShape,
   type TextShape,
@@ -45,7 +45,7 @@ function sliceTable(table: OutlineTable, start: number, end: number): OutlineTab
   return { ...table, grid, hasHeaderRow: table.hasHeaderRow && start === 0 };
 }
 
-class SlideFiller {
+class SlideBuilder {
   readonly slides: SlideShape[][] = [];
   private title: TextShape | null = null;
   private bodyTop = BODY_BOX[1];
@@ -55,10 +55,14 @@ class SlideFiller {
   constructor(private readonly typesetter: Typesetter) {}
 
   /** The title stays on the slides that continue this one. */
-  async startTopic(paragraphs: OutlineParagraph[]): Promise<void> {
-    const measure = (scale: number): Promise<number> =>
+  async startTitledSlide(paragraphs: OutlineParagraph[]): Promise<void> {
+    const measureAtScale = (scale: number): Promise<number> =>
       measureText(this.typesetter, paragraphs, BODY_WIDTH, FONT_SIZES.title * scale);
-    const { scale } = await findFittingScale(measure, getBoxHeight(TITLE_BOX), MIN_FONT_SCALE);
+    const { scale } = await findFittingScale(
+      measureAtScale,
+      getBoxHeight(TITLE_BOX),
+      MIN_FONT_SCALE,
+    );
     this.title = {
       type: 'text',
       box: TITLE_BOX,
@@ -86,13 +90,13 @@ class SlideFiller {
     return (this.top = this.bodyTop);
   }
 
-  private hasRoom(height: number): boolean {
+  private canFitHeight(height: number): boolean {
     return this.top !== null && (this.top === this.bodyTop || this.top + height <= BODY_BOX[3]);
   }
 
   /** Returns the box for the next element, on a new slide if need be. */
   private reserveBox(height: number): Box {
-    const top = this.hasRoom(height) ? this.top! : this.startSlide();
+    const top = this.canFitHeight(height) ? this.top! : this.startSlide();
     this.top = top + height + SPACING;
     return [BODY_BOX[0], top, BODY_BOX[2], top + height];
   }
@@ -102,11 +106,15 @@ class SlideFiller {
   }
 
   private async addParagraph(paragraph: OutlineParagraph): Promise<void> {
-    const measure = (scale: number): Promise<number> =>
+    const measureAtScale = (scale: number): Promise<number> =>
       measureText(this.typesetter, [paragraph], BODY_WIDTH, FONT_SIZES.body * scale);
-    const { scale } = await findFittingScale(measure, getBoxHeight(BODY_BOX), MIN_FONT_SCALE);
+    const { scale } = await findFittingScale(
+      measureAtScale,
+      getBoxHeight(BODY_BOX),
+      MIN_FONT_SCALE,
+    );
     const fontSize = FONT_SIZES.body * scale;
-    const box = this.reserveBox(await measure(scale));
+    const box = this.reserveBox(await measureAtScale(scale));
     const previous = this.getShapes().at(-1);
     if (previous?.type === 'text' && !previous.isTitle && previous.fontSize === fontSize) {
       previous.paragraphs.push(paragraph);
@@ -136,9 +144,9 @@ class SlideFiller {
   private async addTable(table: OutlineTable): Promise<void> {
     const heights = await measureRows(this.typesetter, table, BODY_WIDTH, FONT_SIZES[table.role]);
     for (let start = 0; start < heights.length;) {
-      const top = this.hasRoom(heights[start]) ? this.top! : this.startSlide();
+      const top = this.canFitHeight(heights[start]) ? this.top! : this.startSlide();
       let end = start + 1;
-      while (end < heights.length && top + sumLengths(heights.slice(start, end + 1)) <= BODY_BOX[3])
+      while (end < heights.length && top + getSum(heights.slice(start, end + 1)) <= BODY_BOX[3])
         end++;
       await this.addRows(sliceTable(table, start, end), BODY_BOX[3] - top);
       start = end;
@@ -147,15 +155,15 @@ class SlideFiller {
 
   /** Shrinks the text only for a single row that is higher than a slide. */
   private async addRows(table: OutlineTable, maxHeight: number): Promise<void> {
-    const measure = (scale: number): Promise<number[]> =>
+    const measureAtScale = (scale: number): Promise<number[]> =>
       measureRows(this.typesetter, table, BODY_WIDTH, FONT_SIZES[table.role] * scale);
     const { scale } = await findFittingScale(
-      async (candidate) => sumLengths(await measure(candidate)),
+      async (candidate) => getSum(await measureAtScale(candidate)),
       maxHeight,
       MIN_FONT_SCALE,
     );
-    const rowHeights = await measure(scale);
-    const box = this.reserveBox(sumLengths(rowHeights));
+    const rowHeights = await measureAtScale(scale);
+    const box = this.reserveBox(getSum(rowHeights));
     this.getShapes().push({
       type: 'table',
       box,
@@ -175,22 +183,26 @@ export async function layOutFlowingSlides(
   { sections }: Outline,
   context: CallContext,
 ): Promise<Deck> {
-  const filler = new SlideFiller(typesetter);
+  const builder = new SlideBuilder(typesetter);
   for (const [sectionIndex, section] of sections.entries()) {
     const elements = [...section.elements, ...section.headers, ...section.footers];
     for (let index = 0; index < elements.length; index++) {
       const [element, next] = [elements[index], elements.at(index + 1)];
       if (!isTitle(element)) {
-        await filler.addElement(element);
+        await builder.addElement(element);
       } else if (isTitle(next) && next.origin.anchor === element.origin.anchor) {
-        await filler.startTopic([element, next]);
+        await builder.startTitledSlide([element, next]);
         index++;
       } else {
-        await filler.startTopic([element]);
+        await builder.startTitledSlide([element]);
       }
       await context.reportProgress((sectionIndex + index / elements.length) / sections.length);
     }
-    filler.endSection();
+    builder.endSection();
   }
-  return { ...SLIDE_SIZE, slides: filler.slides.length > 0 ? filler.slides : [[]], exceptions: [] };
+  return {
+    ...SLIDE_SIZE,
+    slides: builder.slides.length > 0 ? builder.slides : [[]],
+    fitReports: [],
+  };
 }

@@ -1,4 +1,4 @@
-/** One slide for each page, with every block where it stood. */
+/** One slide for each page, with every block at its source position. */
 import type { BlockReport } from '../../../src/domain/exports';
 import {
   getBoxHeight,
@@ -7,7 +7,7 @@ import {
   type Box,
   type Size,
 } from '../../../src/domain/geometry';
-
+import { getSum } from '../../layout/statistics';
 import type { CallContext } from '../../runtime';
 import type { Typesetter } from '../../typesetting/typesetter';
 import {
@@ -18,14 +18,7 @@ import {
   type OutlineTable,
 } from '../outline/outline';
 import { fitSize } from '../pageStyle';
-import {
-  findFittingScale,
-  measureRows,
-  measureText,
-  sumLengths,
-  type Deck,
-  type SlideShape,
-} from './slides';
+import { findFittingScale, measureRows, measureText, type Deck, type SlideShape } from './slides';
 
 /** The largest slide that PowerPoint opens is 56 inches wide, and two pages may share one. */
 const MAX_PAGE_SIZE: Size = { width: 2016, height: 4032 };
@@ -36,6 +29,8 @@ const PAGE_EDGE_MARGIN = 18;
 const NEIGHBOR_GAP = 3;
 /** How far a box may grow into free space below it, as a multiple of its height. */
 const MAX_HEIGHT_GROWTH = 2;
+/** A source box ends at its glyphs, while a measured line includes its leading. */
+const HEIGHT_TOLERANCE_EM = 1 / 3;
 
 /** Returns `paragraph.bbox`, grown into the free space beside and below it. */
 function growTextBox(
@@ -49,26 +44,29 @@ function growTextBox(
   const middle = (top + bottom) / 2;
   const beside = neighbors.filter((box) => box[1] < bottom && box[3] > top);
   const leftLimit = Math.max(
-    Math.max(container[0], PAGE_EDGE_MARGIN),
+    container[0],
+    PAGE_EDGE_MARGIN,
     ...beside.filter((box) => box[2] <= left).map((box) => box[2] + NEIGHBOR_GAP),
   );
   const rightLimit = Math.min(
-    Math.min(container[2], page.width - PAGE_EDGE_MARGIN),
+    container[2],
+    page.width - PAGE_EDGE_MARGIN,
     ...beside.filter((box) => box[0] >= right).map((box) => box[0] - NEIGHBOR_GAP),
   );
-  let [leftRoom, rightRoom] = [Math.max(left - leftLimit, 0), Math.max(rightLimit - right, 0)];
-  if (paragraph.alignment === 'center') leftRoom = rightRoom = Math.min(leftRoom, rightRoom);
-  else if ((paragraph.alignment === 'end') !== isSourceRtl) rightRoom = 0;
-  else leftRoom = 0;
+  let [leftGrowth, rightGrowth] = [Math.max(left - leftLimit, 0), Math.max(rightLimit - right, 0)];
+  if (paragraph.alignment === 'center')
+    leftGrowth = rightGrowth = Math.min(leftGrowth, rightGrowth);
+  else if ((paragraph.alignment === 'end') !== isSourceRtl) rightGrowth = 0;
+  else leftGrowth = 0;
   const below = neighbors.filter(
-    (box) => box[1] > middle && box[0] < right + rightRoom && box[2] > left - leftRoom,
+    (box) => box[1] > middle && box[0] < right + rightGrowth && box[2] > left - leftGrowth,
   );
   const bottomLimit = Math.min(
     page.height,
     top + (bottom - top) * MAX_HEIGHT_GROWTH,
     ...below.map((box) => box[1]),
   );
-  return [left - leftRoom, top, right + rightRoom, Math.max(bottom, bottomLimit)];
+  return [left - leftGrowth, top, right + rightGrowth, Math.max(bottom, bottomLimit)];
 }
 
 function reportFit(
@@ -86,7 +84,7 @@ function reportFit(
   ];
 }
 
-async function placeSection(
+async function layOutSection(
   typesetter: Typesetter,
   outline: Outline,
   section: OutlineSection,
@@ -99,25 +97,25 @@ async function placeSection(
   const boxes = elements.map((element) => element.bbox!);
   const isSourceRtl = (outline.direction === 'rtl') !== outline.isMirrored;
 
-  function placeBox([left, top, right, bottom]: Box): Box {
+  function toSlideBox([left, top, right, bottom]: Box): Box {
     const box: Box = outline.isMirrored
       ? [section.width - right, top, section.width - left, bottom]
       : [left, top, right, bottom];
     return scaleBox(box, pageScale);
   }
 
-  async function placeParagraph(paragraph: OutlineParagraph): Promise<SlideShape> {
+  async function layOutParagraph(paragraph: OutlineParagraph): Promise<SlideShape> {
     const neighbors = boxes.filter((box) => box !== paragraph.bbox);
-    const box = placeBox(growTextBox(paragraph, neighbors, section, isSourceRtl));
+    const box = toSlideBox(growTextBox(paragraph, neighbors, section, isSourceRtl));
     const fontSize = (paragraph.origin.fontSize ?? DEFAULT_FONT_SIZE) * pageScale;
-    // The box already stands at the item's level.
+    // The box already includes the indentation of the list level.
     const paragraphs = [{ ...paragraph, list: paragraph.list && { ...paragraph.list, level: 0 } }];
     const fit = await findFittingScale(
       (scale) => measureText(typesetter, paragraphs, getBoxWidth(box), fontSize * scale),
-      getBoxHeight(box) + fontSize / 3,
+      getBoxHeight(box) + fontSize * HEIGHT_TOLERANCE_EM,
       MIN_FONT_SCALE,
     );
-    deck.exceptions.push(...reportFit(paragraph, fit));
+    deck.fitReports.push(...reportFit(paragraph, fit));
     return {
       type: 'text',
       box,
@@ -128,35 +126,37 @@ async function placeSection(
     };
   }
 
-  async function placeTable(table: OutlineTable): Promise<SlideShape> {
-    const box = placeBox(table.bbox!);
+  async function layOutTable(table: OutlineTable): Promise<SlideShape> {
+    const box = toSlideBox(table.bbox!);
     const paragraphs = listParagraphs([table]);
     const fontSize = (table.sourceFontSize ?? DEFAULT_FONT_SIZE) * pageScale;
-    const measure = (scale: number): Promise<number[]> =>
+    const measureAtScale = (scale: number): Promise<number[]> =>
       measureRows(typesetter, table, getBoxWidth(box), fontSize * scale);
     const fit = await findFittingScale(
-      async (scale) => sumLengths(await measure(scale)),
+      async (scale) => getSum(await measureAtScale(scale)),
       getBoxHeight(box),
       MIN_FONT_SCALE,
     );
-    deck.exceptions.push(...reportFit(paragraphs[0], fit));
-    const heights = await measure(fit.scale);
-    const slack = Math.max(getBoxHeight(box) - sumLengths(heights), 0) / heights.length;
+    deck.fitReports.push(...reportFit(paragraphs[0], fit));
+    const heights = await measureAtScale(fit.scale);
+    const extraRowHeight = Math.max(getBoxHeight(box) - getSum(heights), 0) / heights.length;
     return {
       type: 'table',
       box,
       table,
       fontSize: fontSize * fit.scale,
-      rowHeights: heights.map((height) => height + slack),
+      rowHeights: heights.map((height) => height + extraRowHeight),
     };
   }
 
   const shapes: SlideShape[] = [];
   for (const element of elements) {
     if (element.type === 'image')
-      shapes.unshift({ type: 'image', box: placeBox(element.bbox!), element });
+      shapes.unshift({ type: 'image', box: toSlideBox(element.bbox!), element });
     else
-      shapes.push(await (element.type === 'table' ? placeTable(element) : placeParagraph(element)));
+      shapes.push(
+        await (element.type === 'table' ? layOutTable(element) : layOutParagraph(element)),
+      );
   }
   return shapes;
 }
@@ -171,10 +171,10 @@ export async function layOutPositionedSlides(
     width: Math.max(width, MIN_SLIDE_SIDE),
     height: Math.max(height, MIN_SLIDE_SIDE),
     slides: [],
-    exceptions: [],
+    fitReports: [],
   };
   for (const section of outline.sections) {
-    deck.slides.push(await placeSection(typesetter, outline, section, deck));
+    deck.slides.push(await layOutSection(typesetter, outline, section, deck));
     await context.reportProgress(deck.slides.length / outline.sections.length);
   }
   return deck;
@@ -186,7 +186,7 @@ export function combineDecks(
   translation: Deck,
   content: 'sideBySide' | 'interleaved',
 ): Deck {
-  const { width, exceptions } = translation;
+  const { width, fitReports } = translation;
   if (content === 'interleaved') {
     return {
       ...translation,
@@ -201,5 +201,5 @@ export function combineDecks(
     ...shapes,
     ...translation.slides[index].map(moveRight),
   ]);
-  return { width: 2 * width, height: source.height, slides, exceptions };
+  return { width: 2 * width, height: source.height, slides, fitReports };
 }

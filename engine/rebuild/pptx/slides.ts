@@ -1,4 +1,4 @@
-/** Slides with everything placed and sized. Lengths are in points. */
+/** Slides whose shapes have their final boxes. Lengths are in points. */
 import type { BlockReport } from '../../../src/domain/exports';
 import type { Box, Size } from '../../../src/domain/geometry';
 import { getLineHeight, layOutLines } from '../../typesetting/lineLayout';
@@ -36,13 +36,14 @@ export type SlideShape =
 export interface Deck extends Size {
   slides: SlideShape[][];
   /** The blocks whose text had to shrink, or did not fit. */
-  exceptions: BlockReport[];
+  fitReports: BlockReport[];
 }
 
 export const SLIDE_CELL_PADDING = 3;
 
-/** PowerPoint's single spacing, which is tighter than that of the typesetter's fonts. */
-const LINE_HEIGHT_FACTOR = 1.2 / 1.3;
+const SINGLE_LINE_HEIGHT_EM = 1.2;
+/** PowerPoint's single spacing is tighter than the 1.3 em of the typesetter's fonts. */
+const LINE_HEIGHT_FACTOR = SINGLE_LINE_HEIGHT_EM / 1.3;
 const FONT_SCALE_STEP = 0.92;
 
 export async function measureText(
@@ -71,7 +72,7 @@ export async function measureRows(
 ): Promise<number[]> {
   const rowHeights: number[] = [];
   for (const cells of table.grid) {
-    let height = fontSize * 1.2;
+    let height = fontSize * SINGLE_LINE_HEIGHT_EM;
     for (const { col, colSpan, rowSpan, paragraphs } of new Set(cells)) {
       const textWidth = sumColumnWidths(table, col, col + colSpan) * width - 2 * SLIDE_CELL_PADDING;
       height = Math.max(
@@ -84,18 +85,14 @@ export async function measureRows(
   return rowHeights;
 }
 
-export function sumLengths(lengths: number[]): number {
-  return lengths.reduce((sum, length) => sum + length, 0);
-}
-
-/** Returns the largest scale from 1 down to `minScale` at which `measure` stays within `height`. */
+/** Returns the largest scale from 1 down to `minScale` at which the height is at most `maxHeight`. */
 export async function findFittingScale(
-  measure: (scale: number) => Promise<number>,
-  height: number,
+  measureHeight: (scale: number) => Promise<number>,
+  maxHeight: number,
   minScale: number,
 ): Promise<{ scale: number; fits: boolean }> {
   for (let scale = 1; ; scale = Math.max(scale * FONT_SCALE_STEP, minScale)) {
-    const fits = (await measure(scale)) <= height;
+    const fits = (await measureHeight(scale)) <= maxHeight;
     if (fits || scale === minScale) return { scale, fits };
   }
 }

@@ -50,6 +50,6 @@ export async function writePptx(
   }
   return {
     bytes: await writeDeck(deck, outline),
-    report: content === 'original' ? [] : deck.exceptions,
+    report: content === 'original' ? [] : deck.fitReports,
   };
 }

@@ -29,7 +29,7 @@ interface SheetContent {
 
 const FONT_SIZE = 10;
 const TEXT_SHEET_WIDTH_CHARACTERS = 120;
-/** Leaves room for bold letters and for capitals. */
+/** Bold letters and capitals are wider than average. */
 const COLUMN_WIDTH_FACTOR = 1.15;
 /** Excel refuses a file with more characters in one cell. */
 const MAX_CELL_LENGTH = 32767;
@@ -45,15 +45,13 @@ function getCellText({ paragraphs }: Pick<OutlineCell, 'paragraphs'>): string {
 
 function getCellStyle([paragraph]: OutlineParagraph[]): CellObject {
   if (!paragraph) return {};
-  const alignment = getPhysicalAlignment({
-    ...paragraph,
-    alignment: paragraph.alignment === 'justify' ? 'start' : paragraph.alignment,
-  });
+  const alignment = getPhysicalAlignment(paragraph);
+  const startSide = paragraph.direction === 'rtl' ? 'right' : 'left';
   const isBold = paragraph.headingLevel !== null || paragraph.runs.every((run) => run.bold);
   return {
     wrap: true,
     alignVertical: 'top',
-    align: alignment === 'justify' ? undefined : alignment,
+    align: alignment === 'justify' ? startSide : alignment,
     fontWeight: isBold ? 'bold' : undefined,
     fontSize: Math.round(getFontSize(paragraph, FONT_SIZE)),
   };

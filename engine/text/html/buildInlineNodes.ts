@@ -15,7 +15,7 @@ function createTextNodes(text: string, keepsWhiteSpace: boolean): HtmlNode[] {
 }
 
 /**
- * Builds the nodes of `translation`, with copies of the inline elements that its codes stand for.
+ * Builds the nodes of `translation`, with copies of the inline elements that its codes represent.
  * With `replacesSource`, images and other placeholders are moved in; otherwise the source keeps them.
  */
 export function buildInlineNodes(

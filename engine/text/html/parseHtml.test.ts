@@ -49,7 +49,7 @@ describe('reading', () => {
     expect(blocks.map(({ style }) => style.listMarker)).toEqual(['0.', '1.', '0.']);
   });
 
-  test('places cells around merged ones', async () => {
+  test('gives cells the grid positions that merged cells leave free', async () => {
     const blocks = await readTextBlocks(
       '<html><table><tr><td rowspan=2>A<td colspan=2>B<tr><td>C<td>D',
     );

@@ -1,5 +1,5 @@
 import type { Block, BlockKind, BlockStyle } from '../../../src/domain/blocks';
-import { TWIPS_PER_POINT } from '../../office/word/wordSchema';
+import { HALF_POINTS_PER_POINT, TWIPS_PER_POINT } from '../../office/word/wordSchema';
 import { decodeByteString, encodeByteString } from '../byteStrings';
 import { createFlowBlock, type FlowContent, type FlowImage } from '../flowDocument';
 import { readRtfBody } from './readRtfBody';
@@ -28,7 +28,7 @@ function getBlockStyle(paragraph: RtfParagraph, header: RtfHeader): BlockStyle {
   const { character, style } = paragraph.content.baseFormat;
   const marker = paragraph.listMarker?.text;
   return {
-    fontSize: (character.fs?.parameter ?? DEFAULT_FONT_SIZE_HALF_POINTS) / 2,
+    fontSize: (character.fs?.parameter ?? DEFAULT_FONT_SIZE_HALF_POINTS) / HALF_POINTS_PER_POINT,
     bold: style.bold,
     italic: style.italic,
     color: style.color,

@@ -37,7 +37,7 @@ export class CharacterReader {
 
   constructor(private readonly header: RtfHeader) {}
 
-  /** Returns the text that `node` stands for, or null if it is not character data. */
+  /** Returns the text that `node` represents, or null if it is not character data. */
   readCharacters(node: RtfNode, state: RtfState): string | null {
     if (node.type === 'text') {
       const bytes = unescapeRtfText(node);

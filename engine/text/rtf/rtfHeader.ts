@@ -15,6 +15,8 @@ export interface RtfHeader {
 }
 
 const SYMBOL_CHARSET = 2;
+const DEFAULT_CODE_PAGE = 1252;
+const MAC_CODE_PAGE = 10000;
 const DEFAULT_PAPER_WIDTH_TWIPS = 12240;
 const DEFAULT_MARGIN_TWIPS = 1800;
 
@@ -50,14 +52,14 @@ const ENCODING_LABELS: Partial<Record<number, string>> = {
 
 function getEncodingLabel(codePage: number): string {
   const isWindowsCodePage = codePage >= 1250 && codePage <= 1258;
-  return ENCODING_LABELS[codePage] ?? `windows-${isWindowsCodePage ? codePage : 1252}`;
+  return ENCODING_LABELS[codePage] ?? `windows-${isWindowsCodePage ? codePage : DEFAULT_CODE_PAGE}`;
 }
 
 function readParameter(group: RtfGroup, name: string): number | undefined {
   return findControl(group, name)?.parameter ?? undefined;
 }
 
-/** Each font has a group of its own, or all stand in the table one after another. */
+/** Each font has a group of its own, or all are direct children of the table. */
 function readFontCharsets(fontTable: RtfGroup | undefined): Map<number, number> {
   const charsets = new Map<number, number>();
   let font = 0;
@@ -110,7 +112,8 @@ export function readRtfHeader(root: RtfGroup): RtfHeader {
   return {
     defaultFont: readParameter(root, 'deff') ?? 0,
     defaultEncoding: getEncodingLabel(
-      readParameter(root, 'ansicpg') ?? (findControl(root, 'mac') ? 10000 : 1252),
+      readParameter(root, 'ansicpg') ??
+        (findControl(root, 'mac') ? MAC_CODE_PAGE : DEFAULT_CODE_PAGE),
     ),
     fontEncodings,
     symbolFonts,

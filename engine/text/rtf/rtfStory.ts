@@ -73,7 +73,7 @@ export class RtfStory {
     if (baseFormat) {
       this.paragraphs.push({
         storyKind: this.kind,
-        content: encodeInlineItems(items, withoutLink(baseFormat)),
+        content: encodeInlineItems(items, removeLink(baseFormat)),
         tableRef: isInTable && this.kind === 'body' ? this.cell : null,
         nodes,
         terminator,
@@ -98,7 +98,7 @@ export class RtfStory {
 }
 
 /** A link stays a span even where it covers most of the paragraph. */
-function withoutLink(format: RtfFormat): RtfFormat {
+function removeLink(format: RtfFormat): RtfFormat {
   if (!format.link) return format;
   const character = { ...format.character, cs: undefined, cf: undefined, underline: undefined };
   const style = { ...format.style, color: undefined, underline: false, linkUrl: undefined };

@@ -1,23 +1,13 @@
 import { getTranslationDirection } from '../../../src/domain/direction';
 import { AppError } from '../../../src/domain/errors';
 import { FLOW_PAGE_CHARACTER_COUNT, MAX_PAGE_COUNT } from '../../../src/domain/limits';
+import { groupBy } from '../../layout/collections';
 import { addDirectionMarks } from '../../office/text/directionRuns';
 import type { FlowContent, FlowTranslation } from '../flowDocument';
 import { encodePlainText, markLineDirection } from './plainText';
 import { readTxtBlocks, type TxtBlock } from './readTxtBlocks';
 
 const MAX_TEXT_LENGTH = MAX_PAGE_COUNT * FLOW_PAGE_CHARACTER_COUNT;
-
-/** Groups the blocks that start on one line: the cells of a row, or the parts of a long line. */
-function groupByLine(txtBlocks: TxtBlock[]): TxtBlock[][] {
-  const groups: TxtBlock[][] = [];
-  for (const txtBlock of txtBlocks) {
-    const group = groups.at(-1);
-    if (group?.[0].lineStart === txtBlock.lineStart) group.push(txtBlock);
-    else groups.push([txtBlock]);
-  }
-  return groups;
-}
 
 function replaceBlocks(
   text: string,
@@ -41,9 +31,9 @@ function writeTxtTranslation(
   const newline = /\r\n|\r|\n/.exec(text)?.[0] ?? '\n';
   let output = '';
   let offset = 0;
-  for (const group of groupByLine(txtBlocks)) {
+  // A group is the cells of a row, or the parts of a long line.
+  for (const [lineStart, group] of groupBy(txtBlocks, (txtBlock) => txtBlock.lineStart)) {
     if (!group.some(({ block }) => pairsByAnchor.has(block.anchor))) continue;
-    const { lineStart } = group[0];
     const { end } = group[group.length - 1];
     const translatedLine = replaceBlocks(text, group, ({ block }) => {
       const translatedText = pairsByAnchor.get(block.anchor)?.translation.text ?? block.text;
