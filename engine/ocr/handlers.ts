@@ -8,10 +8,7 @@ import { loadLineReader } from './tesseract/tesseract';
 
 export function createOcrHandlers(runtime: EngineRuntime): Handlers<OcrApi> {
   return {
-    'ocr.recognizePage': (parameters, context) =>
-      withPageSource(runtime, parameters.imageBytes, (source) =>
-        recognizePage(runtime, source, parameters, context),
-      ),
+    'ocr.recognizePage': (parameters, context) => recognizePage(runtime, parameters, context),
     'ocr.probePage': (parameters) =>
       withPageSource(runtime, parameters.imageBytes, async ({ segmenter }) => {
         const lineReader = await loadLineReader(runtime);

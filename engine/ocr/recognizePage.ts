@@ -2,7 +2,7 @@ import type { PageImage, ProbeOptions, RecognizedPage } from '../../src/domain/e
 import { analyzeLayout } from '../layout/analyzeLayout';
 import type { CallContext, EngineRuntime } from '../runtime';
 import { loadNumberReader } from './numbers/numberReader';
-import type { PageSource } from './pageSource';
+import { withPageSource, type PageSource } from './pageSource';
 import { probePage } from './probing/probePage';
 import { isText } from './reading/isText';
 import { getMeanConfidence, type ReadLine } from './reading/lineWord';
@@ -51,7 +51,7 @@ async function rereadPoorLines(
   return readLines.map((first) => rereadLines.find(({ line }) => line === first.line) ?? first);
 }
 
-export async function recognizePage(
+async function recognizeSource(
   runtime: EngineRuntime,
   source: PageSource,
   parameters: PageImage & ProbeOptions,
@@ -98,4 +98,14 @@ export async function recognizePage(
   if (!hasWriting) return { ...EMPTY_PAGE, ...content, rotation };
   const isUnreadable = confidence < MIN_READABLE_CONFIDENCE;
   return { ...content, language, rotation, confidence, isUnreadable };
+}
+
+export function recognizePage(
+  runtime: EngineRuntime,
+  parameters: PageImage & ProbeOptions,
+  callContext: CallContext,
+): Promise<RecognizedPage> {
+  return withPageSource(runtime, parameters.imageBytes, (source) =>
+    recognizeSource(runtime, source, parameters, callContext),
+  );
 }
