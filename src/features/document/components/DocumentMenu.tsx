@@ -60,7 +60,7 @@ export function DocumentMenu({
   }));
   if (page.recognitionStatus !== 'pending') {
     actions.push({
-      icon: 'copy',
+      icon: 'text',
       title: t('document.copyPage'),
       trailing: null,
       run: () => copyPageText().catch(showErrorToast),
