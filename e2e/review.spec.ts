@@ -144,6 +144,7 @@ test('a glossary saved by a spreadsheet is imported, edited and exported', async
   );
   await page.goto('/glossaries');
   await chooseFiles(page, getButton(page, 'Import CSV'), createFilePayload('Leases.csv', csv));
+  await getButton(page, 'Import').click();
   await getButton(page, 'Leases, 1 term').click();
   await getButton(page, 'Add term').click();
   await page.getByRole('textbox', { name: 'Term', exact: true }).fill('=rent');
@@ -157,4 +158,16 @@ test('a glossary saved by a spreadsheet is imported, edited and exported', async
   expect(bytes.toString()).toBe(
     '\ufeff"source","target"\r\n"notice","notificación"\r\n"\'=rent","renta"\r\n',
   );
+});
+
+test('a glossary with swapped columns is corrected before it is stored', async ({ page }) => {
+  await page.goto('/glossaries');
+  const file = createTextFile('Leases.csv', ['piso,flat', 'piso,apartment']);
+  await chooseFiles(page, getButton(page, 'Import CSV'), file);
+  await getButton(page, 'Swap columns').click();
+  await getButton(page, 'Import').dblclick();
+
+  await page.getByRole('button', { name: 'Leases, 2 terms' }).click();
+  await expect(getButton(page, 'flat, piso')).toBeVisible();
+  await expect(getButton(page, 'apartment, piso')).toBeVisible();
 });

@@ -23,20 +23,28 @@ export function createEntryLimitError(reason: string): AppError {
   return new AppError('glossary_too_large', reason, { limit: MAX_GLOSSARY_ENTRY_COUNT });
 }
 
+/** A repeated source term keeps its first index and takes its last translation. */
+export function removeRepeatedTerms(entries: GlossaryEntry[]): GlossaryEntry[] {
+  return [...new Map(entries.map((entry) => [entry.source, entry])).values()];
+}
+
+export function swapColumns(entries: GlossaryEntry[]): GlossaryEntry[] {
+  return entries.map(({ source, target }) => ({ source: target, target: source }));
+}
+
+export function assertEntryCount(entryCount: number): void {
+  if (entryCount <= MAX_GLOSSARY_ENTRY_COUNT) return;
+  throw createEntryLimitError(`entryCount=${entryCount} exceeds limit=${MAX_GLOSSARY_ENTRY_COUNT}`);
+}
+
 /** Adds `newEntries`. One whose source term exists replaces that entry at its index. */
 export function mergeEntries(
   entries: GlossaryEntry[],
   newEntries: GlossaryEntry[],
 ): GlossaryEntry[] {
-  const entriesBySource = new Map(
-    [...entries, ...newEntries].map((entry) => [entry.source, entry]),
-  );
-  if (entriesBySource.size > MAX_GLOSSARY_ENTRY_COUNT) {
-    throw createEntryLimitError(
-      `entryCount=${entriesBySource.size} exceeds limit=${MAX_GLOSSARY_ENTRY_COUNT}`,
-    );
-  }
-  return [...entriesBySource.values()];
+  const mergedEntries = removeRepeatedTerms([...entries, ...newEntries]);
+  assertEntryCount(mergedEntries.length);
+  return mergedEntries;
 }
 
 export function filterEntries(entries: GlossaryEntry[], query: string): GlossaryEntry[] {
@@ -48,6 +56,6 @@ export function filterEntries(entries: GlossaryEntry[], query: string): Glossary
 }
 
 export function sortEntries(entries: GlossaryEntry[]): GlossaryEntry[] {
-  const collator = new Intl.Collator();
+  const collator = new Intl.Collator(undefined, { numeric: true });
   return [...entries].sort((first, second) => collator.compare(first.source, second.source));
 }

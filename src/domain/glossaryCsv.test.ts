@@ -39,7 +39,7 @@ describe('parseGlossaryCsv', () => {
     ],
     ['row numbers', '1;tenant;inquilino\n2;rent, net;renta, neta'],
   ])('reads a file with %s', (_, text) => {
-    expect(parseGlossaryCsv(text)).toEqual({ entries: ENTRIES, skippedRowCount: 0 });
+    expect(parseGlossaryCsv(text)).toEqual({ entries: ENTRIES, rowCount: 2 });
   });
 
   it.each(['Spanish,Español', 'source,fuente', 'term,término'])(
@@ -49,11 +49,23 @@ describe('parseGlossaryCsv', () => {
     },
   );
 
-  it('counts incomplete and repeated rows, and keeps the last translation of a term', () => {
-    expect(parseGlossaryCsv('flat,piso\nlease,\nflat,apartamento')).toEqual({
-      entries: [{ source: 'flat', target: 'apartamento' }],
-      skippedRowCount: 2,
+  it('keeps an entry of two language tags, and the entries above it', () => {
+    expect(parseGlossaryCsv('tenant,inquilino\nUK,RU\nrent,renta').entries).toHaveLength(3);
+  });
+
+  it('counts an incomplete row, and leaves it out of the entries', () => {
+    expect(parseGlossaryCsv('flat,piso\nlease,')).toEqual({
+      entries: [{ source: 'flat', target: 'piso' }],
+      rowCount: 2,
     });
+  });
+
+  it('keeps the rows of a repeated term, which differ once the columns are swapped', () => {
+    expect(parseGlossaryCsv('piso,flat\npiso,apartment').entries).toHaveLength(2);
+  });
+
+  it('ignores any number of empty rows at the end', () => {
+    expect(parseGlossaryCsv(`flat;piso${'\r\n;'.repeat(10_000)}`).rowCount).toBe(1);
   });
 
   it('accepts 500 entries', () => {
@@ -62,6 +74,7 @@ describe('parseGlossaryCsv', () => {
 
   it.each([
     ['glossary_too_large', createRows(501), { limit: 500 }],
+    ['glossary_too_large', createRows(10_000), { limit: 500 }],
     ['glossary_term_too_long', `a,b\n\nc,${'d'.repeat(501)}`, { rowNumber: 3, limit: 500 }],
     ['invalid_csv', 'a,b\nc,"d\ne,f', { rowNumber: 2 }],
     ['no_glossary_terms', 'tenant\nlandlord', {}],

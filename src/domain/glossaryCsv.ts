@@ -1,14 +1,22 @@
 import Papa from 'papaparse';
 
 import { AppError } from './errors';
-import { MAX_TERM_LENGTH, mergeEntries, normalizeTerm } from './glossary';
-import { findHeaderColumns, type TermColumns } from './glossaryHeader';
+import {
+  assertEntryCount,
+  createEntryLimitError,
+  MAX_TERM_LENGTH,
+  normalizeTerm,
+  removeRepeatedTerms,
+  swapColumns,
+} from './glossary';
+import { findLanguageColumns, findRoleColumns, type TermColumns } from './glossaryHeader';
 import type { GlossaryEntry } from './translations';
 
 export interface ParsedGlossary {
+  /** One for each complete row. Repeated terms stay, since the user may still swap the columns. */
   entries: GlossaryEntry[];
-  /** Rows that lack one of the two terms, or whose source term a later row repeats. */
-  skippedRowCount: number;
+  /** Includes the rows that lack one of the two terms, but not the header and the title above it. */
+  rowCount: number;
 }
 
 interface CsvRow {
@@ -26,6 +34,9 @@ interface CsvTable {
 const DELIMITERS = ['\t', ';', ',', '|'];
 /** How many leading rows are searched for a header. The rows above it are a title. */
 const HEADER_SEARCH_ROW_COUNT = 10;
+/** A longer file is refused without parsing it, which would block the UI. */
+const MAX_LINE_COUNT = 4000;
+const CELL_CONTENT_PATTERN = /[^\s,;|]/;
 const BYTE_ORDER_MARK = '\ufeff';
 const COMMENT_ROW_PATTERN = /^(sep=|# )/;
 
@@ -45,6 +56,15 @@ function parseTable(text: string, delimiter: string): CsvTable {
 
 function hasTwoCells({ cells }: CsvRow): boolean {
   return cells.filter(Boolean).length >= 2;
+}
+
+/** Drops the lines after `MAX_LINE_COUNT`, where a spreadsheet may have saved empty rows. */
+function limitLines(text: string): string {
+  const lines = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n');
+  if (lines.slice(MAX_LINE_COUNT).some((line) => CELL_CONTENT_PATTERN.test(line))) {
+    throw createEntryLimitError(`lineCount=${lines.length} exceeds limit=${MAX_LINE_COUNT}`);
+  }
+  return lines.slice(0, MAX_LINE_COUNT).join('\n');
 }
 
 /** Papa's own guess compares field counts, which a title row or commas in the terms mislead. */
@@ -68,7 +88,9 @@ function findUnlabeledColumns(rows: CsvRow[]): TermColumns {
 
 function findTermRows(rows: CsvRow[]): { termRows: CsvRow[]; columns: TermColumns } {
   for (const [index, { cells }] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
-    const columns = findHeaderColumns(cells);
+    const followsTerms = rows.slice(0, index).some(hasTwoCells);
+    // Below other terms, a row such as "UK,RU" is an entry and not two language tags.
+    const columns = findRoleColumns(cells) ?? (followsTerms ? null : findLanguageColumns(cells));
     if (columns) return { termRows: rows.slice(index + 1), columns };
   }
   const termRows = rows.filter(({ cells }) => !COMMENT_ROW_PATTERN.test(cells[0]));
@@ -88,20 +110,21 @@ function readEntry({ rowNumber, cells }: CsvRow, columns: TermColumns): Glossary
 }
 
 export function parseGlossaryCsv(text: string): ParsedGlossary {
-  const { rows, errors } = parseWithBestDelimiter(text.replace(/\r\n?/g, '\n'));
+  const { rows, errors } = parseWithBestDelimiter(limitLines(text));
   if (errors.length > 0) {
     const rowNumber = (errors[0].row ?? 0) + 1;
     throw new AppError('invalid_csv', `${errors[0].code} at rowNumber=${rowNumber}`, { rowNumber });
   }
   const { termRows, columns } = findTermRows(rows);
-  const entries = mergeEntries(
-    [],
-    termRows.flatMap((row) => readEntry(row, columns) ?? []),
-  );
+  const entries = termRows.flatMap((row) => readEntry(row, columns) ?? []);
   if (entries.length === 0) {
     throw new AppError('no_glossary_terms', `None of rowCount=${rows.length} rows has two terms`);
   }
-  return { entries, skippedRowCount: termRows.length - entries.length };
+  const entryCounts = [entries, swapColumns(entries)].map(
+    (list) => removeRepeatedTerms(list).length,
+  );
+  assertEntryCount(Math.min(...entryCounts));
+  return { entries, rowCount: termRows.length };
 }
 
 /** Excel reads the file as UTF-8 only with a byte order mark. */

@@ -62,16 +62,21 @@ function findLanguage(title: string): LanguageCode | null {
   return LANGUAGE_CODES.find(hasName) ?? null;
 }
 
-/** Returns the columns that `cells` names, by role or by language, or null for any other row. */
-export function findHeaderColumns(cells: string[]): TermColumns | null {
+/** Returns the columns of a header such as "source,target", or null for any other row. */
+export function findRoleColumns(cells: string[]): TermColumns | null {
   const titles = cells.map(normalizeTitle);
   const sourceIndex = findTitleIndex(titles, SOURCE_TITLES);
   const targetIndex = findTitleIndex(titles, TARGET_TITLES);
-  if (sourceIndex >= 0 && targetIndex >= 0) return { sourceIndex, targetIndex };
+  return sourceIndex >= 0 && targetIndex >= 0 ? { sourceIndex, targetIndex } : null;
+}
 
-  // "Spanish,Español" names one language twice, so it is an entry.
-  const languages = titles.map((title) => (title === 'id' ? null : findLanguage(title)));
-  const firstIndex = languages.findIndex(Boolean);
-  const secondIndex = languages.findIndex((code) => code && code !== languages[firstIndex]);
-  return secondIndex >= 0 ? { sourceIndex: firstIndex, targetIndex: secondIndex } : null;
+/** Returns the first two columns that name different languages. "Spanish,Español" is an entry. */
+export function findLanguageColumns(cells: string[]): TermColumns | null {
+  // A column titled "id" holds row numbers more often than Indonesian.
+  const languages = cells
+    .map(normalizeTitle)
+    .map((title) => (title === 'id' ? null : findLanguage(title)));
+  const sourceIndex = languages.findIndex(Boolean);
+  const targetIndex = languages.findIndex((code) => code && code !== languages[sourceIndex]);
+  return targetIndex >= 0 ? { sourceIndex, targetIndex } : null;
 }

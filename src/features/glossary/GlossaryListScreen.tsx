@@ -64,7 +64,7 @@ export function GlossaryListScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const context = useWorkflowContext();
-  const importing = useGlossaryImport();
+  const glossaryImport = useGlossaryImport();
   const [isCreating, setIsCreating] = useState(false);
   const {
     data: records,
@@ -91,7 +91,7 @@ export function GlossaryListScreen(): ReactElement {
         {records && records.length > 0 && <GlossaryRows records={records} />}
       </ScreenContent>
       <GlossaryActions
-        importing={importing}
+        glossaryImport={glossaryImport}
         mainAction={{ label: t('glossary.create'), onPress: () => setIsCreating(true) }}
       />
       <NameSheet

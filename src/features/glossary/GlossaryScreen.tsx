@@ -28,7 +28,7 @@ function GlossaryView({
   initialQuery: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const importing = useGlossaryImport(glossary.id);
+  const glossaryImport = useGlossaryImport(glossary.id);
   const [query, setQuery] = useState(initialQuery);
   const [editedEntry, setEditedEntry] = useState<GlossaryEntry | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -43,7 +43,7 @@ function GlossaryView({
   return (
     <Screen>
       <ScreenHeader title={glossary.name}>
-        <GlossaryMenu glossary={glossary} onImport={() => importing.mutate()} />
+        <GlossaryMenu glossary={glossary} onImport={() => glossaryImport.reading.mutate()} />
       </ScreenHeader>
       {entries.length > 0 && (
         <View style={styles.search}>
@@ -73,7 +73,7 @@ function GlossaryView({
         </ScreenContent>
       )}
       <GlossaryActions
-        importing={importing}
+        glossaryImport={glossaryImport}
         mainAction={{
           label: t('glossary.addTerm'),
           disabled: entries.length >= MAX_GLOSSARY_ENTRY_COUNT,

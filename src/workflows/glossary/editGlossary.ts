@@ -10,7 +10,9 @@ export async function createGlossary(
   entries: GlossaryEntry[] = [],
 ): Promise<string> {
   const id = createId();
-  await database.write((session) => insertGlossary(session, { id, name, entries }));
+  await database.write((session) =>
+    insertGlossary(session, { id, name, entries: mergeEntries([], entries) }),
+  );
   return id;
 }
 

@@ -11,48 +11,35 @@ import { TEMPORARY_DIRECTORY } from '../../storage/fileStore';
 import type { GlossaryRecord } from '../../storage/schema/glossaries';
 import type { WorkflowContext } from '../context';
 import { createBaseName, getMimeType } from '../export/fileNames';
-import { addGlossaryEntries, createGlossary } from './editGlossary';
 
-interface GlossaryImport extends ParsedGlossary {
-  glossaryId: string;
+export interface GlossaryFile extends ParsedGlossary {
+  /** The file's name, as the name of a new glossary. */
+  name: string;
 }
 
-/** The most entries of the longest terms take 1.5 MB. */
+/** A full glossary of the longest terms takes 1.5 MB. */
 const MAX_CSV_BYTES = 2 * BYTES_PER_MEGABYTE;
-
-async function readGlossaryFile(
-  { engine }: WorkflowContext,
-  file: ExternalFile,
-): Promise<ParsedGlossary> {
-  try {
-    if (file.sizeBytes > MAX_CSV_BYTES) {
-      throw createEntryLimitError(`sizeBytes=${file.sizeBytes} exceeds limit=${MAX_CSV_BYTES}`);
-    }
-    return parseGlossaryCsv(await engine.call('text.decode', { bytes: await file.readBytes() }));
-  } catch (error) {
-    if (!hasErrorCode(error, 'unsupported_type')) throw error;
-    throw new AppError('no_glossary_terms', 'The file holds binary data instead of CSV text');
-  }
-}
 
 function getGlossaryName({ name }: ExternalFile): string {
   const baseName = normalizeTerm(name.replace(/\.\w+$/, '')) || name;
   return baseName.slice(0, MAX_GLOSSARY_NAME_LENGTH);
 }
 
-/** Adds the file's terms to a glossary, or without `glossaryId`, to a new one named after the file. */
-export async function importGlossaryFile(
-  context: WorkflowContext,
+/** Stores nothing: the user first checks which column holds the source terms. */
+export async function readGlossaryFile(
+  { engine }: WorkflowContext,
   file: ExternalFile,
-  glossaryId?: string,
-): Promise<GlossaryImport> {
-  const parsed = await readGlossaryFile(context, file);
-  if (!glossaryId) {
-    const createdId = await createGlossary(context, getGlossaryName(file), parsed.entries);
-    return { ...parsed, glossaryId: createdId };
+): Promise<GlossaryFile> {
+  if (file.sizeBytes > MAX_CSV_BYTES) {
+    throw createEntryLimitError(`sizeBytes=${file.sizeBytes} exceeds limit=${MAX_CSV_BYTES}`);
   }
-  await addGlossaryEntries(context, glossaryId, parsed.entries);
-  return { ...parsed, glossaryId };
+  try {
+    const text = await engine.call('text.decode', { bytes: await file.readBytes() });
+    return { ...parseGlossaryCsv(text), name: getGlossaryName(file) };
+  } catch (error) {
+    if (!hasErrorCode(error, 'unsupported_type')) throw error;
+    throw new AppError('no_glossary_terms', 'The file holds binary data instead of CSV text');
+  }
 }
 
 export async function writeGlossaryFile(

@@ -1,4 +1,3 @@
-import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,36 +7,50 @@ import { Notice } from '../../../design/Notice';
 import { ActionBar } from '../../../design/Screen';
 import { SPACING } from '../../../design/tokens';
 import { getErrorMessage } from '../../../i18n/errorMessage';
+import type { GlossaryImport } from '../hooks/useGlossaryImport';
+import { ImportSheet } from './ImportSheet';
 
 interface GlossaryActionsProps {
-  importing: UseMutationResult<void, Error, void>;
+  glossaryImport: GlossaryImport;
   mainAction: ButtonProps;
 }
 
 /** The screen's main action beside Import CSV, below the reason why an import failed. */
-export function GlossaryActions({ importing, mainAction }: GlossaryActionsProps): ReactElement {
+export function GlossaryActions({
+  glossaryImport,
+  mainAction,
+}: GlossaryActionsProps): ReactElement {
   const { t } = useTranslation();
+  const { glossaryId, reading, pendingFiles, removeFirstFile } = glossaryImport;
   return (
     <ActionBar>
-      {importing.error && <Notice tone="error" message={getErrorMessage(importing.error)} />}
+      {reading.error && <Notice tone="error" message={getErrorMessage(reading.error)} />}
       <View style={styles.row}>
         <Button
           label={t('glossary.importCsv')}
           variant="secondary"
-          isLoading={importing.isPending}
-          onPress={() => importing.mutate()}
+          isLoading={reading.isPending}
+          onPress={() => reading.mutate()}
           style={styles.action}
         />
         <Button
           {...mainAction}
           icon="add"
           onPress={() => {
-            importing.reset();
+            reading.reset();
             mainAction.onPress();
           }}
           style={styles.action}
         />
       </View>
+      {pendingFiles.length > 0 && (
+        <ImportSheet
+          key={pendingFiles.length}
+          file={pendingFiles[0]}
+          glossaryId={glossaryId}
+          onClosed={removeFirstFile}
+        />
+      )}
     </ActionBar>
   );
 }

@@ -1,32 +1,38 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { t } from 'i18next';
+import { useState } from 'react';
 
-import { showSuccessToast } from '../../../design/Toast';
 import { useServices, useWorkflowContext } from '../../../shared/appContext';
-import { importGlossaryFile } from '../../../workflows/glossary/glossaryFiles';
+import { readGlossaryFile, type GlossaryFile } from '../../../workflows/glossary/glossaryFiles';
 
-/** Imports the picked files into one glossary, or without `glossaryId`, each into a new one. */
-export function useGlossaryImport(glossaryId?: string): UseMutationResult<void, Error, void> {
+export interface GlossaryImport {
+  /** The glossary that receives the terms. Without it, each file becomes a new one. */
+  glossaryId: string | undefined;
+  /** Picks files and reads them. */
+  reading: UseMutationResult<GlossaryFile[], Error, void>;
+  /** The files that the user has not yet confirmed or dismissed. */
+  pendingFiles: GlossaryFile[];
+  removeFirstFile(): void;
+}
+
+export function useGlossaryImport(glossaryId?: string): GlossaryImport {
   const context = useWorkflowContext();
   const { filePicker } = useServices();
-  return useMutation({
+  const [pendingFiles, setPendingFiles] = useState<GlossaryFile[]>([]);
+  const reading = useMutation({
     async mutationFn() {
       const files = await filePicker.pickFiles();
-      let entryCount = 0;
-      let skippedTotal = 0;
       try {
-        for (const file of files) {
-          const { entries, skippedRowCount } = await importGlossaryFile(context, file, glossaryId);
-          entryCount += entries.length;
-          skippedTotal += skippedRowCount;
-        }
+        return await Promise.all(files.map((file) => readGlossaryFile(context, file)));
       } finally {
         files.forEach((file) => file.release());
       }
-      if (entryCount === 0) return;
-      const skippedMessage =
-        skippedTotal > 0 ? ` ${t('glossary.skippedRows', { total: skippedTotal })}` : '';
-      showSuccessToast(t('glossary.importedCount', { count: entryCount }) + skippedMessage);
     },
+    onSuccess: setPendingFiles,
   });
+  return {
+    glossaryId,
+    reading,
+    pendingFiles,
+    removeFirstFile: () => setPendingFiles(pendingFiles.slice(1)),
+  };
 }

@@ -27,6 +27,8 @@ export const glossaryMessages = {
   duplicateTerm: 'هذا المصطلح موجود في المسرد.',
   importCsv: 'استيراد CSV',
   exportCsv: 'تصدير CSV',
+  checkColumns: 'تأكد من أن كل مصطلح مكتوب كما يرد في المستند الأصلي، وتليه ترجمته.',
+  swapColumns: 'تبديل العمودين',
   importedCount_zero: 'لم يُستورد أي مصطلح.',
   importedCount_one: 'تم استيراد مصطلح واحد.',
   importedCount_two: 'تم استيراد مصطلحين.',

@@ -24,6 +24,9 @@ export const glossaryMessages = {
   duplicateTerm: 'This term is already in the glossary.',
   importCsv: 'Import CSV',
   exportCsv: 'Export CSV',
+  checkColumns:
+    'Check that each term is as the original document has it, followed by its translation.',
+  swapColumns: 'Swap columns',
   importedCount_one: '{{count, number}} term imported.',
   importedCount_other: '{{count, number}} terms imported.',
   skippedRows: 'Incomplete or repeated rows skipped: {{total, number}}.',

@@ -25,6 +25,9 @@ export const glossaryMessages = {
   duplicateTerm: 'Este término ya está en el glosario.',
   importCsv: 'Importar CSV',
   exportCsv: 'Exportar CSV',
+  checkColumns:
+    'Comprueba que cada término aparece como en el documento original, seguido de su traducción.',
+  swapColumns: 'Intercambiar columnas',
   importedCount_one: '{{count, number}} término importado.',
   importedCount_many: '{{count, number}} términos importados.',
   importedCount_other: '{{count, number}} términos importados.',

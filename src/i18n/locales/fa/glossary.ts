@@ -24,6 +24,9 @@ export const glossaryMessages = {
   duplicateTerm: 'این اصطلاح در واژه‌نامه هست.',
   importCsv: 'وارد کردن CSV',
   exportCsv: 'خروجی CSV',
+  checkColumns:
+    'بررسی کنید که هر اصطلاح همان‌طور باشد که در سند اصلی آمده و ترجمه‌اش پس از آن بیاید.',
+  swapColumns: 'جابه‌جایی ستون‌ها',
   importedCount_one: '{{count, number}} اصطلاح وارد شد.',
   importedCount_other: '{{count, number}} اصطلاح وارد شد.',
   skippedRows: 'ردیف‌های ناقص یا تکراری که رد شدند: {{total, number}}.',

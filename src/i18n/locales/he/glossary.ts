@@ -23,6 +23,8 @@ export const glossaryMessages = {
   duplicateTerm: 'המונח כבר נמצא במילון.',
   importCsv: 'ייבוא CSV',
   exportCsv: 'ייצוא CSV',
+  checkColumns: 'כדאי לוודא שכל מונח מופיע כפי שהוא במסמך המקורי, ואחריו התרגום שלו.',
+  swapColumns: 'החלפת העמודות',
   importedCount_one: 'יובא מונח אחד.',
   importedCount_two: 'יובאו שני מונחים.',
   importedCount_other: 'יובאו {{count, number}} מונחים.',

@@ -24,6 +24,8 @@ export const glossaryMessages = {
   duplicateTerm: 'یہ اصطلاح فرہنگ میں پہلے سے موجود ہے۔',
   importCsv: 'درآمد CSV',
   exportCsv: 'برآمد CSV',
+  checkColumns: 'جانچ لیں کہ ہر اصطلاح اصل دستاویز کے مطابق ہے اور اس کے بعد اس کا ترجمہ ہے۔',
+  swapColumns: 'کالم آپس میں بدلیں',
   importedCount_one: '{{count, number}} اصطلاح درآمد ہوئی۔',
   importedCount_other: '{{count, number}} اصطلاحات درآمد ہوئیں۔',
   skippedRows: 'نامکمل یا دہرائی گئی قطاریں جو چھوڑ دی گئیں: {{total, number}}۔',
