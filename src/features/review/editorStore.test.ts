@@ -1,4 +1,4 @@
-import { beforeAll, expect, it, vi } from 'vitest';
+import { afterEach, beforeAll, expect, it, vi } from 'vitest';
 
 import { createNodeWorkflowContext } from '../../../dev/node/nodeWorkflowContext';
 import {
@@ -18,6 +18,15 @@ beforeAll(async () => {
   context = await createNodeWorkflowContext();
 });
 
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
+
+function pauseTyping(): void {
+  vi.setSystemTime(Date.now() + 5000);
+}
+
 async function openEditor(sourceText: string) {
   const documentId = await insertTextDocument(context, [[sourceText, 'Pets are allowed.']]);
   const translationId = await translateDocument(context, documentId, { targetLanguage: 'es' });
@@ -26,7 +35,7 @@ async function openEditor(sourceText: string) {
   const readText = async () => (await listTranslatedTexts(context, documentId, translationId))[0];
   const storedText = (await readText()) ?? sourceText;
   const typeText = (text: string) => getState().changeText(createPlainText(storedText), text);
-  return { getState, blockId, storedText, readText, typeText };
+  return { getState, documentId, blockId, storedText, readText, typeText };
 }
 
 it('stores the draft before it closes the editor', async () => {
@@ -49,6 +58,22 @@ it('stores text that is typed during a write', async () => {
   expect(await readText()).toBe('Gotea el techo.');
 });
 
+it('stores text that is typed during a write once, however many saves are waiting', async () => {
+  const { getState, typeText } = await openEditor('The wall is damp.');
+  const write = vi.spyOn(context.database, 'write');
+  typeText('La');
+  const saves = [getState().saveDraft()];
+  await Promise.resolve();
+  for (const text of ['La pared', 'La pared está húmeda.']) {
+    typeText(text);
+    saves.push(getState().saveDraft());
+  }
+
+  await Promise.all(saves);
+
+  expect(write).toHaveBeenCalledTimes(2);
+});
+
 it('keeps the editor open with its draft if the write fails', async () => {
   const { getState, blockId, typeText } = await openEditor('The door is red.');
   typeText('La puerta.');
@@ -63,6 +88,7 @@ it('undoes unsaved typing first, then saved typing', async () => {
   const { getState, storedText, readText, typeText } = await openEditor('The key is lost.');
   typeText('La llave');
   await getState().saveDraft();
+  pauseTyping();
   typeText('La llave se perdió.');
 
   await getState().undoLastRevision();
@@ -71,11 +97,25 @@ it('undoes unsaved typing first, then saved typing', async () => {
   expect(await readText()).toBe(storedText);
 });
 
+it('undoes typing without a pause in one step, however often it was stored', async () => {
+  const { getState, storedText, readText, typeText } = await openEditor('The gate is open.');
+  vi.setSystemTime(Date.now());
+  for (const text of ['La', 'La verja', 'La verja está abierta.']) {
+    typeText(text);
+    await getState().saveDraft();
+  }
+
+  await getState().undoLastRevision();
+
+  expect(await readText()).toBe(storedText);
+});
+
 it('undoes two revisions when Undo is pressed twice at once', async () => {
   const { getState, storedText, readText, typeText } = await openEditor('The lock is new.');
   for (const text of ['La cerradura', 'La cerradura es nueva.']) {
     typeText(text);
     await getState().saveDraft();
+    pauseTyping();
   }
 
   await Promise.all([getState().undoLastRevision(), getState().undoLastRevision()]);
@@ -101,4 +141,16 @@ it('re-translates a selection of unsaved text, and undoes only that', async () =
 
   await getState().undoLastRevision();
   expect(await readText()).toBe('Primera regla. Otra regla.');
+});
+
+it('keeps the selection in a block that is opened during a re-translation', async () => {
+  const { getState, documentId, blockId } = await openEditor('The yard is small.');
+  const selection = { start: 0, end: 3 };
+  const retranslation = getState().retranslate(blockId, selection, 'professional');
+  await getState().activateBlock(getBlockId(documentId, 0, 1));
+  getState().changeSelection(selection);
+
+  await retranslation;
+
+  expect(getState().selection).toEqual(selection);
 });

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { RichText } from '../../domain/richText';
@@ -13,6 +14,8 @@ import {
 } from '../../workflows/review/reviseTranslation';
 
 const MAX_UNDO_COUNT = 200;
+/** Typing after a pause of this length starts a new undo step. */
+const UNDO_STEP_PAUSE_MS = 1000;
 const EMPTY_SELECTION: TextRange = { start: 0, end: 0 };
 
 interface EditorState {
@@ -46,24 +49,41 @@ export function createEditorStore(
   translationId: string,
   initialBlockId: string | null,
 ): EditorStore {
+  // Saves that wait for a slow write find their text stored, and do not fill the database's queue.
+  const saveMutex = new Mutex();
   let savedDraft: RichText | null = null;
+  let lastKeystrokeTime = 0;
+  /** True once a revision holds the text from before the current run of typing. */
+  let isUndoStepOpen = false;
   return createStore((set, get) => {
     function addRevision(revision: Revision): void {
       if (revision.length === 0) return;
       set({ revisions: [...get().revisions, revision].slice(-MAX_UNDO_COUNT) });
     }
 
-    async function saveDraft(): Promise<void> {
-      const { activeBlockId: blockId, draft } = get();
-      if (!blockId || !draft || draft === savedDraft) return;
-      addRevision(await saveTypedText(context, { translationId, blockId }, draft));
+    function getUnsavedDraft(): RichText | null {
+      const { activeBlockId, draft } = get();
+      return activeBlockId && draft !== savedDraft ? draft : null;
+    }
+
+    async function writeDraft(): Promise<void> {
+      const { activeBlockId: blockId } = get();
+      const draft = getUnsavedDraft();
+      if (!blockId || !draft) return;
+      const revision = await saveTypedText(context, { translationId, blockId }, draft);
+      if (!isUndoStepOpen) addRevision(revision);
+      isUndoStepOpen ||= revision.length > 0;
       savedDraft = draft;
-      // Text may have been typed during the write.
-      await saveDraft();
+    }
+
+    function saveDraft(): Promise<void> {
+      return saveMutex.runExclusive(writeDraft);
     }
 
     async function releaseDraft(): Promise<void> {
-      await saveDraft();
+      // Text may be typed during a write.
+      while (getUnsavedDraft()) await saveDraft();
+      isUndoStepOpen = false;
       set({ draft: null });
     }
 
@@ -71,7 +91,12 @@ export function createEditorStore(
       await releaseDraft();
       const revision = await revise();
       addRevision(revision);
-      set({ selection: EMPTY_SELECTION });
+      // The user may have opened another block while a re-translation ran.
+      const { activeBlockId } = get();
+      if (revision.some(({ blockId }) => blockId === activeBlockId))
+        set({ selection: EMPTY_SELECTION });
+      // Further typing must not join an undo step that is no longer the last one.
+      isUndoStepOpen = false;
       return revision;
     }
 
@@ -81,8 +106,11 @@ export function createEditorStore(
       selection: EMPTY_SELECTION,
       revisions: [],
       retranslatingBlockId: null,
-      changeText: (storedText, newText) =>
-        set({ draft: applyTextChange(get().draft ?? storedText, newText) }),
+      changeText(storedText, newText) {
+        if (Date.now() - lastKeystrokeTime >= UNDO_STEP_PAUSE_MS) isUndoStepOpen = false;
+        lastKeystrokeTime = Date.now();
+        set({ draft: applyTextChange(get().draft ?? storedText, newText) });
+      },
       changeSelection: (selection) => set({ selection }),
       saveDraft,
       applyRevision,

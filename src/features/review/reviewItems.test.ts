@@ -88,18 +88,6 @@ describe('createReviewItems', () => {
     expect(describeItems(createReviewBlocks(pairs, checkGlossary))).toEqual(['a', 'page:1', 'b']);
   });
 
-  it('estimates where a match or a cell lies in a tall item', () => {
-    const [pairItem] = createReviewItems(
-      createReviewBlocks([createPair('a'.repeat(100), null)], checkGlossary),
-      null,
-    );
-    const [tableItem] = createReviewItems(createTable(4), null);
-    const match = { pageIndex: 0, blockId: '', side: 'original', start: 20, end: 25 } as const;
-
-    expect(estimateHeightFraction(pairItem, '', match)).toBe(0.25);
-    expect(estimateHeightFraction(tableItem, 'r2c0')).toBe(0.75);
-  });
-
   it('splits a long table', () => {
     expect(describeItems(createTable(23))).toEqual(['10 rows', '10 rows', '3 rows']);
   });
@@ -118,6 +106,19 @@ describe('createReviewItems', () => {
 
   it('shows the edited cell as a pair below its row', () => {
     expect(describeItems(createTable(3), 'r1c0')).toEqual(['2 rows', 'r1c0', '1 rows']);
+  });
+});
+
+describe('estimateHeightFraction', () => {
+  it('gives the share of a paragraph up to the end of a match', () => {
+    const blocks = createReviewBlocks([createPair('a'.repeat(100), null)], checkGlossary);
+    const match = { pageIndex: 0, blockId: '', side: 'original', start: 20, end: 25 } as const;
+
+    expect(estimateHeightFraction(createReviewItems(blocks, null)[0], '', match)).toBe(0.25);
+  });
+
+  it('gives the share of a table up to the row of a cell', () => {
+    expect(estimateHeightFraction(createReviewItems(createTable(4), null)[0], 'r2c0')).toBe(0.75);
   });
 });
 

@@ -1,4 +1,5 @@
 import type { TableRef } from '../../domain/blocks';
+import { estimateColumnWidths } from '../../domain/columnWidths';
 import { createFlowItems, getItemPairs, type FlowCell } from '../../domain/flowItems';
 import type { GlossaryCheck } from '../../domain/glossaryCheck';
 import { groupContinuedBlocks } from '../../domain/segments/continuations';
@@ -6,7 +7,6 @@ import { createSegments, type SourceBlock } from '../../domain/segments/segments
 import type { GlossaryEntry } from '../../domain/translations';
 import type { DocumentMatch } from '../../storage/documentSearchRepository';
 import type { ReviewPair } from '../../storage/reviewRepository';
-import { estimateColumnWidths } from '../../domain/columnWidths';
 
 export interface ReviewBlock extends ReviewPair {
   /** False for a block that needs no translation, such as an amount. */

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { useDebouncedCallback } from 'use-debounce';
+import { useThrottledCallback } from 'use-debounce';
 import { useStore } from 'zustand';
 
 import { PlainInput } from '../../../design/TextField';
@@ -11,9 +11,8 @@ import { getTranslationDirection } from '../../../domain/direction';
 import { useReview } from '../reviewContext';
 import type { ReviewBlock } from '../reviewItems';
 
-/** Typing is stored after a pause, and during continuous typing, at an interval. */
-const SAVE_DELAY_MS = 400;
-const MAX_SAVE_INTERVAL_MS = 2000;
+/** A keystroke is stored at most this much later. */
+const SAVE_INTERVAL_MS = 500;
 
 /** Edits the plain text. The store moves the inline codes with it. */
 export function BlockEditor({ block }: { block: ReviewBlock }): ReactElement {
@@ -21,12 +20,10 @@ export function BlockEditor({ block }: { block: ReviewBlock }): ReactElement {
   const { editor, translation } = useReview();
   const { draft, retranslatingBlockId, changeText, changeSelection, saveDraft } = useStore(editor);
   const [contentHeight, setContentHeight] = useState(0);
-  const scheduleSave = useDebouncedCallback(
+  const scheduleSave = useThrottledCallback(
     () => saveDraft().catch(showErrorToast),
-    SAVE_DELAY_MS,
-    {
-      maxWait: MAX_SAVE_INTERVAL_MS,
-    },
+    SAVE_INTERVAL_MS,
+    { leading: false },
   );
 
   useEffect(() => {

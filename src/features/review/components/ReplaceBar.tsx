@@ -2,8 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '../../../design/Button';
+import { Text } from '../../../design/Text';
 import { PlainInput } from '../../../design/TextField';
 import { createStyles } from '../../../design/theme';
 import { showErrorToast, showSuccessToast } from '../../../design/Toast';
@@ -23,6 +25,8 @@ function ReplaceForm({ search }: { search: DocumentSearch }): ReactElement {
   const context = useWorkflowContext();
   const { editor, translation } = useReview();
   const { applyRevision } = editor.getState();
+  // A re-translation of a block that changed meanwhile would be charged and then dropped.
+  const isLocked = useStore(editor, (state) => state.retranslatingBlockId !== null);
   const [replacementText, setReplacementText] = useState('');
   const { activeMatch } = search;
   const replacement = { query: search.query ?? '', replacementText };
@@ -64,7 +68,7 @@ function ReplaceForm({ search }: { search: DocumentSearch }): ReactElement {
       <Button
         label={t('review.replace')}
         size="small"
-        disabled={!activeMatch || replacingAll.isPending}
+        disabled={!activeMatch || isLocked || replacingAll.isPending}
         onPress={() => activeMatch && replacingOne.mutate(activeMatch)}
         style={styles.button}
       />
@@ -72,7 +76,7 @@ function ReplaceForm({ search }: { search: DocumentSearch }): ReactElement {
         label={t('review.replaceAll')}
         variant="tinted"
         size="small"
-        disabled={!activeMatch}
+        disabled={!activeMatch || isLocked}
         isLoading={replacingAll.isPending}
         onPress={() => replacingAll.mutate()}
         style={styles.button}
@@ -108,6 +112,11 @@ export function ReplaceBar({
           />
         )}
       </View>
+      {isReplacing && search.matches?.length === 0 && (
+        <Text variant="footnote" color="secondary">
+          {t('review.replaceScope')}
+        </Text>
+      )}
       {isReplacing && <ReplaceForm search={search} />}
     </ToolBar>
   );

@@ -6,7 +6,7 @@ import { IconButton } from '../../../design/IconButton';
 import { showErrorToast } from '../../../design/Toast';
 import { useReview } from '../reviewContext';
 
-/** Appears once there is a change to take back. */
+/** Appears once there is a change to revert. */
 export function UndoButton({
   onShowBlock,
 }: {

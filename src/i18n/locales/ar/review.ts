@@ -28,6 +28,7 @@ export const reviewMessages = {
   replaceWith: 'استبدال بـ',
   replace: 'استبدال',
   replaceAll: 'الكل',
+  replaceScope: 'يبحث الاستبدال في الترجمة فقط، وبالإملاء نفسه تمامًا.',
   replacedCount_zero: 'لم يُستبدل شيء',
   replacedCount_one: 'تم الاستبدال في فقرة واحدة',
   replacedCount_two: 'تم الاستبدال في فقرتين',

@@ -28,6 +28,7 @@ export const reviewMessages = {
   replaceWith: 'Replace with',
   replace: 'Replace',
   replaceAll: 'All',
+  replaceScope: 'Replace searches only the translation, with exact spelling.',
   replacedCount_one: 'Replaced in {{count, number}} paragraph',
   replacedCount_other: 'Replaced in {{count, number}} paragraphs',
   translating: 'Translating the rest',

@@ -28,6 +28,7 @@ export const reviewMessages = {
   replaceWith: 'Reemplazar por',
   replace: 'Reemplazar',
   replaceAll: 'Todo',
+  replaceScope: 'Reemplazar busca solo en la traducción, con la ortografía exacta.',
   replacedCount_one: 'Reemplazado en {{count, number}} párrafo',
   replacedCount_many: 'Reemplazado en {{count, number}} párrafos',
   replacedCount_other: 'Reemplazado en {{count, number}} párrafos',

@@ -28,6 +28,7 @@ export const reviewMessages = {
   replaceWith: 'جایگزینی با',
   replace: 'جایگزینی',
   replaceAll: 'همه',
+  replaceScope: 'جایگزینی فقط در ترجمه و با املای دقیق جست‌وجو می‌کند.',
   replacedCount_one: 'در {{count, number}} بند جایگزین شد',
   replacedCount_other: 'در {{count, number}} بند جایگزین شد',
   translating: 'در حال ترجمهٔ بقیه',

@@ -28,6 +28,7 @@ export const reviewMessages = {
   replaceWith: 'להחליף ב־',
   replace: 'החלפה',
   replaceAll: 'הכול',
+  replaceScope: 'ההחלפה מחפשת רק בתרגום, ובאיות מדויק.',
   replacedCount_one: 'הוחלף בפסקה אחת',
   replacedCount_two: 'הוחלף בשתי פסקאות',
   replacedCount_other: 'הוחלף ב־{{count, number}} פסקאות',

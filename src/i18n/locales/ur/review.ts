@@ -28,6 +28,7 @@ export const reviewMessages = {
   replaceWith: 'اس سے بدلیں',
   replace: 'بدلیں',
   replaceAll: 'سب',
+  replaceScope: 'تبدیلی صرف ترجمے میں، عین اسی املا کے ساتھ تلاش کرتی ہے۔',
   replacedCount_one: '{{count, number}} پیراگراف میں بدل دیا گیا',
   replacedCount_other: '{{count, number}} پیراگرافوں میں بدل دیا گیا',
   translating: 'باقی کا ترجمہ جاری ہے',
