@@ -72,7 +72,10 @@ function isCapturedPage({ capturedFingerprint }: CaptureState, page: FramePage):
   );
 }
 
-function findProblem({ corners, sharpness }: FramePage, brightness: number): CaptureStatus | null {
+function findBlockingStatus(
+  { corners, sharpness }: FramePage,
+  brightness: number,
+): CaptureStatus | null {
   if (brightness < MIN_BRIGHTNESS) return 'tooDark';
   const isCutOff = corners.flat().some((value) => Math.min(value, 1 - value) < MIN_BORDER_DISTANCE);
   if (isCutOff) return 'cutOff';
@@ -96,8 +99,8 @@ export function advanceCaptureState(state: CaptureState, frame: FrameAnalysis): 
   }
   const next = { ...state, frame, restingCorners: null, emptyFrameCount: 0 };
   if (isCapturedPage(state, page)) return { ...next, status: 'captured' };
-  const problem = findProblem(page, brightness);
-  if (problem) return { ...next, status: problem };
+  const blockingStatus = findBlockingStatus(page, brightness);
+  if (blockingStatus) return { ...next, status: blockingStatus };
   const { restingCorners } = state;
   return restingCorners && getQuadDistance(restingCorners, page.corners) < MAX_RESTING_DRIFT
     ? { ...next, status: 'steady', restingCorners }

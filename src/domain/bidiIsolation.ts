@@ -21,7 +21,7 @@ const RTL_LETTER = `(?=\\p{L})${RTL_CHARACTER}`;
 const LTR_LETTER = `(?!${RTL_CHARACTER})\\p{L}`;
 const LTR_EDGE = `(?:${LTR_LETTER}\\p{M}*|\\d)`;
 
-/** From the first to the last letter or digit of a stretch without the paragraph's own script. */
+/** From the first to the last letter or digit of a run without the paragraph's own script. */
 const PHRASE_PATTERNS = {
   ltr: new RegExp(`${LTR_EDGE}(?:(?:(?!${RTL_CHARACTER})[^\\n\\t])*${LTR_EDGE})?`, 'gu'),
   rtl: new RegExp(`${RTL_LETTER}(?:(?:(?!${LTR_LETTER})[^\\n\\t])*${RTL_LETTER})?\\p{M}*`, 'gu'),
@@ -37,7 +37,7 @@ const AFFIX_SEARCH_LENGTH = 4;
 const OPENING_BRACKETS = '([{';
 const CLOSING_BRACKETS = ')]}';
 
-function findMatches(text: string, [start, end]: Range, pattern: RegExp): Range[] {
+function findPatternRanges(text: string, [start, end]: Range, pattern: RegExp): Range[] {
   return Array.from(text.slice(start, end).matchAll(pattern), (match) => [
     start + match.index,
     start + match.index + match[0].length,
@@ -64,7 +64,7 @@ function isEnclosed(text: string, [start, end]: Range): boolean {
   return bracketIndex >= 0 && text[end] === CLOSING_BRACKETS[bracketIndex];
 }
 
-/** Takes in the adjacent partners of unpaired brackets, and splits at brackets that have none. */
+/** Extends `range` over the adjacent partners of unpaired brackets, and splits at brackets that have none. */
 function balanceBrackets(text: string, range: Range, pattern: RegExp): Range[] {
   const { opening, closing } = findUnpairedBrackets(text, range);
   let [start, end] = range;
@@ -76,25 +76,27 @@ function balanceBrackets(text: string, range: Range, pattern: RegExp): Range[] {
     opening.pop();
     end++;
   }
-  const cuts = [...closing, ...opening];
-  if (cuts.length === 0) return [[start, end]];
-  const boundaries = [range[0] - 1, ...cuts, range[1]];
+  const splitOffsets = [...closing, ...opening];
+  if (splitOffsets.length === 0) return [[start, end]];
+  const boundaries = [range[0] - 1, ...splitOffsets, range[1]];
   return boundaries
     .slice(1)
-    .flatMap((cut, index) => findMatches(text, [boundaries[index] + 1, cut], pattern));
+    .flatMap((boundary, index) =>
+      findPatternRanges(text, [boundaries[index] + 1, boundary], pattern),
+    );
 }
 
 function splitLtrPhrase(text: string, [start, end]: Range): Range[] {
   const phrase = text.slice(start, end);
-  if (!hasLetters(phrase)) return findMatches(text, [start, end], NUMBER_PATTERN);
+  if (!hasLetters(phrase)) return findPatternRanges(text, [start, end], NUMBER_PATTERN);
   const wordsStart = start + (DETACHED_NUMBER_PATTERN.exec(phrase)?.[0].length ?? 0);
   return [
-    ...findMatches(text, [start, wordsStart], NUMBER_PATTERN),
-    ...findMatches(text, [wordsStart, end], PHRASE_PATTERNS.ltr),
+    ...findPatternRanges(text, [start, wordsStart], NUMBER_PATTERN),
+    ...findPatternRanges(text, [wordsStart, end], PHRASE_PATTERNS.ltr),
   ];
 }
 
-/** Takes in signs, currency symbols and enclosing brackets. */
+/** Extends a range over signs, currency symbols and enclosing brackets. */
 function addAffixes(text: string, [start, end]: Range): Range {
   const before = text.slice(Math.max(0, start - AFFIX_SEARCH_LENGTH), start);
   const prefix = PREFIX_PATTERN.exec(before)?.[1] ?? '';
@@ -104,7 +106,7 @@ function addAffixes(text: string, [start, end]: Range): Range {
 }
 
 function findLtrRanges(text: string): Range[] {
-  return findMatches(text, [0, text.length], PHRASE_PATTERNS.ltr)
+  return findPatternRanges(text, [0, text.length], PHRASE_PATTERNS.ltr)
     .flatMap((range) => splitLtrPhrase(text, range))
     .flatMap((range) => balanceBrackets(text, range, PHRASE_PATTERNS.ltr))
     .map((range) => addAffixes(text, range))
@@ -112,7 +114,7 @@ function findLtrRanges(text: string): Range[] {
 }
 
 function findRtlRanges(text: string): Range[] {
-  return findMatches(text, [0, text.length], PHRASE_PATTERNS.rtl).flatMap((range) =>
+  return findPatternRanges(text, [0, text.length], PHRASE_PATTERNS.rtl).flatMap((range) =>
     balanceBrackets(text, range, PHRASE_PATTERNS.rtl),
   );
 }

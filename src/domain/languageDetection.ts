@@ -1,5 +1,6 @@
 import { detect } from 'tinyld';
 
+import { countMatches } from './characters';
 import { LANGUAGE_CODES, LANGUAGES, type LanguageCode, type Script } from './languages';
 
 const SAMPLE_SLICE_COUNT = 4;
@@ -40,12 +41,8 @@ const RUSSIAN_PATTERN = /[ыэъё]/gi;
 /** Urdu also uses the Persian letters; its own make up about 40% of both kinds together. */
 const MIN_URDU_LETTER_SHARE = 0.15;
 
-function countMatches(text: string, pattern: RegExp): number {
-  return text.match(pattern)?.length ?? 0;
-}
-
 /** Takes evenly spaced slices, so that a cover page in another language does not decide. */
-function sampleText(text: string): string {
+function getSample(text: string): string {
   if (text.length <= SAMPLE_SLICE_COUNT * SAMPLE_SLICE_LENGTH) return text;
   const step = Math.floor(text.length / SAMPLE_SLICE_COUNT);
   return Array.from({ length: SAMPLE_SLICE_COUNT }, (_, index) =>
@@ -61,7 +58,7 @@ export function getScriptLanguages(script: Script): LanguageCode[] {
   return LANGUAGE_CODES.filter((language) => LANGUAGES[language].script === script);
 }
 
-function weighScripts(text: string): [Script, number][] {
+function listScriptWeights(text: string): [Script, number][] {
   const hanCount = countScriptLetters(text, 'han');
   return (Object.keys(SCRIPT_PATTERNS) as Script[]).map((script) => {
     const count = countScriptLetters(text, script);
@@ -74,7 +71,9 @@ function weighScripts(text: string): [Script, number][] {
 
 /** Returns the script of most of `text`, or null if it has no letter of a supported script. */
 export function detectScript(text: string): Script | null {
-  const [[script, weight]] = weighScripts(sampleText(text)).sort((a, b) => b[1] - a[1]);
+  const [[script, weight]] = listScriptWeights(getSample(text)).sort(
+    (first, second) => second[1] - first[1],
+  );
   return weight > 0 ? script : null;
 }
 
@@ -103,7 +102,7 @@ function detectChineseForm(text: string): LanguageCode {
 
 /** Returns the language of most of `text`, or null if the text gives no evidence. */
 export function detectLanguage(text: string): LanguageCode | null {
-  const sample = sampleText(text).normalize('NFKC');
+  const sample = getSample(text).normalize('NFKC');
   const script = detectScript(sample);
   switch (script) {
     case null:

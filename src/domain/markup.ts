@@ -26,7 +26,7 @@ export function formatMarkup(richText: RichText): string {
 }
 
 /**
- * Parses translated `markup`, giving each code the properties of its namesake in `sourceCodes`.
+ * Parses translated `markup`, giving each code the properties that its id has in `sourceCodes`.
  * Unknown and repeated tags are dropped. A placeholder that `markup` lacks is appended, so that
  * the content it stands for is never lost.
  */

@@ -1,4 +1,5 @@
 /** Edits of the plain text that keep the inline codes on the words that they belong to. */
+import { isLowSurrogate } from './characters';
 import type { InlineCode, RichText } from './richText';
 import type { TextRange } from './search';
 
@@ -53,7 +54,7 @@ export function removeEmptySpans({ text, codes }: RichText): RichText {
   return { text, codes: codes.filter((code) => !isEmptySpan(code)) };
 }
 
-export interface TextEdit extends TextRange {
+interface TextEdit extends TextRange {
   insertedText: string;
 }
 
@@ -62,10 +63,6 @@ export function applyEdits(richText: RichText, edits: TextEdit[]): RichText {
   return removeEmptySpans(
     edits.reduceRight((result, edit) => replaceRange(result, edit, edit.insertedText), richText),
   );
-}
-
-function isLowSurrogate(text: string, offset: number): boolean {
-  return /[\udc00-\udfff]/.test(text.charAt(offset));
 }
 
 /** Applies the one contiguous change that turns the text of `richText` into `newText`. */

@@ -40,12 +40,12 @@ function rotateTable(table: TableLayout, rotation: Rotation, rotate: BoxTransfor
   const rowLines = table.rowEdges.map((y) => rotate([left, y, right, y]));
   const [verticalLines, horizontalLines] =
     rotation % 180 === 0 ? [columnLines, rowLines] : [rowLines, columnLines];
-  const ascending = (first: number, second: number): number => first - second;
+  const compareAscending = (first: number, second: number): number => first - second;
   return {
     ...table,
     bbox: rotate(table.bbox),
-    columnEdges: verticalLines.map((line) => line[0]).sort(ascending),
-    rowEdges: horizontalLines.map((line) => line[1]).sort(ascending),
+    columnEdges: verticalLines.map((line) => line[0]).sort(compareAscending),
+    rowEdges: horizontalLines.map((line) => line[1]).sort(compareAscending),
   };
 }
 

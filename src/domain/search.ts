@@ -59,7 +59,7 @@ function getNormalizedLength(character: string): number {
   return length;
 }
 
-/** Maps `ranges` of the normalized text to `text`. A range takes in the ignored marks after it. */
+/** Maps `ranges` of the normalized text to `text`. A range includes the ignored marks after it. */
 function mapToOriginal(text: string, ranges: TextRange[]): TextRange[] {
   const keepsOffsets = [...new Set(text)].every(
     (character) => getNormalizedLength(character) === character.length,

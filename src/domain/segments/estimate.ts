@@ -1,4 +1,5 @@
 /** The server applies the same rules; both test against one vector file. */
+import { countMatches } from '../characters';
 import { LANGUAGES, type LanguageCode } from '../languages';
 
 const ALPHABETIC_UNIT_SIZE = 3000;
@@ -11,10 +12,6 @@ const DENSE_LETTER_PATTERN =
 const ALPHABETIC_LETTER_PATTERN =
   /(?=\p{L})[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}]/gu;
 const SURROGATE_PAIR_PATTERN = /[\ud800-\udbff][\udc00-\udfff]/g;
-
-function countMatches(text: string, pattern: RegExp): number {
-  return text.match(pattern)?.length ?? 0;
-}
 
 /** Counts NFC code points. */
 export function countCharacters(plainText: string): number {

@@ -206,7 +206,9 @@ describe('masking with inline codes', () => {
   it('neither sends nor changes a value, wherever spans and placeholders lie', () => {
     const offsets = fc.uniqueArray(fc.nat(text.length), { minLength: 5, maxLength: 5 });
     const property = fc.property(offsets, (unsortedOffsets) => {
-      const [first, second, third, fourth, fifth] = unsortedOffsets.sort((a, b) => a - b);
+      const [first, second, third, fourth, fifth] = unsortedOffsets.sort(
+        (left, right) => left - right,
+      );
       const codes: InlineCode[] = [
         { id: 1, type: 'span', start: first, end: second },
         { id: 2, type: 'placeholder', start: third, end: third },

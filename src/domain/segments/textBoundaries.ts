@@ -1,3 +1,4 @@
+import { isLowSurrogate } from '../characters';
 import { LANGUAGES, type LanguageCode } from '../languages';
 import type { SensitiveRange } from './sensitiveValues';
 
@@ -20,8 +21,7 @@ export function isSentenceBoundary(text: string, offset: number): boolean {
 }
 
 export function isCharacterBoundary(text: string, offset: number): boolean {
-  const isLowSurrogate = /[\udc00-\udfff]/.test(text[offset]);
-  return !isLowSurrogate && !/\p{M}/u.test(text[offset]);
+  return !isLowSurrogate(text, offset) && !/\p{M}/u.test(text[offset]);
 }
 
 export function isWordBoundary(text: string, offset: number): boolean {

@@ -137,10 +137,10 @@ export function removeRegroupedDates(
     .flat()
     .some(({ dates }) => dates?.[0] && !(dates[0].year && dates[0].day));
   const hasUnreadableDate = dates.flat().some(({ dates }) => !dates?.length);
-  const hasLooseField = sourceNumbers.length + targetNumbers.length > 0;
+  const hasStandaloneField = sourceNumbers.length + targetNumbers.length > 0;
   const dayLists = dates.map((sideDates) => listFields(sideDates, 'day').join());
-  const isReordered = !hasLooseField && dayLists[0] !== dayLists[1];
-  if (hasUnreadableDate || isReordered || !(hasPartialDate || hasLooseField)) return;
+  const isReordered = !hasStandaloneField && dayLists[0] !== dayLists[1];
+  if (hasUnreadableDate || isReordered || !(hasPartialDate || hasStandaloneField)) return;
   pools[0].remove([...dates[0], ...sourceNumbers]);
   pools[1].remove([...dates[1], ...targetNumbers]);
 }

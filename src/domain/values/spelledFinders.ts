@@ -1,4 +1,4 @@
-/** Finders of values in words. Such a value can match one in digits, but is not missed. */
+/** Finders of values in words. Such a value can match one in digits, but is never reported as missing. */
 import { HAN_NUMERAL, parseCjkNumeral } from './cjkNumerals';
 import { getDateKey, isCertainMonthName } from './dateFinders';
 import type { Lexicon } from './lexicon';

@@ -86,7 +86,7 @@ describe('applyOriginalValue', () => {
 });
 
 describe('undoRevision', () => {
-  it('brings a dismissed warning back', async () => {
+  it('restores a dismissed warning', async () => {
     const { ids, readWarnings } = await createTranslation(['Pay 300.', 'Pague 350.']);
     const warnings = await readWarnings();
     const revision = await dismissWarning(context, ids[0], warnings[0]);
@@ -97,7 +97,7 @@ describe('undoRevision', () => {
     expect(await readWarnings()).toEqual(warnings);
   });
 
-  it('takes back a replacement in every block', async () => {
+  it('reverts a replacement in every block', async () => {
     const { translationId, readTexts } = await createTranslation(
       ['A flat.', 'Un piso. Piso.'],
       ['A house.', 'Una casa.'],

@@ -1,4 +1,4 @@
-/** The changes that Review makes. Each returns a `Revision`, which `undoRevision` takes back. */
+/** The changes that Review makes. Each returns a `Revision`, which `undoRevision` reverts. */
 import { AppError } from '../../domain/errors';
 import type { RichText } from '../../domain/richText';
 import { applyEdits, removeEmptySpans } from '../../domain/richTextEditing';

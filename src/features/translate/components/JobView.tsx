@@ -19,7 +19,7 @@ import type { PageRecord } from '../../../storage/schema/documents';
 import type { TranslationJob, TranslationJobControls } from '../hooks/useTranslationJob';
 import { ChunkProgress } from './ChunkProgress';
 
-/** The page picture takes this share of the window's height, so that short phones need no scrolling. */
+/** The thumbnail's width is this share of the window's height, so that short phones need no scrolling. */
 const THUMBNAIL_WIDTH_PER_WINDOW_HEIGHT = 0.15;
 
 interface JobViewProps extends TranslationJobControls {
@@ -124,7 +124,7 @@ function PartialActions({
   );
 }
 
-/** A running job's progress, or what became of one that ended without every result. */
+/** A running job's progress, or the outcome of one that ended without every result. */
 export function JobView(props: JobViewProps): ReactElement {
   const { job, firstPage, cancel } = props;
   const styles = useStyles();

@@ -15,7 +15,7 @@ import { splitAtHiddenValues } from '../../../domain/segments/masking';
 import { createRequestContent } from '../../../workflows/translate/translateDocument';
 import type { RequestPreview } from '../hooks/useRequestPreview';
 
-const PARAGRAPHS_PER_PAGE = 100;
+const PARAGRAPH_BATCH_SIZE = 100;
 
 /** `parts` are the text between the hidden values. */
 function SentParagraph({ parts }: { parts: string[] }): ReactElement {
@@ -43,7 +43,7 @@ function SentParagraph({ parts }: { parts: string[] }): ReactElement {
 function SentContent({ preview: { plan, settings } }: { preview: RequestPreview }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [visibleCount, setVisibleCount] = useState(PARAGRAPHS_PER_PAGE);
+  const [visibleCount, setVisibleCount] = useState(PARAGRAPH_BATCH_SIZE);
   const visiblePieces = plan.pieces.slice(0, visibleCount);
   // No plan sends this much at once, and searching a whole book for terms would block the UI.
   const pieces = plan.operationCount > PRO_LIMITS.maxOpsPerRequest ? visiblePieces : plan.pieces;
@@ -77,7 +77,7 @@ function SentContent({ preview: { plan, settings } }: { preview: RequestPreview 
           <Button
             label={t('translate.showMore')}
             variant="text"
-            onPress={() => setVisibleCount(visibleCount + PARAGRAPHS_PER_PAGE)}
+            onPress={() => setVisibleCount(visibleCount + PARAGRAPH_BATCH_SIZE)}
           />
         )}
       </Section>
