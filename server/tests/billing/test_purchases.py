@@ -161,6 +161,17 @@ def test_token_reused_after_a_lapse_sets_a_new_anchor(device, clock, store):
     assert (state["monthlyRemaining"], state["periodResetAt"]) == (100, "2027-04-03T12:00:00Z")
 
 
+def test_lapse_of_a_queued_plan_does_not_count_as_paid(device, clock, store):
+    device.subscribe("pro_yearly")
+    clock.advance_time(days=1)
+    token = device.subscribe("pro_monthly")
+    clock.set_time("2027-09-01")
+    store.update_purchase(token, purchased_at=clock.now, expires_at=get_period_start(clock.now, 1))
+    device.sync_credits()
+    clock.set_time("2028-01-20")
+    assert device.sync_credits()["expiresAt"] == "2028-03-15T10:00:00Z"
+
+
 def test_purchase_time_ahead_of_the_server_clock_is_granted(device, clock, store):
     token = store.purchase_product("pro_monthly")
     clock.advance_time(seconds=-30)

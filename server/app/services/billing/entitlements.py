@@ -50,6 +50,7 @@ def apply_store_answers(
         if purchase is None:
             entitlement.state = _get_rejected_state(entitlement, now)
             continue
+        _skip_lapse_of_deferred_plan(subscription.anchor_at, entitlement, purchase)
         if _is_resubscribed(entitlement, purchase):
             subscription.anchor_at = purchase.purchased_at
             entitlement.purchased_at = entitlement.starts_at = purchase.purchased_at
@@ -66,6 +67,22 @@ def _get_rejected_state(entitlement: Entitlement, now: datetime) -> EntitlementS
     if entitlement.state == EntitlementState.REVOKED or now < entitlement.expires_at:
         return EntitlementState.REVOKED
     return EntitlementState.EXPIRED
+
+
+def _skip_lapse_of_deferred_plan(
+    anchor: datetime, entitlement: Entitlement, purchase: StorePurchase
+) -> None:
+    """Keep a lapse at the store out of the paid periods, which are counted from purchased_at.
+
+    A deferred plan outlasts the store's expiry, so its token can be reused before it has ended.
+    """
+    is_deferred = entitlement.starts_at > entitlement.purchased_at
+    if not is_deferred or _is_resubscribed(entitlement, purchase):
+        return
+    first_index = get_period_index(anchor, entitlement.starts_at)
+    period_count = get_period_index(anchor, entitlement.paid_until) - first_index
+    if purchase.purchased_at > get_period_start(entitlement.purchased_at, period_count):
+        entitlement.purchased_at = get_period_start(purchase.purchased_at, -period_count)
 
 
 def _is_resubscribed(entitlement: Entitlement, purchase: StorePurchase) -> bool:
