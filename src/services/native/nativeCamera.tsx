@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { Camera, CameraView, type PermissionResponse } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -53,6 +54,8 @@ function createSession(view: CameraView): CameraSession {
 }
 
 function ActivePreview({ isTorchOn, onSessionChange, onError }: CameraPreviewProps): ReactElement {
+  // Automatic capture needs no touch, so the screen would lock in the middle of a scan.
+  useKeepAwake();
   const viewRef = useRef<CameraView>(null);
   const sessionRef = useRef<CameraSession>(null);
   useEffect(() => () => onSessionChange(null), [onSessionChange]);
