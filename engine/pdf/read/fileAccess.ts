@@ -8,7 +8,7 @@ export interface FileAccess {
   release(): void;
 }
 
-/** Lets PDFium read `bytes` where they are. A copy in its heap would double the memory, for good. */
+/** Lets PDFium read `bytes` where they are. A copy in its heap would double the memory permanently. */
 export function createFileAccess(pdfium: Pdfium, bytes: Uint8Array): FileAccess {
   const module = pdfium.pdfium;
   function readBlock(

@@ -8,6 +8,8 @@ export type Pdfium = WrappedPdfiumModule;
 /** An address in PDFium's heap; 0 is null. */
 export type Pointer = number;
 
+export const FS_RECTF_BYTES = 16;
+
 const textDecoder = new TextDecoder();
 
 export const loadPdfium = cachePerRuntime(async (runtime): Promise<Pdfium> => {
@@ -31,7 +33,7 @@ export function freeMemory(pdfium: Pdfium, pointer: Pointer): void {
   pdfium.pdfium.wasmExports.free(pointer);
 }
 
-/** Lends `byteCount` bytes of the heap to the synchronous `callback`. */
+/** Allocates `byteCount` bytes of the heap for the synchronous `callback`. */
 export function withMemory<Result>(
   pdfium: Pdfium,
   byteCount: number,

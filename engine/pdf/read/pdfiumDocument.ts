@@ -3,12 +3,19 @@ import type { Box, Rotation, Size } from '../../../src/domain/geometry';
 import type { EngineRuntime } from '../../runtime';
 import { createFileAccess } from './fileAccess';
 import { createDisplayMatrix, invertMatrix, type Matrix } from './matrix';
-import { loadPdfium, readBytes, readFloat, withMemory, type Pdfium, type Pointer } from './pdfium';
+import {
+  FS_RECTF_BYTES,
+  loadPdfium,
+  readBytes,
+  readFloat,
+  withMemory,
+  type Pdfium,
+  type Pointer,
+} from './pdfium';
 
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
 const FPDF_REMOVE_SECURITY = 3;
-const FS_RECTF_BYTES = 16;
 
 export interface PdfiumDocument {
   runtime: EngineRuntime;

@@ -1,11 +1,10 @@
 import type { Box } from '../../../src/domain/geometry';
 import { transformBox } from './matrix';
-import { readFloat, readString, withMemory, type Pointer } from './pdfium';
+import { FS_RECTF_BYTES, readFloat, readString, withMemory, type Pointer } from './pdfium';
 import type { PdfiumPage } from './pdfiumDocument';
 
 const FPDF_ANNOT_LINK = 2;
 const FPDF_ANNOT_WIDGET = 20;
-const FS_RECTF_BYTES = 16;
 
 export interface PdfLink {
   box: Box;
