@@ -45,6 +45,17 @@ describe('nativeFileStore', () => {
     ]);
   });
 
+  it('skips a directory that is deleted during a long listing', async () => {
+    for (let index = 0; index < 100; index++)
+      await nativeFileStore.writeFile(`documents/a/${index}.jpg`, BYTES);
+    await nativeFileStore.writeFile('documents/b/source.pdf', BYTES);
+
+    const listing = nativeFileStore.listFiles('documents');
+    await nativeFileStore.deletePath('documents/b');
+
+    expect(await listing).toHaveLength(100);
+  });
+
   it('deletes a directory with its content', async () => {
     await nativeFileStore.writeFile('documents/a/source.pdf', BYTES);
 

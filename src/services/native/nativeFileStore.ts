@@ -7,6 +7,8 @@ import { TEMPORARY_DIRECTORY, type FileStore, type StoredFile } from '../../stor
 
 /** Android counts reserved blocks as free, and the database needs room for its journal. */
 const FREE_SPACE_MARGIN_BYTES = 50 * BYTES_PER_MEGABYTE;
+/** Listing takes several synchronous native calls a file, and runs while the Library first draws. */
+const FILES_PER_TASK = 100;
 
 /**
  * expo-file-system leaves brackets unescaped, which Android's URI parser rejects. Android also finds
@@ -40,12 +42,23 @@ function checkFreeSpace(byteCount: number): void {
   );
 }
 
-function listDirectory(directory: Directory, path: string): StoredFile[] {
-  return directory.list().flatMap((entry) => {
+function* walkDirectory(directory: Directory, path: string): Generator<StoredFile> {
+  // It may also have been deleted since its parent was listed.
+  if (!directory.exists) return;
+  for (const entry of directory.list()) {
     const entryPath = `${path}/${entry.name}`;
-    if (entry instanceof Directory) return listDirectory(entry, entryPath);
-    return [{ path: entryPath, sizeBytes: entry.size, modifiedAt: entry.lastModified ?? 0 }];
-  });
+    if (entry instanceof Directory) yield* walkDirectory(entry, entryPath);
+    else yield { path: entryPath, sizeBytes: entry.size, modifiedAt: entry.lastModified ?? 0 };
+  }
+}
+
+async function listFiles(path: string): Promise<StoredFile[]> {
+  const files: StoredFile[] = [];
+  for (const file of walkDirectory(getStoredDirectory(path), path)) {
+    files.push(file);
+    if (files.length % FILES_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve));
+  }
+  return files;
 }
 
 export const nativeFileStore: FileStore = {
@@ -78,9 +91,6 @@ export const nativeFileStore: FileStore = {
     const entry = [getStoredFile(path), getStoredDirectory(path)].find(({ exists }) => exists);
     entry?.delete();
   },
-  async listFiles(path) {
-    const directory = getStoredDirectory(path);
-    return directory.exists ? listDirectory(directory, path) : [];
-  },
+  listFiles,
   getUri: async (path) => getStoredFile(path).uri,
 };

@@ -33,14 +33,15 @@ export function FlowPageView(view: PageViewProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(0);
   const isSheet = document.sourceKind === 'xlsx';
+  const sourceItems = useMemo(() => createFlowItems(content.pairs, content.figures), [content]);
   const { items, columnWidthsByTable, width } = useMemo(
     () =>
-      layOutFlowItems(createFlowItems(content.pairs, content.figures), {
+      layOutFlowItems(availableWidth > 0 ? sourceItems : [], {
         availableWidth,
         fontScale,
         isSheet,
       }),
-    [content, availableWidth, fontScale, isSheet],
+    [sourceItems, availableWidth, fontScale, isSheet],
   );
 
   useEffect(() => {
@@ -99,7 +100,7 @@ export function FlowPageView(view: PageViewProps): ReactElement {
         setAvailableWidth(Math.floor(nativeEvent.layout.width) - 2 * (BORDER_WIDTH + PAGE_PADDING))
       }
     >
-      {items.length === 0 && (
+      {sourceItems.length === 0 && (
         <EmptyState
           icon="file"
           tone="neutral"
@@ -107,7 +108,7 @@ export function FlowPageView(view: PageViewProps): ReactElement {
           message={t('document.blankMessage')}
         />
       )}
-      {items.length > 0 && availableWidth > 0 && (
+      {items.length > 0 && (
         <ScrollView
           key={view.page.id}
           horizontal

@@ -20,6 +20,8 @@ interface ExportTask<Result> {
 
 /** Android returns from the share sheet before the receiving app has read the file. */
 const SHARED_FILE_LIFETIME_MS = 120_000;
+/** Each step renders the whole export screen. */
+const MIN_PROGRESS_STEP = 0.04;
 
 /** Runs one task at a time, and deletes its temporary directory on reset and on leaving the screen. */
 export function useExportTask<Result extends { directory: string }>(): ExportTask<Result> {
@@ -55,11 +57,11 @@ export function useExportTask<Result extends { directory: string }>(): ExportTas
       publishState({ status: 'done', result });
     }
 
-    let shownPercent = 0;
+    let shownFraction = 0;
     function handleProgress(fraction: number): void {
-      const percent = Math.floor(fraction * 100);
-      if (percent > shownPercent) publishState({ status: 'running', fraction });
-      shownPercent = Math.max(shownPercent, percent);
+      if (fraction - shownFraction < MIN_PROGRESS_STEP) return;
+      shownFraction = fraction;
+      publishState({ status: 'running', fraction });
     }
 
     setState({ status: 'running', fraction: 0 });

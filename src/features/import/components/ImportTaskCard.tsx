@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +21,7 @@ const STATUS_TILES = {
   failed: { icon: 'file', tone: 'warning' },
 } as const;
 
-export function ImportTaskCard({
+export const ImportTaskCard = memo(function ImportTaskCard({
   task,
   maxFileBytes,
 }: {
@@ -71,7 +71,7 @@ export function ImportTaskCard({
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.md },
