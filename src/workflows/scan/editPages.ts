@@ -24,17 +24,24 @@ function getRenderMutex(context: WorkflowContext): Mutex {
   return mutex;
 }
 
+function hasSameGeometry(first: PageEdits, second: PageEdits): boolean {
+  return (
+    first.rotation === second.rotation &&
+    JSON.stringify(first.cropQuad) === JSON.stringify(second.cropQuad)
+  );
+}
+
 /** Returns the page as it was before, or null if it has been deleted. */
 function commitPageImage(
   context: WorkflowContext,
   pageId: string,
   pageImage: PageImage,
-  hasTextMoved: boolean,
 ): Promise<PageRecord | null> {
   return context.database.write(async (session) => {
     const page = await findPage(session, pageId);
     if (!page) return null;
-    const recognitionStatus = hasTextMoved ? 'pending' : page.recognitionStatus;
+    // The current row is compared, because OCR can rotate the page while an edit is rendered.
+    const recognitionStatus = hasSameGeometry(page, pageImage) ? page.recognitionStatus : 'pending';
     await updatePage(session, pageId, { ...pageImage, recognitionStatus });
     await updateDocument(session, page.documentId, { isCapturing: true });
     return page;
@@ -56,8 +63,7 @@ async function renderPage(
   const edits = { ...page, cropQuad, ...changes };
   const { pageImage } = await storePageImage(context, page.documentId, photoBytes, edits);
 
-  const hasTextMoved = 'cropQuad' in changes || 'rotation' in changes;
-  const previous = await commitPageImage(context, pageId, pageImage, hasTextMoved);
+  const previous = await commitPageImage(context, pageId, pageImage);
   const unusedPath = previous ? previous.imagePath : pageImage.imagePath;
   if (unusedPath && unusedPath !== page.photoPath) await context.files.deletePath(unusedPath);
 }
@@ -70,7 +76,7 @@ export function waitForPageEdits(context: WorkflowContext): Promise<void> {
   return getRenderMutex(context).runExclusive(() => undefined);
 }
 
-/** Detects, crops and flattens the new pages. A photo that cannot be decoded loses its page. */
+/** Detects, crops and flattens the new pages. Deletes a page whose photo cannot be decoded. */
 export async function cropNewPages(context: WorkflowContext, documentId: string): Promise<void> {
   const pages = await context.database.read((session) => listPages(session, documentId));
   for (const { id } of pages.filter(isAwaitingCrop)) {

@@ -8,7 +8,7 @@ import { getDocumentDirectory } from '../../storage/fileStore';
 import type { WorkflowContext } from '../context';
 import { retryAfterEngineRestart } from '../engineDocuments';
 
-/** Twice the detector's working size, which it uses to place the corners more exactly. */
+/** Twice the detector's working size, at which it refines the corners. */
 const DETECTION_SIDE_PIXELS = 800;
 
 const FILE_EXTENSIONS: Record<ImageFormat, string> = { jpeg: 'jpg', png: 'png' };

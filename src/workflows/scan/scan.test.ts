@@ -152,6 +152,23 @@ describe('editing', () => {
     expect((await readPages())[0]).toMatchObject({ cropQuad: null, recognitionStatus: 'pending' });
   });
 
+  it('reads a page again when a filter change overwrites the rotation that OCR stored', async () => {
+    const id = await addRecognizedPage();
+    const renderPage = context.imaging.renderPage;
+    vi.spyOn(context.imaging, 'renderPage').mockImplementationOnce(async (...parameters) => {
+      await context.database.write((session) => updatePage(session, id, { rotation: 180 }));
+      return renderPage(...parameters);
+    });
+    await setPagesFilter(context, [id], 'gray');
+    expect((await readPages())[0]).toMatchObject({ rotation: 0, recognitionStatus: 'pending' });
+  });
+
+  it('keeps the text of a page when its crop is saved unchanged', async () => {
+    const id = await addRecognizedPage();
+    await cropPage(context, id, (await readPages())[0].cropQuad);
+    expect((await readPages())[0].recognitionStatus).toBe('done');
+  });
+
   it('keeps the text of a page after a new filter', async () => {
     await setPagesFilter(context, [await addRecognizedPage()], 'blackAndWhite');
     expect((await readPages())[0].recognitionStatus).toBe('done');

@@ -62,7 +62,7 @@ async function insertScanPage(
   return replacedPages;
 }
 
-/** Stores a photo as a page and returns the page's id. `cropNewPages` does the slow part. */
+/** Stores a photo as a page and returns the page's id. `cropNewPages` crops it later. */
 export async function addScanPage(
   context: WorkflowContext,
   { documentId, defaultTitle, photoBytes, replacedPageId }: NewScanPage,

@@ -12,12 +12,12 @@ import {
 import type { WorkflowContext } from '../context';
 import { getPageCacheDirectory } from '../pageCache';
 
-/** A capture is stored at once, with its photo standing in for the page image until it is cropped. */
+/** A capture is stored at once; its `imagePath` names the photo until the page is cropped. */
 export function isAwaitingCrop(page: PageRecord): boolean {
   return page.imagePath === page.photoPath;
 }
 
-/** Returns the newest scan that the app was closed in the middle of. */
+/** Returns the newest scan that has pages and was not finished. */
 export async function findInterruptedScan(session: Session): Promise<DocumentRecord | null> {
   const [document] = await session
     .select()
@@ -28,7 +28,7 @@ export async function findInterruptedScan(session: Session): Promise<DocumentRec
   return document ?? null;
 }
 
-/** Makes `orderedPages` the document's page order, and holds OCR back until `finishScan`. */
+/** Makes `orderedPages` the document's page order, and defers OCR until `finishScan`. */
 export async function savePageOrder(
   session: Session,
   documentId: string,
