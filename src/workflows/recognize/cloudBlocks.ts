@@ -4,7 +4,7 @@ import type { Block, BlockLine, BlockWord } from '../../domain/blocks';
 import { classifyDirection, getFirstStrongDirection } from '../../domain/direction';
 import { getBoxHeight, getBoxWidth, scaleBox, type Box, type Size } from '../../domain/geometry';
 
-/** Shares of the font size. */
+/** Multiples of the font size. */
 const LINE_HEIGHT = 1.35;
 const ASCENT = 0.85;
 const CHARACTER_WIDTH = 0.5;

@@ -13,14 +13,17 @@ function createRecord(id: string, text: string, top: number, isCorrected = false
   );
 }
 
-function merge(oldBlocks: BlockRecord[], newBlocks: Block[]): [string | undefined, string][] {
+function listMergedTexts(
+  oldBlocks: BlockRecord[],
+  newBlocks: Block[],
+): [string | undefined, string][] {
   return mergeBlocks(oldBlocks, newBlocks).map(({ id, text }) => [id, text]);
 }
 
 it('keeps the id of a block only while its text is the same', () => {
   const oldBlocks = [createRecord('a', 'Rent', 0), createRecord('b', 'Dposit', 20)];
   const newBlocks = [createRecognizedBlock('Rent', 0), createRecognizedBlock('Deposit', 20)];
-  expect(merge(oldBlocks, newBlocks)).toEqual([
+  expect(listMergedTexts(oldBlocks, newBlocks)).toEqual([
     ['a', 'Rent'],
     [undefined, 'Deposit'],
   ]);
@@ -29,7 +32,7 @@ it('keeps the id of a block only while its text is the same', () => {
 it('gives repeated texts their own ids', () => {
   const oldBlocks = [createRecord('a', 'Yes', 0), createRecord('b', 'Yes', 20)];
   expect(
-    merge(
+    listMergedTexts(
       oldBlocks,
       [0, 20, 40].map((top) => createRecognizedBlock('Yes', top)),
     ),
@@ -41,9 +44,9 @@ it('gives repeated texts their own ids', () => {
 });
 
 it('keeps a correction over the new reading of the same area', () => {
-  expect(merge([createRecord('a', '1,250', 0, true)], [createRecognizedBlock('7.258', 0)])).toEqual(
-    [['a', '1,250']],
-  );
+  expect(
+    listMergedTexts([createRecord('a', '1,250', 0, true)], [createRecognizedBlock('7.258', 0)]),
+  ).toEqual([['a', '1,250']]);
 });
 
 it('follows a corrected block that a new crop has moved', () => {
@@ -52,7 +55,7 @@ it('follows a corrected block that a new crop has moved', () => {
     createRecognizedBlock('Lease', 0),
     createRecognizedBlock('The monthly rent is 1,258 euros', 60),
   ];
-  expect(merge([corrected], newBlocks)).toEqual([
+  expect(listMergedTexts([corrected], newBlocks)).toEqual([
     [undefined, 'Lease'],
     ['a', corrected.text],
   ]);
@@ -61,20 +64,20 @@ it('follows a corrected block that a new crop has moved', () => {
 it('does not move a correction to another block with the same wording', () => {
   const corrected = createRecord('a', 'Total 100', 0, true);
   const newBlocks = [createRecognizedBlock('Tolal 1OO', 0), createRecognizedBlock('Total 100', 60)];
-  expect(merge([corrected, createRecord('b', 'Total 100', 60)], newBlocks)).toEqual([
+  expect(listMergedTexts([corrected, createRecord('b', 'Total 100', 60)], newBlocks)).toEqual([
     ['a', 'Total 100'],
     ['b', 'Total 100'],
   ]);
 });
 
 it('keeps a correction whose area the new reading left empty', () => {
-  expect(merge([createRecord('a', 'Signed', 0, true)], [])).toEqual([['a', 'Signed']]);
+  expect(listMergedTexts([createRecord('a', 'Signed', 0, true)], [])).toEqual([['a', 'Signed']]);
 });
 
 it('keeps both old blocks where the new reading joins a corrected one with its neighbor', () => {
   const oldBlocks = [createRecord('a', 'First part', 0, true), createRecord('b', 'Other text', 20)];
   const joined: Block = { ...createRecognizedBlock('Frst part Other text'), bbox: [0, 0, 50, 32] };
-  expect(merge(oldBlocks, [joined])).toEqual([
+  expect(listMergedTexts(oldBlocks, [joined])).toEqual([
     ['a', 'First part'],
     ['b', 'Other text'],
   ]);

@@ -1,4 +1,4 @@
-/** Carries the user's work over when a page is read again. */
+/** Preserves corrections and translations when a page is read again. */
 import type { Block } from '../../domain/blocks';
 import { applyCorrection } from '../../domain/correction';
 import { getBoxHeight, getBoxWidth, type Box } from '../../domain/geometry';
@@ -23,7 +23,7 @@ function getTextSimilarity(first: string, second: string): number {
   return sharedCount / Math.max(1, firstPairs.size, secondPairs.size);
 }
 
-function getArea(box: Box): number {
+function getBoxArea(box: Box): number {
   return Math.max(0, getBoxWidth(box)) * Math.max(0, getBoxHeight(box));
 }
 
@@ -35,15 +35,17 @@ function coversSameArea({ bbox: first }: Block, { bbox: second }: Block): boolea
     Math.min(first[2], second[2]),
     Math.min(first[3], second[3]),
   ];
-  return getArea(intersection) > MIN_OVERLAP_SHARE * Math.min(getArea(first), getArea(second));
+  return (
+    getBoxArea(intersection) > MIN_OVERLAP_SHARE * Math.min(getBoxArea(first), getBoxArea(second))
+  );
 }
 
-function correctBlock(block: Block, { id, text, codes }: BlockRecord): MergedBlock {
+function applyStoredCorrection(block: Block, { id, text, codes }: BlockRecord): MergedBlock {
   return { ...applyCorrection(block, text), id, codes, isCorrected: true };
 }
 
 /** Returns the new blocks that hold the text of `corrected`. */
-function findCounterparts(
+function findMatchingBlocks(
   corrected: BlockRecord,
   blocks: MergedBlock[],
   oldBlocks: BlockRecord[],
@@ -53,9 +55,9 @@ function findCounterparts(
   const isSimilar = ({ text }: Block): boolean =>
     getTextSimilarity(text, corrected.text) >= MIN_TEXT_SIMILARITY;
   const similar = candidates.filter(isSimilar);
-  const hadTwin = oldBlocks.some((old) => old !== corrected && isSimilar(old));
-  // After a new crop or rotation, only the text tells where the block went.
-  const hasMoved = !hadTwin && similar.length === 1 && !overlapping.includes(similar[0]);
+  const hadDuplicate = oldBlocks.some((old) => old !== corrected && isSimilar(old));
+  // After a new crop or rotation, only the text identifies the block.
+  const hasMoved = !hadDuplicate && similar.length === 1 && !overlapping.includes(similar[0]);
   return hasMoved ? similar : overlapping;
 }
 
@@ -66,19 +68,18 @@ function keepCorrection(
 ): MergedBlock[] {
   const isKept = (old: BlockRecord): boolean => blocks.some(({ id }) => id === old.id);
   if (isKept(corrected)) return blocks;
-  const counterparts = findCounterparts(corrected, blocks, oldBlocks);
+  const matches = findMatchingBlocks(corrected, blocks, oldBlocks);
   const replaced = oldBlocks.filter(
     (old) =>
-      old === corrected ||
-      (!isKept(old) && counterparts.some((block) => coversSameArea(block, old))),
+      old === corrected || (!isKept(old) && matches.some((block) => coversSameArea(block, old))),
   );
-  const [first] = counterparts;
+  const [first] = matches;
   const isOneToOne =
-    counterparts.length === 1 && (replaced.length === 1 || !coversSameArea(first, corrected));
+    matches.length === 1 && (replaced.length === 1 || !coversSameArea(first, corrected));
   // Where the new reading divides the area differently, the old blocks of that area stay.
-  const kept = isOneToOne ? [correctBlock(first, corrected)] : replaced;
+  const kept = isOneToOne ? [applyStoredCorrection(first, corrected)] : replaced;
   const index = first ? blocks.indexOf(first) : Math.min(corrected.index, blocks.length);
-  const remaining = blocks.filter((block) => !counterparts.includes(block));
+  const remaining = blocks.filter((block) => !matches.includes(block));
   return [...remaining.slice(0, index), ...kept, ...remaining.slice(index)];
 }
 

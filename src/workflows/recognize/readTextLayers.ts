@@ -6,20 +6,20 @@ import { storePageContent } from './storePageContent';
 
 const PAGES_PER_CALL = 10;
 
-/** True for a page of a long PDF that its import left for later. */
-export function awaitsTextLayer(page: PageRecord): boolean {
+/** True for a page of a long PDF whose text layer the import did not read. */
+export function isAwaitingTextLayer(page: PageRecord): boolean {
   return (
     page.isTextLayerUnread && page.recognitionStatus === 'pending' && !page.recognitionSettings
   );
 }
 
-/** Reads the text of the next such pages. Those without a usable text layer stay pending, for OCR. */
+/** Reads the next `PAGES_PER_CALL` of them. Those without a usable text layer stay pending, for OCR. */
 export async function readTextLayers(
   context: WorkflowContext,
   document: DocumentRecord,
 ): Promise<void> {
   const allPages = await context.database.read((session) => listPages(session, document.id));
-  const pages = allPages.filter(awaitsTextLayer).slice(0, PAGES_PER_CALL);
+  const pages = allPages.filter(isAwaitingTextLayer).slice(0, PAGES_PER_CALL);
   // After a failure, OCR tries each page on its own and marks those that fail again.
   const readPages = await withDocumentHandle(context, document, pages, (handle) =>
     context.engine.call('document.readPages', {

@@ -13,52 +13,51 @@ import {
   scaleBox,
   type Box,
   type Rotation,
-  type Size,
 } from '../../domain/geometry';
 import { countScriptLetters, detectLanguage, detectScript } from '../../domain/languageDetection';
 import { LANGUAGES, type LanguageCode } from '../../domain/languages';
 import { isPlatformScript, type PlatformLine, type PlatformScript } from '../../domain/recognition';
-import type { Imaging } from '../../imaging/imaging';
 import type { TextRecognizer } from '../../services/textRecognizer';
 import { TEMPORARY_DIRECTORY } from '../../storage/fileStore';
 import type { WorkflowContext } from '../context';
 
-/** The phone has no Tesseract model for these; on such pages the probe stays below this. */
+/** The phone has no Tesseract model for these, so their probe is below `MIN_PROBE_CONFIDENCE`. */
 const UNPROBED_SCRIPTS: PlatformScript[] = ['han', 'japanese', 'korean', 'devanagari'];
 const MIN_PROBE_CONFIDENCE = 75;
 
-/** Fewer letters than this may be noise that a model took for its own script. */
+/** Fewer letters than this may be noise that a model misread as its own script. */
 const MIN_LETTER_COUNT = 8;
 
-type ReadLines = (script: PlatformScript) => Promise<PlatformLine[]>;
+type RecognizeLines = (script: PlatformScript) => Promise<PlatformLine[]>;
 
 function joinLines(lines: PlatformLine[]): string {
   return lines.map((line) => line.text).join('\n');
 }
 
 /** Returns the reading whose model found the most text of its own script, or null. */
-async function readUnprobedScripts(readLines: ReadLines): Promise<PlatformLine[] | null> {
-  let best: { lines: PlatformLine[]; letterCount: number } | null = null;
+async function readUnprobedScripts(recognizeLines: RecognizeLines): Promise<PlatformLine[] | null> {
+  let bestLines: PlatformLine[] | null = null;
+  let bestLetterCount = 0;
   for (const script of UNPROBED_SCRIPTS) {
-    const lines = await readLines(script);
+    const lines = await recognizeLines(script);
     const text = joinLines(lines);
     if (detectScript(text) !== script) continue;
     const hanCount = script === 'han' ? 0 : countScriptLetters(text, 'han');
     const letterCount = countScriptLetters(text, script) + hanCount;
-    if (letterCount > (best?.letterCount ?? MIN_LETTER_COUNT - 1)) best = { lines, letterCount };
+    if (letterCount > bestLetterCount) [bestLines, bestLetterCount] = [lines, letterCount];
   }
-  return best?.lines ?? null;
+  return bestLetterCount >= MIN_LETTER_COUNT ? bestLines : null;
 }
 
 /** Returns null if the page is in a script that only Tesseract reads. */
 async function readBestScript(
-  readLines: ReadLines,
+  recognizeLines: RecognizeLines,
   probe: PageProbe,
   isScriptKnown: boolean,
 ): Promise<PlatformLine[] | null> {
   const { script } = LANGUAGES[probe.language];
-  const unprobedLines = isScriptKnown ? null : await readUnprobedScripts(readLines);
-  return unprobedLines ?? (isPlatformScript(script) ? readLines(script) : null);
+  const unprobedLines = isScriptKnown ? null : await readUnprobedScripts(recognizeLines);
+  return unprobedLines ?? (isPlatformScript(script) ? recognizeLines(script) : null);
 }
 
 /** Returns the rotation that makes most of the text of `lines` upright. */
@@ -67,16 +66,6 @@ function findUprightRotation(lines: PlatformLine[]): Rotation {
   for (const { angle, text } of lines)
     characterCounts[(Math.round(-angle / 90) + 4) % 4] += text.length;
   return (characterCounts.indexOf(Math.max(...characterCounts)) * 90) as Rotation;
-}
-
-/** An upright image is returned as it is: rendering blocks the JavaScript thread. */
-async function rotateImage(
-  imaging: Imaging,
-  bytes: Uint8Array,
-  rotation: Rotation,
-): Promise<Size & { bytes: Uint8Array }> {
-  if (rotation === 0) return { ...(await imaging.getImageSize(bytes)), bytes };
-  return imaging.renderPage(bytes, { cropQuad: null, rotation, filter: 'color', format: 'jpeg' });
 }
 
 /** The recognizer takes a file, and reads upright text best. Boxes are those of `imageBytes`. */
@@ -88,15 +77,24 @@ async function readUprightImage(
   isScriptKnown: boolean,
 ): Promise<PlatformLine[] | null> {
   const { rotation } = probe;
-  const image = await rotateImage(imaging, imageBytes, rotation);
   const original = await imaging.getImageSize(imageBytes);
+  // Rendering blocks the JavaScript thread, so an upright image is passed unchanged.
+  const image =
+    rotation === 0
+      ? { ...original, bytes: imageBytes }
+      : await imaging.renderPage(imageBytes, {
+          cropQuad: null,
+          rotation,
+          filter: 'color',
+          format: 'jpeg',
+        });
   const scale = Math.max(original.width, original.height) / Math.max(image.width, image.height);
   const path = `${TEMPORARY_DIRECTORY}/${createId()}.${detectFileSignature(image.bytes)}`;
   await files.writeFile(path, image.bytes);
   try {
     const uri = await files.getUri(path);
-    const readLines: ReadLines = (script) => recognizer.recognizeLines(uri, script);
-    const lines = await readBestScript(readLines, probe, isScriptKnown);
+    const recognizeLines: RecognizeLines = (script) => recognizer.recognizeLines(uri, script);
+    const lines = await readBestScript(recognizeLines, probe, isScriptKnown);
     const toOriginalBox = (box: Box): Box =>
       scaleBox(rotateBox(box, image, invertRotation(rotation)), scale);
     return (
@@ -125,11 +123,11 @@ export async function readWithPlatform(
     rotation: options.rotation ?? 0,
     confidence: 100,
   };
-  const isScriptKnown = Boolean(options.language) || probe.confidence >= MIN_PROBE_CONFIDENCE;
-  // A weak probe knows the axis of the lines, but not their direction; the line angles tell that.
-  const isDirectionKnown = probe.confidence >= MIN_PROBE_CONFIDENCE;
+  const isProbeReliable = probe.confidence >= MIN_PROBE_CONFIDENCE;
+  const isScriptKnown = Boolean(options.language) || isProbeReliable;
+  // An unreliable probe gives only the axis of the lines. The line angles give their direction.
   const firstRotation =
-    options.rotation ?? (isDirectionKnown ? probe.rotation : ((probe.rotation % 180) as Rotation));
+    options.rotation ?? (isProbeReliable ? probe.rotation : ((probe.rotation % 180) as Rotation));
   const lines =
     isScriptKnown && !isPlatformScript(LANGUAGES[probe.language].script)
       ? null

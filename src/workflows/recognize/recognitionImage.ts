@@ -5,7 +5,7 @@ import { withPageHandle } from '../documentPdf';
 /** 250 dpi on A4. A fixed length also suits PDFs that state the pixels of a scan as points. */
 const RENDERED_LONG_SIDE_PIXELS = 2920;
 
-/** Returns the picture that OCR reads: the page's own image, or its PDF page rendered. */
+/** Returns the image that OCR reads: the page's own image, or its PDF page rendered. */
 export async function loadRecognitionImage(
   context: WorkflowContext,
   document: DocumentRecord,

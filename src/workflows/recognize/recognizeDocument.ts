@@ -18,13 +18,13 @@ import {
 } from '../../storage/recognitionRepository';
 import type { DocumentRecord, PageRecord } from '../../storage/schema/documents';
 import type { WorkflowContext } from '../context';
-import { awaitsTextLayer, readTextLayers } from './readTextLayers';
+import { isAwaitingTextLayer, readTextLayers } from './readTextLayers';
 import { findUnchangedPage, recognizePage } from './recognizePage';
 
-/** One page at a time, so that documents take turns and only one page's pixels are in memory. */
+/** One page at a time, so that documents alternate and only one page's pixels are in memory. */
 const pageMutexes = new WeakMap<WorkflowContext, Mutex>();
 
-interface Run {
+interface RecognitionRun {
   documentId: string;
   /** For the pages that have no setting of their own. */
   language: LanguageCode | null;
@@ -56,20 +56,20 @@ export async function finishRecognition(
 
 async function processPage(
   context: WorkflowContext,
-  run: Run,
+  run: RecognitionRun,
   document: DocumentRecord,
   page: PageRecord,
+  language: LanguageCode | null,
 ): Promise<void> {
-  const language = page.recognitionSettings?.language ?? run.language;
   try {
     const result = await recognizePage(context, document, page, {
       language,
       rotation: page.recognitionSettings?.rotation,
       likelyLanguage: run.previousPageLanguage ?? document.language,
     });
-    if (!result.isUnreadable) run.previousPageLanguage = result.language;
+    if (result.language && !result.isUnreadable) run.previousPageLanguage = result.language;
   } catch (error) {
-    // The page stays pending, and is read again once there is room.
+    // The page stays pending, and is read again once storage is available.
     if (hasErrorCode(error, 'storage_full')) throw error;
     await context.database.write(async (session) => {
       if (!(await findUnchangedPage(session, page))) return;
@@ -77,11 +77,10 @@ async function processPage(
       await updatePage(session, page.id, { recognitionStatus: 'failed' });
     });
   }
-  await context.database.write((session) => finishRecognition(session, document.id, language));
 }
 
 /** Returns false once the document has no page left to read. */
-async function processNextPage(context: WorkflowContext, run: Run): Promise<boolean> {
+async function processNextPage(context: WorkflowContext, run: RecognitionRun): Promise<boolean> {
   const [document, page] = await context.database.read((session) =>
     Promise.all([
       findDocument(session, run.documentId),
@@ -89,17 +88,11 @@ async function processNextPage(context: WorkflowContext, run: Run): Promise<bool
     ]),
   );
   if (!document || document.isCapturing) return false;
-  if (page && awaitsTextLayer(page)) {
-    await readTextLayers(context, document);
-    await context.database.write((session) =>
-      finishRecognition(session, document.id, run.language),
-    );
-  } else if (page) await processPage(context, run, document, page);
-  else if (document.status === 'draft') {
-    await context.database.write((session) =>
-      finishRecognition(session, document.id, run.language),
-    );
-  }
+  if (!page && document.status !== 'draft') return false;
+  const language = page?.recognitionSettings?.language ?? run.language;
+  if (page && isAwaitingTextLayer(page)) await readTextLayers(context, document);
+  else if (page) await processPage(context, run, document, page, language);
+  await context.database.write((session) => finishRecognition(session, document.id, language));
   return page !== null;
 }
 
@@ -112,7 +105,7 @@ export async function recognizeDocument(
   documentId: string,
   { language = null }: { language?: LanguageCode | null } = {},
 ): Promise<void> {
-  const run: Run = { documentId, language, previousPageLanguage: null, errors: [] };
+  const run: RecognitionRun = { documentId, language, previousPageLanguage: null, errors: [] };
   let hasMorePages = true;
   while (hasMorePages) {
     hasMorePages = await getPageMutex(context).runExclusive(() => processNextPage(context, run));

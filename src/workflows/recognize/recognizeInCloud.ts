@@ -18,7 +18,7 @@ const cloudOcrHandler = createOcrJobHandler((context, { id, blocks }) =>
   }),
 );
 
-/** Sends the pictures of the pages to the server, which costs operations, and stores their text. */
+/** Sends the images of the pages to the server, which costs operations, and stores their text. */
 export async function recognizeInCloud(
   context: WorkflowContext,
   request: OcrJobRequest,

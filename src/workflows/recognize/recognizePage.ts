@@ -54,7 +54,7 @@ export async function findUnchangedPage(
   return isUnchanged ? current : null;
 }
 
-/** Reads one pending page, turns it upright and stores its text. */
+/** Reads one pending page, rotates it upright and stores its text. */
 export async function recognizePage(
   context: WorkflowContext,
   document: DocumentRecord,
