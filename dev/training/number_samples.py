@@ -114,7 +114,7 @@ def create_token(generator: random.Random, font_path: Path) -> tuple[list[str], 
 def choose_glyph_style(
     generator: random.Random, piece: str, font_path: Path, other_font_path: Path
 ) -> tuple[Path, float, float]:
-    """Return a font, a scale and a rise in em. Varying them imitates fonts that are not at hand."""
+    """Return a font, a scale and a rise in em. Varying them imitates fonts outside the training set."""
     if piece in "٠۰":
         # The zero is a dot, which only its height tells from a period.
         font = load_font(font_path, 100)

@@ -7,6 +7,7 @@ import argparse
 import base64
 import json
 import random
+import re
 from collections.abc import Iterator
 from itertools import groupby
 from pathlib import Path
@@ -21,6 +22,8 @@ BATCH_SIZE = 24
 # Samples are sorted by width within a group of batches, so that little of a batch is padding.
 BATCHES_PER_GROUP = 10
 TEST_SAMPLE_COUNT = 1000
+# Weights 300 to 700, in a file name such as "Cairo_400Regular.ttf".
+COMMON_WEIGHT_PATTERN = re.compile("[3-7]00")
 
 # Output channels, kernel (height, width), horizontal dilation, pooling (height, width).
 LAYERS = [
@@ -98,7 +101,8 @@ def measure_accuracy(model: nn.Module, font_path: Path, fallback_path: Path) -> 
     match_count = 0
     for sample in samples:
         indexes = compute_log_probabilities(model, [sample])[:, 0].argmax(1).tolist()
-        match_count += "".join(ALPHABET[i] for i, _ in groupby(indexes) if i) == sample.label
+        text = "".join(ALPHABET[index] for index, _ in groupby(indexes) if index)
+        match_count += text == sample.label
     return match_count / len(samples)
 
 
@@ -130,7 +134,7 @@ def export_model(model: nn.Sequential, output_path: Path) -> None:
 def list_font_families(directory: Path) -> list[list[Path]]:
     """Return the fonts of each subdirectory, without the weights that documents rarely use."""
     return [
-        [path for path in sorted(family.rglob("*.ttf")) if any(w in path.name for w in "34567")]
+        [path for path in sorted(family.rglob("*.ttf")) if COMMON_WEIGHT_PATTERN.search(path.name)]
         for family in sorted(directory.iterdir())
     ]
 

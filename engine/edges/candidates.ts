@@ -11,7 +11,7 @@ export interface Candidate {
   brightSupport: number;
   /** Sides that are a border of the image, because the page runs out of view. */
   borderSideCount: number;
-  /** `support`, weighted by size so that the page wins over a box printed on it. */
+  /** `support`, weighted by size so that the page scores above a box printed on it. */
   score: number;
 }
 
@@ -26,7 +26,7 @@ const MIN_VISIBLE_SIDE_SHARE = 0.25;
 const MAX_BORDER_SIDE_COUNT = 2;
 /** Weight of an edge whose brighter side is outside, as for a colored card on a white desk. */
 const DARK_EDGE_WEIGHT = 0.65;
-const BUSY_MARGIN_PENALTY = 0.55;
+const TEXTURED_MARGIN_PENALTY = 0.55;
 const BORDER_COVERAGE = 0.5;
 /** A side ends at a border only if its edge covers this share of the last pixels before it. */
 const BORDER_APPROACH = { pixels: 24, coverage: 0.45 };
@@ -65,8 +65,12 @@ function measureSide(
   const start = Math.min(getPosition(line, from), getPosition(line, to));
   const end = Math.max(getPosition(line, from), getPosition(line, to));
   const isNormalInward = getSignedDistance(line, inner) > 0;
-  const busyCount = countBetween(isNormalInward ? line.busyAhead : line.busyBehind, start, end);
-  const marginFactor = 1 - (BUSY_MARGIN_PENALTY * busyCount) / Math.max(1, end - start);
+  const texturedCount = countBetween(
+    isNormalInward ? line.texturedAhead : line.texturedBehind,
+    start,
+    end,
+  );
+  const marginFactor = 1 - (TEXTURED_MARGIN_PENALTY * texturedCount) / Math.max(1, end - start);
   if (line.isBorder) {
     return {
       coverage: BORDER_COVERAGE * marginFactor,
@@ -92,12 +96,14 @@ function measureSide(
 
 /** Returns the corners clockwise, starting with the one nearest the top left. */
 function orderCorners(corners: Quad): Quad {
-  const clockwise = isConvexQuad(corners) ? corners : mapQuad(corners, (_, i) => corners[3 - i]);
-  const rightwardness = clockwise.map(([x, y], index) => {
+  const clockwise = isConvexQuad(corners)
+    ? corners
+    : mapQuad(corners, (_, index) => corners[3 - index]);
+  const sideCosines = clockwise.map(([x, y], index) => {
     const [nextX, nextY] = clockwise[(index + 1) % 4];
     return (nextX - x) / Math.hypot(nextX - x, nextY - y);
   });
-  const first = rightwardness.indexOf(Math.max(...rightwardness));
+  const first = sideCosines.indexOf(Math.max(...sideCosines));
   return mapQuad(clockwise, (_, index) => clockwise[(first + index) % 4]);
 }
 
@@ -179,7 +185,9 @@ function listCandidates(lines: SupportedLine[], size: Size): Candidate[] {
 /** Returns the distinct quadrilaterals that `lines` support best, best first. */
 export function findCandidates(lines: SupportedLine[], size: Size): Candidate[] {
   const distinct: Candidate[] = [];
-  for (const candidate of listCandidates(lines, size).sort((a, b) => b.score - a.score)) {
+  for (const candidate of listCandidates(lines, size).sort(
+    (first, second) => second.score - first.score,
+  )) {
     const isDuplicate = distinct.some(
       ({ corners }) => getQuadDistance(corners, candidate.corners) < DUPLICATE_DISTANCE_PIXELS,
     );

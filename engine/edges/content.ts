@@ -10,10 +10,11 @@ const MIN_INK_PIXEL_COUNT = 5;
 const MAX_PAPER_VARIATION = 0.2;
 /** Cells of one sheet differ in saturation by less than this. */
 const MAX_SATURATION_DIFFERENCE = 0.12;
-/** Marks outside a page are text only on a ground this bright, relative to the page. */
+/** Marks outside a page are text only on a background this bright, relative to the page. */
 const MIN_PAPER_LEVEL = 0.7;
-/** With marks in more of its cells than this, the surround is a speckled desk and not text. */
+/** With marks in more of its cells than this, the surround is a textured desk and not text. */
 const MAX_SURROUND_TEXT_SHARE = 0.5;
+const MEDIAN_SAMPLE_STRIDE = 7;
 
 export interface Cell {
   center: Point;
@@ -96,9 +97,10 @@ function padQuad(quad: Quad, distance: number): Quad {
   });
 }
 
-/** Estimates the median from every seventh cell. */
-function getMedian(cells: Cell[], property: 'level' | 'saturation'): number {
-  const samples = cells.filter((_, index) => index % 7 === 0).map((cell) => cell[property]);
+function estimateMedian(cells: Cell[], property: 'level' | 'saturation'): number {
+  const samples = cells
+    .filter((_, index) => index % MEDIAN_SAMPLE_STRIDE === 0)
+    .map((cell) => cell[property]);
   return new Float32Array(samples).sort()[samples.length >> 1];
 }
 
@@ -111,8 +113,8 @@ export function measureContent(cells: Cell[], quad: Quad): Content {
   const outside: Cell[] = [];
   for (const cell of cells) (isInsideQuad(quad, cell.center) ? inside : outside).push(cell);
 
-  const saturation = getMedian(inside, 'saturation');
-  const minLevel = MIN_PAPER_LEVEL * getMedian(inside, 'level');
+  const saturation = estimateMedian(inside, 'saturation');
+  const minLevel = MIN_PAPER_LEVEL * estimateMedian(inside, 'level');
   const isPaper = (cell: Cell): boolean =>
     cell.isSmooth && Math.abs(cell.saturation - saturation) < MAX_SATURATION_DIFFERENCE;
   const paperInside = inside.filter(isPaper);
@@ -122,8 +124,8 @@ export function measureContent(cells: Cell[], quad: Quad): Content {
     (cell) => isPaper(cell) && cell.level >= minLevel && !isInsideQuad(paddedQuad, cell.center),
   );
   const textCellCount = countInkCells(paperInside);
-  const isSpeckled = countInkCells(outside) > MAX_SURROUND_TEXT_SHARE * outside.length;
-  const excludedCount = isSpeckled ? 0 : countInkCells(paperOutside);
+  const isSurroundTextured = countInkCells(outside) > MAX_SURROUND_TEXT_SHARE * outside.length;
+  const excludedCount = isSurroundTextured ? 0 : countInkCells(paperOutside);
   return {
     saturation,
     paperShare: paperInside.length / Math.max(1, inside.length),

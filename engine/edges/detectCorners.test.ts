@@ -43,7 +43,7 @@ describe('detectCorners', () => {
     expect(getError(await detectInScene(scene), PAGE_CORNERS)).toBeLessThan(TOLERANCE_PIXELS);
   });
 
-  it('places a corner that is out of view outside the image', async () => {
+  it('returns a corner that is out of view outside the image', async () => {
     const corners: Quad = [
       [70, 40],
       [280, 90],

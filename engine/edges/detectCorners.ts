@@ -7,7 +7,7 @@ import { describeCells, measureContent, type Cell, type Content } from './conten
 import { findLines } from './lines';
 import {
   listBorderLines,
-  measureQuietLength,
+  measureLengthWithMargin,
   measureSupport,
   type SupportedLine,
 } from './lineSupport';
@@ -29,6 +29,7 @@ const MAX_SIDE_LINE_COUNT = 28;
 const REFINEMENT_RADIUS_PIXELS = 3;
 /** Green level from which a uniform background is paper rather than a dark desk. */
 const MIN_FLAT_PAGE_LEVEL = 200;
+const MIN_FLAT_PAGE_CORNER_COUNT = 2;
 /** An outline this complete is a page even if it is blank. */
 const CLEAR_OUTLINE_SUPPORT = 0.72;
 /** A colored area that runs out of view is more often a part of the desk than a page. */
@@ -45,7 +46,8 @@ function isFlatPage(image: RgbaImage): boolean {
   // Overexposed paper on a desk is uniform too, but does not reach the corners of the image.
   const { width, height, data } = image;
   const cornerPixels = [0, width - 1, width * (height - 1), width * height - 1];
-  return cornerPixels.filter((pixel) => data[pixel * 4 + 1] >= MIN_FLAT_PAGE_LEVEL).length >= 2;
+  const brightCorners = cornerPixels.filter((pixel) => data[pixel * 4 + 1] >= MIN_FLAT_PAGE_LEVEL);
+  return brightCorners.length >= MIN_FLAT_PAGE_CORNER_COUNT;
 }
 
 function hasClearOutline({ support, brightSupport, borderSideCount }: Candidate): boolean {
@@ -68,7 +70,7 @@ function isPage(candidate: Candidate, content: Content, needsText: boolean): boo
 function findSideLines(gradients: Gradients): SupportedLine[] {
   return findLines(gradients)
     .map((line) => measureSupport(gradients, line, false))
-    .map((line) => ({ line, length: measureQuietLength(line) }))
+    .map((line) => ({ line, length: measureLengthWithMargin(line) }))
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_SIDE_LINE_COUNT)
     .map(({ line }) => line);
@@ -106,8 +108,8 @@ export function detectCorners(image: RgbaImage): Quad | null {
   const paper = removeText(whiteness);
   const cells = describeCells({ channels, whiteness, paper });
   const pages = findPages(paper, cells, false);
-  const brightest = selectBest(pages);
-  if (!brightest || !hasClearOutline(brightest)) {
+  const bestByWhiteness = selectBest(pages);
+  if (!bestByWhiteness || !hasClearOutline(bestByWhiteness)) {
     pages.push(...findPages(computeTint(channels), cells, true));
   }
   const best = selectBest(pages);

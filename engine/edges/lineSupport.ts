@@ -6,25 +6,27 @@ import type { Gradients } from './planes';
 const MIN_ALIGNMENT = 0.94;
 /** The filters leave false edges this close to the border of the image. */
 const MARGIN_PIXELS = 4;
-/** The grain of a desk lines up with any line by chance, but only for a few pixels. */
+/** The texture of a desk aligns with any line by chance, but only for a few pixels. */
 const MIN_RUN_PIXELS = 12;
-/** Where a margin is looked for, the gradient that breaks it, and how far along that counts. */
-const PAGE_MARGIN = { depthPixels: 6, maxGradient: 0.022, reachPixels: 16 };
+/** A gradient above `maxGradient` at `depthPixels` beside a line marks `extentPixels` as textured. */
+const PAGE_MARGIN = { depthPixels: 6, maxGradient: 0.022, extentPixels: 16 };
+/** A line beside a strong edge has a high ambient gradient and none of its own. */
+const MIN_OWN_GRADIENT_SHARE = 1 / 3;
 const MAX_GAP_PIXELS = 2;
 const WEAK_EDGE_WEIGHT = 0.6;
 const WEIGHT_PER_GRADIENT = 10;
 
 /** A line with prefix sums, along it, of the pixels that lie in the image and of those on an edge. */
 export interface SupportedLine extends Line {
-  /** True for a border of the image, which stands in for a side of the page that is out of view. */
+  /** True for a border of the image, which replaces a side of the page that is out of view. */
   isBorder: boolean;
   visible: Float32Array;
   /** The side that the normal points to is the brighter one. */
   rising: Float32Array;
   falling: Float32Array;
   /** Other edges lie beside the line, on the side that the normal points to. A page has a margin. */
-  busyAhead: Float32Array;
-  busyBehind: Float32Array;
+  texturedAhead: Float32Array;
+  texturedBehind: Float32Array;
 }
 
 /** Returns the index into the prefix sums of `line` for `point`, measured from the image center. */
@@ -58,8 +60,7 @@ function measureEdge(gradients: Gradients, line: Line, x: number, y: number): nu
     const gradientY = gradients.y[index] - ambientY;
     const across = gradientX * line.normalX + gradientY * line.normalY;
     const energy = gradientX * gradientX + gradientY * gradientY;
-    // A line beside a strong edge has a high ambient gradient and none of its own.
-    const isEdge = raw * across > 0 && Math.abs(raw) > Math.abs(across) / 3;
+    const isEdge = raw * across > 0 && Math.abs(raw) > MIN_OWN_GRADIENT_SHARE * Math.abs(across);
     const isAligned = across * across > MIN_ALIGNMENT * MIN_ALIGNMENT * energy;
     if (isEdge && isAligned && Math.abs(across) > Math.abs(strongest)) strongest = across;
   }
@@ -87,7 +88,7 @@ function sumRuns(edges: Float32Array, sign: 1 | -1): Float32Array {
   return weights;
 }
 
-function sumBusyPixels(
+function sumTexturedPixels(
   gradients: Gradients,
   line: Line,
   radius: number,
@@ -95,7 +96,7 @@ function sumBusyPixels(
 ): Float32Array {
   const { width, height } = gradients;
   const sums = new Float32Array(2 * radius + 1);
-  let lastBusyPosition = -Infinity;
+  let lastTexturedPosition = -Infinity;
   for (let position = 0; position < 2 * radius; position++) {
     const x = width / 2 + line.normalX * (line.offset + shift) - line.normalY * (position - radius);
     const y =
@@ -103,27 +104,27 @@ function sumBusyPixels(
     if (x >= 0 && y >= 0 && x < width && y < height) {
       const index = (y | 0) * width + (x | 0);
       const gradient = Math.abs(gradients.x[index]) + Math.abs(gradients.y[index]);
-      if (gradient > PAGE_MARGIN.maxGradient) lastBusyPosition = position;
+      if (gradient > PAGE_MARGIN.maxGradient) lastTexturedPosition = position;
     }
-    const isBusy = position - lastBusyPosition < PAGE_MARGIN.reachPixels;
-    sums[position + 1] = sums[position] + Number(isBusy);
+    const isTextured = position - lastTexturedPosition < PAGE_MARGIN.extentPixels;
+    sums[position + 1] = sums[position] + Number(isTextured);
   }
   return sums;
 }
 
-/** Returns the length of edge along `line` that has a margin on its quieter side. */
-export function measureQuietLength({
+/** Returns the length of edge along `line` that has a plain margin, on the side where it is longer. */
+export function measureLengthWithMargin({
   rising,
   falling,
-  busyAhead,
-  busyBehind,
+  texturedAhead,
+  texturedBehind,
 }: SupportedLine): number {
   let [ahead, behind] = [0, 0];
   for (let position = 1; position < rising.length; position++) {
     const edge =
       rising[position] - rising[position - 1] + falling[position] - falling[position - 1];
-    if (busyAhead[position] === busyAhead[position - 1]) ahead += edge;
-    if (busyBehind[position] === busyBehind[position - 1]) behind += edge;
+    if (texturedAhead[position] === texturedAhead[position - 1]) ahead += edge;
+    if (texturedBehind[position] === texturedBehind[position - 1]) behind += edge;
   }
   return Math.max(ahead, behind);
 }
@@ -142,9 +143,19 @@ export function measureSupport(gradients: Gradients, line: Line, isBorder: boole
     if (isVisible) edges[position] = measureEdge(gradients, line, x, y);
   }
   const [rising, falling] = [sumRuns(edges, 1), sumRuns(edges, -1)];
-  const busyAhead = sumBusyPixels(gradients, line, radius, PAGE_MARGIN.depthPixels);
-  const busyBehind = sumBusyPixels(gradients, line, radius, -PAGE_MARGIN.depthPixels);
-  return { normalX, normalY, offset, isBorder, visible, rising, falling, busyAhead, busyBehind };
+  const texturedAhead = sumTexturedPixels(gradients, line, radius, PAGE_MARGIN.depthPixels);
+  const texturedBehind = sumTexturedPixels(gradients, line, radius, -PAGE_MARGIN.depthPixels);
+  return {
+    normalX,
+    normalY,
+    offset,
+    isBorder,
+    visible,
+    rising,
+    falling,
+    texturedAhead,
+    texturedBehind,
+  };
 }
 
 /** Pixel centers are at whole coordinates, so the borders lie half a pixel outside them. */

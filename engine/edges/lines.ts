@@ -21,8 +21,10 @@ const MAX_LINE_COUNT = 90;
 /** A peak this close to a stronger one, in angle steps and in pixels, is the same line. */
 const SUPPRESSION = { angleRadius: 4, offsetRadius: 5 };
 
-const COSINES = Float32Array.from({ length: ANGLE_COUNT }, (_, i) => Math.cos(i * ANGLE_STEP));
-const SINES = Float32Array.from({ length: ANGLE_COUNT }, (_, i) => Math.sin(i * ANGLE_STEP));
+const COSINES = Float32Array.from({ length: ANGLE_COUNT }, (_, step) =>
+  Math.cos(step * ANGLE_STEP),
+);
+const SINES = Float32Array.from({ length: ANGLE_COUNT }, (_, step) => Math.sin(step * ANGLE_STEP));
 
 interface Peak {
   angle: number;

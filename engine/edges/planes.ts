@@ -49,19 +49,19 @@ export function computeWhiteness([red, green, blue]: Plane[]): Plane {
 /** Filters one row of `source`, which has two extra values at each end, into a column. */
 type RowFilter = (source: Int16Array, target: Int16Array, column: number, stride: number) => void;
 
-const takeMaximum: RowFilter = (source, target, column, stride) => {
+const applyMaximumFilter: RowFilter = (source, target, column, stride) => {
   for (let x = 0, index = column; index < target.length; x++, index += stride) {
     target[index] = Math.max(source[x], source[x + 1], source[x + 2], source[x + 3], source[x + 4]);
   }
 };
 
-const takeMinimum: RowFilter = (source, target, column, stride) => {
+const applyMinimumFilter: RowFilter = (source, target, column, stride) => {
   for (let x = 0, index = column; index < target.length; x++, index += stride) {
     target[index] = Math.min(source[x], source[x + 1], source[x + 2], source[x + 3], source[x + 4]);
   }
 };
 
-const takeGaussianMean: RowFilter = (source, target, column, stride) => {
+const applyGaussianFilter: RowFilter = (source, target, column, stride) => {
   for (let x = 0, index = column; index < target.length; x++, index += stride) {
     const sides = source[x] + source[x + 4] + 4 * (source[x + 1] + source[x + 3]);
     target[index] = (sides + 6 * source[x + 2]) >> 4;
@@ -85,12 +85,12 @@ function filterPlane(plane: Plane, filter: RowFilter): Plane {
 }
 
 export function blurPlane(plane: Plane): Plane {
-  return filterPlane(plane, takeGaussianMean);
+  return filterPlane(plane, applyGaussianFilter);
 }
 
 /** Morphological closing over 5 x 5 pixels: removes text and rules, and keeps the page's edges. */
 export function removeText(plane: Plane): Plane {
-  return filterPlane(filterPlane(plane, takeMaximum), takeMinimum);
+  return filterPlane(filterPlane(plane, applyMaximumFilter), applyMinimumFilter);
 }
 
 /** Returns gradients of the logarithm, so that an edge is as strong in a shadow as outside it. */

@@ -63,7 +63,7 @@ function refineSide(image: RgbaImage, from: Point, to: Point, radius: number): L
   }).filter((point) => point !== null);
   if (points.length < MIN_INLIER_COUNT) return side;
 
-  // Samples on a finger or on a pattern of the desk fall away as the tolerance narrows.
+  // Samples on a finger or on a pattern of the desk become outliers as the tolerance narrows.
   let line = fitLine(points);
   for (const tolerance of INLIER_TOLERANCES) {
     const inliers = points.filter(

@@ -3,7 +3,7 @@ import { rotateBox, scaleBox } from '../../src/domain/geometry';
 import { analyzeLayout } from '../layout/analyzeLayout';
 import type { CallContext, EngineRuntime } from '../runtime';
 import type { PageSource } from './pageSource';
-import type { ReadLine } from './reading/lineWord';
+import type { RecognizedLine } from './reading/lineWord';
 import { checkPlatformLine, getTotalWidth, listUnreadLines } from './reading/platformLines';
 import { readSecondScript } from './readSecondScript';
 import { readSkippedLines } from './readSkippedLines';
@@ -24,7 +24,7 @@ export async function analyzePlatformLines(
   const page = source.segmenter.segmentPage(rotation);
   const platformLines = parameters.lines.filter(({ words }) => words.length > 0);
 
-  const lines: ReadLine[] = [];
+  const lines: RecognizedLine[] = [];
   for (const [index, line] of platformLines.entries()) {
     await callContext.reportProgress(index / platformLines.length);
     const words = line.words.map(({ text, bbox }) => ({
@@ -42,9 +42,9 @@ export async function analyzePlatformLines(
   const skippedLines = listUnreadLines(page, lines);
   lines.push(...(await readSkippedLines(runtime, page, skippedLines, language, callContext)));
 
-  const readPage = { ...page, lines, colors: source.colors, rotation, hasConfidence: false };
+  const pageReading = { ...page, lines, colors: source.colors, rotation, hasConfidence: false };
   return {
-    ...analyzeLayout(toLayoutInput(readPage, parameters)),
+    ...analyzeLayout(toLayoutInput(pageReading, parameters)),
     language: lines.length > 0 ? language : null,
     rotation,
     confidence: null,

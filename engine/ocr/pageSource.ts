@@ -10,7 +10,7 @@ import { sampleColors } from './style/inkColor';
 const MAX_PIXEL_COUNT = 9_000_000;
 
 export interface PageSource {
-  /** Of the image as it is read, which has no more than `MAX_PIXEL_COUNT`. */
+  /** The size after downscaling to `MAX_PIXEL_COUNT`. */
   size: Size;
   /** `size` over the size of the encoded image. */
   scale: number;

@@ -1,9 +1,9 @@
 import { getBoxWidth } from '../../src/domain/geometry';
 import type { CallContext, EngineRuntime } from '../runtime';
-import { loadNumberReader } from './numbers/numberReader';
 import { probeLines } from './probing/probePage';
-import { getMeanConfidence, type ReadLine } from './reading/lineWord';
-import { readLine } from './reading/readLine';
+import { getMeanConfidence, type RecognizedLine } from './reading/lineWord';
+import { createReadingContext } from './reading/readWords';
+import { recognizeLines } from './reading/recognizeLines';
 import type { SegmentedPage } from './segmentation/segmentPage';
 import type { TextLine } from './segmentation/textLine';
 import { loadLineReader } from './tesseract/tesseract';
@@ -21,7 +21,7 @@ export async function readSecondScript(
   page: SegmentedPage,
   unreadLines: TextLine[],
   { reportProgress }: CallContext,
-): Promise<ReadLine[]> {
+): Promise<RecognizedLine[]> {
   const lines = unreadLines.filter(
     ({ bbox, top, bottom }) => getBoxWidth(bbox) >= MIN_EVIDENCE_WIDTH * (bottom - top),
   );
@@ -34,16 +34,7 @@ export async function readSecondScript(
   );
   if (confidence < MIN_CONFIDENCE) return [];
 
-  const context = {
-    image: page.image,
-    language,
-    lineReader,
-    numberReader: await loadNumberReader(runtime),
-  };
-  const readLines: ReadLine[] = [];
-  for (const line of unreadLines) {
-    await reportProgress(1);
-    readLines.push(await readLine(context, line));
-  }
-  return readLines.filter(({ words }) => getMeanConfidence(words) >= MIN_CONFIDENCE);
+  const context = await createReadingContext(runtime, page.image, language);
+  const recognizedLines = await recognizeLines(context, unreadLines, () => reportProgress(1));
+  return recognizedLines.filter(({ words }) => getMeanConfidence(words) >= MIN_CONFIDENCE);
 }

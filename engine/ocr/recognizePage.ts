@@ -1,12 +1,12 @@
 import type { PageImage, ProbeOptions, RecognizedPage } from '../../src/domain/engine/ocrApi';
 import { analyzeLayout } from '../layout/analyzeLayout';
 import type { CallContext, EngineRuntime } from '../runtime';
-import { loadNumberReader } from './numbers/numberReader';
 import { withPageSource, type PageSource } from './pageSource';
 import { probePage } from './probing/probePage';
 import { isText } from './reading/isText';
-import { getMeanConfidence, type ReadLine } from './reading/lineWord';
-import { readLine } from './reading/readLine';
+import { getMeanConfidence, type RecognizedLine } from './reading/lineWord';
+import { createReadingContext } from './reading/readWords';
+import { recognizeLines } from './reading/recognizeLines';
 import { readSecondScript } from './readSecondScript';
 import type { SegmentedPage } from './segmentation/segmentPage';
 import { loadLineReader } from './tesseract/tesseract';
@@ -18,7 +18,7 @@ const MIN_READABLE_CONFIDENCE = 68;
 /** Fewer unreadable lines than this are a logo or a signature on a page without text. */
 const MIN_WRITING_LINE_COUNT = 3;
 
-const MAX_POOR_LINE_CONFIDENCE = 55;
+const MAX_REREAD_CONFIDENCE = 55;
 
 const PROBE_PROGRESS = 0.2;
 
@@ -32,23 +32,26 @@ const EMPTY_PAGE: RecognizedPage = {
   isUnreadable: false,
 };
 
-async function rereadPoorLines(
+async function rereadLowConfidenceLines(
   runtime: EngineRuntime,
   page: SegmentedPage,
-  readLines: ReadLine[],
+  recognizedLines: RecognizedLine[],
   callContext: CallContext,
-): Promise<ReadLine[]> {
-  const getConfidence = ({ words }: ReadLine): number => getMeanConfidence(words);
-  const poorLines = readLines.filter((line) => getConfidence(line) < MAX_POOR_LINE_CONFIDENCE);
-  // Where nothing reads well, the probe has already tried every script.
-  if (poorLines.length === readLines.length) return readLines;
+): Promise<RecognizedLine[]> {
+  const lowConfidenceLines = recognizedLines.filter(
+    ({ words }) => getMeanConfidence(words) < MAX_REREAD_CONFIDENCE,
+  );
+  // Without one confident line, either the probe has tried every script or the user chose this one.
+  if (lowConfidenceLines.length === recognizedLines.length) return recognizedLines;
   const rereadLines = await readSecondScript(
     runtime,
     page,
-    poorLines.map(({ line }) => line),
+    lowConfidenceLines.map(({ line }) => line),
     callContext,
   );
-  return readLines.map((first) => rereadLines.find(({ line }) => line === first.line) ?? first);
+  return recognizedLines.map(
+    (first) => rereadLines.find(({ line }) => line === first.line) ?? first,
+  );
 }
 
 async function recognizeSource(
@@ -67,23 +70,18 @@ async function recognizeSource(
 
   const { language, rotation } = probe;
   const page = segmenter.segmentPage(rotation);
-  const { image, lines, textHeight } = page;
-  const context = { image, language, lineReader, numberReader: await loadNumberReader(runtime) };
-  const firstReadings: ReadLine[] = [];
-  for (const [index, line] of lines.entries()) {
-    await callContext.reportProgress(
-      PROBE_PROGRESS + ((1 - PROBE_PROGRESS) * index) / lines.length,
-    );
-    firstReadings.push(await readLine(context, line));
-  }
+  const context = await createReadingContext(runtime, page.image, language);
+  const firstReadings = await recognizeLines(context, page.lines, (fraction) =>
+    callContext.reportProgress(PROBE_PROGRESS + (1 - PROBE_PROGRESS) * fraction),
+  );
 
-  const readLines = await rereadPoorLines(runtime, page, firstReadings, callContext);
-  const textLines = readLines.filter((line) => isText(line, textHeight));
-  const drawings = readLines
+  const recognizedLines = await rereadLowConfidenceLines(runtime, page, firstReadings, callContext);
+  const textLines = recognizedLines.filter((line) => isText(line, page.textHeight));
+  const drawings = recognizedLines
     .filter((line) => !textLines.includes(line))
     .map(({ line }) => line.bbox);
   const graphics = [...page.graphics, ...drawings];
-  const readPage = {
+  const pageReading = {
     ...page,
     lines: textLines,
     graphics,
@@ -91,10 +89,10 @@ async function recognizeSource(
     rotation,
     hasConfidence: true,
   };
-  const content = analyzeLayout(toLayoutInput(readPage, parameters));
-  // Handwriting reads so badly that most of its lines count as drawings, so they are rated too.
-  const confidence = Math.round(getMeanConfidence(readLines.flatMap(({ words }) => words)));
-  const hasWriting = textLines.length > 0 || readLines.length >= MIN_WRITING_LINE_COUNT;
+  const content = analyzeLayout(toLayoutInput(pageReading, parameters));
+  // Most lines of handwriting are classified as drawings, so drawings count in the confidence.
+  const confidence = Math.round(getMeanConfidence(recognizedLines.flatMap(({ words }) => words)));
+  const hasWriting = textLines.length > 0 || recognizedLines.length >= MIN_WRITING_LINE_COUNT;
   if (!hasWriting) return { ...EMPTY_PAGE, ...content, rotation };
   const isUnreadable = confidence < MIN_READABLE_CONFIDENCE;
   return { ...content, language, rotation, confidence, isUnreadable };

@@ -10,7 +10,7 @@ import {
 } from '../../src/domain/geometry';
 import type { RgbaImage } from '../../src/domain/images';
 import type { InputLine, InputWord, LayoutInput } from '../layout/layoutInput';
-import { hasDigits, type LineWord, type ReadLine } from './reading/lineWord';
+import { hasDigits, type LineWord, type RecognizedLine } from './reading/lineWord';
 import type { SegmentedPage } from './segmentation/segmentPage';
 import { skewBox } from './segmentation/skew';
 import { measureFontSizes } from './style/fontSize';
@@ -24,8 +24,8 @@ const MIN_CERTAIN_NUMBER_CONFIDENCE = 80;
 const MIN_ASCENT = 0.75;
 const MIN_DESCENT = 0.2;
 
-export interface ReadPage extends Omit<SegmentedPage, 'lines'> {
-  lines: ReadLine[];
+export interface PageReading extends Omit<SegmentedPage, 'lines'> {
+  lines: RecognizedLine[];
   /** The result of `sampleColors` for the image as it was passed. */
   colors: RgbaImage;
   /** The rotation that made that image upright. */
@@ -48,7 +48,7 @@ interface LineStyle {
 }
 
 function createPageTransform(
-  { image, skew, rotation }: ReadPage,
+  { image, skew, rotation }: PageReading,
   { pageSize, keepsOrientation }: PageImage,
 ): PageTransform {
   const uprightSize = rotateSize(pageSize, rotation);
@@ -67,7 +67,7 @@ function createPageTransform(
   };
 }
 
-function estimateLineStyles({ image, lines, colors, skew, rotation }: ReadPage): LineStyle[] {
+function estimateLineStyles({ image, lines, colors, skew, rotation }: PageReading): LineStyle[] {
   const fontSizes = measureFontSizes(lines);
   const boldWords = detectBoldWords(image, lines, fontSizes);
   const toSourceBox = (box: Box): Box =>
@@ -84,7 +84,7 @@ function isUncertainNumber({ isUncertain, text, confidence }: LineWord): boolean
 }
 
 function toInputLine(
-  { line, words }: ReadLine,
+  { line, words }: RecognizedLine,
   { fontSize, boldWords, color }: LineStyle,
   transform: PageTransform,
   hasConfidence: boolean,
@@ -111,7 +111,7 @@ function toInputLine(
   };
 }
 
-export function toLayoutInput(page: ReadPage, pageImage: PageImage): LayoutInput {
+export function toLayoutInput(page: PageReading, pageImage: PageImage): LayoutInput {
   const transform = createPageTransform(page, pageImage);
   const styles = estimateLineStyles(page);
   return {

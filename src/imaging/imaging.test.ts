@@ -104,6 +104,12 @@ describe('renderPage', () => {
     expect(isRed(getColor(page, [0.5, 0.55]))).toBe(true);
   });
 
+  it.each(['color', 'gray'] as const)('keeps dark ink black with the %s filter', async (filter) => {
+    const photo = await createPhoto({ overlay: overlay.replace('#c04040', '#0c0c0c') });
+    const page = await renderPixels(photo, { cropQuad, filter });
+    expect(Math.max(...getColor(page, [0.5, 0.55]))).toBeLessThan(5);
+  });
+
   it('leaves the pixels of a flat page unchanged', async () => {
     const bytes = await drawMarkedImage().linear(0.9, 0).png().toBuffer();
     expect(await renderPixels(bytes)).toEqual(await toRgbaImage(sharp(bytes)));
@@ -131,13 +137,11 @@ describe('renderPage', () => {
 });
 
 describe('createThumbnail', () => {
-  it('scales down to the width, and never up', async () => {
-    const bytes = await drawScene().png().toBuffer();
-    expect(await imaging.createThumbnail(bytes, 60)).toMatchObject({
-      width: 60,
-      height: 80,
-      format: 'jpeg',
-    });
-    expect(await imaging.createThumbnail(bytes, 600)).toMatchObject({ width: 300, height: 400 });
+  it.each([
+    ['scales down to the width', 60, { width: 60, height: 80 }],
+    ['never scales up', 600, { width: 300, height: 400 }],
+  ])('%s', async (_, pixelWidth, expectedSize) => {
+    const thumbnail = await imaging.createThumbnail(await drawScene().png().toBuffer(), pixelWidth);
+    expect(thumbnail).toMatchObject({ ...expectedSize, format: 'jpeg' });
   });
 });

@@ -11,7 +11,7 @@ const CROPPED_PIXEL_COUNT = { min: 1240 * 1754, max: 1984 * 2806 };
 const MAX_UNCROPPED_PIXEL_COUNT = 9_000_000;
 const MAX_SIDE_PIXELS = 16_000;
 const MAX_UPSCALE = 2.5;
-/** Trimmed from each side of a crop, so that no sliver of the desk remains. */
+/** Trimmed from each side of a crop, so that no strip of the background remains. */
 const CROP_INSET_FRACTION = 0.004;
 /** Focal lengths of phone cameras, as multiples of the image diagonal. */
 const FOCAL_LENGTH = { min: 0.55, typical: 0.7, max: 1.3 };

@@ -41,12 +41,12 @@ const TRIAL_SAMPLE_COUNT = 2;
 /** A trial at this confidence ends the search. */
 const CONCLUSIVE_CONFIDENCE = 82;
 /** From this confidence a trial is repeated on a larger sample, before another model is loaded. */
-const PROMISING_CONFIDENCE = 65;
+const MIN_REPEATED_TRIAL_CONFIDENCE = 65;
 /** The best trials within this distance of the first are compared on a larger sample. */
-const FINALIST_MARGIN = 20;
-const MAX_FINALIST_COUNT = 3;
+const COMPARISON_MARGIN = 20;
+const MAX_COMPARED_TRIAL_COUNT = 3;
 
-/** Below this, the sample gives no reason to turn the page. */
+/** Below this confidence the page is not rotated. */
 const MIN_ROTATION_CONFIDENCE = 35;
 
 export interface ProbeContext {
@@ -61,17 +61,17 @@ async function findBestTrial(readSamples: SampleReader, candidates: Candidate[])
   for (const candidate of candidates) {
     const trial = await runTrial(readSamples, candidate, TRIAL_SAMPLE_COUNT);
     if (trial.confidence >= CONCLUSIVE_CONFIDENCE) return trial;
-    if (trial.confidence >= PROMISING_CONFIDENCE) {
+    if (trial.confidence >= MIN_REPEATED_TRIAL_CONFIDENCE) {
       const largerTrial = await runTrial(readSamples, candidate, COMPARISON_SAMPLE_COUNT);
       if (largerTrial.confidence >= CONCLUSIVE_CONFIDENCE) return largerTrial;
     }
     trials.push(trial);
   }
   trials.sort((first, second) => second.confidence - first.confidence);
-  const finalists = trials
-    .slice(0, MAX_FINALIST_COUNT)
-    .filter(({ confidence }) => confidence >= trials[0].confidence - FINALIST_MARGIN);
-  return compareCandidates(readSamples, finalists);
+  const bestTrials = trials
+    .slice(0, MAX_COMPARED_TRIAL_COUNT)
+    .filter(({ confidence }) => confidence >= trials[0].confidence - COMPARISON_MARGIN);
+  return compareCandidates(readSamples, bestTrials);
 }
 
 function listCandidates(options: ProbeOptions, usesPhoneModels: boolean): Candidate[] {
@@ -112,8 +112,8 @@ export async function probePage(
   if (page.lines.length === 0) return null;
 
   const trial = await probeLines(context, page, options);
-  const isTurned = trial.confidence >= MIN_ROTATION_CONFIDENCE;
-  const rotation = isTurned ? addRotations(axisRotation, trial.isUpsideDown ? 180 : 0) : 0;
+  const isReliable = trial.confidence >= MIN_ROTATION_CONFIDENCE;
+  const rotation = isReliable ? addRotations(axisRotation, trial.isUpsideDown ? 180 : 0) : 0;
   return {
     language: options.language ?? trial.language,
     rotation: options.rotation ?? rotation,

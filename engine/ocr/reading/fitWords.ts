@@ -1,4 +1,5 @@
 import { hasLetters } from '../../../src/domain/direction';
+import { sortBy } from '../../layout/collections';
 import { findBest, getOverlap } from '../segmentation/statistics';
 import type { TextLine } from '../segmentation/textLine';
 import { hasDigits, type LineWord } from './lineWord';
@@ -7,20 +8,22 @@ type Interval = [number, number];
 
 /** A gap away from the reported boundary must be this much wider to be taken instead. */
 const DISTANT_GAP_WIDTH_RATIO = 1.5;
+/** Pixels of a gap's width that one pixel of distance from the reported boundary cancels. */
+const DISTANCE_PENALTY = 0.25;
 const MIN_INK_WIDTH_PIXELS = 3;
 
 /** Returns the ranges of columns without ink between the first and last ink of `line`. */
 function findGaps({ components, bbox }: TextLine): Interval[] {
   const gaps: Interval[] = [];
   let inkEnd = bbox[0];
-  for (const component of [...components].sort((a, b) => a.bbox[0] - b.bbox[0])) {
+  for (const component of sortBy(components, (item) => item.bbox[0])) {
     if (component.bbox[0] > inkEnd) gaps.push([inkEnd, component.bbox[0]]);
     inkEnd = Math.max(inkEnd, component.bbox[2]);
   }
   return gaps;
 }
 
-/** Returns the gap between two words: a wide one, near the place that the recognizer reports. */
+/** Returns the gap between two words: a wide one, near the position that the recognizer reports. */
 function findBoundary(gaps: Interval[], first: LineWord, second: LineWord): Interval {
   // A reported right edge sometimes runs on to the end of the line.
   const reportedStart = Math.min(first.right, second.left);
@@ -33,7 +36,7 @@ function findBoundary(gaps: Interval[], first: LineWord, second: LineWord): Inte
     // The models skip digits, so a number often reaches into the reported box of its neighbor.
     const [outerWord, innerWord] = left < reportedStart ? [first, second] : [second, first];
     if (hasDigits(innerWord.text) && !hasDigits(outerWord.text)) return width;
-    return Math.max(width - distance / 4, width / DISTANT_GAP_WIDTH_RATIO);
+    return Math.max(width - DISTANCE_PENALTY * distance, width / DISTANT_GAP_WIDTH_RATIO);
   });
 }
 

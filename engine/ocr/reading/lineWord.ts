@@ -15,7 +15,7 @@ export interface LineWord {
   isUncertain?: boolean;
 }
 
-export interface ReadLine {
+export interface RecognizedLine {
   line: TextLine;
   /** In logical order. */
   words: LineWord[];

@@ -1,6 +1,7 @@
 import { getBoxCenter, getBoxHeight, getBoxWidth } from '../../../src/domain/geometry';
+import { getOverlapX } from '../../layout/boxes';
 import { getDensity, type Component } from '../segmentation/components';
-import { findBest, getOverlap } from '../segmentation/statistics';
+import { findBest } from '../segmentation/statistics';
 import { sliceLine, type TextLine } from '../segmentation/textLine';
 import type { LineWord } from './lineWord';
 
@@ -69,7 +70,7 @@ export function splitListMarker(
   const [left, , right] = component.bbox;
   const rest = isRightToLeft ? sliceLine(line, -Infinity, left) : sliceLine(line, right, Infinity);
   if (!rest || rest.components.length < line.components.length - 1) return null;
-  const gap = -getOverlap(left, right, rest.bbox[0], rest.bbox[2]);
+  const gap = -getOverlapX(component.bbox, rest.bbox);
   if (gap < MIN_MARKER_GAP * (line.baseline - line.top)) return null;
   return { marker: { text, left, right, confidence: 100, hasSpaceAfter: true }, rest };
 }

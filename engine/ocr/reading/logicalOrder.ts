@@ -9,7 +9,7 @@ const PARENTHESES: Record<string, string> = { '(': ')', ')': '(' };
 /** Converts a number or a Latin phrase that was read from left to right inside a right-to-left line. */
 export function moveClauseEnd(visualText: string): string {
   const text = visualText.replace(CLAUSE_END_PATTERN, '$2$1');
-  // A lone parenthesis belongs to the surrounding text, where its shape is mirrored.
+  // An unpaired parenthesis belongs to the surrounding text, where its shape is mirrored.
   const opening = /^([()])([^()]+)$/.exec(text);
   if (opening) return opening[2] + PARENTHESES[opening[1]];
   const closing = /^([^()]+)([()])$/.exec(text);

@@ -1,4 +1,5 @@
 /** Adds to the lines of the phone's recognizer what it lacks: ink measurements and a number check. */
+import { hasLetters } from '../../../src/domain/direction';
 import {
   containsPoint,
   getBoxCenter,
@@ -8,13 +9,12 @@ import {
   type Box,
 } from '../../../src/domain/geometry';
 import type { PlatformLine } from '../../../src/domain/recognition';
-import { hasLetters } from '../../../src/domain/direction';
 import { getSum } from '../../layout/statistics';
 import type { Component } from '../segmentation/components';
 import type { SegmentedPage } from '../segmentation/segmentPage';
 import { createTextLine, renderLine, sliceLine, type TextLine } from '../segmentation/textLine';
 import type { LineReader } from '../tesseract/tesseract';
-import type { LineWord, ReadLine } from './lineWord';
+import type { LineWord, RecognizedLine } from './lineWord';
 
 const NUMBER_PATTERN = /\d+(?:[.,/:-]\d+)*/g;
 
@@ -77,7 +77,7 @@ export async function checkPlatformLine(
   lineReader: LineReader,
   page: SegmentedPage,
   platformLine: PlatformLine,
-): Promise<ReadLine> {
+): Promise<RecognizedLine> {
   const glyphs = page.lines.flatMap(({ components }) => components);
   const line = findTextLine(
     glyphs,
@@ -90,9 +90,12 @@ export async function checkPlatformLine(
   return { line, words };
 }
 
-/** Returns the page's lines of ink that `readLines` do not cover. */
-export function listUnreadLines(page: SegmentedPage, readLines: ReadLine[]): TextLine[] {
-  const readComponents = new Set(readLines.flatMap(({ line }) => line.components));
+/** Returns the page's lines of ink that `recognizedLines` do not cover. */
+export function listUnreadLines(
+  page: SegmentedPage,
+  recognizedLines: RecognizedLine[],
+): TextLine[] {
+  const readComponents = new Set(recognizedLines.flatMap(({ line }) => line.components));
   return page.lines.filter(
     ({ components }) => !components.some((component) => readComponents.has(component)),
   );

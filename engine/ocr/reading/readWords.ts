@@ -1,9 +1,10 @@
 import { getBoxWidth } from '../../../src/domain/geometry';
 import type { LanguageCode } from '../../../src/domain/languages';
-import type { NumberReader } from '../numbers/numberReader';
+import type { EngineRuntime } from '../../runtime';
+import { loadNumberReader, type NumberReader } from '../numbers/numberReader';
 import type { GrayImage } from '../segmentation/grayImage';
 import { renderLine, type TextLine } from '../segmentation/textLine';
-import type { LineReader } from '../tesseract/tesseract';
+import { loadLineReader, type LineReader } from '../tesseract/tesseract';
 import { fitWordsToInk } from './fitWords';
 import { getMeanConfidence, type LineWord } from './lineWord';
 
@@ -20,6 +21,15 @@ export interface ReadingContext {
   language: LanguageCode;
   lineReader: LineReader;
   numberReader: NumberReader;
+}
+
+export async function createReadingContext(
+  runtime: EngineRuntime,
+  image: GrayImage,
+  language: LanguageCode,
+): Promise<ReadingContext> {
+  const lineReader = await loadLineReader(runtime);
+  return { image, language, lineReader, numberReader: await loadNumberReader(runtime) };
 }
 
 /** Reads `line` with the model of `language`. Returns its words from left to right. */

@@ -44,7 +44,7 @@ describe('selectWesternNumbers', () => {
 });
 
 describe('selectEasternNumbers', () => {
-  it('writes Persian digits on a Persian page, and flags a doubtful number', () => {
+  it('writes Persian digits on a Persian page, and flags a low-confidence number', () => {
     expect(
       selectEasternNumbers(createWords('17', 20), createWords('١٤٠٣', 60), 'fa'),
     ).toMatchObject([{ text: '۱۴۰۳', isUncertain: true }]);

@@ -1,6 +1,6 @@
 /**
- * The models of other scripts misread Latin words and many numbers. Doubtful words are therefore
- * read again with the English model, and in right-to-left text also with the number network.
+ * The models of other scripts misread Latin words and many numbers. Numbers and low-confidence
+ * words are read again with the English model, and in right-to-left text with the number network.
  */
 import { getLanguageDirection, LANGUAGES } from '../../../src/domain/languages';
 import { sortBy, splitBefore } from '../../layout/collections';
@@ -15,7 +15,7 @@ import { selectWesternNumbers } from './westernNumbers';
 
 const MIN_TRUSTED_CONFIDENCE = 75;
 
-function isDoubtful({ text, confidence }: LineWord): boolean {
+function needsSecondReading({ text, confidence }: LineWord): boolean {
   return hasDigits(text) || confidence < MIN_TRUSTED_CONFIDENCE;
 }
 
@@ -50,16 +50,16 @@ async function repairGroup(
     ? fitWordsToInk(slice, numberReader.readNumbers(renderLine(image, slice)))
     : [];
   const easternNumbers = isArabicScript ? selectEasternNumbers(words, networkWords, language) : [];
-  const isUnexplained = (word: LineWord): boolean =>
+  const isOutsideEasternNumbers = (word: LineWord): boolean =>
     findOverlappedWords(easternNumbers, word).length === 0;
-  const englishWords = words.some(isUnexplained)
-    ? (await readWords(context, slice, 'en')).filter(isUnexplained)
+  const englishWords = words.some(isOutsideEasternNumbers)
+    ? (await readWords(context, slice, 'en')).filter(isOutsideEasternNumbers)
     : [];
 
   const westernNumbers = selectWesternNumbers(
     words,
     englishWords,
-    networkWords.filter(isUnexplained),
+    networkWords.filter(isOutsideEasternNumbers),
   );
   const latinWords = selectLatinWords(words, englishWords).filter(
     (word) => findOverlappedWords(westernNumbers, word).length === 0,
@@ -85,10 +85,13 @@ export async function repairWords(
 ): Promise<LineWord[]> {
   if (LANGUAGES[context.language].script === 'latin') return words;
   const repaired: LineWord[] = [];
-  const groups = splitBefore(words, (word, previous) => isDoubtful(word) !== isDoubtful(previous));
+  const groups = splitBefore(
+    words,
+    (word, previous) => needsSecondReading(word) !== needsSecondReading(previous),
+  );
   for (const group of groups) {
     const slice =
-      isDoubtful(group[0]) && sliceLine(line, group[0].left, group[group.length - 1].right);
+      needsSecondReading(group[0]) && sliceLine(line, group[0].left, group[group.length - 1].right);
     repaired.push(...(slice ? await repairGroup(context, slice, group) : group));
   }
   return repaired;

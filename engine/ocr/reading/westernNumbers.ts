@@ -9,10 +9,14 @@ const PREFIXED_NUMBER_PATTERN = /^\p{L}{1,3}[-־ـ]?\d{2}/u;
 const MIN_PREFIXED_CONFIDENCE = 50;
 
 const MIN_CONFIDENCE_OVER_DIGITS = 50;
+const MAX_LOSS_OVER_DIGITS = 10;
 const MIN_CONFIDENCE_OVER_LETTERS = 85;
 const MIN_GAIN_OVER_LETTERS = 20;
 /** A number that no other reading shares is shown to the user below this confidence. */
 const MIN_UNCONFIRMED_CONFIDENCE = 90;
+
+/** One vote outweighs any difference in confidence. */
+const VOTE_WEIGHT = 100;
 
 /** The digits and what separates them, without the punctuation around them. */
 function getNumberText(words: LineWord[]): string {
@@ -28,7 +32,8 @@ function replacesOriginals(number: LineWord, originals: LineWord[], isConfirmed:
   if (hasDigits(originalText)) {
     return (
       isConfirmed ||
-      number.confidence >= Math.max(MIN_CONFIDENCE_OVER_DIGITS, originalConfidence - 10)
+      number.confidence >=
+        Math.max(MIN_CONFIDENCE_OVER_DIGITS, originalConfidence - MAX_LOSS_OVER_DIGITS)
     );
   }
   const isClearlyBetter =
@@ -52,7 +57,7 @@ export function selectWesternNumbers(
       (reading) => getNumberText(findOverlappedWords(reading, number)) === getNumberText([number]),
     ).length;
   const isNumber = ({ text }: LineWord): boolean => NUMBER_WORD_PATTERN.test(text);
-  // The network does not tell Latin letters from other letters, so a word of the English model wins.
+  // The network has one label for all letters, so a Latin word of the English model has priority.
   const isLatinWord = (word: LineWord): boolean =>
     findOverlappedWords(englishWords, word).some(
       (english) =>
@@ -64,15 +69,20 @@ export function selectWesternNumbers(
     isNumber,
   );
   while (candidates.length > 0) {
-    const best = findBest(candidates, (number) => 100 * countVotes(number) + number.confidence);
-    const rivals = findOverlappedWords(candidates, best);
-    candidates = candidates.filter((number) => number !== best && !rivals.includes(number));
+    const best = findBest(
+      candidates,
+      (number) => VOTE_WEIGHT * countVotes(number) + number.confidence,
+    );
+    const alternatives = findOverlappedWords(candidates, best);
+    candidates = candidates.filter((number) => number !== best && !alternatives.includes(number));
     const isConfirmed = countVotes(best) > 1;
     if (!replacesOriginals(best, findOverlappedWords(words, best), isConfirmed)) continue;
-    // The English model knows more of the punctuation and symbols around a number.
-    const number = rivals.find((rival) => getNumberText([rival]) === getNumberText([best])) ?? best;
+    // The English model reads more of the punctuation and symbols around a number.
+    const number =
+      alternatives.find((alternative) => getNumberText([alternative]) === getNumberText([best])) ??
+      best;
     const isUncertain =
-      !isConfirmed && (rivals.length > 1 || best.confidence < MIN_UNCONFIRMED_CONFIDENCE);
+      !isConfirmed && (alternatives.length > 1 || best.confidence < MIN_UNCONFIRMED_CONFIDENCE);
     numbers.push({ ...number, confidence: best.confidence, isUncertain });
   }
   return numbers;

@@ -12,11 +12,13 @@ const PAPER_QUANTILE = 0.75;
 
 /** Light enough for gray print and thin rules, and dark enough to ignore the reverse side. */
 const MAX_INK_THRESHOLD = 185;
-/** Ink is this many times as far from white as typical paper grain is. */
-const MIN_INK_TO_GRAIN_RATIO = 3.5;
+/** Ink is this many times as far from white as the paper's typical noise is. */
+const MIN_INK_TO_NOISE_RATIO = 3.5;
 const MIN_INK_THRESHOLD = 110;
 
 const MIN_DARK_PAGE_SHARE = 0.65;
+/** Levels this close to the most frequent one count as the same background. */
+const MODE_TOLERANCE = 2;
 
 /** A prime, so that the sampled pixels do not line up in columns. */
 const HISTOGRAM_STRIDE = 7;
@@ -104,13 +106,15 @@ export function whitenBackground(image: GrayImage): void {
 export function invertDarkPage(image: GrayImage): void {
   const histogram = countLevels(image);
   const mode = histogram.indexOf(Math.max(...histogram));
-  const modeCount = getSum(histogram.slice(Math.max(0, mode - 2), mode + 3));
+  const modeCount = getSum(
+    histogram.slice(Math.max(0, mode - MODE_TOLERANCE), mode + MODE_TOLERANCE + 1),
+  );
   if (mode < WHITE / 2 && modeCount >= getSum(histogram) * MIN_DARK_PAGE_SHARE) invertImage(image);
 }
 
 /** Returns the lightest level that counts as ink in an image with a whitened background. */
 export function findInkThreshold(image: GrayImage): number {
-  const grain = WHITE - getLevelQuantile(image, 0.5);
-  const threshold = Math.min(MAX_INK_THRESHOLD, WHITE - MIN_INK_TO_GRAIN_RATIO * grain);
+  const noiseLevel = WHITE - getLevelQuantile(image, 0.5);
+  const threshold = Math.min(MAX_INK_THRESHOLD, WHITE - MIN_INK_TO_NOISE_RATIO * noiseLevel);
   return Math.max(MIN_INK_THRESHOLD, threshold);
 }

@@ -1,4 +1,5 @@
 import { getBoxHeight, getBoxWidth, type Box } from '../../../src/domain/geometry';
+import { UnionFind } from '../../layout/collections';
 import type { GrayImage } from './grayImage';
 import { getWeightedQuantile } from './statistics';
 
@@ -18,6 +19,8 @@ export interface Component {
 
 const MIN_COMPONENT_AREA_PIXELS = 4;
 const MIN_TEXT_HEIGHT_PIXELS = 5;
+/** Limits the weight of a picture to that of a large letter. */
+const MAX_HEIGHT_WEIGHT = 30;
 
 /** Returns the runs of pixels at or below `threshold`, ordered by row and then by column. */
 export function findRuns({ data, width, height }: GrayImage, threshold: number): Run[] {
@@ -34,15 +37,9 @@ export function findRuns({ data, width, height }: GrayImage, threshold: number):
   return runs;
 }
 
-/** Union-find over the runs. Returns, for each run, the index of its component's first run. */
-function labelRuns(runs: Run[]): Int32Array {
-  const parents = Int32Array.from(runs.keys());
-  function findRoot(start: number): number {
-    let index = start;
-    while (parents[index] !== index) index = parents[index] = parents[parents[index]];
-    return index;
-  }
-
+/** Returns the sets of run indexes that are 8-connected. */
+function connectRuns(runs: Run[]): UnionFind {
+  const sets = new UnionFind(runs.length);
   let firstAbove = 0;
   runs.forEach(({ y, left, right }, index) => {
     while (
@@ -52,22 +49,22 @@ function labelRuns(runs: Run[]): Int32Array {
       firstAbove++;
     }
     for (let above = firstAbove; runs[above].y < y && runs[above].left <= right; above++) {
-      const [root, otherRoot] = [findRoot(index), findRoot(above)];
-      parents[Math.max(root, otherRoot)] = Math.min(root, otherRoot);
+      sets.mergeSets(above, index);
     }
   });
-  return parents.map((_, index) => findRoot(index));
+  return sets;
 }
 
 /** `runs` must be ordered by row and then by column. */
 export function groupRuns(runs: Run[]): Component[] {
-  const labels = labelRuns(runs);
+  const sets = connectRuns(runs);
   const components = new Map<number, Component>();
   runs.forEach((run, index) => {
-    let component = components.get(labels[index]);
+    const root = sets.findRoot(index);
+    let component = components.get(root);
     if (!component) {
       component = { bbox: [run.left, run.y, run.right, run.y], area: 0, runs: [] };
-      components.set(labels[index], component);
+      components.set(root, component);
     }
     component.runs.push(run);
     component.area += run.right - run.left;
@@ -88,13 +85,13 @@ export function getDensity({ area, bbox }: Component): number {
   return area / (getBoxWidth(bbox) * getBoxHeight(bbox));
 }
 
-/** Returns the height of a typical letter. The weights keep dots and pictures from deciding. */
+/** Returns the height of a typical letter. Dots have a low weight. */
 export function estimateTextHeight(components: Component[]): number {
   const candidates = components.filter(({ bbox }) => getBoxHeight(bbox) >= MIN_TEXT_HEIGHT_PIXELS);
   return getWeightedQuantile(
     candidates,
     0.5,
     ({ bbox }) => getBoxHeight(bbox),
-    ({ area }) => Math.min(Math.sqrt(area), 30),
+    ({ area }) => Math.min(Math.sqrt(area), MAX_HEIGHT_WEIGHT),
   );
 }

@@ -4,6 +4,7 @@ import { groupBy, splitBefore } from '../../layout/collections';
 import { getMedian, getShare, getSum } from '../../layout/statistics';
 import type { Component, Run } from './components';
 import { WHITE, type GrayImage } from './grayImage';
+import { findBest } from './statistics';
 
 /** Multiples of the page's text height. */
 const MIN_PANEL_WIDTH = 6;
@@ -14,8 +15,10 @@ const MIN_ROW_COVERAGE = 0.4;
 /** A photo is dark too, but not of one level. */
 const MAX_LEVEL_DEVIATION = 20;
 const MIN_UNIFORM_SHARE = 0.7;
+/** Where the level is sampled, as fractions of a row's longest run. */
+const SAMPLE_POSITIONS = [0.2, 0.5, 0.8];
 
-/** The band's blurred edge would invert to ink, so it is redrawn as a rule. */
+/** The band's blurred edge would invert to ink, so it is left dark and becomes a rule. */
 const BORDER_PIXELS = 3;
 
 function getRowBox(runs: Run[]): Box {
@@ -36,8 +39,8 @@ function findBands(component: Component, textHeight: number): Run[][][] {
 /** Returns the level of a band of one color, or null. */
 function findUniformLevel(image: GrayImage, rows: Run[][]): number | null {
   const levels = rows.flatMap((runs) => {
-    const { y, left, right } = runs.reduce((a, b) => (b.right - b.left > a.right - a.left ? b : a));
-    return [0.2, 0.5, 0.8].map(
+    const { y, left, right } = findBest(runs, (run) => run.right - run.left);
+    return SAMPLE_POSITIONS.map(
       (share) => image.data[y * image.width + Math.floor(left + share * (right - left))],
     );
   });
@@ -51,11 +54,8 @@ function invertBand(image: GrayImage, rowBoxes: Box[], level: number): void {
   rowBoxes.forEach(([left, y, right], index) => {
     const isBorderRow = index < BORDER_PIXELS || index >= rowBoxes.length - BORDER_PIXELS;
     if (isBorderRow) return;
-    for (
-      let offset = y * image.width + left + BORDER_PIXELS;
-      offset < y * image.width + right - BORDER_PIXELS;
-      offset++
-    ) {
+    const end = y * image.width + right - BORDER_PIXELS;
+    for (let offset = y * image.width + left + BORDER_PIXELS; offset < end; offset++) {
       const lightness = Math.max(0, image.data[offset] - level - MAX_LEVEL_DEVIATION);
       image.data[offset] = WHITE - lightness * gain;
     }

@@ -1,8 +1,8 @@
 import { getBoxHeight, getBoxWidth } from '../../../src/domain/geometry';
-import { sortBy } from '../../layout/collections';
+import { getOverlapY } from '../../layout/boxes';
+import { getLast, sortBy } from '../../layout/collections';
 import { getMedian, getShare } from '../../layout/statistics';
 import type { Component } from './components';
-import { getOverlap } from './statistics';
 
 /** Multiples of the page's text height. */
 const MAX_DOT_HEIGHT = 0.35;
@@ -19,17 +19,13 @@ function chainDots(dots: Component[], maxGap: number): Component[][] {
   const chains: Component[][] = [];
   let openChains: Component[][] = [];
   for (const dot of sortBy(dots, ({ bbox }) => bbox[0])) {
-    const [left, top, , bottom] = dot.bbox;
-    openChains = openChains.filter((chain) => left - chain[chain.length - 1].bbox[2] <= maxGap);
-    const host = openChains.find((chain) => {
-      const { bbox } = chain[chain.length - 1];
-      return getOverlap(bbox[1], bbox[3], top, bottom) > 0;
-    });
-    if (host) {
-      host.push(dot);
+    openChains = openChains.filter((chain) => dot.bbox[0] - getLast(chain).bbox[2] <= maxGap);
+    const alignedChain = openChains.find((chain) => getOverlapY(getLast(chain).bbox, dot.bbox) > 0);
+    if (alignedChain) {
+      alignedChain.push(dot);
     } else {
       chains.push([dot]);
-      openChains.push(chains[chains.length - 1]);
+      openChains.push(getLast(chains));
     }
   }
   return chains;

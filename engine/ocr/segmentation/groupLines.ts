@@ -4,6 +4,8 @@
  * table cell is read on its own.
  */
 import { getBoxHeight, getBoxWidth, mergeBoxes, type Box } from '../../../src/domain/geometry';
+import { getOverlapX, getOverlapY } from '../../layout/boxes';
+import { sortBy } from '../../layout/collections';
 import { getSum } from '../../layout/statistics';
 import { estimateTextHeight, type Component } from './components';
 import { getOverlap } from './statistics';
@@ -38,7 +40,7 @@ interface Band {
   bottom: number;
 }
 
-/** The mean extent of `letters`. It follows a curved line, and one tall letter cannot derail it. */
+/** The mean extent of `letters`. It follows a curved line, and one tall letter barely changes it. */
 function getBand(letters: Component[]): Band {
   const totalArea = getSum(letters.map(({ area }) => area));
   const getMean = (side: number): number =>
@@ -64,7 +66,7 @@ function isSeparatedByRule(first: Box, second: Box, rules: Box[]): boolean {
 
 /** Returns how well `box` continues `chain`, from 0 (not at all) to 1. */
 function scoreContinuation(chain: Chain, box: Box, textHeight: number): number {
-  if (getOverlap(chain.box[1], chain.box[3], box[1], box[3]) <= 0) return 0;
+  if (getOverlapY(chain.box, box) <= 0) return 0;
   const { top, bottom } = getBand(chain.letters.slice(-BAND_LETTER_COUNT));
   const smallerHeight = Math.min(bottom - top, getBoxHeight(box));
   const largerHeight = Math.max(bottom - top, getBoxHeight(box));
@@ -78,7 +80,7 @@ function scoreContinuation(chain: Chain, box: Box, textHeight: number): number {
 
 function chainLetters(letters: Component[], textHeight: number, rules: Box[]): Chain[] {
   const chains: Chain[] = [];
-  for (const letter of [...letters].sort((first, second) => first.bbox[0] - second.bbox[0])) {
+  for (const letter of sortBy(letters, ({ bbox }) => bbox[0])) {
     let bestChain: Chain | null = null;
     let bestScore = 0;
     for (const chain of chains) {
@@ -98,54 +100,61 @@ function chainLetters(letters: Component[], textHeight: number, rules: Box[]): C
 }
 
 /** Returns the chain whose band is nearest to the center of `box`, within `maxDistance` bands. */
-function findHost(chains: Chain[], box: Box, maxDistance: number, rules: Box[]): Chain | null {
+function findNearestChain(
+  chains: Chain[],
+  box: Box,
+  maxDistance: number,
+  rules: Box[],
+): Chain | null {
   const y = (box[1] + box[3]) / 2;
-  let host: Chain | null = null;
-  let hostDistance = Infinity;
+  let nearest: Chain | null = null;
+  let nearestDistance = Infinity;
   for (const chain of chains) {
-    const reach = getBoxHeight(chain.box);
-    if (y < chain.box[1] - reach || y > chain.box[3] + reach) continue;
+    const searchDistance = getBoxHeight(chain.box);
+    if (y < chain.box[1] - searchDistance || y > chain.box[3] + searchDistance) continue;
     const { top, bottom } = getBandNear(chain, box[0]);
-    const gap = -getOverlap(chain.box[0], chain.box[2], box[0], box[2]);
+    const gap = -getOverlapX(chain.box, box);
     const distance = Math.max(top - y, y - bottom);
     const isNear =
       gap <= MAX_MARK_GAP * (bottom - top) &&
       distance <= maxDistance * (bottom - top) &&
       getBoxHeight(box) <= MAX_HEIGHT_RATIO * (bottom - top);
-    if (isNear && distance < hostDistance && !isSeparatedByRule(chain.box, box, rules)) {
-      [host, hostDistance] = [chain, distance];
+    if (isNear && distance < nearestDistance && !isSeparatedByRule(chain.box, box, rules)) {
+      [nearest, nearestDistance] = [chain, distance];
     }
   }
-  return host;
+  return nearest;
 }
 
 function getInkArea({ letters }: Chain): number {
   return getSum(letters.map(({ area }) => area));
 }
 
-function isAccentRow(chain: Chain, host: Chain): boolean {
+function isAccentRow(chain: Chain, target: Chain): boolean {
   return (
     chain.letters.length <= MAX_ACCENT_COUNT &&
-    getInkArea(chain) <= MAX_ACCENT_INK_SHARE * getInkArea(host)
+    getInkArea(chain) <= MAX_ACCENT_INK_SHARE * getInkArea(target)
   );
 }
 
-function absorbChain(host: Chain, chain: Chain): void {
-  host.letters = [...host.letters, ...chain.letters].sort((a, b) => a.bbox[0] - b.bbox[0]);
-  host.marks.push(...chain.marks);
-  host.box = mergeBoxes([host.box, chain.box]);
+function mergeIntoChain(target: Chain, chain: Chain): void {
+  target.letters = sortBy([...target.letters, ...chain.letters], ({ bbox }) => bbox[0]);
+  target.marks.push(...chain.marks);
+  target.box = mergeBoxes([target.box, chain.box]);
 }
 
 /** Joins pieces of one line, and chains that are really tall accents or parts of CJK letters. */
 function mergeChains(chains: Chain[], rules: Box[]): Chain[] {
   const merged: Chain[] = [];
-  for (const chain of [...chains].sort((a, b) => getBoxWidth(b.box) - getBoxWidth(a.box))) {
-    const collinearHost = findHost(merged, chain.box, 0, rules);
-    const accentHost = collinearHost ?? findHost(merged, chain.box, MAX_ACCENT_DISTANCE, rules);
-    if (collinearHost) {
-      absorbChain(collinearHost, chain);
-    } else if (accentHost && isAccentRow(chain, accentHost)) {
-      accentHost.marks.push(...chain.letters);
+  for (const chain of sortBy(chains, ({ box }) => -getBoxWidth(box))) {
+    const collinearChain = findNearestChain(merged, chain.box, 0, rules);
+    if (collinearChain) {
+      mergeIntoChain(collinearChain, chain);
+      continue;
+    }
+    const baseChain = findNearestChain(merged, chain.box, MAX_ACCENT_DISTANCE, rules);
+    if (baseChain && isAccentRow(chain, baseChain)) {
+      baseChain.marks.push(...chain.letters);
     } else {
       merged.push(chain);
     }
@@ -163,12 +172,12 @@ function buildChains(
   const letterChains = mergeChains(chainLetters(glyphs.filter(isLetter), textHeight, rules), rules);
   const remaining: Component[] = [];
   for (const mark of glyphs.filter((glyph) => !isLetter(glyph))) {
-    const host = findHost(letterChains, mark.bbox, MAX_MARK_DISTANCE, rules);
-    if (host) {
-      host.marks.push(mark);
+    const chain = findNearestChain(letterChains, mark.bbox, MAX_MARK_DISTANCE, rules);
+    if (chain) {
+      chain.marks.push(mark);
       // Marks such as the Arabic zero, a dot, bridge the gap between two pieces of a line.
-      host.box[0] = Math.min(host.box[0], mark.bbox[0]);
-      host.box[2] = Math.max(host.box[2], mark.bbox[2]);
+      chain.box[0] = Math.min(chain.box[0], mark.bbox[0]);
+      chain.box[2] = Math.max(chain.box[2], mark.bbox[2]);
     } else {
       remaining.push(mark);
     }
@@ -184,7 +193,7 @@ function buildSmallPrintChains(glyphs: Component[], rules: Box[]): Chain[] {
   );
 }
 
-/** Returns the glyphs of each line. Specks that belong to no line are left out. */
+/** Returns the glyphs of each line. Components that belong to no line are omitted. */
 export function groupLines(glyphs: Component[], textHeight: number, rules: Box[]): Component[][] {
   const verticalRules = rules.filter((rule) => getBoxHeight(rule) > getBoxWidth(rule));
   const { chains, remaining } = buildChains(glyphs, textHeight, verticalRules);

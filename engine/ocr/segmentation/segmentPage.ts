@@ -13,12 +13,12 @@ import { findDottedRules } from './dottedRules';
 import { WHITE, type GrayImage } from './grayImage';
 import { groupLines } from './groupLines';
 import { extractRules } from './rules';
-import { findSkew, levelImage } from './skew';
+import { findSkew, deskewImage } from './skew';
 import { createTextLine, type TextLine } from './textLine';
 
 /** The ink of a page, before any of it is read. Everything is in the pixels of `image`. */
 export interface SegmentedPage {
-  /** Level, dark on white, and without the rules. */
+  /** Deskewed, dark on white, and without the rules. */
   image: GrayImage;
   /** The clockwise angle by which the source differs from `image`, in radians. */
   skew: number;
@@ -45,8 +45,12 @@ const MAX_GLYPH_COUNT = 40_000;
 
 const MIN_LINE_HEIGHT_PIXELS = 7;
 
-/** Slivers of the desk remain along the edges of a cropped photo. */
-function isBorderSliver({ bbox }: Component, { width, height }: Size, textHeight: number): boolean {
+/** Thin strips of the background remain along the edges of a cropped photo. */
+function isBorderArtifact(
+  { bbox }: Component,
+  { width, height }: Size,
+  textHeight: number,
+): boolean {
   const margin = BORDER_WIDTH * textHeight;
   const touchesSide = bbox[0] === 0 || bbox[2] === width;
   const touchesEnd = bbox[1] === 0 || bbox[3] === height;
@@ -83,7 +87,7 @@ export function segmentPage(
     return { image: source, skew: 0, textHeight, lines: [], rules: [], graphics: [] };
 
   const skew = findSkew(separateGraphics(components, textHeight).glyphs, textHeight);
-  const image = levelImage(source, skew);
+  const image = deskewImage(source, skew);
   if (skew !== 0) components = findComponents(image, threshold);
   const hasPanels = invertDarkPanels(image, components, textHeight);
   const ruleThreshold = threshold + (WHITE - threshold) * FAINT_RULE_SHARE;
@@ -91,7 +95,7 @@ export function segmentPage(
   if (hasPanels || solidRules.length > 0) components = findComponents(image, threshold);
 
   const { glyphs, graphics } = separateGraphics(
-    components.filter((component) => !isBorderSliver(component, image, textHeight)),
+    components.filter((component) => !isBorderArtifact(component, image, textHeight)),
     textHeight,
   );
   if (glyphs.length > MAX_GLYPH_COUNT)

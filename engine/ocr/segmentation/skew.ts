@@ -1,4 +1,4 @@
-/** A crooked page is leveled before segmentation, and the results are turned back afterwards. */
+/** A page is deskewed before segmentation, and the resulting boxes are rotated back. */
 import { getBoxCenter, getBoxWidth, type Box, type Size } from '../../../src/domain/geometry';
 import type { Component } from './components';
 import { createGrayImage, WHITE, type GrayImage } from './grayImage';
@@ -14,7 +14,7 @@ const FINE_SLOPE_STEP_COUNT = 6;
 const MIN_SKEW_RADIANS = 0.005;
 const MIN_GLYPH_COUNT = 12;
 
-/** In text heights. A run counts at its center, so the long runs of rules and panels mislead. */
+/** In text heights. A run counts at its center, so the long runs of rules and panels bias the slope. */
 const MAX_GLYPH_WIDTH = 8;
 
 /** Returns the clockwise angle of the lines in radians, or 0 if it is negligible. */
@@ -27,7 +27,7 @@ export function findSkew(components: Component[], textHeight: number): number {
   return Math.abs(skew) < MIN_SKEW_RADIANS ? 0 : skew;
 }
 
-/** Turns the center of `box` clockwise about the center of the page. Its size stays. */
+/** Rotates the center of `box` clockwise about the center of the page. Its size stays. */
 export function skewBox(box: Box, { width, height }: Size, radians: number): Box {
   const [centerX, centerY] = getBoxCenter(box);
   const [x, y] = [centerX - width / 2, centerY - height / 2];
@@ -36,10 +36,10 @@ export function skewBox(box: Box, { width, height }: Size, radians: number): Box
   return [box[0] + shiftX, box[1] + shiftY, box[2] + shiftX, box[3] + shiftY];
 }
 
-/** Returns a copy of `image`, turned counterclockwise by `skew` with bilinear sampling. */
-export function levelImage({ data, width, height }: GrayImage, skew: number): GrayImage {
+/** Returns a copy of `image`, rotated counterclockwise by `skew` with bilinear sampling. */
+export function deskewImage({ data, width, height }: GrayImage, skew: number): GrayImage {
   if (skew === 0) return { data: data.slice(), width, height };
-  const leveled = createGrayImage({ width, height }, WHITE);
+  const deskewed = createGrayImage({ width, height }, WHITE);
   const [cosine, sine] = [Math.cos(skew), Math.sin(skew)];
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
@@ -51,8 +51,8 @@ export function levelImage({ data, width, height }: GrayImage, skew: number): Gr
       const upper = data[offset] + (data[offset + 1] - data[offset]) * weightX;
       const lower =
         data[offset + width] + (data[offset + width + 1] - data[offset + width]) * weightX;
-      leveled.data[y * width + x] = upper + (lower - upper) * (sourceY - Math.floor(sourceY));
+      deskewed.data[y * width + x] = upper + (lower - upper) * (sourceY - Math.floor(sourceY));
     }
   }
-  return leveled;
+  return deskewed;
 }

@@ -1,3 +1,4 @@
+import { sortBy } from '../../layout/collections';
 import { getSum } from '../../layout/statistics';
 
 /** Returns the value below which `fraction` of the total weight lies, or 0 without items. */
@@ -7,7 +8,7 @@ export function getWeightedQuantile<Item>(
   getValue: (item: Item) => number,
   getWeight: (item: Item) => number,
 ): number {
-  const sorted = [...items].sort((first, second) => getValue(first) - getValue(second));
+  const sorted = sortBy(items, getValue);
   let remainingWeight = getSum(items.map(getWeight)) * fraction;
   for (const item of sorted) {
     remainingWeight -= getWeight(item);

@@ -5,6 +5,10 @@ import { getOverlap, getWeightedQuantile } from './statistics';
 const MAX_SAMPLE_COUNT = 300;
 const MIN_LETTER_COUNT = 8;
 
+/** Multiples of the typical letter size. */
+const MIN_LETTER_SIZE = 0.6;
+const MAX_GAP = 10;
+
 /** Above the median, because parts of one CJK letter are close to each other on both axes. */
 const GAP_QUANTILE = 0.65;
 
@@ -27,13 +31,13 @@ export function hasVerticalLines(components: Component[]): boolean {
     Math.max(getBoxWidth(bbox), getBoxHeight(bbox));
   const letterSize = getWeightedQuantile(components, 0.5, getLongSide, ({ area }) => area ** 0.5);
   const boxes = components
-    .filter((component) => getLongSide(component) >= 0.6 * letterSize)
+    .filter((component) => getLongSide(component) >= MIN_LETTER_SIZE * letterSize)
     .map(({ bbox }) => bbox);
   if (boxes.length < MIN_LETTER_COUNT) return false;
   const stride = Math.ceil(boxes.length / MAX_SAMPLE_COUNT);
   const sample = boxes.filter((_, index) => index % stride === 0);
   const [horizontalGap, verticalGap] = [0, 1].map((axis) => {
-    const gaps = sample.map((box) => Math.min(getGapAlong(axis, box, boxes), 10 * letterSize));
+    const gaps = sample.map((box) => Math.min(getGapAlong(axis, box, boxes), MAX_GAP * letterSize));
     return getWeightedQuantile(gaps, GAP_QUANTILE, Number, () => 1);
   });
   return verticalGap < horizontalGap;

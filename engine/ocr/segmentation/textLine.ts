@@ -6,15 +6,15 @@ import { findSlope, getRowProfile } from './slope';
 export interface TextLine {
   components: Component[];
   bbox: Box;
-  /** Rise of the baseline a pixel. Row `y` at column `x` is the level row `y - slope * x`. */
+  /** Rise of the baseline a pixel. Row `y` at column `x` is the deskewed row `y - slope * x`. */
   slope: number;
-  /** Level rows. */
+  /** Deskewed rows. */
   top: number;
   baseline: number;
   bottom: number;
 }
 
-/** A level image of one line, without the ink of its neighbors. */
+/** A deskewed image of one line, without the ink of its neighbors. */
 export interface LineImage extends GrayImage {
   /** The page column of the image's first column. */
   pageLeft: number;
@@ -22,7 +22,7 @@ export interface LineImage extends GrayImage {
   inkBox: Box;
 }
 
-/** Shorter lines are too short to measure, and are taken as level. */
+/** Shorter lines are too short to measure, and get a slope of 0. */
 const MIN_ELONGATION_FOR_OWN_SLOPE = 8;
 const SLOPE_STEP = 0.002;
 const SLOPE_STEP_COUNT = 8;
@@ -30,18 +30,21 @@ const SLOPE_STEP_COUNT = 8;
 /** Shares of the line's height. */
 const VERTICAL_PADDING = 0.12;
 const HORIZONTAL_PADDING = 0.06;
-/** The models misread a few characters that fill the whole image, such as a lone digit in a cell. */
+/** The models misread a few characters that fill the whole image, such as a single digit in a cell. */
 const SHORT_LINE_PADDING = 0.25;
 const MAX_SHORT_LINE_WIDTH = 2;
-const HALO = 0.06;
-const HAIRLINE_REACH = 0.25;
+const BLUR_MARGIN = 0.06;
+const HAIRLINE_MARGIN = 0.25;
 
 /** Blurred hairlines are too light to be ink. What is darker in a glyph's box is another glyph. */
 const MIN_HAIRLINE_LEVEL = 170;
 
+/** The drop in ink is measured over this share of the line's height. */
+const BASELINE_SPAN = 1 / 16;
+
 /** The baseline is where the amount of ink drops most, in the lower half of the line. */
 function findBaselineIndex(counts: Float64Array): number {
-  const span = Math.max(1, Math.round(counts.length / 16));
+  const span = Math.max(1, Math.round(counts.length * BASELINE_SPAN));
   let baselineIndex = counts.length;
   let largestDrop = 0;
   for (let index = Math.ceil(counts.length / 2); index <= counts.length; index++) {
@@ -62,7 +65,7 @@ export function createTextLine(components: Component[]): TextLine {
 }
 
 /**
- * Copies the line's ink, with the gray halo around it that thresholding left out. `padding`, a
+ * Copies the line's ink, with the blurred pixels around it that are above the threshold. `padding`, a
  * share of the line's height, replaces the default on all sides.
  */
 export function renderLine(page: GrayImage, line: TextLine, padding?: number): LineImage {
@@ -71,17 +74,17 @@ export function renderLine(page: GrayImage, line: TextLine, padding?: number): L
   const uniformPadding = padding ?? (isShort ? SHORT_LINE_PADDING : null);
   const paddingX = Math.ceil(height * (uniformPadding ?? HORIZONTAL_PADDING));
   const paddingY = Math.ceil(height * (uniformPadding ?? VERTICAL_PADDING));
-  const halo = Math.min(paddingX, paddingY, Math.max(2, Math.round(height * HALO)));
+  const blurMargin = Math.min(paddingX, paddingY, Math.max(2, Math.round(height * BLUR_MARGIN)));
   const size = { width: getBoxWidth(line.bbox) + 2 * paddingX, height: height + 2 * paddingY };
   const inkBox: Box = [paddingX, paddingY, size.width - paddingX, size.height - paddingY];
   const image = { ...createGrayImage(size, WHITE), pageLeft: line.bbox[0] - paddingX, inkBox };
 
   function copyPixels([left, top, right, bottom]: Box, minLevel: number): void {
-    const endX = Math.min(page.width, right + halo);
-    const endY = Math.min(page.height, bottom + halo);
-    for (let x = Math.max(0, left - halo); x < endX; x++) {
+    const endX = Math.min(page.width, right + blurMargin);
+    const endY = Math.min(page.height, bottom + blurMargin);
+    for (let x = Math.max(0, left - blurMargin); x < endX; x++) {
       const rowShift = paddingY - line.top - Math.round(line.slope * x);
-      for (let y = Math.max(0, top - halo); y < endY; y++) {
+      for (let y = Math.max(0, top - blurMargin); y < endY; y++) {
         const level = page.data[y * page.width + x];
         // A typed array ignores the rare write above or below the image.
         if (level >= minLevel) image.data[(y + rowShift) * size.width + x - image.pageLeft] = level;
@@ -89,11 +92,11 @@ export function renderLine(page: GrayImage, line: TextLine, padding?: number): L
     }
   }
 
-  const reach = Math.round(height * HAIRLINE_REACH);
+  const hairlineMargin = Math.round(height * HAIRLINE_MARGIN);
   for (const { bbox, runs } of line.components) {
     // A whole glyph can be a hairline, such as the slash between two digits.
-    const start = Math.max(line.bbox[0], bbox[0] - reach);
-    const end = Math.min(line.bbox[2], bbox[2] + reach);
+    const start = Math.max(line.bbox[0], bbox[0] - hairlineMargin);
+    const end = Math.min(line.bbox[2], bbox[2] + hairlineMargin);
     copyPixels([start, bbox[1], end, bbox[3]], MIN_HAIRLINE_LEVEL);
     for (const { y, left, right } of runs) copyPixels([left, y, right, y + 1], 0);
   }

@@ -2,7 +2,7 @@ import { getBoxHeight } from '../../../src/domain/geometry';
 import { detectScript } from '../../../src/domain/languageDetection';
 import type { Script } from '../../../src/domain/languages';
 import { getSum } from '../../layout/statistics';
-import { joinWords, type ReadLine } from '../reading/lineWord';
+import { joinWords, type RecognizedLine } from '../reading/lineWord';
 import type { Component } from '../segmentation/components';
 import { getWeightedQuantile } from '../segmentation/statistics';
 import type { TextLine } from '../segmentation/textLine';
@@ -19,6 +19,9 @@ const CJK_LINE_EM_SHARE = 0.94;
 
 const CAPITAL_EM_SHARE = 0.73;
 const X_HEIGHT_EM_SHARE = 0.53;
+/** Quantiles of the letters' ascents. */
+const TALL_LETTER_QUANTILE = 0.995;
+const SHORT_LETTER_QUANTILE = 0.3;
 /** Letters within this share of the tallest one are all capitals, or all without ascenders. */
 const MIN_UNIFORM_HEIGHT_SHARE = 0.85;
 
@@ -40,13 +43,14 @@ function getAscentQuantile(line: TextLine, quantile: number): number {
 }
 
 function measureCasedFontSize(line: TextLine, text: string): number {
-  const tallest = getAscentQuantile(line, 0.995);
-  const isUniform = getAscentQuantile(line, 0.3) >= MIN_UNIFORM_HEIGHT_SHARE * tallest;
+  const tallest = getAscentQuantile(line, TALL_LETTER_QUANTILE);
+  const isUniform =
+    getAscentQuantile(line, SHORT_LETTER_QUANTILE) >= MIN_UNIFORM_HEIGHT_SHARE * tallest;
   const isLowercase = !/[\p{Lu}\p{Nd}bdfhklбф]/u.test(text);
   return tallest / (isUniform && isLowercase ? X_HEIGHT_EM_SHARE : CAPITAL_EM_SHARE);
 }
 
-function measureFontSize({ line, words }: ReadLine): number {
+function measureFontSize({ line, words }: RecognizedLine): number {
   const text = joinWords(words);
   const script = detectScript(text) ?? 'latin';
   const height = line.bottom - line.top;
@@ -59,12 +63,12 @@ function measureFontSize({ line, words }: ReadLine): number {
   return Math.max(size, height / 2);
 }
 
-export function getTextWidth({ words }: ReadLine): number {
+export function getTextWidth({ words }: RecognizedLine): number {
   return getSum(words.map(({ left, right }) => right - left));
 }
 
 /** Returns the font size of each line in pixels. Lines of one size get the same value. */
-export function measureFontSizes(lines: ReadLine[]): number[] {
+export function measureFontSizes(lines: RecognizedLine[]): number[] {
   const sizes = lines.map(measureFontSize);
   let remaining = [...lines.keys()].filter((index) => sizes[index] > 0);
   while (remaining.length > 0) {

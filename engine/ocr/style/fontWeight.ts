@@ -1,5 +1,5 @@
 import { getSum } from '../../layout/statistics';
-import { joinWords, type ReadLine } from '../reading/lineWord';
+import { joinWords, type RecognizedLine } from '../reading/lineWord';
 import type { Component, Run } from '../segmentation/components';
 import { WHITE, type GrayImage } from '../segmentation/grayImage';
 import { getWeightedQuantile } from '../segmentation/statistics';
@@ -14,6 +14,11 @@ const MAX_REGULAR_WORD_RATIO = 1.12;
 /** The strokes of a shorter word are too few to measure, so it follows the word before it. */
 const MIN_MEASURED_WORD_LENGTH = 3;
 
+/** Shorter runs cross hairlines, and longer ones follow horizontal strokes. */
+const STEM_QUANTILES = { start: 0.25, end: 0.6 };
+/** Below the median, so that a page with much bold text still has regular body text. */
+const BODY_WEIGHT_QUANTILE = 0.4;
+
 /** Includes the blurred pixels on both sides, which makes the sum independent of the threshold. */
 function sumInk({ data, width }: GrayImage, { y, left, right }: Run): number {
   let sum = 0;
@@ -26,7 +31,10 @@ function sumInk({ data, width }: GrayImage, { y, left, right }: Run): number {
 function measureStrokeWidth(image: GrayImage, components: Component[]): number {
   const runs = components.flatMap((component) => component.runs);
   const sums = Float32Array.from(runs, (run) => sumInk(image, run)).sort();
-  const typical = sums.subarray(sums.length * 0.25, Math.ceil(sums.length * 0.6));
+  const typical = sums.subarray(
+    sums.length * STEM_QUANTILES.start,
+    Math.ceil(sums.length * STEM_QUANTILES.end),
+  );
   // Gray and colored text has less ink in a stroke of the same width.
   const fullInk = runs.reduce(
     (maximum, { y, left, right }) =>
@@ -38,7 +46,7 @@ function measureStrokeWidth(image: GrayImage, components: Component[]): number {
 
 function findBoldWords(
   image: GrayImage,
-  { line, words }: ReadLine,
+  { line, words }: RecognizedLine,
   regularStrokeWidth: number,
 ): boolean[] {
   if (joinWords(words).length < MIN_MEASURED_WORD_LENGTH) return words.map(() => false);
@@ -57,7 +65,7 @@ function findBoldWords(
 /** Returns, for each word of each line, whether it is heavier than the page's body text. */
 export function detectBoldWords(
   image: GrayImage,
-  lines: ReadLine[],
+  lines: RecognizedLine[],
   fontSizes: number[],
 ): boolean[][] {
   const weights = lines.map(
@@ -65,7 +73,7 @@ export function detectBoldWords(
   );
   const bodyWeight = getWeightedQuantile(
     [...lines.keys()],
-    0.4,
+    BODY_WEIGHT_QUANTILE,
     (index) => weights[index],
     (index) => getTextWidth(lines[index]),
   );

@@ -67,14 +67,14 @@ async function createLineReader(runtime: EngineRuntime): Promise<LineReader> {
   /** Ordered from least to most recently used. */
   const apis = new Map<string, TessBaseApi>();
 
-  function markAsUsed(model: string, api: TessBaseApi): void {
-    apis.delete(model);
-    apis.set(model, api);
-    if (apis.size > MAX_LOADED_MODEL_COUNT) {
+  /** Evicts before it creates, so that the new model reuses the freed heap. */
+  function loadModel(model: string, modelBytes: Uint8Array): TessBaseApi {
+    if (apis.size >= MAX_LOADED_MODEL_COUNT) {
       const [[oldestModel, oldestApi]] = apis;
       apis.delete(oldestModel);
       module.destroy(oldestApi);
     }
+    return createApi(module, model, modelBytes);
   }
 
   return {
@@ -83,9 +83,11 @@ async function createLineReader(runtime: EngineRuntime): Promise<LineReader> {
       let api = apis.get(model);
       if (!api) {
         const modelBytes = await runtime.loadAsset(`${model}.traineddata.gz`);
-        api = apis.get(model) ?? createApi(module, model, modelBytes);
+        // A concurrent call may have loaded the model in the meantime.
+        api = apis.get(model) ?? loadModel(model, modelBytes);
       }
-      markAsUsed(model, api);
+      apis.delete(model);
+      apis.set(model, api);
       module.FS.writeFile('/input', encodePgm(image), { canOwn: true });
       if (api.SetImageFile(1, 0) !== 0 || api.Recognize(null) !== 0) {
         throw new Error(`Tesseract failed on a line: width=${image.width}, height=${image.height}`);

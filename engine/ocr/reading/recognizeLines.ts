@@ -1,7 +1,7 @@
 import { getLanguageDirection } from '../../../src/domain/languages';
 import type { TextLine } from '../segmentation/textLine';
 import { splitListMarker } from './listMarker';
-import type { LineWord, ReadLine } from './lineWord';
+import type { LineWord, RecognizedLine } from './lineWord';
 import { orderRightToLeft } from './logicalOrder';
 import { normalizeWord } from './normalizeWord';
 import { readWordsWithRetry, type ReadingContext } from './readWords';
@@ -17,7 +17,7 @@ async function readOrderedWords(context: ReadingContext, line: TextLine): Promis
   return getLanguageDirection(language) === 'rtl' ? orderRightToLeft(words) : words;
 }
 
-export async function readLine(context: ReadingContext, line: TextLine): Promise<ReadLine> {
+async function recognizeLine(context: ReadingContext, line: TextLine): Promise<RecognizedLine> {
   const listItem = splitListMarker(line, getLanguageDirection(context.language) === 'rtl');
   if (listItem) {
     const words = await readOrderedWords(context, listItem.rest);
@@ -25,4 +25,18 @@ export async function readLine(context: ReadingContext, line: TextLine): Promise
       return { line, words: [listItem.marker, ...words] };
   }
   return { line, words: await readOrderedWords(context, line) };
+}
+
+/** `reportProgress` receives the fraction of `lines` that is read, before each line. */
+export async function recognizeLines(
+  context: ReadingContext,
+  lines: TextLine[],
+  reportProgress: (fraction: number) => Promise<void>,
+): Promise<RecognizedLine[]> {
+  const recognizedLines: RecognizedLine[] = [];
+  for (const [index, line] of lines.entries()) {
+    await reportProgress(index / lines.length);
+    recognizedLines.push(await recognizeLine(context, line));
+  }
+  return recognizedLines;
 }
