@@ -54,7 +54,7 @@ export function createHttpApiClient(options: HttpApiOptions): ApiClient {
     throw new AppError('server_unavailable', `${config.url} returned a body that is not JSON`);
   }
 
-  async function send<Result>(config: AxiosRequestConfig): Promise<Result> {
+  async function sendRequest<Result>(config: AxiosRequestConfig): Promise<Result> {
     if (!options.allowsPlainHttp && !/^https:\/\//i.test(baseUrl)) {
       throw new AppError('server_unavailable', `baseUrl="${baseUrl}" does not start with https://`);
     }
@@ -70,14 +70,14 @@ export function createHttpApiClient(options: HttpApiOptions): ApiClient {
   }
 
   return {
-    syncCredits: () => send({ method: 'post', url: '/v1/credits/sync' }),
-    listLedger: (cursor) => send({ url: '/v1/credits/ledger', params: { cursor } }),
-    verifyPurchase: (data) => send({ method: 'post', url: '/v1/entitlements/verify', data }),
-    submitTranslation: (data) => send({ method: 'post', url: '/v1/jobs', data }),
+    syncCredits: () => sendRequest({ method: 'post', url: '/v1/credits/sync' }),
+    listLedger: (cursor) => sendRequest({ url: '/v1/credits/ledger', params: { cursor } }),
+    verifyPurchase: (data) => sendRequest({ method: 'post', url: '/v1/entitlements/verify', data }),
+    submitTranslation: (data) => sendRequest({ method: 'post', url: '/v1/jobs', data }),
     submitOcr: (data) =>
-      send({ method: 'post', url: '/v1/ocr', data, timeout: TRANSFER_TIMEOUT_MS }),
+      sendRequest({ method: 'post', url: '/v1/ocr', data, timeout: TRANSFER_TIMEOUT_MS }),
     submitConversion: (params, bytes) =>
-      send({
+      sendRequest({
         method: 'post',
         url: '/v1/convert',
         params,
@@ -86,13 +86,13 @@ export function createHttpApiClient(options: HttpApiOptions): ApiClient {
         headers: { 'Content-Type': 'application/octet-stream' },
         timeout: TRANSFER_TIMEOUT_MS,
       }),
-    getJob: (jobId) => send({ url: `/v1/jobs/${jobId}` }),
+    getJob: (jobId) => sendRequest({ url: `/v1/jobs/${jobId}` }),
     async getJobPdf(jobId) {
       const url = `/v1/jobs/${jobId}/pdf`;
       const config = { url, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS } as const;
-      return new Uint8Array(await send<ArrayBuffer>(config));
+      return new Uint8Array(await sendRequest<ArrayBuffer>(config));
     },
     acknowledgeJob: (jobId, attempt) =>
-      send({ method: 'delete', url: `/v1/jobs/${jobId}`, params: { attempt } }),
+      sendRequest({ method: 'delete', url: `/v1/jobs/${jobId}`, params: { attempt } }),
   };
 }

@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { AppError } from '../domain/errors';
 import { migrateDatabase } from './migrateDatabase';
+import { runTransaction } from './transaction';
 
 export interface SqlConnection {
   /** Runs one statement and returns its rows as arrays of column values. */
@@ -33,6 +34,12 @@ function isDiskFullError(error: unknown): boolean {
   );
 }
 
+function throwStorageError(error: unknown): never {
+  throw isDiskFullError(error)
+    ? new AppError('storage_full', 'SQLite reported a full disk')
+    : error;
+}
+
 /** Migrates the database behind `connection` and returns serialized access to it. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await connection.executeStatement('pragma foreign_keys = on', []);
@@ -57,25 +64,6 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     return { rows: method === 'get' ? rows[0] : rows };
   });
 
-  async function runTransaction<Result>(
-    update: (session: Session) => Promise<Result>,
-  ): Promise<Result> {
-    writtenTableNames.clear();
-    hasDeleted = false;
-    await connection.executeStatement('begin immediate', []);
-    try {
-      const result = await update(session);
-      await connection.executeStatement('commit', []);
-      return result;
-    } catch (error) {
-      // SQLite has already rolled back after some errors, and then rejects the statement.
-      await connection.executeStatement('rollback', []).catch(() => undefined);
-      throw isDiskFullError(error)
-        ? new AppError('storage_full', 'SQLite reported a full disk')
-        : error;
-    }
-  }
-
   function notifyListeners(): void {
     const tableNames = new Set(writtenTableNames);
     const mayAffectAnyTable = hasDeleted;
@@ -87,7 +75,11 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     read: (query) => mutex.runExclusive(() => query(session)),
     write: (update) =>
       mutex.runExclusive(async () => {
-        const result = await runTransaction(update);
+        writtenTableNames.clear();
+        hasDeleted = false;
+        const result = await runTransaction(connection, () => update(session)).catch(
+          throwStorageError,
+        );
         notifyListeners();
         return result;
       }),

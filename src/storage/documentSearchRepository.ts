@@ -9,6 +9,7 @@ import {
 import type { Session } from './database';
 import { pages, textBlocks } from './schema/documents';
 import { translatedBlocks } from './schema/translations';
+import { isTranslationOfBlock } from './translationRepository';
 
 /** A one-letter query would otherwise return every block of a long document. */
 const MAX_MATCHING_BLOCK_COUNT = 500;
@@ -41,13 +42,7 @@ export async function searchDocument(
     })
     .from(textBlocks)
     .innerJoin(pages, eq(pages.id, textBlocks.pageId))
-    .leftJoin(
-      translatedBlocks,
-      and(
-        eq(translatedBlocks.blockId, textBlocks.id),
-        eq(translatedBlocks.translationId, translationId ?? ''),
-      ),
-    )
+    .leftJoin(translatedBlocks, isTranslationOfBlock(translationId))
     .where(
       and(
         eq(pages.documentId, documentId),

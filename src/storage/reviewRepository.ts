@@ -1,4 +1,4 @@
-import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
 
 import type { RichText } from '../domain/richText';
 import { normalizeForSearch } from '../domain/search';
@@ -7,7 +7,11 @@ import type { ValueWarning } from '../domain/translations';
 import type { Session } from './database';
 import { pages, textBlocks, type BlockRecord } from './schema/documents';
 import { translatedBlocks, type TranslationRecord } from './schema/translations';
-import { MAY_HAVE_LETTERS, SOURCE_BLOCK_COLUMNS } from './translationRepository';
+import {
+  isTranslationOfBlock,
+  MAY_HAVE_LETTERS,
+  SOURCE_BLOCK_COLUMNS,
+} from './translationRepository';
 
 type TranslationKey = Pick<TranslationRecord, 'id' | 'documentId'>;
 
@@ -32,13 +36,6 @@ const POSITION_COLUMNS = { pageIndex: pages.index, blockIndex: textBlocks.index 
 
 /** With the unique `rowid`, SQLite reads both indexes in order and stops at the limit. */
 const READING_ORDER = [pages.index, sql`${pages}.rowid`, textBlocks.index];
-
-function isTranslationOfBlock(translationId: string): SQL | undefined {
-  return and(
-    eq(translatedBlocks.blockId, textBlocks.id),
-    eq(translatedBlocks.translationId, translationId),
-  );
-}
 
 /** Returns at most `limit` blocks in reading order, from the document's block at `offset`. */
 export function listReviewPairs(

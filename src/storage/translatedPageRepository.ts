@@ -1,17 +1,32 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import type { BlockPair, TranslatedPage } from '../domain/blocks';
+import type { Block, BlockPair, TranslatedPage } from '../domain/blocks';
 import type { Session } from './database';
 import { toJsonObject } from './jsonRows';
-import { textBlocks, type BlockRecord, type PageRecord } from './schema/documents';
+import { textBlocks, type PageRecord } from './schema/documents';
 import { translatedBlocks } from './schema/translations';
+import { isTranslationOfBlock, SOURCE_BLOCK_COLUMNS } from './translationRepository';
+
+/** Only what a `Block` has: the other columns would almost double the JSON of a cell. */
+const BLOCK_COLUMNS = {
+  ...SOURCE_BLOCK_COLUMNS,
+  anchor: textBlocks.anchor,
+  bbox: textBlocks.bbox,
+  geometry: textBlocks.geometry,
+  tableRef: textBlocks.tableRef,
+  direction: textBlocks.direction,
+  ocrSource: textBlocks.ocrSource,
+  confidence: textBlocks.confidence,
+};
+
+/** SQLite's value for a `limit` without an upper bound. */
+const NO_LIMIT = -1;
+
+export type StoredBlock = Block & { id: string };
 
 export interface StoredTranslatedPage extends TranslatedPage {
-  pairs: (BlockPair & { source: BlockRecord })[];
+  pairs: (BlockPair & { source: StoredBlock })[];
 }
-
-/** Like `Infinity`, which SQLite does not take as a limit. */
-const NO_LIMIT = -1;
 
 /** Returns a page in the form that the writers take. A null `translationId` gives the original. */
 export async function getTranslatedPage(
@@ -22,17 +37,11 @@ export async function getTranslatedPage(
 ): Promise<StoredTranslatedPage> {
   const pairs = await session
     .select({
-      source: toJsonObject(getTableColumns(textBlocks)),
+      source: toJsonObject(BLOCK_COLUMNS),
       translation: { text: translatedBlocks.text, codes: translatedBlocks.codes },
     })
     .from(textBlocks)
-    .leftJoin(
-      translatedBlocks,
-      and(
-        eq(translatedBlocks.blockId, textBlocks.id),
-        eq(translatedBlocks.translationId, translationId ?? ''),
-      ),
-    )
+    .leftJoin(translatedBlocks, isTranslationOfBlock(translationId))
     .where(eq(textBlocks.pageId, page.id))
     .orderBy(textBlocks.index)
     .limit(maxBlockCount);

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, between, desc, eq, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import { AppError } from '../domain/errors';
 import type { RichText } from '../domain/richText';
@@ -8,7 +8,7 @@ import type { SourceBlock } from '../domain/segments/segments';
 import type { ValueWarning } from '../domain/translations';
 import { splitIntoBatches } from './batches';
 import type { Session } from './database';
-import { selectJsonRows, toJsonObject } from './jsonRows';
+import { isInList, selectJsonRows, toJsonObject } from './jsonRows';
 import { pages, textBlocks } from './schema/documents';
 import {
   translatedBlocks,
@@ -34,6 +34,17 @@ export const SOURCE_BLOCK_COLUMNS = {
   isTranslatable: textBlocks.isTranslatable,
   continuesPrevious: textBlocks.continuesPrevious,
 };
+
+/** False for a block of only ASCII digits and signs. */
+export const MAY_HAVE_LETTERS = sql`${textBlocks.searchText} glob '*[^ -@]*'`;
+
+/** Joins a block with its translation. A null `translationId` matches no row. */
+export function isTranslationOfBlock(translationId: string | null): SQL | undefined {
+  return and(
+    eq(translatedBlocks.blockId, textBlocks.id),
+    eq(translatedBlocks.translationId, translationId ?? ''),
+  );
+}
 
 /** Returns the newest first. */
 export function listTranslations(
@@ -78,12 +89,9 @@ export async function deleteTranslation(session: Session, translationId: string)
   await session.delete(translations).where(eq(translations.id, translationId));
 }
 
-/** False for text of only ASCII digits and signs. */
-export const MAY_HAVE_LETTERS = sql`${textBlocks.searchText} glob '*[^ -@]*'`;
-
 /**
- * Returns blocks in reading order, without the cells that plainly need no translation: a workbook
- * is mostly numbers, and no paragraph continues a cell.
+ * Returns blocks in reading order, without number cells and untranslatable cells. Those are most of
+ * a workbook, and no paragraph continues a cell.
  */
 export async function listSourceBlocks(
   session: Session,
@@ -91,7 +99,7 @@ export async function listSourceBlocks(
   range?: PageRange,
 ): Promise<StoredSourceBlock[]> {
   const isInRange = range && between(pages.index, range.firstPageIndex, range.lastPageIndex);
-  const isTextOrNoCell = or(
+  const mayBeInSegment = or(
     ne(textBlocks.kind, 'table_cell'),
     and(eq(textBlocks.isTranslatable, true), MAY_HAVE_LETTERS),
   );
@@ -99,7 +107,7 @@ export async function listSourceBlocks(
     .select({ block: toJsonObject({ ...SOURCE_BLOCK_COLUMNS, pageIndex: pages.index }) })
     .from(textBlocks)
     .innerJoin(pages, eq(pages.id, textBlocks.pageId))
-    .where(and(eq(pages.documentId, documentId), isInRange, isTextOrNoCell))
+    .where(and(eq(pages.documentId, documentId), isInRange, mayBeInSegment))
     .orderBy(pages.index, textBlocks.index);
   return rows.map(({ block }) => block);
 }
@@ -146,12 +154,12 @@ export function findTranslatedBlocks(
   blockIds: string[],
 ): Promise<TranslatedBlockRecord[]> {
   return session
-    .select(getTableColumns(translatedBlocks))
+    .select()
     .from(translatedBlocks)
     .where(
       and(
         eq(translatedBlocks.translationId, translationId),
-        inArray(translatedBlocks.blockId, blockIds),
+        isInList(translatedBlocks.blockId, blockIds),
       ),
     );
 }

@@ -1,4 +1,4 @@
-/** Pictures of pages that can be rendered again. They are deleted with their page. */
+/** Images of pages that can be rendered again. They are deleted with their page. */
 import { AppError } from '../domain/errors';
 import { BYTES_PER_MEGABYTE } from '../domain/limits';
 import { CACHE_DIRECTORY, getDocumentCacheDirectory } from '../storage/fileStore';
@@ -30,7 +30,7 @@ export async function writePageCacheFile(
   throw new AppError('not_found', `The page id=${page.id} was deleted`);
 }
 
-/** Deletes the oldest full-size pictures until the rest fit in `MAX_PAGE_CACHE_BYTES`. */
+/** Deletes the oldest full-size images until the rest fit in `MAX_PAGE_CACHE_BYTES`. */
 export async function trimPageCache({ files }: WorkflowContext): Promise<void> {
   const newestFirst = (await files.listFiles(CACHE_DIRECTORY))
     .filter(({ path }) => TRIMMABLE_PATH_PATTERN.test(path))

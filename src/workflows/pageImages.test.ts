@@ -122,7 +122,7 @@ it('deletes the thumbnail of a scanned page with the page', async () => {
   expect(files.listAllPaths()).toEqual([]);
 });
 
-it('trims the oldest full-size pictures, but no thumbnail or paid conversion', async () => {
+it('trims the oldest full-size images, but no thumbnail or paid conversion', async () => {
   const bytes = new Uint8Array(MAX_PAGE_CACHE_BYTES);
   const names = [
     'pages/1/page-full.jpg',

@@ -1,4 +1,4 @@
-/** Pictures of pages for the screens. Each is rendered once and then read from the cache. */
+/** Images of pages for the screens. Each is rendered once and then read from the cache. */
 import { Mutex } from 'async-mutex';
 
 import type { DocumentHandle } from '../domain/engine/documentApi';
@@ -23,7 +23,7 @@ const MAX_FLOW_PAGE_BLOCK_COUNT = 150;
 /** On full-size paper, the text of a thumbnail is too small to see. */
 const FLOW_PAGE_PAPER_SCALE = 0.55;
 
-/** Typesets a page of an Office or text file, which has no picture of its own. */
+/** Typesets a page of an Office or text file, which has no image of its own. */
 async function renderFlowPage(
   context: WorkflowContext,
   document: DocumentRecord,
@@ -44,7 +44,7 @@ async function renderFlowPage(
       sourceLanguage: document.language,
       targetLanguage: null,
     });
-  // The source is opened only for its pictures, since a large workbook takes long to parse.
+  // The source is opened only for its images, since a large workbook takes long to parse.
   const { bytes } = await (page.figures.length > 0
     ? withPageHandle(context, document, page, writePdf)
     : retryAfterEngineRestart(() => writePdf(null)));
@@ -79,7 +79,7 @@ async function renderPage(
 const renderMutex = new Mutex();
 const RENDER_PRIORITIES: Record<PageImageSize, number> = { thumbnail: 0, full: 1 };
 
-/** Returns the path of a picture of the untranslated `page`. */
+/** Returns the path of an image of the untranslated `page`. */
 export async function getPageImagePath(
   context: WorkflowContext,
   page: PageRecord,
@@ -98,7 +98,7 @@ export async function getPageImagePath(
   return path;
 }
 
-/** Returns the path of an embedded picture of `page`, or null if its format cannot be shown. */
+/** Returns the path of an embedded image of `page`, or null if its format cannot be shown. */
 export async function getFigurePath(
   context: WorkflowContext,
   document: DocumentRecord,

@@ -20,7 +20,7 @@ export interface TranslatedPageRequest {
   content: TranslatedPage;
 }
 
-/** Changes whenever the picture would, so that an edit redraws only its own page. */
+/** Changes whenever the image would, so that an edit redraws only its own page. */
 export function getContentKey({
   page,
   content,

@@ -69,7 +69,7 @@ describe('purchaseProduct', () => {
     expect(await purchaseProduct(context, billing, 'pro_yearly')).toBe('active');
   });
 
-  it('is not held up by an earlier purchase that cannot be verified', async () => {
+  it('is not blocked by an earlier purchase that cannot be verified', async () => {
     network.setOnline(false);
     const verifyPurchase = server.verifyPurchase.bind(server);
     vi.spyOn(server, 'verifyPurchase').mockImplementation(async (purchase) => {
@@ -109,7 +109,7 @@ describe('watchPurchases', () => {
 });
 
 describe('resumeCredits', () => {
-  it('restores the subscription after the device was registered anew', async () => {
+  it('restores the subscription after the device was registered again', async () => {
     await purchaseProduct(context, billing, 'pro_yearly');
     context = await createNodeWorkflowContext({ ...context, api: new InMemoryServer('free') });
     await resumeCredits(context);

@@ -35,7 +35,7 @@ export function syncCredits(context: WorkflowContext): Promise<CreditState> {
   return updateCredits(context, () => context.api.syncCredits());
 }
 
-/** Syncs in passing: a failure leaves the cached state, and must not fail the work around it. */
+/** Never rejects: after a failure the cached state stays, and the caller's own work continues. */
 export async function refreshCredits(context: WorkflowContext): Promise<void> {
   await syncCredits(context).catch((error) => {
     if (!isConnectionError(error) && !hasErrorCode(error, 'rate_limited')) console.error(error);

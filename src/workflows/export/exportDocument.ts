@@ -6,7 +6,8 @@ import type { BlockReport, ExportFormat, WrittenFile } from '../../domain/export
 import { createSegment } from '../../domain/segments/segments';
 import type { OutgoingFile } from '../../services/deviceServices';
 import { getFileExtension } from '../../storage/fileStore';
-import type { BlockRecord, DocumentRecord } from '../../storage/schema/documents';
+import type { DocumentRecord } from '../../storage/schema/documents';
+import type { StoredBlock } from '../../storage/translatedPageRepository';
 import type { WorkflowContext } from '../context';
 import { withDocumentHandle } from '../documentPdf';
 import { retryAfterEngineRestart } from '../engineDocuments';
@@ -15,7 +16,7 @@ import { withExportDirectory } from './exportDirectory';
 import { isImageFormat, type ExportOptions } from './exportPlan';
 import { loadExportSource, type ExportSource } from './exportSource';
 import { createBaseName, createPageFileName, getMimeType } from './fileNames';
-import { renderPages } from './renderPages';
+import { renderPages, type RenderedPage } from './renderPages';
 import { rebuildDocument, scaleProgress, writePdf, writeSourceFormat } from './writeDocument';
 import { zipFiles } from './zipFiles';
 
@@ -69,10 +70,27 @@ async function storeFile(
   return { path, name, mimeType: getMimeType(getFileExtension(name)), sizeBytes: bytes.length };
 }
 
+/** Writes the export as a PDF, and returns what `handlePage` makes of the image of each page. */
+async function writePageImages<Result>(
+  context: WorkflowContext,
+  source: ExportSource,
+  { format, usesExactLayout }: ExportOptions,
+  call: CallOptions,
+  handlePage: (page: RenderedPage) => Promise<Result>,
+): Promise<{ results: Result[]; report: BlockReport[] }> {
+  const pdfCall = scaleProgress(call, 0, PDF_PROGRESS_SHARE);
+  const { bytes, report } = await writePdf(context, source, usesExactLayout, pdfCall);
+  const renderOptions = {
+    ...scaleProgress(call, PDF_PROGRESS_SHARE, 1),
+    format: format === 'png' ? 'png' : 'jpeg',
+  } as const;
+  return { results: await renderPages(context, bytes, renderOptions, handlePage), report };
+}
+
 async function writeImagePdf(
   context: WorkflowContext,
   source: ExportSource,
-  usesExactLayout: boolean,
+  options: ExportOptions,
   call: CallOptions,
 ): Promise<WrittenFile> {
   const { document, pageRecords, content } = source;
@@ -82,61 +100,37 @@ async function writeImagePdf(
     );
     return { bytes, report: reportUnpositionedBlocks(source.pages, content) };
   }
-  const pdf = await writePdf(
+  const { results: pages, report } = await writePageImages(
     context,
     source,
-    usesExactLayout,
-    scaleProgress(call, 0, PDF_PROGRESS_SHARE),
+    options,
+    call,
+    async (page) => ({ ...page, margin: 0 }),
   );
-  const renderOptions = { ...scaleProgress(call, PDF_PROGRESS_SHARE, 1), format: 'jpeg' } as const;
-  const pages = await renderPages(context, pdf.bytes, renderOptions, async (page) => ({
-    ...page,
-    margin: 0,
-  }));
   const bytes = await retryAfterEngineRestart(() =>
     context.engine.call('pdf.createFromImages', { pages }, { signal: call.signal }),
   );
-  return { bytes, report: pdf.report };
+  return { bytes, report };
 }
 
 async function writeFiles(
   context: WorkflowContext,
   source: ExportSource,
   request: ExportRequest,
-  output: Pick<ExportResult, 'directory' | 'baseName'>,
+  { directory, baseName }: Pick<ExportResult, 'directory' | 'baseName'>,
   call: CallOptions,
 ): Promise<{ files: ExportedFile[]; report: BlockReport[] }> {
   const { format, usesExactLayout } = request;
-  const { directory, baseName } = output;
   if (isImageFormat(format)) {
-    const { bytes, report } = await writePdf(
-      context,
-      source,
-      usesExactLayout,
-      scaleProgress(call, 0, PDF_PROGRESS_SHARE),
-    );
-    const renderOptions = {
-      ...scaleProgress(call, PDF_PROGRESS_SHARE, 1),
-      format: format === 'jpg' ? 'jpeg' : 'png',
-    } as const;
-    const files = await renderPages(
-      context,
-      bytes,
-      renderOptions,
-      ({ imageBytes, pageIndex, pageCount }) =>
-        storeFile(
-          context,
-          directory,
-          createPageFileName(baseName, format, pageIndex, pageCount),
-          imageBytes,
-        ),
-    );
-    return { files, report };
+    const { results, report } = await writePageImages(context, source, request, call, (page) => {
+      const name = createPageFileName(baseName, format, page.pageIndex, page.pageCount);
+      return storeFile(context, directory, name, page.imageBytes);
+    });
+    return { files: results, report };
   }
   let written: WrittenFile;
   if (format === 'pdf') written = await writePdf(context, source, usesExactLayout, call);
-  else if (format === 'image-pdf')
-    written = await writeImagePdf(context, source, usesExactLayout, call);
+  else if (format === 'image-pdf') written = await writeImagePdf(context, source, request, call);
   else if (format === source.document.sourceKind)
     written = await writeSourceFormat(context, source, call);
   else written = await rebuildDocument(context, source, format, call);
@@ -147,7 +141,7 @@ async function writeFiles(
   };
 }
 
-function describeBlock(entry: BlockReport, block: BlockRecord): ReportedBlock {
+function describeBlock(entry: BlockReport, block: StoredBlock): ReportedBlock {
   // A block that holds only a link or an account number is never sent for translation.
   const isKept = entry.outcome === 'untranslated' && createSegment([block]) === null;
   const { id: blockId, text, isTranslatable } = block;
@@ -164,7 +158,7 @@ async function identifyBlocks(
       new Map(pairs.map(({ source }) => [source.anchor, source])),
     ]),
   );
-  const findBlock = ({ pageIndex, anchor }: BlockReport): BlockRecord | undefined =>
+  const findBlock = ({ pageIndex, anchor }: BlockReport): StoredBlock | undefined =>
     blocksByPage.get(pageIndex)?.get(anchor);
   const blocks = await mapInSlices(
     report,

@@ -11,7 +11,7 @@ export interface ExportOptions {
   usesExactLayout: boolean;
 }
 
-/** `kept` is the source's own layout, `positioned` keeps the places of blocks, `rebuilt` neither. */
+/** `kept` is the source's own layout, `positioned` keeps block positions, `rebuilt` neither. */
 export type LayoutFidelity = 'kept' | 'positioned' | 'rebuilt';
 
 type PageFormat = Extract<ExportFormat, 'pdf' | 'image-pdf' | 'jpg' | 'png'>;

@@ -5,7 +5,7 @@ import type { WorkflowContext } from '../context';
 import { retryAfterEngineRestart } from '../engineDocuments';
 
 /** Its size is that of the page, in points. */
-interface RenderedPage extends Size {
+export interface RenderedPage extends Size {
   imageBytes: Uint8Array;
   pageIndex: number;
   pageCount: number;

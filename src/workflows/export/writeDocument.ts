@@ -17,6 +17,9 @@ import { convertOfficeFile } from '../jobs/conversionJob';
 import { isOfficeKind } from './exportPlan';
 import type { ExportSource } from './exportSource';
 
+/** The share of the progress that the Office file takes when the server then converts it. */
+const OFFICE_FILE_PROGRESS_SHARE = 0.5;
+
 export function rebuildDocument(
   context: WorkflowContext,
   source: ExportSource,
@@ -79,7 +82,11 @@ export async function writePdf(
   }
   if (!usesExactLayout || !isOfficeKind(sourceKind))
     return rebuildDocument(context, source, 'pdf', call);
-  const { bytes, report } = await writeSourceFormat(context, source, scaleProgress(call, 0, 0.5));
+  const { bytes, report } = await writeSourceFormat(
+    context,
+    source,
+    scaleProgress(call, 0, OFFICE_FILE_PROGRESS_SHARE),
+  );
   throwIfCancelled(call.signal);
   return {
     bytes: await convertOfficeFile(context, { documentId, format: sourceKind, bytes }),

@@ -87,7 +87,6 @@ async function storeRows(
       id,
       title,
       hasDefaultTitle: document.sourceKind === 'image' && CAMERA_FILE_NAME_PATTERN.test(title),
-      pageCount: pages.length,
       status: pages.some((page) => page.recognitionStatus === 'pending') ? 'draft' : 'recognized',
       language: detectLanguage(blocks.map((block) => block.text).join('\n')),
       createdAt: now,

@@ -37,7 +37,12 @@ export async function importPhotos(
     onProgress?.(pages.length / photoLoaders.length);
   }
   return {
-    document: { sourceKind: 'image', sourceFilePath: null, sizeBytes: totalSizeBytes },
+    document: {
+      sourceKind: 'image',
+      sourceFilePath: null,
+      pageCount: pages.length,
+      sizeBytes: totalSizeBytes,
+    },
     pages,
     blocks: [],
   };

@@ -125,7 +125,13 @@ export async function importSourceFile(
     await files.writeFile(sourceFilePath, bytes);
     engineDocuments.adoptHandle(sourceFilePath, handle);
     return {
-      document: { sourceKind: format, sourceFilePath, sizeBytes: bytes.length, hasTrackedChanges },
+      document: {
+        sourceKind: format,
+        sourceFilePath,
+        pageCount: file.pages.length,
+        sizeBytes: bytes.length,
+        hasTrackedChanges,
+      },
       ...(await createRows(context, documentId, file, readPages)),
     };
   } catch (error) {

@@ -2,7 +2,10 @@ import type { BlockRecord, NewDocument, NewPage } from '../../storage/schema/doc
 
 /** The rows of a document whose files are stored, but which is not in the database yet. */
 export interface ImportedContent {
-  document: Pick<NewDocument, 'sourceKind' | 'sourceFilePath' | 'sizeBytes' | 'hasTrackedChanges'>;
+  document: Pick<
+    NewDocument,
+    'sourceKind' | 'sourceFilePath' | 'pageCount' | 'sizeBytes' | 'hasTrackedChanges'
+  >;
   pages: NewPage[];
   blocks: BlockRecord[];
 }

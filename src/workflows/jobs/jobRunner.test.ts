@@ -89,7 +89,7 @@ async function waitUntilSettled<Result>(promise: Promise<Result>): Promise<Resul
   return promise;
 }
 
-async function translate(app: WorkflowContext = context) {
+async function runTranslation(app: WorkflowContext = context) {
   return waitUntilSettled(runJob(app, translationHandler, await startJob(app)));
 }
 
@@ -142,7 +142,7 @@ afterEach(() => {
 
 describe('a translation job', () => {
   it('stores every result, settles and updates the cached balance', async () => {
-    await translate();
+    await runTranslation();
     expect(await getState()).toMatchObject(COMPLETED_STATE);
     expect(getBalance(await context.database.read(getCreditState))).toBe(97);
   });
@@ -185,13 +185,13 @@ describe('a translation job', () => {
 
   it('reports a refusal and leaves no translation', async () => {
     server.balance = 2;
-    expect((await translate())?.refusal?.code).toBe('insufficient_balance');
+    expect((await runTranslation())?.refusal?.code).toBe('insufficient_balance');
     expect(await getState()).toMatchObject({ status: undefined, balance: 2 });
   });
 
   it('ends normally when the balance cannot be synced', async () => {
     vi.spyOn(server, 'syncCredits').mockRejectedValue(new AppError('rate_limited', '429'));
-    expect(await translate()).toMatchObject({ phase: 'settled' });
+    expect(await runTranslation()).toMatchObject({ phase: 'settled' });
   });
 
   it('is started while a finished job still waits for its acknowledgement', async () => {
@@ -199,7 +199,7 @@ describe('a translation job', () => {
     vi.spyOn(server, 'acknowledgeJob').mockRejectedValueOnce(
       new AppError('network_unavailable', 'Offline'),
     );
-    const finishedJob = await translate();
+    const finishedJob = await runTranslation();
     await correctBlock(context, getBlockId(documentId, 0, 0), 'Corrected');
     expect(await startJob()).not.toBe(finishedJob?.id);
   });
@@ -209,7 +209,7 @@ describe('a translation job', () => {
     await correctBlock(context, getBlockId(documentId, 0, 2), 'Corrected');
     await waitUntilSettled(run);
     expect((await getState()).texts[2]).toBeNull();
-    await translate();
+    await runTranslation();
     expect((await getState()).texts).toEqual([TRANSLATIONS[0], TRANSLATIONS[1], 'CORRECTED']);
   });
 
@@ -224,7 +224,7 @@ describe('a translation job', () => {
 describe('a partial job', () => {
   beforeEach(async () => {
     server.translate = (markup) => (markup === PARAGRAPHS[1] ? null : markup.toUpperCase());
-    await translate();
+    await runTranslation();
     server.translate = (markup) => markup.toUpperCase();
   });
 
@@ -239,7 +239,7 @@ describe('a partial job', () => {
   });
 
   it('is retried, and not replaced, when the user continues with the rest', async () => {
-    await translate();
+    await runTranslation();
     expect(server.translationRequests.at(-1)).toMatchObject({ attempt: 2, missingBlockIds: ['1'] });
     expect(await getState()).toMatchObject(COMPLETED_STATE);
   });
@@ -297,7 +297,7 @@ describe('a lost connection', () => {
       const api = interceptCalls(server, () => {
         if (++step === failingStep) throw new AppError('server_unavailable', 'Timeout');
       });
-      await translate(await launchApp(api));
+      await runTranslation(await launchApp(api));
       expect(await getState(), `step ${failingStep}`).toMatchObject(COMPLETED_STATE);
     }
   });
@@ -318,7 +318,7 @@ describe('a killed app', () => {
       interceptCalls(connection, countStep),
     );
     step = 0;
-    await translate(app).catch(() => undefined);
+    await runTranslation(app).catch(() => undefined);
     await connection.executeStatement('rollback', []).catch(() => undefined);
     return step >= killStep;
   }
@@ -330,7 +330,7 @@ describe('a killed app', () => {
       context = await launchApp();
       await waitUntilSettled(resumeTranslations(context));
       // A kill before the job's first commit leaves nothing, and the user starts again.
-      if (!(await getState()).phase) await translate();
+      if (!(await getState()).phase) await runTranslation();
       expect(await getState(), `step ${killStep}`).toMatchObject(COMPLETED_STATE);
       await installApp();
     }
@@ -346,7 +346,7 @@ describe('a full disk', () => {
       if (isFull && isBlockInsert) throw new Error('database or disk is full');
     });
     const acknowledgeJob = vi.spyOn(server, 'acknowledgeJob');
-    expect((await translate(await launchApp(server, sql)))?.stallCode).toBe('storage_full');
+    expect((await runTranslation(await launchApp(server, sql)))?.stallCode).toBe('storage_full');
     expect(acknowledgeJob).not.toHaveBeenCalled();
 
     isFull = false;
@@ -358,7 +358,7 @@ describe('a full disk', () => {
 describe('an Office conversion', () => {
   const pdf = new Uint8Array([1, 2, 3]);
 
-  function convert(bytes = new Uint8Array([9])) {
+  function convertFile(bytes = new Uint8Array([9])) {
     return waitUntilSettled(convertOfficeFile(context, { documentId, format: 'docx', bytes }));
   }
 
@@ -367,24 +367,24 @@ describe('an Office conversion', () => {
   });
 
   it('charges once for the same content, and again for other content', async () => {
-    expect([await convert(), await convert()]).toEqual([pdf, pdf]);
+    expect([await convertFile(), await convertFile()]).toEqual([pdf, pdf]);
     expect(server.balance).toBe(99);
-    await convert(new Uint8Array([8]));
+    await convertFile(new Uint8Array([8]));
     expect(server.balance).toBe(98);
   });
 
   it('keeps a paid PDF that did not fit on the disk, until there is space', async () => {
     network.setOnline(false);
     files.remainingWriteCount = 1;
-    await expect(convert()).rejects.toMatchObject({ code: 'storage_full' });
+    await expect(convertFile()).rejects.toMatchObject({ code: 'storage_full' });
     files.remainingWriteCount = Infinity;
     await waitUntilSettled(resumeConversions(await launchApp()));
-    expect(await convert()).toEqual(pdf);
+    expect(await convertFile()).toEqual(pdf);
     expect(server.balance).toBe(99);
   });
 
   it('rejects with the reason when the server has no converter', async () => {
     server.convertedPdf = null;
-    await expect(convert()).rejects.toMatchObject({ code: 'conversion_unavailable' });
+    await expect(convertFile()).rejects.toMatchObject({ code: 'conversion_unavailable' });
   });
 });

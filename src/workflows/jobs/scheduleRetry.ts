@@ -5,8 +5,8 @@ const RETRY_DELAY_MS = 10_000;
 const timersByContext = new WeakMap<WorkflowContext, Map<string, ReturnType<typeof setTimeout>>>();
 
 /**
- * Runs `task` after a delay, replacing the task that was scheduled under `key`. No event tells of
- * a server's return. An offline phone needs no timer: `resumeWork` runs when it reconnects.
+ * Runs `task` after a delay, replacing the task that was scheduled under `key`. No event reports
+ * that the server is reachable again. An offline phone needs no timer: `resumeWork` runs when it reconnects.
  */
 export function scheduleRetry(
   context: WorkflowContext,

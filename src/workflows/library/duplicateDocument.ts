@@ -1,11 +1,9 @@
-import { eq } from 'drizzle-orm';
-
 import type { Session } from '../../storage/database';
 import { getDocument, insertDocument } from '../../storage/documentRepository';
 import { getDocumentDirectory } from '../../storage/fileStore';
 import { copyPageBlocks, createTranslationCopy } from '../../storage/pageCopy';
 import { insertPages, listPages } from '../../storage/pageRepository';
-import { translations } from '../../storage/schema/translations';
+import { insertTranslation, listTranslations } from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
 
 async function copyTranslations(
@@ -15,12 +13,9 @@ async function copyTranslations(
   copyId: string,
 ): Promise<Map<string, string>> {
   const translationIds = new Map<string, string>();
-  for (const translation of await session
-    .select()
-    .from(translations)
-    .where(eq(translations.documentId, sourceId))) {
+  for (const translation of await listTranslations(session, sourceId)) {
     const copy = createTranslationCopy(translation, context.createId(), copyId);
-    await session.insert(translations).values(copy);
+    await insertTranslation(session, copy);
     translationIds.set(translation.id, copy.id);
   }
   return translationIds;

@@ -1,5 +1,3 @@
-import { eq } from 'drizzle-orm';
-
 import { AppError } from '../../domain/errors';
 import type { RichText } from '../../domain/richText';
 import { joinBlocks } from '../../domain/segments/continuations';
@@ -13,8 +11,8 @@ import {
 } from '../../domain/segments/selection';
 import type { TranslationMode } from '../../domain/translations';
 import type { Session } from '../../storage/database';
+import { getGlossary } from '../../storage/glossaryRepository';
 import { insertUniqueJob, sumTranslationCharges } from '../../storage/jobRepository';
-import { glossaries } from '../../storage/schema/glossaries';
 import type { TranslationRecord } from '../../storage/schema/translations';
 import { findTranslatedBlocks, updateTranslation } from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
@@ -100,11 +98,8 @@ function createRetranslationJob(
     if (!record) throw new AppError('not_found', `blockId=${blockId} has no translation`);
     const previousText = { text: record.text, codes: record.codes };
     const sourceText = joinBlocks(sources).text;
-    const [glossary] = await session
-      .select()
-      .from(glossaries)
-      .where(eq(glossaries.id, translation.glossaryId ?? ''));
-    const { customInstructions } = translation;
+    const { customInstructions, glossaryId } = translation;
+    const glossary = glossaryId ? await getGlossary(session, glossaryId) : null;
     const settings = { ...getLanguagePair(translation), mode, customInstructions, glossary };
     const { markup } = maskSelection(previousText, selection).piece;
     const content: TranslationContent = {

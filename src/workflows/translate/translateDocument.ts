@@ -82,8 +82,9 @@ export async function loadTranslationSource(
 ): Promise<TranslationSource> {
   const { language } = await getDocument(session, documentId);
   const segments = await listSegments(session, documentId);
-  const text = segments.map((segment) => segment.source.text).join('\n');
-  return { segments, detectedLanguage: language ?? detectLanguage(text) };
+  const detectedLanguage =
+    language ?? detectLanguage(segments.map((segment) => segment.source.text).join('\n'));
+  return { segments, detectedLanguage };
 }
 
 export async function findRemainingWork(
