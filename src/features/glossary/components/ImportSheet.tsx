@@ -80,15 +80,15 @@ export function ImportSheet({ file, glossaryId, onClosed }: ImportSheetProps): R
       <Text variant="caption" color="secondary" style={styles.note}>
         {t('glossary.checkColumns')}
       </Text>
+      {skippedRowCount > 0 && (
+        <Notice tone="warning" message={t('glossary.skippedRows', { total: skippedRowCount })} />
+      )}
       <Card style={styles.pairs}>
         <TermPairTitles />
         {entries.slice(0, PREVIEW_ENTRY_COUNT).map((entry) => (
           <TermPair key={entry.source} {...entry} />
         ))}
       </Card>
-      {skippedRowCount > 0 && (
-        <Notice tone="warning" message={t('glossary.skippedRows', { total: skippedRowCount })} />
-      )}
     </Sheet>
   );
 }
