@@ -17,6 +17,8 @@ export type ErrorCode =
   | 'password_incorrect'
   /** Values: `limitMegabytes`. */
   | 'file_too_large'
+  /** Values: `limitMegabytes`. */
+  | 'merge_too_large'
   /** Values: `limit`. */
   | 'too_many_pages'
   /** Values: `limitMegapixels`. */

@@ -2,6 +2,9 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_PAGE_COUNT = 2000;
 
+/** Of all sources together. The engine holds them and the result, and the app the result again. */
+export const MAX_MERGE_MEGABYTES = 200;
+
 export const MAX_TITLE_LENGTH = 200;
 
 export const MAX_IMAGE_MEGAPIXELS = 110;

@@ -8,6 +8,7 @@ import type {
   SelectedPage,
 } from '../../domain/engine/pdfToolsApi';
 import { AppError, toAppError } from '../../domain/errors';
+import { BYTES_PER_MEGABYTE, MAX_MERGE_MEGABYTES } from '../../domain/limits';
 import type { Watermark } from '../../domain/watermark';
 import { getDocument } from '../../storage/documentRepository';
 import { listPages } from '../../storage/pageRepository';
@@ -75,10 +76,25 @@ async function joinPdfs({ engine }: WorkflowContext, openPdfs: OpenPdf[]): Promi
   };
 }
 
-export function mergeDocuments(
+async function checkMergeSize({ database }: WorkflowContext, documentIds: string[]): Promise<void> {
+  let sizeBytes = 0;
+  for (const id of documentIds)
+    sizeBytes += (await database.read((session) => getDocument(session, id))).sizeBytes;
+  if (sizeBytes <= MAX_MERGE_MEGABYTES * BYTES_PER_MEGABYTE) return;
+  throw new AppError(
+    'merge_too_large',
+    `sizeBytes=${sizeBytes} exceeds ${MAX_MERGE_MEGABYTES} MB`,
+    {
+      limitMegabytes: MAX_MERGE_MEGABYTES,
+    },
+  );
+}
+
+export async function mergeDocuments(
   context: WorkflowContext,
   documentIds: string[],
 ): Promise<EditedPdf> {
+  await checkMergeSize(context, documentIds);
   // The error is returned, not thrown: each of the nested opens would retry all those inside it.
   async function openRemaining(openPdfs: OpenPdf[]): Promise<EditedPdf | AppError> {
     const nextId = documentIds[openPdfs.length];

@@ -18,6 +18,7 @@ import {
   renderWithPoppler,
 } from '../../../dev/testing/writtenPdf';
 import { listEditableDocuments, listVersions } from '../../storage/documentCoverRepository';
+import { updateDocument } from '../../storage/documentRepository';
 import { DOCUMENTS_DIRECTORY } from '../../storage/fileStore';
 import { listPages } from '../../storage/pageRepository';
 import { setCurrentVersion } from '../../storage/versionRepository';
@@ -119,6 +120,21 @@ describe('saving', () => {
     });
 
     expect(await files.listFiles(DOCUMENTS_DIRECTORY)).toEqual([]);
+  });
+});
+
+describe('merging', () => {
+  it('refuses documents that add up to more than 200 MB', async () => {
+    const ids = [await importPageTexts(context, 'One.'), await importPageTexts(context, 'Two.')];
+    for (const id of ids)
+      await context.database.write((session) =>
+        updateDocument(session, id, { sizeBytes: 101 * 2 ** 20 }),
+      );
+
+    await expect(mergeDocuments(context, ids)).rejects.toMatchObject({
+      code: 'merge_too_large',
+      values: { limitMegabytes: 200 },
+    });
   });
 });
 

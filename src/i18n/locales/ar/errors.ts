@@ -17,6 +17,8 @@ export const errorsMessages = {
   password_required: 'ملف PDF هذا محمي بكلمة مرور.',
   password_incorrect: 'كلمة المرور غير صحيحة.',
   file_too_large: 'يتجاوز هذا الملف حدّ خطتك البالغ {{limitMegabytes, number}} ميغابايت.',
+  merge_too_large:
+    'يزيد مجموع حجم هذه المستندات على {{limitMegabytes, number}} ميغابايت. اضغطها أو ادمج عددًا أقل.',
   too_many_pages: 'يزيد هذا المستند على {{limit, number}} صفحة. قسّمه إلى أجزاء أصغر.',
   too_many_pixels: 'تزيد هذه الصورة على {{limitMegapixels, number}} ميغابكسل. استخدم نسخة أصغر.',
   file_too_complex: 'بيانات هذا الملف أكثر من أن تُفتح على هاتف. قسّمه إلى ملفات أصغر.',

@@ -22,6 +22,8 @@ export const errorsMessages = {
   password_required: 'This PDF is protected by a password.',
   password_incorrect: 'That password is not correct.',
   file_too_large: 'This file is over your plan’s limit of {{limitMegabytes, number}} MB.',
+  merge_too_large:
+    'These documents add up to more than {{limitMegabytes, number}} MB. Compress them or merge fewer.',
   too_many_pages:
     'This document has more than {{limit, number}} pages. Split it into smaller parts.',
   too_many_pixels:

@@ -22,6 +22,8 @@ export const errorsMessages = {
   password_required: 'Este PDF tiene contraseña.',
   password_incorrect: 'La contraseña no es correcta.',
   file_too_large: 'Este archivo supera el límite de {{limitMegabytes, number}} MB de tu plan.',
+  merge_too_large:
+    'Estos documentos suman más de {{limitMegabytes, number}} MB. Comprímelos o une menos.',
   too_many_pages: 'Este documento tiene más de {{limit, number}} páginas. Divídelo en partes.',
   too_many_pixels:
     'Esta imagen supera los {{limitMegapixels, number}} megapíxeles. Usa una copia más pequeña.',

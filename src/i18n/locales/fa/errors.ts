@@ -19,6 +19,8 @@ export const errorsMessages = {
   password_required: 'این PDF گذرواژه دارد.',
   password_incorrect: 'گذرواژه درست نیست.',
   file_too_large: 'این فایل از سقف {{limitMegabytes, number}} مگابایتی طرح شما بزرگ‌تر است.',
+  merge_too_large:
+    'حجم این سندها روی هم بیش از {{limitMegabytes, number}} مگابایت است. آن‌ها را فشرده کنید یا سندهای کمتری را ادغام کنید.',
   too_many_pages:
     'این سند بیش از {{limit, number}} صفحه دارد. آن را به بخش‌های کوچک‌تر تقسیم کنید.',
   too_many_pixels:

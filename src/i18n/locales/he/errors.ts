@@ -17,6 +17,8 @@ export const errorsMessages = {
   password_required: 'קובץ ה־PDF הזה מוגן בסיסמה.',
   password_incorrect: 'הסיסמה שגויה.',
   file_too_large: 'הקובץ חורג ממגבלת התוכנית שלכם, {{limitMegabytes, number}} מ״ב.',
+  merge_too_large:
+    'המסמכים האלה תופסים יחד יותר מ־{{limitMegabytes, number}} מ״ב. דחסו אותם או מזגו פחות מסמכים.',
   too_many_pages: 'במסמך יש יותר מ־{{limit, number}} עמודים. פצלו אותו לחלקים.',
   too_many_pixels: 'התמונה גדולה מ־{{limitMegapixels, number}} מגה־פיקסל. השתמשו בעותק קטן יותר.',
   file_too_complex: 'בקובץ יש יותר מדי נתונים לפתיחה בטלפון. פצלו אותו לקבצים קטנים יותר.',

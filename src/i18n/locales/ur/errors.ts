@@ -21,6 +21,8 @@ export const errorsMessages = {
   password_required: 'اس PDF پر پاس ورڈ ہے۔',
   password_incorrect: 'پاس ورڈ درست نہیں۔',
   file_too_large: 'یہ فائل آپ کے پلان کی {{limitMegabytes, number}} ایم بی کی حد سے بڑی ہے۔',
+  merge_too_large:
+    'ان دستاویزات کا کل سائز {{limitMegabytes, number}} ایم بی سے زیادہ ہے۔ انہیں کمپریس کریں یا کم دستاویزات یکجا کریں۔',
   too_many_pages:
     'اس دستاویز میں {{limit, number}} سے زیادہ صفحات ہیں۔ اسے چھوٹے حصوں میں تقسیم کریں۔',
   too_many_pixels:
