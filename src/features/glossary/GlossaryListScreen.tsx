@@ -50,7 +50,7 @@ function GlossaryRows({ records }: { records: GlossaryRecord[] }): ReactElement 
               title={name}
               description={t('glossary.termCount', { count: entries.length })}
               onPress={() =>
-                router.push({ pathname: '/glossaries/[id]', params: { id, query: termQuery } })
+                router.navigate({ pathname: '/glossaries/[id]', params: { id, query: termQuery } })
               }
             />
           ))}
@@ -99,7 +99,7 @@ export function GlossaryListScreen(): ReactElement {
         title={t('glossary.create')}
         initialName=""
         saveName={(name) => createGlossary(context, name)}
-        onSaved={(id) => router.push({ pathname: '/glossaries/[id]', params: { id } })}
+        onSaved={(id) => router.navigate({ pathname: '/glossaries/[id]', params: { id } })}
         onClose={() => setIsCreating(false)}
       />
     </Screen>

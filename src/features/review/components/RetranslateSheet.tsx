@@ -77,7 +77,7 @@ export function RetranslateSheet({
   const footer = isRefused ? (
     <RefusalNotice
       cost={operationCount}
-      onGetPro={() => closeThen(() => router.push('/paywall'))}
+      onGetPro={() => closeThen(() => router.navigate('/paywall'))}
     />
   ) : (
     <>

@@ -34,7 +34,7 @@ export function ReviewActions({ getPageIndex }: { getPageIndex(): number }): Rea
         <Button
           label={t('common.export')}
           icon="export"
-          onPress={() => router.push({ pathname: '/documents/[id]/export', params })}
+          onPress={() => router.navigate({ pathname: '/documents/[id]/export', params })}
           style={styles.action}
         />
       </View>

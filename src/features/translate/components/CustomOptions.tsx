@@ -68,7 +68,7 @@ export function CustomOptions(props: CustomOptionsProps): ReactElement {
           <Button
             label={t('translate.manageGlossaries')}
             variant="secondary"
-            onPress={() => closeThen(() => router.push('/glossaries'))}
+            onPress={() => closeThen(() => router.navigate('/glossaries'))}
           />
         }
       >

@@ -62,7 +62,7 @@ export function LimitNotice({
         <Button
           label={t('translate.getPro')}
           size="small"
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
         />
       )}
     </Notice>

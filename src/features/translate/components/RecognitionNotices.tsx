@@ -40,7 +40,7 @@ export function RecognitionNotices({ document, pages }: DocumentWithPages): Reac
             label={t('translate.recognizeAgain')}
             size="small"
             variant="secondary"
-            onPress={() => router.push(`/documents/${document.id}/recognize`)}
+            onPress={() => router.navigate(`/documents/${document.id}/recognize`)}
           />
         </Notice>
       )}
@@ -50,7 +50,7 @@ export function RecognitionNotices({ document, pages }: DocumentWithPages): Reac
             label={t('translate.checkNumbers')}
             size="small"
             variant="secondary"
-            onPress={() => router.push(`/documents/${document.id}/correct`)}
+            onPress={() => router.navigate(`/documents/${document.id}/correct`)}
           />
         </Notice>
       )}

@@ -34,7 +34,7 @@ function NoTextState({ document, pages }: DocumentWithPages): ReactElement {
         <Button
           label={t('translate.recognizeAgain')}
           variant="secondary"
-          onPress={() => router.push(`/documents/${document.id}/recognize`)}
+          onPress={() => router.navigate(`/documents/${document.id}/recognize`)}
         />
       )}
     </EmptyState>
