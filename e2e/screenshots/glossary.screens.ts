@@ -38,6 +38,9 @@ captureScreens('Glossaries', async (page, capture) => {
 
   await getButton(page, t('common.back')).click();
   await chooseFiles(page, importButton, createTextFile('Residential leases.csv', LEASE_TERMS));
+  await expect(getButton(page, t('glossary.swapColumns'))).toBeVisible();
+  await capture('glossary-import');
+  await getButton(page, t('common.import')).click();
   await expect(page.getByRole('button', { name: 'Residential leases' })).toBeVisible();
   await capture('glossaries');
   await page.getByRole('button', { name: 'Residential leases' }).click();

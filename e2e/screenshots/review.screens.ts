@@ -98,6 +98,7 @@ captureScreens(
       getButton(page, t('glossary.importCsv')),
       createTextFile('Leases.csv', ['deposit,fianza']),
     );
+    await getButton(page, t('common.import')).click();
     await expect(page.getByRole('button', { name: 'Leases' })).toBeVisible();
     await launchApp(page);
     await importFile(page, createTextFile('Notice.txt', NOTICE_LINES));
