@@ -17,6 +17,7 @@ export interface PageEdits {
 }
 
 // Importing Skia's enums would load its native module. The annotations check these values.
+const SOURCE: BlendMode.Src = 1;
 const COLOR_DODGE: BlendMode.ColorDodge = 18;
 const COLOR_BURN: BlendMode.ColorBurn = 19;
 
@@ -66,6 +67,8 @@ function drawShader(
 ): SkImage {
   const paint = scope.track(scope.skia.Paint());
   paint.setShader(shader);
+  // `shader` is opaque, which Skia cannot infer through a blend. This avoids reading the canvas.
+  paint.setBlendMode(SOURCE);
   if (colorFilter) paint.setColorFilter(colorFilter);
   return scope.drawImage(size, (canvas) => canvas.drawPaint(paint));
 }
