@@ -1,5 +1,5 @@
 const UNTRANSPILED_PACKAGES =
-  'react-native|@react-native|expo|@expo|@shopify|phosphor-react-native|standard-navigation';
+  'react-native|@react-native|expo|@expo|@shopify|phosphor-react-native|standard-navigation|franc-min|trigram-utils|n-gram|collapse-white-space';
 
 /** Jest runs the screens and the native adapters. Vitest runs the code that needs no React Native. */
 module.exports = {

@@ -38,6 +38,10 @@ it('returns null for text without letters', () => {
   expect(detectLanguage('12/03/2024 ١٢٣ – 1,250.00 €')).toBeNull();
 });
 
+it('returns null for a few Latin letters', () => {
+  expect(detectLanguage('Tel 42')).toBeNull();
+});
+
 it('is not decided by a cover page in another language', () => {
   expect(detectLanguage(`${SENTENCES.en} `.repeat(10) + `${SENTENCES.ar} `.repeat(200))).toBe('ar');
 });

@@ -1,7 +1,6 @@
-import { detect } from 'tinyld';
-
 import { countMatches } from './characters';
 import { LANGUAGE_CODES, LANGUAGES, type LanguageCode, type Script } from './languages';
+import { detectLatinScriptLanguage } from './latinLanguages';
 
 const SAMPLE_SLICE_COUNT = 4;
 const SAMPLE_SLICE_LENGTH = 300;
@@ -77,12 +76,6 @@ export function detectScript(text: string): Script | null {
   return weight > 0 ? script : null;
 }
 
-function detectByStatistics(text: string, script: Script): LanguageCode | null {
-  const candidates = getScriptLanguages(script);
-  const detected = detect(text, { only: candidates });
-  return candidates.find((language) => language === detected) ?? null;
-}
-
 function detectArabicScriptLanguage(text: string): LanguageCode {
   const urduCount = countMatches(text, URDU_PATTERN);
   const persianCount = countMatches(text, PERSIAN_PATTERN);
@@ -108,7 +101,7 @@ export function detectLanguage(text: string): LanguageCode | null {
     case null:
       return null;
     case 'latin':
-      return detectByStatistics(sample, script);
+      return detectLatinScriptLanguage(sample);
     case 'arabic':
       return detectArabicScriptLanguage(sample);
     case 'cyrillic':
