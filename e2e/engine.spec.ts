@@ -1,5 +1,6 @@
 /** The shipped engine page, loaded from a file:// address with the network off. */
-import { expect, test, type Worker } from '@playwright/test';
+import { expect, test } from '@playwright/test';
+import type { WebWorker } from 'puppeteer-core';
 
 import { startChromiumEngine, type ChromiumEngine } from '../dev/node/chromiumEngine';
 import { createNodeWorkflowContext } from '../dev/node/nodeWorkflowContext';
@@ -12,7 +13,8 @@ const SCANNED_TEXT = 'The tenant pays the rent every month.';
 let chromiumEngine: ChromiumEngine;
 
 test.beforeEach(async () => {
-  chromiumEngine = await startChromiumEngine();
+  chromiumEngine = await startChromiumEngine({ recordsNetwork: true });
+  await chromiumEngine.page.setOfflineMode(true);
 });
 
 test.afterEach(() => chromiumEngine.close());
@@ -30,11 +32,13 @@ test('runs every kind of job without a network request', async () => {
 
 /** Recognizes a page, and calls `interrupt` once its worker has started. */
 async function recognizeWithInterruption(
-  interrupt: (worker: Worker) => Promise<unknown>,
+  interrupt: (worker: WebWorker) => Promise<unknown>,
 ): Promise<{ text: string; attemptCount: number }> {
   const { engine, page } = chromiumEngine;
   const imageBytes = await createScan([SCANNED_TEXT]);
-  const interruption = page.waitForEvent('worker').then(interrupt);
+  const interruption = new Promise<WebWorker>((resolve) =>
+    page.once('workercreated', resolve),
+  ).then(interrupt);
   let attemptCount = 0;
   const { blocks } = await retryAfterEngineRestart(() => {
     attemptCount += 1;
@@ -49,10 +53,12 @@ async function recognizeWithInterruption(
 }
 
 test('repeats a job whose worker crashed', async () => {
-  const result = await recognizeWithInterruption((worker) =>
+  const result = await recognizeWithInterruption(async (worker) => {
+    // A worker is announced before its global scope is complete.
+    await expect.poll(() => worker.evaluate(() => typeof reportError)).toBe('function');
     // The worker is terminated before it can answer.
-    worker.evaluate(() => reportError(new Error('Out of memory'))).catch(() => undefined),
-  );
+    await worker.evaluate(() => reportError(new Error('Out of memory'))).catch(() => undefined);
+  });
 
   expect(result).toEqual({ text: SCANNED_TEXT, attemptCount: 2 });
 });

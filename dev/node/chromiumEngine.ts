@@ -1,7 +1,10 @@
-/** Runs the shipped engine page in offline Chromium, from a file:// address, as the phone does. */
-import { readFile } from 'node:fs/promises';
+/**
+ * Runs the shipped engine page in Chromium, from a file:// address, as the phone does. Playwright
+ * always records the network, which would keep a copy of each transferred file in the renderer.
+ */
+import { readFileSync } from 'node:fs';
 
-import { chromium, type Browser, type Page } from '@playwright/test';
+import { launch, type Browser, type Page } from 'puppeteer-core';
 
 import type { EngineClient } from '../../src/domain/engine/engineApi';
 import { EngineConnection } from '../../src/services/engineConnection';
@@ -12,7 +15,7 @@ import { nodeRuntime } from './nodeRuntime';
 /** Sets the same preference as the WebView's `allowFileAccessFromFileURLs`. */
 const FILE_ACCESS_FLAG = '--allow-file-access-from-files';
 
-/** Adds up the time between the last frame of a call and the first frame of its result. */
+/** Adds up the time between the last frame or file of a call and the first frame of its result. */
 const BRIDGE_SCRIPT = `
   window.engineMilliseconds = 0;
   let lastEventTime = null;
@@ -22,8 +25,11 @@ const BRIDGE_SCRIPT = `
   };
   window.ReactNativeWebView = { postMessage(frame) {
     const now = performance.now();
-    if (lastEventTime !== null) window.engineMilliseconds += now - lastEventTime;
-    lastEventTime = frame.startsWith('e{"type":"progress"') ? now : null;
+    if (frame.startsWith('e{"type":"attachmentRead"')) lastEventTime &&= now;
+    else {
+      if (lastEventTime !== null) window.engineMilliseconds += now - lastEventTime;
+      lastEventTime = frame.startsWith('e{"type":"progress"') ? now : null;
+    }
     window.receiveFrame(frame);
   } };`;
 
@@ -44,26 +50,42 @@ export interface ChromiumEngine {
   close(): Promise<void>;
 }
 
-async function readRendererMemory(browser: Browser): Promise<{ current: number; peak: number }> {
-  const session = await browser.newBrowserCDPSession();
+/** Chromium also runs an idle spare renderer, and one for its own interface. */
+async function findPageProcessId(browser: Browser): Promise<number> {
+  const session = await browser.target().createCDPSession();
   const { processInfo } = await session.send('SystemInfo.getProcessInfo');
   const [busiestRenderer] = processInfo
     .filter(({ type }) => type === 'renderer')
+    .filter(({ id }) => !readFileSync(`/proc/${id}/cmdline`, 'utf8').includes('--top-chrome-webui'))
     .sort((first, second) => second.cpuTime - first.cpuTime);
-  const status = await readFile(`/proc/${busiestRenderer.id}/status`, 'utf8');
+  await session.detach();
+  return busiestRenderer.id;
+}
+
+async function readRendererMemory(browser: Browser): Promise<{ current: number; peak: number }> {
+  const status = readFileSync(`/proc/${await findPageProcessId(browser)}/status`, 'utf8');
   const readMegabytes = (field: string): number =>
     Math.round(Number(new RegExp(`${field}:\\s+(\\d+)`).exec(status)?.[1]) / 1024);
   return { current: readMegabytes('VmRSS'), peak: readMegabytes('VmHWM') };
 }
 
-export async function startChromiumEngine(): Promise<ChromiumEngine> {
+export async function startChromiumEngine({
+  recordsNetwork = false,
+} = {}): Promise<ChromiumEngine> {
   const directory = await createEngineDirectory(BRIDGE_SCRIPT);
-  const browser = await chromium.launch(getChromiumOptions([FILE_ACCESS_FLAG]));
-  const page = await browser.newPage({ offline: true });
+  const { executablePath, args } = getChromiumOptions();
+  const sandboxFlags = process.getuid?.() === 0 ? ['--no-sandbox'] : [];
+  const browser = await launch({
+    executablePath,
+    args: [...args, ...sandboxFlags, FILE_ACCESS_FLAG],
+    networkEnabled: recordsNetwork,
+    pipe: true,
+  });
+  const [page] = await browser.pages();
   const connection = new EngineConnection(nodeRuntime.loadAsset);
   page.on('pageerror', console.error);
   // `exposeFunction` and `page.evaluate` would serialize each frame again inside the measured process.
-  const session = await page.context().newCDPSession(page);
+  const session = await page.createCDPSession();
   session.on('Runtime.bindingCalled', ({ payload }) => connection.receiveFrame(payload));
   await session.send('Runtime.enable');
   await session.send('Runtime.addBinding', { name: 'receiveFrame' });
@@ -94,7 +116,7 @@ export async function startChromiumEngine(): Promise<ChromiumEngine> {
       const startTime = performance.now();
       const result = await run();
       const totalMs = performance.now() - startTime;
-      const engineMs = await page.evaluate<number>('engineMilliseconds');
+      const engineMs = Number(await page.evaluate('engineMilliseconds'));
       return { result, engineMs, transferMs: totalMs - engineMs };
     },
     getMemoryMegabytes: () => readRendererMemory(browser),
