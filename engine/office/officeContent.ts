@@ -46,6 +46,7 @@ export interface WriteResult extends WriteOptions {
 export interface OfficeContent {
   pages: OfficePage[];
   hasTrackedChanges?: boolean;
+  sheetCount?: number;
   /** Makes the edits that concern more than one unit, after all units are written. */
   finishTranslation(result: WriteResult): Promise<void>;
 }

@@ -115,6 +115,7 @@ function parseFile(officePackage: OfficePackage): ParsedFile {
     fileExtension: getFileExtension(officeFormat, mainPart),
     pages: officeContent.pages.map(({ width, height, label }) => ({ width, height, label })),
     hasTrackedChanges: officeContent.hasTrackedChanges,
+    sheetCount: officeContent.sheetCount,
   };
   return { info, mainPart, officeContent };
 }

@@ -283,6 +283,10 @@ describe('long sheets', () => {
     expect(pages[1].blocks[0].tableRef).toEqual({ table: 0, row: 0, col: 0 });
   });
 
+  it('counts a sheet of several pages once', async () => {
+    expect((await readOfficeFile(createXlsx([{ rows }]))).info.sheetCount).toBe(1);
+  });
+
   it('copies a sheet of several pages once', async () => {
     const { readPart } = await translateOfficeFile(createXlsx([{ rows }]), {
       content: 'sideBySide',

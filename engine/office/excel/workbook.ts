@@ -156,5 +156,5 @@ export function readWorkbook(workbookPart: Part): OfficeContent {
     reportSharedUnits(await pairSheets(workbookPart, pairing), result);
   }
 
-  return { pages, finishTranslation };
+  return { pages, sheetCount: sheets.length, finishTranslation };
 }

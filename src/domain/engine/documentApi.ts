@@ -21,6 +21,8 @@ export interface DocumentInfo {
   pages: PageInfo[];
   wasEncrypted?: boolean;
   hasTrackedChanges?: boolean;
+  /** Of a workbook, whose long sheets have several pages. */
+  sheetCount?: number;
 }
 
 export interface ReadPage extends PageContent {

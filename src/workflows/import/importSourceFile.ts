@@ -128,7 +128,7 @@ export async function importSourceFile(
       document: {
         sourceKind: format,
         sourceFilePath,
-        pageCount: file.pages.length,
+        pageCount: file.sheetCount ?? file.pages.length,
         sizeBytes: bytes.length,
         hasTrackedChanges,
       },
