@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { AppError } from '../domain/errors';
 import { normalizeForSearch } from '../domain/search';
 import type { Session } from './database';
+import { isInList } from './jsonRows';
 import { documents, type DocumentRecord, type NewDocument } from './schema/documents';
 
 export async function findDocument(
@@ -11,6 +12,18 @@ export async function findDocument(
 ): Promise<DocumentRecord | null> {
   const [document] = await session.select().from(documents).where(eq(documents.id, documentId));
   return document ?? null;
+}
+
+/** Returns those of `documentIds` that name a document. */
+export async function selectStoredIds(
+  session: Session,
+  documentIds: string[],
+): Promise<Set<string>> {
+  const rows = await session
+    .select({ id: documents.id })
+    .from(documents)
+    .where(isInList(documents.id, documentIds));
+  return new Set(rows.map(({ id }) => id));
 }
 
 export async function getDocument(session: Session, documentId: string): Promise<DocumentRecord> {

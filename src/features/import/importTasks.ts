@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { toAppError, type AppError } from '../../domain/errors';
 import type { ExternalFile } from '../../services/deviceServices';
-import { findDocument } from '../../storage/documentRepository';
+import { selectStoredIds } from '../../storage/documentRepository';
 import type { WorkflowContext } from '../../workflows/context';
 import { importDocument } from '../../workflows/import/importDocument';
 import { resumeWork } from '../../workflows/resumeWork';
@@ -57,11 +57,16 @@ export function removeImportTask({ id, files, abortController }: ImportTask): vo
 }
 
 export async function removeTasksOfDeletedDocuments({ database }: WorkflowContext): Promise<void> {
+  const tasksByDocumentId = new Map<string, ImportTask>();
   for (const task of useImportTasks.getState().tasks) {
-    if (task.state.status !== 'done') continue;
-    const { documentId } = task.state;
-    if (!(await database.read((session) => findDocument(session, documentId))))
-      removeImportTask(task);
+    if (task.state.status === 'done') tasksByDocumentId.set(task.state.documentId, task);
+  }
+  if (tasksByDocumentId.size === 0) return;
+  const storedIds = await database.read((session) =>
+    selectStoredIds(session, [...tasksByDocumentId.keys()]),
+  );
+  for (const [documentId, task] of tasksByDocumentId) {
+    if (!storedIds.has(documentId)) removeImportTask(task);
   }
 }
 
