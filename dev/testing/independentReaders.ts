@@ -40,7 +40,7 @@ export async function readTextWithPoppler(
 }
 
 /** Returns the first page as a PNG image. */
-export async function renderWithPoppler(pdfPath: string, dotsPerInch: number): Promise<Buffer> {
+export async function renderFirstPageAsPng(pdfPath: string, dotsPerInch: number): Promise<Buffer> {
   const options = ['-png', '-singlefile', '-r', String(dotsPerInch), pdfPath];
   return (await runProgram('pdftoppm', options, { encoding: 'buffer' })).stdout;
 }

@@ -17,7 +17,7 @@ import { createTestPdf, showText } from '../../../dev/testing/handwrittenPdf';
 import {
   convertWithLibreOffice,
   readTextWithPoppler,
-  renderWithPoppler,
+  renderFirstPageAsPng,
 } from '../../../dev/testing/independentReaders';
 import type { SourceKind } from '../../domain/documents';
 import type { EngineClient } from '../../domain/engine/engineApi';
@@ -85,7 +85,7 @@ async function createSourceFile(sourceKind: SourceKind): Promise<string | Uint8A
     case 'scan':
     case 'image':
       await writeFile(path.join(directory, 'source.pdf'), await createPdf());
-      return renderWithPoppler(path.join(directory, 'source.pdf'), 200);
+      return renderFirstPageAsPng(path.join(directory, 'source.pdf'), 200);
     case 'pdf':
       return createPdf();
     case 'docx':
@@ -187,7 +187,7 @@ describe.each(SOURCE_KINDS)('%s', (sourceKind) => {
     test('image-pdf shows a page with ink and has no text', async () => {
       const pdfPath = getOutputPath(sourceKind, 'image-pdf', content);
       expect((await readTextWithPoppler(pdfPath)).trim()).toBe('');
-      await expectInkOnPaper(sharp(await renderWithPoppler(pdfPath, 72)));
+      await expectInkOnPaper(sharp(await renderFirstPageAsPng(pdfPath, 72)));
     });
   });
 });
