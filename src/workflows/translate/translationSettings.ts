@@ -1,5 +1,6 @@
 import type { Schemas } from '../../api/apiClient';
 import type { LanguageCode } from '../../domain/languages';
+import { normalizeForSearch } from '../../domain/search';
 import type { GlossaryEntry, TranslationMode } from '../../domain/translations';
 import type { LanguagePair } from '../../domain/values/checkValues';
 import type { TranslationRecord } from '../../storage/schema/translations';
@@ -49,9 +50,9 @@ export function getSettingsFields(
   settings: TranslationSettings,
   sourceText: string,
 ): Omit<TranslationContent, 'blocks'> {
-  const searchText = sourceText.normalize('NFC').toLowerCase();
+  const searchText = normalizeForSearch(sourceText);
   const glossary = getGlossary(settings)?.entries.filter(({ source }) =>
-    searchText.includes(source.normalize('NFC').toLowerCase()),
+    searchText.includes(normalizeForSearch(source)),
   );
   return {
     sourceLang: settings.sourceLanguage ?? 'auto',
