@@ -103,6 +103,7 @@ export function listWarningLocations(
 export function listUntranslatedBlocks(
   session: Session,
   { id, documentId }: TranslationKey,
+  { offset, limit }: { offset: number; limit: number },
 ): Promise<SourceBlock[]> {
   return session
     .select(SOURCE_BLOCK_COLUMNS)
@@ -116,7 +117,10 @@ export function listUntranslatedBlocks(
         eq(textBlocks.isTranslatable, true),
         MAY_HAVE_LETTERS,
       ),
-    );
+    )
+    .orderBy(...READING_ORDER)
+    .limit(limit)
+    .offset(offset);
 }
 
 /** Returns the ids of the blocks whose translation contains `query`. */

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { splitIntoBatches } from './batches';
 import type { Session } from './database';
@@ -42,14 +42,23 @@ export async function addMemoryEntries(
   }
 }
 
-export async function replaceMemoryEntry(
+export async function replaceMemoryEntries(
   session: Session,
   translationId: string,
-  entry: MemoryEntry,
+  entries: MemoryEntry[],
 ): Promise<void> {
-  const target = [translationMemory.sourceMarkup, translationMemory.translationId];
-  await session
-    .insert(translationMemory)
-    .values({ ...entry, translationId })
-    .onConflictDoUpdate({ target, set: entry });
+  for (const batch of splitIntoBatches(entries)) {
+    const rows = batch.map((entry) => ({ ...entry, translationId }));
+    await session
+      .insert(translationMemory)
+      .select(selectJsonRows(translationMemory, rows))
+      .onConflictDoUpdate({
+        target: [translationMemory.sourceMarkup, translationMemory.translationId],
+        set: {
+          targetMarkup: sql`excluded.targetMarkup`,
+          isEdited: sql`excluded.isEdited`,
+          updatedAt: sql`excluded.updatedAt`,
+        },
+      });
+  }
 }

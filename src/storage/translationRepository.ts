@@ -112,17 +112,17 @@ export async function listSourceBlocks(
   return rows.map(({ block }) => block);
 }
 
-export async function getSourceBlock(
+export async function findSourceBlocks(
   session: Session,
-  blockId: string,
-): Promise<StoredSourceBlock> {
-  const [block] = await session
-    .select({ ...SOURCE_BLOCK_COLUMNS, pageIndex: pages.index })
+  blockIds: string[],
+): Promise<StoredSourceBlock[]> {
+  const rows = await session
+    .select({ block: toJsonObject({ ...SOURCE_BLOCK_COLUMNS, pageIndex: pages.index }) })
     .from(textBlocks)
     .innerJoin(pages, eq(pages.id, textBlocks.pageId))
-    .where(eq(textBlocks.id, blockId));
-  if (!block) throw new AppError('not_found', `No block has id=${blockId}`);
-  return block;
+    .where(isInList(textBlocks.id, blockIds))
+    .orderBy(pages.index);
+  return rows.map(({ block }) => block);
 }
 
 export async function listTranslatedBlockIds(
@@ -173,13 +173,10 @@ export function createTranslatedBlockRecord(
   return { ...identity, text, codes, searchText: normalizeForSearch(text), warnings, edited };
 }
 
-/**
- * Replaces earlier model output, such as the other half of a corrected paragraph that a page break
- * splits. An edit is never overwritten.
- */
-export async function storeModelTranslations(
+async function upsertTranslatedBlocks(
   session: Session,
   blocks: TranslatedBlockRecord[],
+  isReplaceable?: SQL,
 ): Promise<void> {
   for (const batch of splitIntoBatches(blocks)) {
     await session
@@ -192,16 +189,27 @@ export async function storeModelTranslations(
           searchText: sql`excluded.searchText`,
           codes: sql`excluded.codes`,
           warnings: sql`excluded.warnings`,
+          edited: sql`excluded.edited`,
         },
-        setWhere: eq(translatedBlocks.edited, false),
+        setWhere: isReplaceable,
       });
   }
 }
 
-export async function replaceTranslatedBlock(
+/**
+ * Replaces earlier model output, such as the other half of a corrected paragraph that a page break
+ * splits. An edit is never overwritten.
+ */
+export function storeModelTranslations(
   session: Session,
-  block: TranslatedBlockRecord,
+  blocks: TranslatedBlockRecord[],
 ): Promise<void> {
-  const target = [translatedBlocks.translationId, translatedBlocks.blockId];
-  await session.insert(translatedBlocks).values(block).onConflictDoUpdate({ target, set: block });
+  return upsertTranslatedBlocks(session, blocks, eq(translatedBlocks.edited, false));
+}
+
+export function replaceTranslatedBlocks(
+  session: Session,
+  blocks: TranslatedBlockRecord[],
+): Promise<void> {
+  return upsertTranslatedBlocks(session, blocks);
 }

@@ -24,7 +24,7 @@ import { listTranslations } from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
 import { deleteDocument } from '../library/deleteDocument';
 import { correctBlock } from '../recognize/correctBlock';
-import { saveTranslationEdit } from '../translate/editTranslation';
+import { saveTypedText } from '../review/reviseTranslation';
 import {
   resumeTranslations,
   retryTranslation,
@@ -255,7 +255,7 @@ describe('a partial job', () => {
     const { translationId } = await getState();
     for (const index of [0, 1]) {
       const blockId = getBlockId(documentId, 0, index);
-      await saveTranslationEdit(
+      await saveTypedText(
         context,
         { translationId, blockId },
         { text: `Edit ${index}`, codes: [] },

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { createNodeWorkflowContext } from '../../../dev/node/nodeWorkflowContext';
@@ -13,6 +14,7 @@ import {
   listUntranslatedBlocks,
   listWarningLocations,
 } from '../../storage/reviewRepository';
+import { textBlocks } from '../../storage/schema/documents';
 import { findTranslatedBlocks } from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
 import { translateDocument } from '../translate/translateDocument';
@@ -128,6 +130,34 @@ describe('replaceAllMatches', () => {
 
     expect(await readTexts()).toEqual([expectedText]);
   });
+
+  it('checks the values of a changed block again', async () => {
+    const { translationId, readWarnings } = await createTranslation(
+      ['Pay 30.', 'Pague 30.'],
+      ['Wait 30 days.', 'Espere 30 días.'],
+    );
+
+    await replaceAllMatches(context, translationId, { query: '30', replacementText: '40' });
+
+    expect(await readWarnings()).toMatchObject([{ source: '30', target: '40' }]);
+  });
+
+  it('changes both parts of a paragraph that spans two pages', async () => {
+    const { ids, translationId, readTexts } = await createTranslation(
+      ['The flat and', 'El piso y'],
+      ['the other flat.', 'el otro piso.'],
+    );
+    await context.database.write((session) =>
+      session
+        .update(textBlocks)
+        .set({ continuesPrevious: true })
+        .where(eq(textBlocks.id, ids[1].blockId)),
+    );
+
+    await replaceAllMatches(context, translationId, { query: 'piso', replacementText: 'local' });
+
+    expect(await readTexts()).toEqual(['El local y', 'el otro local.']);
+  });
 });
 
 describe('the case of a replacement', () => {
@@ -190,7 +220,7 @@ describe('the queries of Review', () => {
     const documentId = await insertTextDocument(context, [['1,200.00', 'Rent']]);
 
     const blocks = await context.database.read((session) =>
-      listUntranslatedBlocks(session, { id: '', documentId }),
+      listUntranslatedBlocks(session, { id: '', documentId }, { offset: 0, limit: 10 }),
     );
 
     expect(blocks.map(({ text }) => text)).toEqual(['Rent']);

@@ -12,10 +12,11 @@ import type { TranslatedBlockRecord } from '../../storage/schema/translations';
 import {
   createTranslatedBlockRecord,
   findTranslatedBlocks,
-  replaceTranslatedBlock,
+  replaceTranslatedBlocks,
 } from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
-import { storeTranslationEdit, type TranslatedBlockId } from '../translate/editTranslation';
+import { mapInSlices } from '../mapInSlices';
+import { storeTranslationEdits, type TranslatedBlockId } from '../translate/editTranslation';
 import { retranslateSelection, type RetranslationOrder } from '../translate/retranslateSelection';
 
 /** The changed blocks as they were before the change. Empty if nothing changed. */
@@ -24,6 +25,12 @@ export type Revision = TranslatedBlockRecord[];
 export interface Replacement {
   query: string;
   replacementText: string;
+}
+
+const REPLACE_SLICE_CHARACTER_COUNT = 30_000;
+
+function isSameText(first: RichText, second: RichText): boolean {
+  return first.text === second.text && JSON.stringify(first.codes) === JSON.stringify(second.codes);
 }
 
 /** A block that is kept as it is, such as an amount, has no row and reads as its source. */
@@ -44,9 +51,9 @@ async function reviseText(
   createText: (record: TranslatedBlockRecord) => RichText,
 ): Promise<Revision> {
   const record = await loadRecord(session, { translationId, blockId });
-  const { text, codes } = createText(record);
-  if (text === record.text && JSON.stringify(codes) === JSON.stringify(record.codes)) return [];
-  await storeTranslationEdit(session, { translationId, blockId }, { text, codes });
+  const editedText = createText(record);
+  if (isSameText(editedText, record)) return [];
+  await storeTranslationEdits(session, translationId, new Map([[blockId, editedText]]));
   return [record];
 }
 
@@ -92,7 +99,7 @@ export function dismissWarning(
     const storedWarning = findStoredWarning(record, warning);
     if (!storedWarning) return [];
     const warnings = record.warnings.filter((other) => other !== storedWarning);
-    await replaceTranslatedBlock(session, { ...record, warnings });
+    await replaceTranslatedBlocks(session, [{ ...record, warnings }]);
     return [record];
   });
 }
@@ -134,14 +141,22 @@ export function replaceAllMatches(
 ): Promise<Revision> {
   const { query } = replacement;
   return database.write(async (session) => {
-    const revision: Revision = [];
-    for (const blockId of await listMatchingBlockIds(session, translationId, query)) {
-      const records = await reviseText(session, { translationId, blockId }, (record) =>
-        replaceRanges(record, findExactMatches(record.text, query), replacement),
-      );
-      revision.push(...records);
-    }
-    return revision;
+    const blockIds = await listMatchingBlockIds(session, translationId, query);
+    const results = await mapInSlices(
+      await findTranslatedBlocks(session, translationId, blockIds),
+      {
+        maxCharacterCount: REPLACE_SLICE_CHARACTER_COUNT,
+        countCharacters: ({ text }) => text.length,
+      },
+      (record) => ({
+        record,
+        editedText: replaceRanges(record, findExactMatches(record.text, query), replacement),
+      }),
+    );
+    const changes = results.filter(({ record, editedText }) => !isSameText(editedText, record));
+    const edits = new Map(changes.map(({ record, editedText }) => [record.blockId, editedText]));
+    await storeTranslationEdits(session, translationId, edits);
+    return changes.map(({ record }) => record);
   });
 }
 
@@ -154,12 +169,20 @@ export async function retranslateWithRevision(
   return [record];
 }
 
-export function undoRevision({ database }: WorkflowContext, revision: Revision): Promise<void> {
-  return database.write(async (session) => {
-    for (const record of revision) {
-      // The edit restores the translation memory; the row then gets its own warnings back.
-      await reviseText(session, record, () => record);
-      await replaceTranslatedBlock(session, record);
+export async function undoRevision(
+  { database }: WorkflowContext,
+  revision: Revision,
+): Promise<void> {
+  if (revision.length === 0) return;
+  const [{ translationId }] = revision;
+  const edits = new Map(revision.map((record) => [record.blockId, record]));
+  await database.write(async (session) => {
+    // A dismissed warning changed no text, so its undo must not enter the translation memory.
+    for (const current of await findTranslatedBlocks(session, translationId, [...edits.keys()])) {
+      if (isSameText(current, edits.get(current.blockId)!)) edits.delete(current.blockId);
     }
+    // The edits restore the translation memory; the rows then get their own warnings back.
+    await storeTranslationEdits(session, translationId, edits);
+    await replaceTranslatedBlocks(session, revision);
   });
 }

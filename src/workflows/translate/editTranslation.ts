@@ -1,28 +1,20 @@
-import { AppError } from '../../domain/errors';
 import { formatMarkup } from '../../domain/markup';
 import type { RichText } from '../../domain/richText';
-import {
-  groupContinuedBlocks,
-  joinBlocks,
-  joinTranslations,
-} from '../../domain/segments/continuations';
+import { joinBlocks, joinTranslations } from '../../domain/segments/continuations';
 import { checkSegmentValues } from '../../domain/segments/segments';
 import { createPlainText } from '../../domain/segments/sliceRichText';
 import type { ValueWarning } from '../../domain/translations';
 import type { Session } from '../../storage/database';
 import { updateDocument } from '../../storage/documentRepository';
 import type { TranslatedBlockRecord, TranslationRecord } from '../../storage/schema/translations';
-import { replaceMemoryEntry } from '../../storage/translationMemoryRepository';
+import { replaceMemoryEntries, type MemoryEntry } from '../../storage/translationMemoryRepository';
 import {
   createTranslatedBlockRecord,
-  findTranslatedBlocks,
-  getSourceBlock,
   getTranslation,
-  listSourceBlocks,
-  replaceTranslatedBlock,
-  type StoredSourceBlock,
+  replaceTranslatedBlocks,
 } from '../../storage/translationRepository';
-import type { WorkflowContext } from '../context';
+import { mapInSlices } from '../mapInSlices';
+import { loadParagraphs, type Paragraph } from './storedParagraphs';
 import { getLanguagePair } from './translationSettings';
 
 export interface TranslatedBlockId {
@@ -30,49 +22,17 @@ export interface TranslatedBlockId {
   blockId: string;
 }
 
-/** A block with the blocks that it continues and that continue it. */
-interface Paragraph {
-  translation: TranslationRecord;
-  sources: StoredSourceBlock[];
-  /** In the order of `sources`. */
-  records: (TranslatedBlockRecord | undefined)[];
-  blockIndex: number;
+/** The user's wording, by block id. */
+export type TranslationEdits = Map<string, RichText>;
+
+interface EditedParagraph {
+  records: TranslatedBlockRecord[];
+  /** Null while a block of the paragraph has no translation. */
+  memoryEntry: MemoryEntry | null;
 }
 
-/** How many pages on either side of a block are searched for the rest of its paragraph. */
-const PARAGRAPH_PAGE_RADIUS = 2;
-
-async function listNearbyBlocks(
-  session: Session,
-  documentId: string,
-  blockId: string,
-): Promise<StoredSourceBlock[]> {
-  const block = await getSourceBlock(session, blockId);
-  // A cell is never continued, and its sheet can hold many thousands of others.
-  if (block.kind === 'table_cell') return [block];
-  return listSourceBlocks(session, documentId, {
-    firstPageIndex: block.pageIndex - PARAGRAPH_PAGE_RADIUS,
-    lastPageIndex: block.pageIndex + PARAGRAPH_PAGE_RADIUS,
-  });
-}
-
-export async function loadParagraph(
-  session: Session,
-  { translationId, blockId }: TranslatedBlockId,
-): Promise<Paragraph> {
-  const translation = await getTranslation(session, translationId);
-  const blocks = await listNearbyBlocks(session, translation.documentId, blockId);
-  const sources = groupContinuedBlocks(blocks).find((group) =>
-    group.some(({ id }) => id === blockId),
-  );
-  if (!sources) {
-    throw new AppError('not_found', `translationId=${translationId} has no blockId=${blockId}`);
-  }
-  const blockIds = sources.map(({ id }) => id);
-  const rows = await findTranslatedBlocks(session, translationId, blockIds);
-  const records = blockIds.map((id) => rows.find((row) => row.blockId === id));
-  return { translation, sources, records, blockIndex: blockIds.indexOf(blockId) };
-}
+/** An edited paragraph is checked twice, with its stored text and with its new one. */
+const SLICE_CHARACTER_COUNT = 8000;
 
 function getWarningKey({ type, source, target }: ValueWarning): string {
   return JSON.stringify([type, source, target]);
@@ -80,7 +40,8 @@ function getWarningKey({ type, source, target }: ValueWarning): string {
 
 /** Checks `texts`, leaving out the warnings that the stored text has and the user dismissed. */
 function recheckValues(
-  { translation, sources, records }: Paragraph,
+  translation: TranslationRecord,
+  { sources, records }: Paragraph,
   texts: RichText[],
 ): ValueWarning[][] {
   const sourceTexts = sources.map((source) => source.text);
@@ -106,46 +67,57 @@ function recheckValues(
   );
 }
 
-/** Stores the user's wording of a block, checks its values again and remembers it. */
-export async function storeTranslationEdit(
-  session: Session,
-  id: TranslatedBlockId,
-  editedText: RichText,
-): Promise<void> {
-  const paragraph = await loadParagraph(session, id);
-  const { translation, sources, records, blockIndex } = paragraph;
-  const texts = records.map((record, index) =>
-    index === blockIndex ? editedText : (record ?? createPlainText('')),
+function editParagraph(
+  translation: TranslationRecord,
+  paragraph: Paragraph,
+  edits: TranslationEdits,
+): EditedParagraph {
+  const { sources } = paragraph;
+  const texts = sources.map(
+    ({ id }, index) => edits.get(id) ?? paragraph.records[index] ?? createPlainText(''),
   );
-  const warnings = recheckValues(paragraph, texts);
-  for (const [index, record] of records.entries()) {
-    if (index === blockIndex) {
-      await replaceTranslatedBlock(
-        session,
-        createTranslatedBlockRecord(id, editedText, warnings[index], true),
-      );
-    } else if (record) {
-      await replaceTranslatedBlock(session, { ...record, warnings: warnings[index] });
-    }
-  }
-  await updateDocument(session, translation.documentId, {});
-
-  const isComplete = records.every((record, index) => record || index === blockIndex);
-  if (!isComplete) return;
-  await replaceMemoryEntry(session, translation.id, {
+  const warnings = recheckValues(translation, paragraph, texts);
+  const records = sources.flatMap(({ id: blockId }, index) => {
+    const identity = { translationId: translation.id, blockId };
+    if (edits.has(blockId))
+      return createTranslatedBlockRecord(identity, texts[index], warnings[index], true);
+    const record = paragraph.records[index];
+    return record ? { ...record, warnings: warnings[index] } : [];
+  });
+  if (records.length < sources.length) return { records, memoryEntry: null };
+  const memoryEntry = {
     sourceMarkup: formatMarkup(joinBlocks(sources)),
     targetMarkup: formatMarkup(joinTranslations(sources, texts, translation.targetLang)),
     isEdited: true,
     updatedAt: new Date().toISOString(),
-  });
+  };
+  return { records, memoryEntry };
 }
 
-export function saveTranslationEdit(
-  context: WorkflowContext,
-  { translationId, blockId }: TranslatedBlockId,
-  editedText: RichText,
+/** Stores `edits`, checks their values again and adds them to the translation memory. */
+export async function storeTranslationEdits(
+  session: Session,
+  translationId: string,
+  edits: TranslationEdits,
 ): Promise<void> {
-  return context.database.write((session) =>
-    storeTranslationEdit(session, { translationId, blockId }, editedText),
+  if (edits.size === 0) return;
+  const translation = await getTranslation(session, translationId);
+  const results = await mapInSlices(
+    await loadParagraphs(session, translation, [...edits.keys()]),
+    {
+      maxCharacterCount: SLICE_CHARACTER_COUNT,
+      countCharacters: ({ sources }) => sources.reduce((sum, { text }) => sum + text.length, 0),
+    },
+    (paragraph) => editParagraph(translation, paragraph, edits),
   );
+  await replaceTranslatedBlocks(
+    session,
+    results.flatMap(({ records }) => records),
+  );
+  await replaceMemoryEntries(
+    session,
+    translationId,
+    results.flatMap(({ memoryEntry }) => memoryEntry ?? []),
+  );
+  await updateDocument(session, translation.documentId, {});
 }

@@ -14,11 +14,16 @@ import type { Session } from '../../storage/database';
 import { getGlossary } from '../../storage/glossaryRepository';
 import { insertUniqueJob, sumTranslationCharges } from '../../storage/jobRepository';
 import type { TranslationRecord } from '../../storage/schema/translations';
-import { findTranslatedBlocks, updateTranslation } from '../../storage/translationRepository';
+import {
+  findTranslatedBlocks,
+  getTranslation,
+  updateTranslation,
+} from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
 import { getSubmissionFields, selectMissingResults, type JobHandler } from '../jobs/jobHandler';
 import { assertJobDone, resumeJobs, runJob } from '../jobs/jobRunner';
-import { loadParagraph, storeTranslationEdit, type TranslatedBlockId } from './editTranslation';
+import { storeTranslationEdits, type TranslatedBlockId } from './editTranslation';
+import { loadParagraphs } from './storedParagraphs';
 import { getLanguagePair, getSettingsFields, type TranslationContent } from './translationSettings';
 
 export interface RetranslationOrder extends TranslatedBlockId {
@@ -77,7 +82,7 @@ const retranslationHandler: JobHandler<RetranslationRequest> = {
       const current = await findUnchangedText(session, job.request);
       if (!current) return;
       const text = replaceSelection(current, selection, unmaskTranslation(piece, result.text));
-      await storeTranslationEdit(session, { translationId, blockId }, text);
+      await storeTranslationEdits(session, translationId, new Map([[blockId, text]]));
     });
     return [ITEM_ID];
   },
@@ -93,7 +98,9 @@ function createRetranslationJob(
 ): Promise<string> {
   const { translationId, blockId, selection, mode } = order;
   return context.database.write(async (session) => {
-    const { translation, sources, records, blockIndex } = await loadParagraph(session, order);
+    const translation = await getTranslation(session, translationId);
+    const [{ sources, records }] = await loadParagraphs(session, translation, [blockId]);
+    const blockIndex = sources.findIndex(({ id }) => id === blockId);
     const record = records[blockIndex];
     if (!record) throw new AppError('not_found', `blockId=${blockId} has no translation`);
     const previousText = { text: record.text, codes: record.codes };

@@ -18,13 +18,13 @@ import { translationMemory } from '../../storage/schema/translations';
 import {
   findTranslatedBlocks,
   getTranslation,
-  replaceTranslatedBlock,
+  replaceTranslatedBlocks,
 } from '../../storage/translationRepository';
 import type { WorkflowContext } from '../context';
 import { runJob } from '../jobs/jobRunner';
 import { deleteDocument } from '../library/deleteDocument';
 import { correctBlock } from '../recognize/correctBlock';
-import { saveTranslationEdit } from './editTranslation';
+import { saveTypedText } from '../review/reviseTranslation';
 import { resumeRetranslations, retranslateSelection } from './retranslateSelection';
 import { startTranslation, translateDocument } from './translateDocument';
 import { translationHandler } from './translationJob';
@@ -201,7 +201,7 @@ describe('the translation memory', () => {
 
   it('reuses an edit, without a request', async () => {
     const first = await translateParagraphs(['Write to a@b.com']);
-    await saveTranslationEdit(context, first, { text: 'Escriba a a@b.com', codes: [] });
+    await saveTypedText(context, first, { text: 'Escriba a a@b.com', codes: [] });
     const second = await translateParagraphs(['Write to a@b.com']);
     expect(await second.listTexts()).toEqual(['Escriba a a@b.com']);
     expect(server.translationRequests).toHaveLength(1);
@@ -226,15 +226,15 @@ describe('the translation memory', () => {
   });
 });
 
-describe('saveTranslationEdit', () => {
+describe('saveTypedText', () => {
   it('checks the values again', async () => {
     const block = await translateParagraphs(['Pay 200']);
-    await saveTranslationEdit(context, block, { text: 'Pague 20', codes: [] });
+    await saveTypedText(context, block, { text: 'Pague 20', codes: [] });
     expect(await block.getFirstBlock()).toMatchObject({
       edited: true,
       warnings: [{ source: '200', target: '20' }],
     });
-    await saveTranslationEdit(context, block, { text: 'Pague 200', codes: [] });
+    await saveTypedText(context, block, { text: 'Pague 200', codes: [] });
     expect((await block.getFirstBlock()).warnings).toEqual([]);
   });
 
@@ -242,8 +242,8 @@ describe('saveTranslationEdit', () => {
     server.translate = () => 'Pague 20';
     const block = await translateParagraphs(['Pay 200']);
     const dismissed = { ...(await block.getFirstBlock()), warnings: [] };
-    await context.database.write((session) => replaceTranslatedBlock(session, dismissed));
-    await saveTranslationEdit(context, block, { text: 'Abone 20', codes: [] });
+    await context.database.write((session) => replaceTranslatedBlocks(session, [dismissed]));
+    await saveTypedText(context, block, { text: 'Abone 20', codes: [] });
     expect((await block.getFirstBlock()).warnings).toEqual([]);
   });
 });
@@ -291,7 +291,7 @@ describe('retranslateSelection', () => {
     );
     const order = { ...block, selection: { start: 3, end: 7 }, mode: 'standard' as const };
     await expect(retranslateSelection(context, order)).rejects.toThrow();
-    await saveTranslationEdit(context, block, { text: 'My own words', codes: [] });
+    await saveTypedText(context, block, { text: 'My own words', codes: [] });
 
     await resumeRetranslations(context);
     expect(server.balance).toBe(99);
@@ -310,7 +310,7 @@ describe('retranslateSelection', () => {
   it('does not overwrite an edit that is made meanwhile', async () => {
     const block = await translateParagraphs(['One. Two.']);
     server.translate = () => {
-      void saveTranslationEdit(context, block, { text: 'My own words', codes: [] });
+      void saveTypedText(context, block, { text: 'My own words', codes: [] });
       return 'Dos.';
     };
     await retranslateSelection(context, {

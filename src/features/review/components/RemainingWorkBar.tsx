@@ -15,14 +15,13 @@ import { getRetryLabel } from '../../../shared/retryLabel';
 import { useDatabaseQuery } from '../../../shared/useDatabaseQuery';
 import { useIsOnline } from '../../../shared/useIsOnline';
 import { findLatestJob } from '../../../storage/jobRepository';
-import { listUntranslatedBlocks } from '../../../storage/reviewRepository';
 import { textBlocks } from '../../../storage/schema/documents';
 import { jobs } from '../../../storage/schema/jobs';
 import { translations } from '../../../storage/schema/translations';
 import { assertJobDone } from '../../../workflows/jobs/jobRunner';
 import { retryTranslation } from '../../../workflows/translate/translateDocument';
 import { useReview } from '../reviewContext';
-import { needsTranslation } from '../reviewItems';
+import { hasUntranslatedBlocks } from '../untranslatedBlocks';
 
 /** Offers Retry after a partial job, and the next request for a document translated in part. */
 export function RemainingWorkBar(): ReactElement | null {
@@ -38,9 +37,7 @@ export function RemainingWorkBar(): ReactElement | null {
     // An edit changes none of these, and every stored result changes its job.
     tables: [jobs, translations, textBlocks],
     read: async (session) => ({
-      hasUntranslatedBlocks: (await listUntranslatedBlocks(session, translation)).some(
-        needsTranslation,
-      ),
+      hasUntranslatedBlocks: await hasUntranslatedBlocks(session, translation),
       job: await findLatestJob(session, 'translation', documentId, translationId),
     }),
   });
