@@ -38,6 +38,14 @@ it('returns null for text without letters', () => {
   expect(detectLanguage('12/03/2024 ١٢٣ – 1,250.00 €')).toBeNull();
 });
 
+it('detects English from the headings of a table', () => {
+  expect(detectLanguage('Date Description Quantity Unit price Amount Total')).toBe('en');
+});
+
+it('returns null for labels that could be English or French', () => {
+  expect(detectLanguage('Employment contract Signature Date')).toBeNull();
+});
+
 it('returns null for a few Latin letters', () => {
   expect(detectLanguage('Tel 42')).toBeNull();
 });

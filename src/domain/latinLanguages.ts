@@ -21,21 +21,35 @@ const CANDIDATES: Record<string, { language: LanguageCode; stopWords: string[] }
 /** Trigram scores run from 0 to 1, and nearly tie on a single sentence or a table of names. */
 const STOP_WORD_WEIGHT = 0.5;
 
+/** For one word without accents. Like the noise of the scores, it falls with more words. */
+const ENGLISH_PRIOR = 0.3;
+
 function getStopWordShare(words: string[], stopWords: string[]): number {
   const stopWordSet = new Set(stopWords);
   return words.filter((word) => stopWordSet.has(word)).length / words.length;
 }
 
-/** Returns null for a text that is too short to tell. */
+/** Returns null for a text that gives too little evidence. */
 export function detectLatinScriptLanguage(text: string): LanguageCode | null {
   const words = text.toLowerCase().match(/\p{L}{2,}/gu);
   if (!words) return null;
+  const isAscii = words.every((word) => /^[a-z]+$/.test(word));
+  const englishPrior = isAscii ? ENGLISH_PRIOR / Math.sqrt(words.length) : 0;
   const [best] = francAll(text, { only: Object.keys(CANDIDATES) })
     .filter(([code]) => code in CANDIDATES)
-    .map(([code, trigramScore]) => ({
-      language: CANDIDATES[code].language,
-      score: trigramScore + STOP_WORD_WEIGHT * getStopWordShare(words, CANDIDATES[code].stopWords),
-    }))
+    .map(([code, trigramScore]) => {
+      const { language, stopWords } = CANDIDATES[code];
+      const stopWordShare = getStopWordShare(words, stopWords);
+      const prior = language === 'en' ? englishPrior : 0;
+      return {
+        language,
+        stopWordShare,
+        score: trigramScore + STOP_WORD_WEIGHT * stopWordShare + prior,
+      };
+    })
     .sort((first, second) => second.score - first.score);
-  return best?.language ?? null;
+  if (!best) return null;
+  // By their trigrams alone, English labels such as "Signature" and "Date" are French.
+  const isGuess = isAscii && best.stopWordShare === 0 && best.language !== 'en';
+  return isGuess ? null : best.language;
 }
