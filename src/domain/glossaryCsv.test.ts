@@ -53,6 +53,12 @@ describe('parseGlossaryCsv', () => {
     expect(parseGlossaryCsv('tenant,inquilino\nUK,RU\nrent,renta').entries).toHaveLength(3);
   });
 
+  it('finds a header of language names below a title of two cells', () => {
+    expect(parseGlossaryCsv('My glossary,v2\nEnglish,Spanish\ncat,gato').entries).toEqual([
+      { source: 'cat', target: 'gato' },
+    ]);
+  });
+
   it('counts an incomplete row, and leaves it out of the entries', () => {
     expect(parseGlossaryCsv('flat,piso\nlease,')).toEqual({
       entries: [{ source: 'flat', target: 'piso' }],

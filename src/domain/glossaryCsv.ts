@@ -9,7 +9,12 @@ import {
   removeRepeatedTerms,
   swapColumns,
 } from './glossary';
-import { findLanguageColumns, findRoleColumns, type TermColumns } from './glossaryHeader';
+import {
+  findLanguageColumns,
+  findRoleColumns,
+  isLanguageTag,
+  type TermColumns,
+} from './glossaryHeader';
 import type { GlossaryEntry } from './translations';
 
 export interface ParsedGlossary {
@@ -90,7 +95,8 @@ function findTermRows(rows: CsvRow[]): { termRows: CsvRow[]; columns: TermColumn
   for (const [index, { cells }] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
     const followsTerms = rows.slice(0, index).some(hasTwoCells);
     // Below other terms, a row such as "UK,RU" is an entry and not two language tags.
-    const columns = findRoleColumns(cells) ?? (followsTerms ? null : findLanguageColumns(cells));
+    const mayBeEntry = followsTerms && cells.some(isLanguageTag);
+    const columns = findRoleColumns(cells) ?? (mayBeEntry ? null : findLanguageColumns(cells));
     if (columns) return { termRows: rows.slice(index + 1), columns };
   }
   const termRows = rows.filter(({ cells }) => !COMMENT_ROW_PATTERN.test(cells[0]));

@@ -55,6 +55,10 @@ function findTitleIndex(titles: string[], knownTitles: string): number {
   return stems.findIndex((stem) => words.includes(stem));
 }
 
+export function isLanguageTag(cell: string): boolean {
+  return LANGUAGE_TAG_PATTERN.test(normalizeTitle(cell));
+}
+
 function findLanguage(title: string): LanguageCode | null {
   if (LANGUAGE_TAG_PATTERN.test(title)) return matchLanguageTag(title);
   const hasName = (code: LanguageCode): boolean =>
