@@ -112,6 +112,15 @@ describe('EngineConnection', () => {
     await expect(call).rejects.toMatchObject({ code: 'engine_restarted' });
   });
 
+  it('restarts once for several unreadable files', () => {
+    const { receiveMessage, reloadPage } = createConnection();
+
+    receiveMessage({ type: 'attachmentUnreadable' });
+    receiveMessage({ type: 'attachmentUnreadable' });
+
+    expect(reloadPage).toHaveBeenCalledOnce();
+  });
+
   it('creates no more files for a page that could not read one', () => {
     const { connection, receiveMessage, createFile } = createConnection();
     receiveMessage({ type: 'attachmentUnreadable' });

@@ -100,7 +100,8 @@ export class EngineConnection implements EngineClient {
       case 'attachmentRead':
         return this.port?.deleteFile(message.url);
       case 'attachmentUnreadable':
-        // The repeated call must not fail in the same way.
+        // The old page reports each of its files, and the repeated call must survive that.
+        if (!this.canPageReadFiles) return;
         this.canPageReadFiles = false;
         return this.restartEngine();
       case 'result':

@@ -85,6 +85,15 @@ describe('EngineWebView', () => {
     expect(file.exists).toBe(false);
   });
 
+  it('sends frames instead of a file that was written only in part', async () => {
+    const connection = await startEngine();
+    jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => undefined);
+
+    void connection.call('document.open', { bytes: LARGE_FILE, fileName: 'a.pdf' });
+
+    expect(getAttachmentUrl(mockPostMessage.mock.calls[0][0])).toBeNull();
+  });
+
   it('deletes the files that a dead page left unread', async () => {
     const file = sendLargeFile(await startEngine());
 

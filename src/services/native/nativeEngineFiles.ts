@@ -30,6 +30,9 @@ export function createEngineFile(bytes: Uint8Array, fileName = randomUUID()): st
     // The system may have emptied the cache directory since the last call.
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
+    // On Android, a write that fills the disk ends early without an error.
+    if (file.size !== bytes.length)
+      throw new Error(`Wrote size=${file.size} of byteCount=${bytes.length}`);
   } catch (error) {
     deleteEngineFile(file.uri);
     throw error;
