@@ -11,6 +11,7 @@ import { AppError, toAppError } from '../../domain/errors';
 import { BYTES_PER_MEGABYTE, MAX_MERGE_MEGABYTES } from '../../domain/limits';
 import type { Watermark } from '../../domain/watermark';
 import { getDocument } from '../../storage/documentRepository';
+import { getDocumentDirectory } from '../../storage/fileStore';
 import { listPages } from '../../storage/pageRepository';
 import type { DocumentRecord, PageRecord } from '../../storage/schema/documents';
 import type { SignatureRecord } from '../../storage/schema/signatures';
@@ -76,10 +77,23 @@ async function joinPdfs({ engine }: WorkflowContext, openPdfs: OpenPdf[]): Promi
   };
 }
 
-async function checkMergeSize({ database }: WorkflowContext, documentIds: string[]): Promise<void> {
+/** A scan's `sizeBytes` also counts its photos, which are not part of its PDF. */
+async function getPdfSizeBytes(
+  { database, files }: WorkflowContext,
+  documentId: string,
+): Promise<number> {
+  const document = await database.read((session) => getDocument(session, documentId));
+  if (document.sourceFilePath) return document.sizeBytes;
+  const pages = await database.read((session) => listPages(session, documentId));
+  const imagePaths = new Set(pages.map(({ imagePath }) => imagePath));
+  return (await files.listFiles(getDocumentDirectory(documentId)))
+    .filter(({ path }) => imagePaths.has(path))
+    .reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+}
+
+async function checkMergeSize(context: WorkflowContext, documentIds: string[]): Promise<void> {
   let sizeBytes = 0;
-  for (const id of documentIds)
-    sizeBytes += (await database.read((session) => getDocument(session, id))).sizeBytes;
+  for (const id of documentIds) sizeBytes += await getPdfSizeBytes(context, id);
   if (sizeBytes <= MAX_MERGE_MEGABYTES * BYTES_PER_MEGABYTE) return;
   throw new AppError(
     'merge_too_large',

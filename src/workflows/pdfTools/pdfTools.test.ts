@@ -5,8 +5,10 @@ import { MemoryFileStore } from '../../../dev/memory/memoryFileStore';
 import { createMemoryFile } from '../../../dev/memory/memoryServices';
 import { createNodeWorkflowContext } from '../../../dev/node/nodeWorkflowContext';
 import { createCrashingEngine } from '../../../dev/testing/faults';
+import { createScan } from '../../../dev/testing/scannedPages';
 import {
   BLUE_LINE,
+  importBytes,
   importPageTexts,
   listBlockTexts,
   readSourceFile,
@@ -135,6 +137,15 @@ describe('merging', () => {
       code: 'merge_too_large',
       values: { limitMegabytes: 200 },
     });
+  });
+
+  it('does not count the photos of a scan', async () => {
+    const id = await importBytes(context, 'Letter.png', await createScan(['One']));
+    await context.database.write((session) =>
+      updateDocument(session, id, { sizeBytes: 201 * 2 ** 20 }),
+    );
+
+    expect((await mergeDocuments(context, [id, id])).pages).toHaveLength(2);
   });
 });
 
