@@ -1,18 +1,4 @@
-import { getBoxHeight, getBoxWidth, mergeBoxes, type Box } from '../../src/domain/geometry';
-
-export function getBoxArea(box: Box): number {
-  return Math.max(0, getBoxWidth(box)) * Math.max(0, getBoxHeight(box));
-}
-
-/** The result is inverted, with an area of 0, if the boxes are disjoint. */
-export function intersectBoxes(first: Box, second: Box): Box {
-  return [
-    Math.max(first[0], second[0]),
-    Math.max(first[1], second[1]),
-    Math.min(first[2], second[2]),
-    Math.min(first[3], second[3]),
-  ];
-}
+import { mergeBoxes, type Box } from '../../src/domain/geometry';
 
 export function containsBox(outer: Box, inner: Box): boolean {
   return (

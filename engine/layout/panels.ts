@@ -1,15 +1,17 @@
 /** Panels are the shaded or framed areas that hold text; obstacles are graphics that hold none. */
 import {
   containsPoint,
+  getBoxArea,
   getBoxCenter,
   getBoxHeight,
   getBoxWidth,
+  intersectBoxes,
   intersectsBox,
   mergeBoxes,
   padBox,
   type Box,
 } from '../../src/domain/geometry';
-import { containsBox, getBounds, getBoxArea, getOverlapY, intersectBoxes } from './boxes';
+import { containsBox, getBounds, getOverlapY } from './boxes';
 import { groupBy, sliceByRange, sortBy, splitBefore } from './collections';
 import type { PageContext } from './pageContext';
 import type { Flow } from './regions';

@@ -1,7 +1,12 @@
 /** Finds tables from the grids that rules form. */
-import { containsPoint, getBoxCenter, getBoxHeight, type Box } from '../../src/domain/geometry';
+import {
+  containsPoint,
+  getBoxArea,
+  getBoxCenter,
+  getBoxHeight,
+  type Box,
+} from '../../src/domain/geometry';
 import { findGutters, splitIntoBands } from './bands';
-import { getBoxArea } from './boxes';
 import { getLast, groupBy, sliceByRange, sortBy, UnionFind } from './collections';
 import { getRulePositions, hasRule, RULE_TOLERANCE_POINTS, type Rule, type Rules } from './rules';
 import type { Segment } from './segment';

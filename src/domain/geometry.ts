@@ -27,6 +27,20 @@ export function getBoxHeight(box: Box): number {
   return box[3] - box[1];
 }
 
+export function getBoxArea(box: Box): number {
+  return Math.max(0, getBoxWidth(box)) * Math.max(0, getBoxHeight(box));
+}
+
+/** The result is inverted, with an area of 0, if the boxes are disjoint. */
+export function intersectBoxes(first: Box, second: Box): Box {
+  return [
+    Math.max(first[0], second[0]),
+    Math.max(first[1], second[1]),
+    Math.min(first[2], second[2]),
+    Math.min(first[3], second[3]),
+  ];
+}
+
 export function getBoxCenter(box: Box): Point {
   return [(box[0] + box[2]) / 2, (box[1] + box[3]) / 2];
 }

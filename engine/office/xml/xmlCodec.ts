@@ -1,5 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 
+import { concatenateBytes } from '../../bytes';
 import { AppError } from '../../../src/domain/errors';
 import { MAX_XML_DEPTH } from '../package/limits';
 import { escapeXmlAttribute, escapeXmlText, unescapeXml } from './escapeXml';
@@ -118,16 +119,6 @@ function writeNode(
   writeXml(`${tagStart}>`);
   for (const child of node.children) writeNode(child, scope, writeXml);
   writeXml(`</${name}>`);
-}
-
-function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** Returns UTF-8. The library's builder would need a second tree and the whole part as a string. */

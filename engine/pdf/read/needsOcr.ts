@@ -1,6 +1,11 @@
 /** Decides whether the text of a page must be recognized from its image. */
-import { containsPoint, getBoxCenter, padBox, type Box } from '../../../src/domain/geometry';
-import { getBoxArea } from '../../layout/boxes';
+import {
+  containsPoint,
+  getBoxArea,
+  getBoxCenter,
+  padBox,
+  type Box,
+} from '../../../src/domain/geometry';
 import { getShare, getSum } from '../../layout/statistics';
 import { getCharacterText, isUndecodable, isWhitespace } from './characterText';
 import { isSymbolFont } from './fontStyle';

@@ -1,5 +1,11 @@
-import { intersectsBox, mergeBoxes, padBox, type Box } from '../../../src/domain/geometry';
-import { getBoxArea, intersectBoxes } from '../../layout/boxes';
+import {
+  getBoxArea,
+  intersectBoxes,
+  intersectsBox,
+  mergeBoxes,
+  padBox,
+  type Box,
+} from '../../../src/domain/geometry';
 import type { BulletShape } from './drawnBullets';
 import type { ColoredFill } from './highlights';
 import { listLayerNames } from './markedContent';

@@ -2,12 +2,12 @@
 import {
   getBoxHeight,
   getBoxWidth,
+  intersectBoxes,
   mergeBoxes,
   padBox,
   type Box,
   type Point,
 } from '../../../src/domain/geometry';
-import { intersectBoxes } from '../../layout/boxes';
 import { formatColor } from './colors';
 import { BULLET_SYMBOLS, type BulletShape } from './drawnBullets';
 import { transformPoint, type Matrix } from './matrix';

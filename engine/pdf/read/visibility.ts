@@ -3,12 +3,13 @@ import { TextRenderingMode } from 'pdf-lib';
 
 import {
   containsPoint,
+  getBoxArea,
   getBoxCenter,
+  intersectBoxes,
   intersectsBox,
   padBox,
   type Box,
 } from '../../../src/domain/geometry';
-import { getBoxArea, intersectBoxes } from '../../layout/boxes';
 import type { PdfCharacter, TextObject } from './readCharacters';
 import type { PageGraphics, TextObjectBounds } from './readGraphics';
 

@@ -1,9 +1,8 @@
 import type { PDFPage } from 'pdf-lib';
 
 import type { Block, BlockPair, PageLayout, TranslatedPage } from '../../../src/domain/blocks';
-import type { Box } from '../../../src/domain/geometry';
+import { getBoxArea, type Box } from '../../../src/domain/geometry';
 import type { Direction } from '../../../src/domain/languages';
-import { getBoxArea } from '../../layout/boxes';
 import {
   flattenItems,
   isInvisibleText,

@@ -1,7 +1,13 @@
 import { PDFName, PDFPageLeaf, type PDFPage } from 'pdf-lib';
 
-import { rotateSize, type Box, type Rotation, type Size } from '../../../src/domain/geometry';
-import { getBoxArea, intersectBoxes } from '../../layout/boxes';
+import {
+  getBoxArea,
+  intersectBoxes,
+  rotateSize,
+  type Box,
+  type Rotation,
+  type Size,
+} from '../../../src/domain/geometry';
 import { listNumbers, lookUpDictionary } from '../objects/dictionaries';
 import { readPageContent } from '../objects/streams';
 import { createDisplayMatrix, invertMatrix, transformBox, type Matrix } from '../read/matrix';

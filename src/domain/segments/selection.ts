@@ -1,19 +1,15 @@
 /** The part of a translation that the user wants translated again. */
+import type { TextRange } from '../search';
 import type { RichText } from '../richText';
 import { createPiece, type Piece } from './pieces';
 import { findSensitiveRanges } from './sensitiveValues';
 import { concatenateRichTexts, sliceRichText } from './sliceRichText';
 
-export interface TextSelection {
-  start: number;
-  end: number;
-}
-
 /** The server's limit for each of the two texts. */
 const MAX_CONTEXT_LENGTH = 6000;
 
 /** Drops the white space around the selection, and widens it over a sensitive value that it cuts. */
-function adjustSelection(text: string, selection: TextSelection): TextSelection {
+function adjustSelection(text: string, selection: TextRange): TextRange {
   const selectedText = text.slice(selection.start, selection.end);
   let start = selection.start + selectedText.length - selectedText.trimStart().length;
   let end = start + selectedText.trim().length;
@@ -28,8 +24,8 @@ function adjustSelection(text: string, selection: TextSelection): TextSelection 
 /** Returns what is sent for `requestedSelection`, and the selection that it covers. */
 export function maskSelection(
   richText: RichText,
-  requestedSelection: TextSelection,
-): { piece: Piece; selection: TextSelection } {
+  requestedSelection: TextRange,
+): { piece: Piece; selection: TextRange } {
   const selection = adjustSelection(richText.text, requestedSelection);
   const part = sliceRichText(richText, selection.start, selection.end);
   return { piece: createPiece(part, findSensitiveRanges(part.text)), selection };
@@ -37,7 +33,7 @@ export function maskSelection(
 
 export function replaceSelection(
   richText: RichText,
-  { start, end }: TextSelection,
+  { start, end }: TextRange,
   replacement: RichText,
 ): RichText {
   const after = sliceRichText(richText, end, richText.text.length);
@@ -62,7 +58,7 @@ function createContext(text: string, relativePosition: number): string {
 export function getSelectionContext(
   sourceText: string,
   translatedText: string,
-  selection: TextSelection,
+  selection: TextRange,
 ): { sourceText: string; translatedText: string } {
   const relativePosition = selection.start / translatedText.length;
   return {

@@ -1,7 +1,7 @@
 /** Preserves corrections and translations when a page is read again. */
 import type { Block } from '../../domain/blocks';
 import { applyCorrection } from '../../domain/correction';
-import { getBoxHeight, getBoxWidth, type Box } from '../../domain/geometry';
+import { getBoxArea, intersectBoxes } from '../../domain/geometry';
 import type { BlockRecord } from '../../storage/schema/documents';
 
 /** `id` is that of the earlier block with the same text, whose translations remain valid. */
@@ -23,18 +23,9 @@ function getTextSimilarity(first: string, second: string): number {
   return sharedCount / Math.max(1, firstPairs.size, secondPairs.size);
 }
 
-function getBoxArea(box: Box): number {
-  return Math.max(0, getBoxWidth(box)) * Math.max(0, getBoxHeight(box));
-}
-
 function coversSameArea({ bbox: first }: Block, { bbox: second }: Block): boolean {
   if (!first || !second) return false;
-  const intersection: Box = [
-    Math.max(first[0], second[0]),
-    Math.max(first[1], second[1]),
-    Math.min(first[2], second[2]),
-    Math.min(first[3], second[3]),
-  ];
+  const intersection = intersectBoxes(first, second);
   return (
     getBoxArea(intersection) > MIN_OVERLAP_SHARE * Math.min(getBoxArea(first), getBoxArea(second))
   );

@@ -1,3 +1,4 @@
+import type { TextRange } from '../../domain/search';
 import { AppError } from '../../domain/errors';
 import type { RichText } from '../../domain/richText';
 import { joinBlocks } from '../../domain/segments/continuations';
@@ -7,7 +8,6 @@ import {
   getSelectionContext,
   maskSelection,
   replaceSelection,
-  type TextSelection,
 } from '../../domain/segments/selection';
 import type { TranslationMode } from '../../domain/translations';
 import type { Session } from '../../storage/database';
@@ -28,13 +28,13 @@ import { getLanguagePair, getSettingsFields, type TranslationContent } from './t
 
 export interface RetranslationOrder extends TranslatedBlockId {
   /** Offsets into the stored translation of the block. */
-  selection: TextSelection;
+  selection: TextRange;
   /** The custom mode uses the translation's instructions and glossary. */
   mode: TranslationMode;
 }
 
 interface RetranslationRequest extends TranslatedBlockId {
-  selection: TextSelection;
+  selection: TextRange;
   previousText: RichText;
   content: TranslationContent;
 }
@@ -45,7 +45,7 @@ const ITEM_ID = 'selection';
 export function estimateRetranslation(
   translation: TranslationRecord,
   translatedText: RichText,
-  selection: TextSelection,
+  selection: TextRange,
 ): number {
   const { sourceLanguage, targetLanguage } = getLanguagePair(translation);
   const { piece } = maskSelection(translatedText, selection);

@@ -2,8 +2,7 @@
 import { PDFDict, PDFName, PDFRawStream, type PDFObject } from 'pdf-lib';
 
 import { AppError } from '../../../../src/domain/errors';
-import type { Box } from '../../../../src/domain/geometry';
-import { intersectBoxes } from '../../../layout/boxes';
+import { intersectBoxes, type Box } from '../../../../src/domain/geometry';
 import {
   parseContentStream,
   type ContentOperation,

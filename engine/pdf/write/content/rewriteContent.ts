@@ -1,6 +1,7 @@
 /** Removes and moves items of a content stream. Every other byte is copied unchanged. */
 import { mergeIntoTypedArray, PDFName, type PDFDict, type PDFRawStream } from 'pdf-lib';
 
+import { concatenateBytes } from '../../../bytes';
 import type { ContentOperation } from '../../objects/contentStream';
 import { deleteEntries } from '../../objects/dictionaries';
 import { invertMatrix, type Matrix } from '../../read/matrix';
@@ -193,17 +194,11 @@ class ContentRewriter {
   }
 }
 
-/** `mergeIntoTypedArray` takes its parts as arguments, and a page can have too many for that. */
 function joinParts(parts: (Uint8Array | string)[]): Uint8Array {
   const encoder = new TextEncoder();
-  const chunks = parts.map((part) => (typeof part === 'string' ? encoder.encode(part) : part));
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+  return concatenateBytes(
+    parts.map((part) => (typeof part === 'string' ? encoder.encode(part) : part)),
+  );
 }
 
 function copyForm(source: PDFRawStream, { bytes, resources }: RewrittenContent): PDFRawStream {

@@ -1,5 +1,4 @@
-import type { Box, Size } from '../../../../src/domain/geometry';
-import { intersectBoxes } from '../../../layout/boxes';
+import { intersectBoxes, type Box, type Size } from '../../../../src/domain/geometry';
 
 /** Rounds outward to whole pixels inside `size`. The right and bottom edges are exclusive. */
 export function toPixelBox([left, top, right, bottom]: Box, size: Size): Box {

@@ -1,4 +1,4 @@
-import { getBoxArea } from '../../../layout/boxes';
+import { getBoxArea } from '../../../../src/domain/geometry';
 import type { RgbaImage } from '../../../../src/domain/images';
 import type { Pdfium, Pointer } from '../../read/pdfium';
 import { FPDF_PAGEOBJ_FORM, FPDF_PAGEOBJ_IMAGE, FPDF_PAGEOBJ_TEXT } from '../../read/readGraphics';
