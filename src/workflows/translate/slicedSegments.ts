@@ -20,7 +20,7 @@ interface BlockTranslation<B> {
 }
 
 const SEGMENT_SLICE_CHARACTER_COUNT = 60_000;
-const VALUE_CHECK_SLICE_CHARACTER_COUNT = 20_000;
+const VALUE_CHECK_SLICE_CHARACTER_COUNT = 10_000;
 
 /** Returns the segments of `blocks`, which are in reading order, that have words to translate. */
 export async function createSegmentsInSlices<B extends SourceBlock>(
