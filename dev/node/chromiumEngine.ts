@@ -91,10 +91,9 @@ export async function startChromiumEngine({
   await session.send('Runtime.addBinding', { name: 'receiveFrame' });
 
   let sendQueue: Promise<unknown> = page.goto(directory.pageUrl);
+  let isClosing = false;
   function enqueue(action: () => Promise<unknown>): void {
-    sendQueue = sendQueue
-      .then(action)
-      .catch((error: unknown) => page.isClosed() || console.error(error));
+    sendQueue = sendQueue.then(action).catch((error: unknown) => isClosing || console.error(error));
   }
   connection.attachPort({
     createFile: directory.createFile,
@@ -121,6 +120,7 @@ export async function startChromiumEngine({
     },
     getMemoryMegabytes: () => readRendererMemory(browser),
     async close() {
+      isClosing = true;
       await browser.close();
       connection.restartEngine();
       await directory.remove();
