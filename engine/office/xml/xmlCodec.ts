@@ -1,6 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 
-import { concatenateBytes } from '../../bytes';
+import { concatenateBytes } from '../../../src/domain/bytes';
 import { AppError } from '../../../src/domain/errors';
 import { MAX_XML_DEPTH } from '../package/limits';
 import { escapeXmlAttribute, escapeXmlText, unescapeXml } from './escapeXml';

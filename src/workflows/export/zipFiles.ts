@@ -1,5 +1,6 @@
 import { Zip, ZipPassThrough } from 'fflate';
 
+import { concatenateBytes } from '../../domain/bytes';
 import type { FileStore } from '../../storage/fileStore';
 
 const DEFLATE_METHOD = 8;
@@ -22,16 +23,6 @@ class UncompressedEntry extends ZipPassThrough {
       this.ondata(null, block, isLast);
     }
   }
-}
-
-function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /**

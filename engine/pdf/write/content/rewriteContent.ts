@@ -1,7 +1,7 @@
 /** Removes and moves items of a content stream. Every other byte is copied unchanged. */
 import { mergeIntoTypedArray, PDFName, type PDFDict, type PDFRawStream } from 'pdf-lib';
 
-import { concatenateBytes } from '../../../bytes';
+import { concatenateBytes } from '../../../../src/domain/bytes';
 import type { ContentOperation } from '../../objects/contentStream';
 import { deleteEntries } from '../../objects/dictionaries';
 import { invertMatrix, type Matrix } from '../../read/matrix';

@@ -1,4 +1,3 @@
-/** pdf-lib's `mergeIntoTypedArray` takes its chunks as arguments, of which there can be too many. */
 export function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
   let offset = 0;
